@@ -1,0 +1,45 @@
+import {pipeline, Readable} from 'node:stream';
+import {stringify} from 'csv-stringify';
+import {z} from 'zod';
+
+export const EXPORT_PAGE_SIZE = 500;
+
+/** Spread into the schema of a route that answers with `sendCsv`. */
+export const csvRouteSchema = {
+  produces: ['text/csv'],
+  response: {200: z.string()},
+};
+
+async function* iterateRows(firstPage, loadPage, getCells) {
+  let page = firstPage;
+  while (page.length > 0) {
+    yield* page.map(getCells);
+    page = page.length < EXPORT_PAGE_SIZE ? [] : await loadPage(page.at(-1));
+  }
+}
+
+/**
+ * Streams a CSV file. `loadPage(lastRow)` returns the next `EXPORT_PAGE_SIZE`
+ * rows, so a slow client holds no database connection. `getCells(row)` returns
+ * the values under `headers`. The byte order mark makes spreadsheets read UTF-8,
+ * and text that starts like a formula is escaped.
+ */
+export async function sendCsv(reply, {fileName, headers, loadPage, getCells}) {
+  const firstPage = await loadPage();
+  const csvStream = pipeline(
+    Readable.from(iterateRows(firstPage, loadPage, getCells)),
+    stringify({
+      bom: true,
+      header: true,
+      columns: headers,
+      escape_formulas: true,
+      record_delimiter: 'windows',
+      quoted_match: /[\r\n;\t]/,
+    }),
+    error => error && reply.log.warn(error, 'CSV export was interrupted'),
+  );
+  return reply
+    .type('text/csv; charset=utf-8')
+    .header('content-disposition', `attachment; filename="${fileName}"`)
+    .send(csvStream);
+}

@@ -1,0 +1,52 @@
+// Fragments for the `sql` tag. Table and field names come from source code,
+// never from a request; values are always parameters.
+import sql, {empty, join, raw} from 'sql-template-tag';
+
+const columnNames = new Map();
+
+function getColumnName(field) {
+  if (!columnNames.has(field)) {
+    columnNames.set(field, field.replace(/[A-Z]/g, '_$&').toLowerCase());
+  }
+  return columnNames.get(field);
+}
+
+/** `table.from_place AS "fromPlace", …` */
+export function listColumns(table, fields) {
+  return raw(
+    fields
+      .map(field => `${table}.${getColumnName(field)} AS "${field}"`)
+      .join(', '),
+  );
+}
+
+/** `INSERT INTO table (…) VALUES (…)` for the camelCase keys of `record`. */
+export function buildInsert(table, record) {
+  const columns = Object.keys(record).map(getColumnName).join(', ');
+  return sql`INSERT INTO ${raw(table)} (${raw(columns)}) VALUES (${join(Object.values(record))})`;
+}
+
+/** `from_place = $1, …` for the `fields` of `record`. */
+export function listAssignments(record, fields = Object.keys(record)) {
+  return join(
+    fields.map(field => sql`${raw(getColumnName(field))} = ${record[field]}`),
+  );
+}
+
+/** `AND …` that holds if `expression` contains every word of `search`, in any case. */
+export function buildSearchCondition(expression, search) {
+  if (!search) {
+    return empty;
+  }
+  const patterns = search
+    .split(/\s+/)
+    .map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+  return sql`AND (${expression}) ILIKE ALL (${patterns}::text[])`;
+}
+
+/** `AND …` that selects the rows after a `NAME_CURSOR`, in `lower(name), id` order. */
+export function buildNameCursorCondition(table, cursor) {
+  return cursor
+    ? sql`AND (lower(${raw(table)}.name), ${raw(table)}.id) > (lower(${cursor[0]}), ${cursor[1]})`
+    : empty;
+}

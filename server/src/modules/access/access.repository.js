@@ -1,0 +1,15 @@
+import sql from 'sql-template-tag';
+
+export function findEmployeeIdentity(database, companyId, employeeId) {
+  return database.queryRow(sql`
+    SELECT id, name, supervisor_id AS "supervisorId"
+    FROM employee WHERE company_id = ${companyId} AND id = ${employeeId}`);
+}
+
+export async function hasReports(database, companyId, supervisorId) {
+  const report = await database.queryRow(sql`
+    SELECT id FROM employee
+    WHERE company_id = ${companyId} AND supervisor_id = ${supervisorId} AND active
+    LIMIT 1`);
+  return report !== undefined;
+}

@@ -1,0 +1,156 @@
+import {
+  mapConstraintErrors,
+  UnauthenticatedError,
+  ValidationError,
+} from '../../lib/errors.js';
+import {
+  runCompanyTransaction,
+  runEmployeeTransaction,
+} from '../../lib/locks.js';
+import {getZone} from '../../lib/timeZones.js';
+import {reassignPendingRequests} from '../people/approver.repository.js';
+import {buildNewPerson} from '../people/people.service.js';
+import {findPerson, insertPerson} from '../people/people.repository.js';
+import {insertCompany} from '../settings/company.repository.js';
+import {buildNewCompany} from '../settings/settings.service.js';
+import {
+  deleteAccountCode,
+  findAccountByCode,
+  findActivatedAccount,
+  findRecoverableAccount,
+  lockUnchangedAccount,
+  updatePasswordHash,
+} from './account.repository.js';
+import {hashCode, sendAccountCode} from './accountCode.js';
+import {hashPassword, verifyPassword} from './password.js';
+import {createRateLimit} from './rateLimit.js';
+import {deleteEmployeeSessions} from './session.repository.js';
+import {startSession} from './session.service.js';
+
+const WRONG_CREDENTIALS_MESSAGE = 'The e-mail or password is wrong.';
+const INVALID_CODE_FIELDS = {
+  token: 'This code is wrong, used or expired. Check it, or ask for a new one.',
+};
+
+export async function registerCompany(context, input, ipAddress) {
+  const {database, config, now} = context;
+  const company = buildNewCompany(input, now);
+  await createRateLimit(context, {
+    key: ['registration', ipAddress],
+    maxAttempts: config.registrationLimitPerHour,
+    windowMinutes: 60,
+  }).recordAttempt();
+  const passwordHash = await hashPassword(input.password);
+  const person = buildNewPerson(
+    {name: input.name, email: input.email, role: 'hr'},
+    {now, today: getZone(company.timeZone).getDate(now)},
+  );
+  return database
+    .runTransaction(async transaction => {
+      await insertCompany(transaction, company);
+      await insertPerson(transaction, company.id, person);
+      await updatePasswordHash(
+        transaction,
+        company.id,
+        person.id,
+        passwordHash,
+      );
+      return startSession(transaction, context, {
+        companyId: company.id,
+        employeeId: person.id,
+      });
+    })
+    .catch(
+      mapConstraintErrors({
+        employee_account_email_key: {
+          email: 'This e-mail already has an account. Sign in instead.',
+        },
+      }),
+    );
+}
+
+export async function logIn(context, {email, password}, ipAddress) {
+  const {database} = context;
+  const failureLimit = createRateLimit(context, {
+    key: ['login', email, ipAddress],
+    maxAttempts: 10,
+    windowMinutes: 15,
+  });
+  await failureLimit.assertAvailable();
+  const account = await findActivatedAccount(database, email);
+  if (!(await verifyPassword(account?.passwordHash, password))) {
+    await failureLimit.recordAttempt();
+    throw new UnauthenticatedError(WRONG_CREDENTIALS_MESSAGE);
+  }
+  // Concurrent guesses all pass the first check.
+  await failureLimit.assertAvailable();
+  return database.runTransaction(async transaction => {
+    if (!(await lockUnchangedAccount(transaction, account))) {
+      throw new UnauthenticatedError(WRONG_CREDENTIALS_MESSAGE);
+    }
+    return startSession(transaction, context, account);
+  });
+}
+
+export async function setPassword(context, {token, password}, ipAddress) {
+  const {database, now} = context;
+  const failureLimit = createRateLimit(context, {
+    key: ['code', ipAddress],
+    maxAttempts: 100,
+    windowMinutes: 15,
+  });
+  await failureLimit.assertAvailable();
+  const codeHash = hashCode(token);
+  const account = await findAccountByCode(database, codeHash, now);
+  if (!account) {
+    await failureLimit.recordAttempt();
+    throw new ValidationError(INVALID_CODE_FIELDS);
+  }
+  const {companyId, employeeId} = account;
+  const passwordHash = await hashPassword(password);
+  return runCompanyTransaction(database, companyId, async transaction => {
+    if (!(await findAccountByCode(transaction, codeHash, now))) {
+      throw new ValidationError(INVALID_CODE_FIELDS);
+    }
+    await deleteAccountCode(transaction, companyId, employeeId);
+    await updatePasswordHash(transaction, companyId, employeeId, passwordHash);
+    await deleteEmployeeSessions(transaction, companyId, employeeId);
+    const tokens = await startSession(transaction, context, account);
+    if (tokens.employee.role === 'hr') {
+      await reassignPendingRequests(transaction, companyId);
+    }
+    return tokens;
+  }).catch(
+    mapConstraintErrors({
+      employee_account_email_key: {
+        token:
+          'Your e-mail already has an account with another company. Ask HR to invite a different address.',
+      },
+    }),
+  );
+}
+
+export async function requestPasswordReset(context, {email}) {
+  const {database, now} = context;
+  const isAllowed = await createRateLimit(context, {
+    key: ['password-reset', email],
+    maxAttempts: 3,
+    windowMinutes: 60,
+  }).tryRecordAttempt();
+  const account = isAllowed && (await findRecoverableAccount(database, email));
+  if (!account) {
+    return;
+  }
+  const {companyId, employeeId} = account;
+  await runEmployeeTransaction(
+    database,
+    companyId,
+    employeeId,
+    async transaction => {
+      const person = await findPerson(transaction, companyId, employeeId);
+      if (person.active) {
+        await sendAccountCode(transaction, person, now);
+      }
+    },
+  );
+}

@@ -1,0 +1,21 @@
+// Attempts are counted in PostgreSQL, so the limits hold across processes.
+import sql from 'sql-template-tag';
+import {buildInsert} from '../../lib/sqlFragments.js';
+
+export async function lockAttempts(transaction, keyHash) {
+  await transaction.queryRows(
+    sql`SELECT pg_advisory_xact_lock(${keyHash.readBigInt64BE()})`,
+  );
+}
+
+export async function countAttempts(database, keyHash, now) {
+  const {count} = await database.queryRow(sql`
+    SELECT count(*) FROM rate_limit_attempt WHERE key_hash = ${keyHash} AND expires_at > ${now}`);
+  return count;
+}
+
+export async function insertAttempt(transaction, keyHash, expiresAt) {
+  await transaction.queryRows(
+    buildInsert('rate_limit_attempt', {keyHash, expiresAt}),
+  );
+}

@@ -1,0 +1,27 @@
+import {z} from 'zod';
+import {personSchema} from '../people/people.schemas.js';
+import {CATALOGS} from '../settings/catalogs.js';
+import {companySchema, settingsSchema} from '../settings/settings.schemas.js';
+import {getProfile} from './profile.service.js';
+
+const profileSchema = z.object({
+  employee: personSchema,
+  company: companySchema,
+  settings: settingsSchema,
+  ...Object.fromEntries(
+    Object.entries(CATALOGS).map(([name, {entrySchema}]) => [
+      name,
+      z.array(entrySchema),
+    ]),
+  ),
+});
+
+export default async function registerProfileRoutes(server) {
+  server.get('/me', {
+    schema: {
+      summary: 'Get the caller and everything that the forms need offline',
+      response: {200: profileSchema},
+    },
+    handler: ({context}) => getProfile(context),
+  });
+}

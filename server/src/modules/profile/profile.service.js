@@ -1,0 +1,26 @@
+import {getPerson} from '../people/people.service.js';
+import {findEntries} from '../settings/catalog.repository.js';
+import {CATALOGS} from '../settings/catalogs.js';
+import {getSettings} from '../settings/settings.service.js';
+
+export async function getProfile(context) {
+  const {database, actor, zone, now} = context;
+  const [employee, settings, ...catalogEntries] = await Promise.all([
+    getPerson(context, actor.id),
+    getSettings(context),
+    ...Object.entries(CATALOGS).map(async ([name, catalog]) => [
+      name,
+      await findEntries(database, actor.companyId, catalog),
+    ]),
+  ]);
+  return {
+    employee,
+    company: {
+      ...settings,
+      utcOffsetMinutes: zone.getOffsetMinutes(now),
+      createdAt: zone.formatInstant(settings.createdAt),
+    },
+    settings,
+    ...Object.fromEntries(catalogEntries),
+  };
+}

@@ -1,0 +1,62 @@
+import {
+  createListQuerySchema,
+  createListSchema,
+  NAME_CURSOR,
+} from '../../lib/pagination.js';
+import {
+  idParamsSchema,
+  MAX_CURRENCY_DIGITS,
+  noContentResponse,
+} from '../../lib/routeSchemas.js';
+import {
+  addEntry,
+  deleteEntry,
+  editEntry,
+  listEntries,
+} from './catalog.service.js';
+import {CATALOGS} from './catalogs.js';
+
+export default async function registerCatalogRoutes(server) {
+  for (const catalog of Object.values(CATALOGS)) {
+    const {path, label, entrySchema} = catalog;
+    const inputSchema = catalog.createInputSchema(MAX_CURRENCY_DIGITS);
+
+    server.get(path, {
+      schema: {
+        summary: `List each ${label} by ${catalog.sortField}`,
+        querystring: createListQuerySchema(NAME_CURSOR),
+        response: {200: createListSchema(entrySchema)},
+      },
+      handler: ({context, query}) => listEntries(context, catalog, query),
+    });
+
+    server.post(path, {
+      schema: {
+        summary: `Add a ${label}`,
+        body: inputSchema,
+        response: {201: entrySchema},
+      },
+      handler: ({context, body}) => addEntry(context, catalog, body),
+    });
+
+    server.patch(`${path}/:id`, {
+      schema: {
+        summary: `Edit a ${label}`,
+        params: idParamsSchema,
+        body: inputSchema.partial(),
+        response: {200: entrySchema},
+      },
+      handler: ({context, params, body}) =>
+        editEntry(context, catalog, params.id, body),
+    });
+
+    server.delete(`${path}/:id`, {
+      schema: {
+        summary: `Delete a ${label}`,
+        params: idParamsSchema,
+        response: noContentResponse,
+      },
+      handler: ({context, params}) => deleteEntry(context, catalog, params.id),
+    });
+  }
+}

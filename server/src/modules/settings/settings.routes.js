@@ -1,0 +1,39 @@
+import {createSettingsChangesSchema} from '@tallyday/domain/settings';
+import {z} from 'zod';
+import {MAX_CURRENCY_DIGITS} from '../../lib/routeSchemas.js';
+import {listLocaleOptions} from './locale.js';
+import {settingsSchema} from './settings.schemas.js';
+import {editSettings, getSettings} from './settings.service.js';
+
+export default async function registerSettingsRoutes(server) {
+  server.get('/locale-options', {
+    config: {isPublic: true},
+    schema: {
+      summary: 'List the currencies and time zones that a company can use',
+      response: {
+        200: z.object({
+          currencies: z.array(z.object({code: z.string(), name: z.string()})),
+          timeZones: z.array(z.string()),
+        }),
+      },
+    },
+    handler: listLocaleOptions,
+  });
+
+  server.get('/admin/settings', {
+    schema: {
+      summary: "Get the company's settings",
+      response: {200: settingsSchema},
+    },
+    handler: ({context}) => getSettings(context),
+  });
+
+  server.patch('/admin/settings', {
+    schema: {
+      summary: "Change the company's settings",
+      body: createSettingsChangesSchema(MAX_CURRENCY_DIGITS),
+      response: {200: settingsSchema},
+    },
+    handler: ({context, body}) => editSettings(context, body),
+  });
+}

@@ -1,0 +1,44 @@
+import fastifyJwt from '@fastify/jwt';
+import fastifyPlugin from 'fastify-plugin';
+import {UnauthenticatedError} from '../lib/errors.js';
+import {getZone} from '../lib/timeZones.js';
+import {assertAdministrator} from '../modules/access/visibility.js';
+import {verifyAccessToken} from '../modules/auth/accessToken.js';
+import {findSessionActor} from '../modules/auth/session.repository.js';
+
+/**
+ * Gives each request the `context` that services take: `{database, config, jwt,
+ * now}` and, unless the route has `config.isPublic`, `actor` (the caller, read
+ * from the database on every call), the company's `zone`, and `today` in it.
+ */
+export const authenticationPlugin = fastifyPlugin(
+  async (server, {config, clock}) => {
+    await server.register(fastifyJwt, {
+      secret: config.jwtSecret,
+      // verifyAccessToken checks the expiry against the injected clock.
+      verify: {algorithms: ['HS256'], ignoreExpiration: true},
+    });
+    const {database, jwt} = server;
+
+    server.decorateRequest('context', null);
+    server.addHook('onRequest', async request => {
+      const now = clock.now();
+      const route = request.routeOptions.config;
+      if (route.isPublic) {
+        request.context = {database, config, jwt, now};
+        return;
+      }
+      const sessionId = verifyAccessToken(jwt, request, now);
+      const actor = await findSessionActor(database, sessionId);
+      if (!actor) {
+        throw new UnauthenticatedError();
+      }
+      if (route.url.startsWith('/admin/')) {
+        assertAdministrator(actor);
+      }
+      const zone = getZone(actor.timeZone);
+      const today = zone.getDate(now);
+      request.context = {database, config, jwt, now, actor, zone, today};
+    });
+  },
+);
