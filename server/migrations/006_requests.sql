@@ -7,7 +7,9 @@ CREATE TABLE request (
   type text NOT NULL CHECK (type IN ('leave', 'claim', 'overtime', 'mileage')),
   status text NOT NULL CHECK (status IN ('draft', 'pending', 'approved', 'rejected', 'withdrawn')),
   version integer NOT NULL,
+  -- For leave, the first date.
   date date,
+  -- For a trip, the purpose.
   reason text,
   comment text,
   warnings jsonb NOT NULL DEFAULT '[]',
@@ -15,6 +17,9 @@ CREATE TABLE request (
   -- Mileage
   from_place text,
   to_place text,
+  -- normalizePlace() of the two places, set at submission.
+  from_key text COLLATE "C",
+  to_key text COLLATE "C",
   km numeric,
   is_round_trip boolean,
   odometer_start numeric,
@@ -42,12 +47,24 @@ CREATE TABLE request (
   created_at timestamptz NOT NULL,
   submitted_at timestamptz,
   decided_at timestamptz,
+  CONSTRAINT request_decision_check CHECK (
+    num_nonnulls(decided_by_id, decided_at) = CASE WHEN status IN ('approved', 'rejected') THEN 2 ELSE 0 END
+  ),
+  CONSTRAINT request_payment_check CHECK (pay_run_id IS NULL OR status = 'approved'),
+  CONSTRAINT request_submission_check CHECK (
+    status = 'draft' OR num_nulls(approver_id, submitted_at, date) = 0 AND CASE type
+      WHEN 'mileage' THEN num_nulls(from_place, to_place, rate, amount) = 0 AND km > 0.0 AND km <= 1000.0
+      WHEN 'leave' THEN leave_type_id IS NOT NULL AND end_date >= date AND days > 0.0
+      WHEN 'claim' THEN category_id IS NOT NULL AND amount > 0.0
+      ELSE multiplier IS NOT NULL AND end_at > start_at AND hours BETWEEN 0.5 AND 12.0
+    END IS TRUE
+  ),
   UNIQUE (company_id, id),
   FOREIGN KEY (company_id, employee_id) REFERENCES employee (company_id, id),
   FOREIGN KEY (company_id, approver_id) REFERENCES employee (company_id, id),
   FOREIGN KEY (company_id, decided_by_id) REFERENCES employee (company_id, id),
-  FOREIGN KEY (company_id, leave_type_id) REFERENCES leave_type (company_id, id),
-  FOREIGN KEY (company_id, category_id) REFERENCES claim_category (company_id, id),
+  CONSTRAINT request_leave_type_fkey FOREIGN KEY (company_id, leave_type_id) REFERENCES leave_type (company_id, id),
+  CONSTRAINT request_category_fkey FOREIGN KEY (company_id, category_id) REFERENCES claim_category (company_id, id),
   FOREIGN KEY (company_id, pay_run_id) REFERENCES pay_run (company_id, id)
 );
 CREATE UNIQUE INDEX request_idempotency_key ON request (employee_id, idempotency_key)
@@ -56,6 +73,30 @@ CREATE INDEX request_approver_queue_index ON request (approver_id, submitted_at,
   WHERE status = 'pending';
 CREATE INDEX request_company_queue_index ON request (company_id, submitted_at, id)
   WHERE status = 'pending';
+-- A list reads one page for each status and type and merges them, so a rare
+-- filter costs no more than a common one.
+CREATE INDEX request_employee_created_index ON request (employee_id, status, type, created_at, id);
+CREATE INDEX request_employee_date_index ON request (employee_id, status, type, date, id);
+CREATE INDEX request_company_created_index ON request (company_id, status, type, created_at, id);
+CREATE INDEX request_company_date_index ON request (company_id, status, type, date, id);
+CREATE INDEX request_route_index ON request (employee_id, from_key, to_key, status, date)
+  INCLUDE (company_id, km, is_round_trip) WHERE from_key IS NOT NULL;
+CREATE INDEX request_odometer_index ON request (employee_id, odometer_end)
+  WHERE odometer_end IS NOT NULL;
+
+-- The timeline: one row for each status that a submitted request has had.
+CREATE TABLE request_event (
+  company_id uuid NOT NULL,
+  request_id uuid NOT NULL,
+  version integer NOT NULL,
+  status text NOT NULL,
+  actor_id uuid NOT NULL,
+  comment text,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (request_id, version),
+  FOREIGN KEY (company_id, request_id) REFERENCES request (company_id, id),
+  FOREIGN KEY (company_id, actor_id) REFERENCES employee (company_id, id)
+);
 
 CREATE TABLE request_attachment (
   company_id uuid NOT NULL,
@@ -66,7 +107,7 @@ CREATE TABLE request_attachment (
   PRIMARY KEY (request_id, position),
   FOREIGN KEY (company_id, request_id) REFERENCES request (company_id, id) ON DELETE CASCADE,
   FOREIGN KEY (company_id, employee_id) REFERENCES employee (company_id, id),
-  FOREIGN KEY (employee_id, upload_id) REFERENCES upload (employee_id, id)
+  CONSTRAINT request_attachment_upload_fkey FOREIGN KEY (employee_id, upload_id) REFERENCES upload (employee_id, id)
 );
 CREATE INDEX request_attachment_upload_index ON request_attachment (upload_id);
 
@@ -87,4 +128,19 @@ CREATE TABLE leave_day (
   FOREIGN KEY (company_id, employee_id) REFERENCES employee (company_id, id),
   FOREIGN KEY (company_id, leave_type_id) REFERENCES leave_type (company_id, id),
   FOREIGN KEY (company_id, pay_run_id) REFERENCES pay_run (company_id, id)
+);
+-- A full day takes both halves of its date.
+CREATE UNIQUE INDEX leave_day_first_half_key ON leave_day (employee_id, date) WHERE part <> 'second';
+CREATE UNIQUE INDEX leave_day_second_half_key ON leave_day (employee_id, date) WHERE part <> 'first';
+
+-- Replaces the leave type's yearly_days for one person and year.
+CREATE TABLE leave_entitlement (
+  company_id uuid NOT NULL,
+  employee_id uuid NOT NULL,
+  leave_type_id uuid NOT NULL,
+  year integer NOT NULL,
+  entitled numeric NOT NULL CHECK (entitled >= 0),
+  PRIMARY KEY (employee_id, leave_type_id, year),
+  FOREIGN KEY (company_id, employee_id) REFERENCES employee (company_id, id),
+  FOREIGN KEY (company_id, leave_type_id) REFERENCES leave_type (company_id, id)
 );

@@ -1,0 +1,11 @@
+import {z} from 'zod';
+
+export const leaveBalanceSchema = z.object({
+  leaveTypeId: z.string(),
+  name: z.string(),
+  year: z.int(),
+  entitled: z.number().nullable(),
+  taken: z.number(),
+  pending: z.number(),
+  available: z.number().nullable(),
+});

@@ -1,0 +1,72 @@
+// A balance is never stored: it is summed from `leave_day` on each read.
+import sql, {empty} from 'sql-template-tag';
+import {buildInsert, buildNameCursorCondition} from '../../lib/sqlFragments.js';
+
+/** The days that the `leave_day` row in scope takes. */
+export const LEAVE_DAY_LENGTH = sql`CASE leave_day.part WHEN 'full' THEN 1 ELSE 0.5 END`;
+
+/** Holds unless the date of the `leave_day` row in scope has become a holiday. */
+export const IS_LEAVE_DAY_CHARGED = sql`NOT EXISTS (
+  SELECT FROM holiday WHERE holiday.company_id = leave_day.company_id AND holiday.date = leave_day.date
+)`;
+
+/**
+ * Builds a FROM item with each `leave_type` and its `balance`. `employeeId` and
+ * `year` are values or SQL expressions.
+ */
+function buildBalanceSource(employeeId, year) {
+  return sql`leave_type, LATERAL (
+    SELECT *, entitled - taken - pending AS available FROM (
+      SELECT
+        coalesce((
+          SELECT entitled FROM leave_entitlement
+          WHERE employee_id = ${employeeId} AND leave_type_id = leave_type.id AND year = ${year}
+        ), leave_type.yearly_days) AS entitled,
+        coalesce(sum(${LEAVE_DAY_LENGTH}) FILTER (WHERE is_approved), 0) AS taken,
+        coalesce(sum(${LEAVE_DAY_LENGTH}) FILTER (WHERE NOT is_approved), 0) AS pending
+      FROM leave_day
+      WHERE employee_id = ${employeeId} AND leave_type_id = leave_type.id
+        AND date BETWEEN make_date(${year}, 1, 1) AND make_date(${year}, 12, 31)
+        AND ${IS_LEAVE_DAY_CHARGED}
+    ) usage
+  ) balance`;
+}
+
+/** `available` for the leave `request` row in scope, in the year of its first date. */
+export const LEAVE_DAYS_LEFT = sql`(
+  SELECT balance.available
+  FROM ${buildBalanceSource(sql`request.employee_id`, sql`date_part('year', request.date)::integer`)}
+  WHERE leave_type.id = request.leave_type_id
+)`;
+
+/** Returns the balance of each leave type by name; without a `limit`, of all. */
+export function findLeaveBalances(
+  database,
+  companyId,
+  employeeId,
+  year,
+  {leaveTypeId, cursor, limit} = {},
+) {
+  return database.queryRows(sql`
+    SELECT leave_type.id AS "leaveTypeId", leave_type.name, ${year}::integer AS year, balance.*
+    FROM ${buildBalanceSource(employeeId, year)}
+    WHERE leave_type.company_id = ${companyId} AND NOT leave_type.is_archived
+      ${leaveTypeId ? sql`AND leave_type.id = ${leaveTypeId}` : empty}
+      ${buildNameCursorCondition('leave_type', cursor)}
+    ORDER BY lower(leave_type.name), leave_type.id ${limit ? sql`LIMIT ${limit + 1}` : empty}`);
+}
+
+/** An `entitled` of null restores the leave type's `yearlyDays`. */
+export async function saveEntitlement(transaction, companyId, entitlement) {
+  const {employeeId, leaveTypeId, year, entitled} = entitlement;
+  await transaction.queryRows(
+    entitled === null
+      ? sql`
+        DELETE FROM leave_entitlement
+        WHERE company_id = ${companyId} AND employee_id = ${employeeId}
+          AND leave_type_id = ${leaveTypeId} AND year = ${year}`
+      : sql`
+        ${buildInsert('leave_entitlement', {...entitlement, companyId})}
+        ON CONFLICT (employee_id, leave_type_id, year) DO UPDATE SET entitled = excluded.entitled`,
+  );
+}

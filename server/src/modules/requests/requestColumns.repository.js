@@ -1,0 +1,60 @@
+import sql, {raw} from 'sql-template-tag';
+import {listColumns} from '../../lib/sqlFragments.js';
+
+/** The stored fields that a response shows. */
+export const REQUEST_FIELDS = [
+  'id',
+  'companyId',
+  'employeeId',
+  'approverId',
+  'decidedById',
+  'type',
+  'status',
+  'version',
+  'date',
+  'reason',
+  'comment',
+  'warnings',
+  'amount',
+  'fromPlace',
+  'toPlace',
+  'km',
+  'isRoundTrip',
+  'odometerStart',
+  'odometerEnd',
+  'rate',
+  'leaveTypeId',
+  'endDate',
+  'halfDay',
+  'halfDayPart',
+  'days',
+  'categoryId',
+  'startTime',
+  'endTime',
+  'endsNextDay',
+  'startAt',
+  'endAt',
+  'hours',
+  'multiplier',
+  'payRunId',
+  'idempotencyKey',
+  'createdAt',
+  'submittedAt',
+  'decidedAt',
+];
+
+/** The name of the row of `table` that `column` refers to. */
+export function buildNameLookup(table, column) {
+  return raw(`(SELECT name FROM ${table} WHERE id = ${column})`);
+}
+
+/** The argument of `presentRequest`, for the `request` row in scope. */
+export const REQUEST_COLUMNS = sql`${listColumns('request', REQUEST_FIELDS)},
+  ${buildNameLookup('employee', 'request.employee_id')} AS "employeeName",
+  ${buildNameLookup('employee', 'request.approver_id')} AS "approverName",
+  ${buildNameLookup('employee', 'request.decided_by_id')} AS "decidedByName",
+  ${buildNameLookup('leave_type', 'request.leave_type_id')} AS "leaveTypeName",
+  ${buildNameLookup('claim_category', 'request.category_id')} AS "categoryName",
+  CASE request.type WHEN 'claim' THEN (
+    SELECT json_agg(upload_id ORDER BY position) FROM request_attachment WHERE request_id = request.id
+  ) END AS "uploadIds"`;
