@@ -1,0 +1,113 @@
+import {PAY_AMOUNT_FIELDS} from '@tallyday/domain/pay/payLine';
+import sql, {empty} from 'sql-template-tag';
+import {buildSearchCondition, listColumns} from '../../lib/sqlFragments.js';
+
+const FLAG_CONDITIONS = {
+  noSalary: sql`base_salary = 0`,
+  prorated: sql`proration IS NOT NULL`,
+  overCap: sql`claims_over_cap > 0`,
+};
+
+const LINE_COLUMNS = listColumns('pay_line', [
+  'id',
+  'payRunId',
+  'employeeId',
+  'employeeName',
+  'employeeEmail',
+  'baseSalary',
+  'monthlyAllowances',
+  'monthlyWorkDays',
+  'dailyWorkMinutes',
+  'dailyRate',
+  'hourlyRate',
+  'proration',
+  ...PAY_AMOUNT_FIELDS,
+]);
+const RUN_COLUMNS = listColumns('pay_run', [
+  'month',
+  'companyName',
+  'currency',
+  'currencySymbol',
+  'currencyDigits',
+]);
+
+function buildLineSelect(companyId, includeItems = true) {
+  return sql`
+    SELECT ${LINE_COLUMNS}, ${RUN_COLUMNS}, locked_at AS "publishedAt" ${includeItems ? sql`, items` : empty}
+    FROM pay_line JOIN pay_run ON pay_run.id = pay_run_id
+    WHERE pay_run.company_id = ${companyId}`;
+}
+
+export function findPayLine(database, companyId, lineId) {
+  return database.queryRow(
+    sql`${buildLineSelect(companyId)} AND pay_line.id = ${lineId}`,
+  );
+}
+
+/** Returns at most `rowCount` lines by name. `cursor` is `[employeeName, id]`. */
+export function findPayLines(
+  database,
+  companyId,
+  payRunId,
+  {search, flag, cursor, rowCount, includeItems},
+) {
+  return database.queryRows(sql`
+    ${buildLineSelect(companyId, includeItems)} AND pay_run_id = ${payRunId}
+      ${flag ? sql`AND ${FLAG_CONDITIONS[flag]}` : empty}
+      ${buildSearchCondition(sql`employee_name`, search)}
+      ${cursor ? sql`AND (lower(employee_name), pay_line.id) > (lower(${cursor[0]}), ${cursor[1]})` : empty}
+    ORDER BY lower(employee_name), pay_line.id LIMIT ${rowCount}`);
+}
+
+export function findPayslips(
+  database,
+  companyId,
+  employeeId,
+  {payRunId, cursor, limit},
+) {
+  return database.queryRows(sql`
+    ${buildLineSelect(companyId)} AND employee_id = ${employeeId} AND status = 'locked'
+      ${payRunId ? sql`AND pay_run_id = ${payRunId}` : empty}
+      ${cursor ? sql`AND month < ${cursor[0]}` : empty}
+    ORDER BY month DESC LIMIT ${limit + 1}`);
+}
+
+export function findLineOwners(transaction, companyId, payRunId) {
+  return transaction.queryRows(sql`
+    SELECT id, employee_id AS "employeeId" FROM pay_line
+    WHERE company_id = ${companyId} AND pay_run_id = ${payRunId}`);
+}
+
+export function countFlaggedLines(database, companyId, payRunId) {
+  return database.queryRow(sql`
+    SELECT count(*) FILTER (WHERE ${FLAG_CONDITIONS.noSalary}) AS "noSalaryCount",
+      count(*) FILTER (WHERE ${FLAG_CONDITIONS.prorated}) AS "proratedCount",
+      count(*) FILTER (WHERE ${FLAG_CONDITIONS.overCap}) AS "overCapCount"
+    FROM pay_line WHERE company_id = ${companyId} AND pay_run_id = ${payRunId}`);
+}
+
+/** `serializedLines` holds the JSON text of each line. */
+export async function replacePayLines(
+  transaction,
+  companyId,
+  payRunId,
+  serializedLines,
+) {
+  await transaction.queryRows(sql`
+    DELETE FROM pay_line WHERE company_id = ${companyId} AND pay_run_id = ${payRunId}`);
+  await transaction.queryRows(sql`
+    INSERT INTO pay_line (
+      id, company_id, pay_run_id,
+      employee_id, employee_name, employee_email, base_salary, monthly_allowances,
+      monthly_work_days, daily_work_minutes, daily_rate, hourly_rate, proration,
+      base, allowances, overtime_pay, claims, claims_over_cap,
+      mileage, unpaid_leave_deduction, net, items
+    )
+    SELECT gen_random_uuid(), ${companyId}, ${payRunId}, line.*
+    FROM json_to_recordset(${`[${serializedLines.join()}]`}) AS line(
+      "employeeId" uuid, "employeeName" text, "employeeEmail" text, "baseSalary" numeric, "monthlyAllowances" numeric,
+      "monthlyWorkDays" integer, "dailyWorkMinutes" integer, "dailyRate" numeric, "hourlyRate" numeric, proration json,
+      base numeric, allowances numeric, "overtimePay" numeric, claims numeric, "claimsOverCap" numeric,
+      mileage numeric, "unpaidLeaveDeduction" numeric, net numeric, items json
+    )`);
+}

@@ -1,0 +1,27 @@
+import {idSchema} from '@tallyday/domain/validation';
+import {createListQuerySchema, createListSchema} from '../../lib/pagination.js';
+import {idParamsSchema} from '../../lib/routeSchemas.js';
+import {getPayslip, listPayslips} from './payLines.service.js';
+import {MONTH_CURSOR, payLineSchema} from './payroll.schemas.js';
+
+export default async function registerPayslipRoutes(server) {
+  server.get('/payslips', {
+    schema: {
+      summary: "List the caller's payslips, latest month first",
+      querystring: createListQuerySchema(MONTH_CURSOR, {
+        payRunId: idSchema.optional(),
+      }),
+      response: {200: createListSchema(payLineSchema)},
+    },
+    handler: ({context, query}) => listPayslips(context, query),
+  });
+
+  server.get('/payslips/:id', {
+    schema: {
+      summary: 'Get a payslip',
+      params: idParamsSchema,
+      response: {200: payLineSchema},
+    },
+    handler: ({context, params}) => getPayslip(context, params.id),
+  });
+}
