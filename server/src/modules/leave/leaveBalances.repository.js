@@ -1,4 +1,5 @@
 // A balance is never stored: it is summed from `leave_day` on each read.
+import {getYear} from '@tallyday/domain/dates';
 import sql, {empty} from 'sql-template-tag';
 import {buildInsert, buildNameCursorCondition} from '../../lib/sqlFragments.js';
 
@@ -54,6 +55,22 @@ export function findLeaveBalances(
       ${leaveTypeId ? sql`AND leave_type.id = ${leaveTypeId}` : empty}
       ${buildNameCursorCondition('leave_type', cursor)}
     ORDER BY lower(leave_type.name), leave_type.id ${limit ? sql`LIMIT ${limit + 1}` : empty}`);
+}
+
+/** Returns the balances of each year that one of `dates` is in. */
+export async function findBalancesForDates(
+  database,
+  companyId,
+  employeeId,
+  dates,
+) {
+  const balances = [];
+  for (const year of new Set(dates.map(getYear))) {
+    balances.push(
+      ...(await findLeaveBalances(database, companyId, employeeId, year)),
+    );
+  }
+  return balances;
 }
 
 /** An `entitled` of null restores the leave type's `yearlyDays`. */

@@ -58,3 +58,6 @@ export const REQUEST_COLUMNS = sql`${listColumns('request', REQUEST_FIELDS)},
   CASE request.type WHEN 'claim' THEN (
     SELECT json_agg(upload_id ORDER BY position) FROM request_attachment WHERE request_id = request.id
   ) END AS "uploadIds"`;
+
+/** Holds for the requests that count in totals, overlaps and warnings. */
+export const IS_PENDING_OR_APPROVED = sql`status IN ('pending', 'approved')`;

@@ -1,0 +1,53 @@
+import {
+  createClaimDraftSchema,
+  createClaimSchema,
+  listClaimWarnings,
+} from '@tallyday/domain/claims';
+import {getMonth} from '@tallyday/domain/dates';
+import {formatDate, formatMoney} from '@tallyday/domain/format';
+import {getUploadId} from '@tallyday/domain/uploads';
+import {parseInput} from '../../lib/errors.js';
+import {findEntries} from '../settings/catalog.repository.js';
+import {CATALOGS} from '../settings/catalogs.js';
+import {findCompany} from '../settings/company.repository.js';
+import {replaceAttachments, sumMonthClaims} from './claims.repository.js';
+
+function mapToStoredFields({attachments, ...claim}) {
+  return {...claim, uploadIds: attachments.map(getUploadId)};
+}
+
+export const claimHandler = {
+  label: 'Claim',
+
+  describeRequest: ({categoryName, date, amount}, currency) =>
+    `${categoryName} on ${formatDate(date, 'd MMM')}, ${formatMoney(amount, currency)}`,
+
+  prepareDraft: ({actor}, input) =>
+    mapToStoredFields(parseInput(createClaimDraftSchema(actor), input)),
+
+  async prepareSubmission(transaction, {actor, today}, input) {
+    const {companyId, id} = actor;
+    const company = await findCompany(transaction, companyId);
+    const categories = await findEntries(
+      transaction,
+      companyId,
+      CATALOGS.claimCategories,
+    );
+    const claim = parseInput(
+      createClaimSchema({today, currency: company, categories}),
+      input,
+    );
+    const month = getMonth(claim.date);
+    return {
+      ...mapToStoredFields(claim),
+      categoryName: categories.find(item => item.id === claim.categoryId).name,
+      warnings: listClaimWarnings(claim, {
+        monthTotal: await sumMonthClaims(transaction, companyId, id, month),
+        monthlyClaimCap: company.monthlyClaimCap,
+        currency: company,
+      }),
+    };
+  },
+
+  saveDetails: replaceAttachments,
+};

@@ -1,0 +1,36 @@
+import {leaveEntitlementSchema} from '@tallyday/domain/leave';
+import {idSchema, yearSchema} from '@tallyday/domain/validation';
+import {z} from 'zod';
+import {
+  createListQuerySchema,
+  createListSchema,
+  NAME_CURSOR,
+} from '../../lib/pagination.js';
+import {idParamsSchema} from '../../lib/routeSchemas.js';
+import {leaveBalanceSchema} from './leave.schemas.js';
+import {listLeaveBalances, setEntitlement} from './leave.service.js';
+
+export default async function registerLeaveRoutes(server) {
+  server.get('/leave-balances', {
+    schema: {
+      summary: "List a person's leave balances of one year",
+      querystring: createListQuerySchema(NAME_CURSOR, {
+        year: z.coerce.number('Choose a year.').pipe(yearSchema).optional(),
+        employeeId: idSchema.optional(),
+      }),
+      response: {200: createListSchema(leaveBalanceSchema)},
+    },
+    handler: ({context, query}) => listLeaveBalances(context, query),
+  });
+
+  server.put('/admin/people/:id/leave-entitlement', {
+    schema: {
+      summary: "Set a person's days of one leave type and year",
+      params: idParamsSchema,
+      body: leaveEntitlementSchema,
+      response: {200: leaveBalanceSchema},
+    },
+    handler: ({context, params, body}) =>
+      setEntitlement(context, params.id, body),
+  });
+}

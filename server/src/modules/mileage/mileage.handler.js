@@ -1,0 +1,49 @@
+import {formatMoney} from '@tallyday/domain/format';
+import {
+  calculateMileageAmount,
+  createMileageSchema,
+  formatRoute,
+  mileageDraftSchema,
+  mileageFieldsSchema,
+  normalizePlace,
+} from '@tallyday/domain/mileage';
+import {listMileageWarnings} from '@tallyday/domain/mileageWarnings';
+import {parseInput} from '../../lib/errors.js';
+import {findTripFacts} from './tripFacts.repository.js';
+
+function mapToStoredFields({purpose, ...trip}) {
+  return {...trip, reason: purpose};
+}
+
+export const mileageHandler = {
+  label: 'Trip',
+
+  describeRequest: (trip, currency) =>
+    `${formatRoute(trip)}, ${formatMoney(trip.amount, currency)}`,
+
+  prepareDraft: (context, input) =>
+    mapToStoredFields(parseInput(mileageDraftSchema, input)),
+
+  async prepareSubmission(transaction, {actor, today}, input) {
+    const fields = parseInput(mileageFieldsSchema, input);
+    const trip = {
+      ...mapToStoredFields(fields),
+      fromKey: normalizePlace(fields.fromPlace),
+      toKey: normalizePlace(fields.toPlace),
+    };
+    const facts = await findTripFacts(
+      transaction,
+      actor.companyId,
+      actor.id,
+      trip,
+    );
+    const {rate, currencyDigits} = facts;
+    parseInput(createMileageSchema({today, rate}), fields);
+    return {
+      ...trip,
+      rate,
+      amount: calculateMileageAmount(trip.km, rate, currencyDigits),
+      warnings: listMileageWarnings(trip, facts),
+    };
+  },
+};

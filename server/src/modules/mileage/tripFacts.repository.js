@@ -1,0 +1,53 @@
+import sql from 'sql-template-tag';
+import {
+  IS_LEAVE_DAY_CHARGED,
+  LEAVE_DAY_LENGTH,
+} from '../leave/leaveBalances.repository.js';
+import {IS_PENDING_OR_APPROVED} from '../requests/requestColumns.repository.js';
+
+function buildOdometerOverlap(employeeId, {odometerStart, odometerEnd}) {
+  return odometerStart === null
+    ? sql`false`
+    : sql`EXISTS (
+        SELECT FROM request
+        WHERE employee_id = ${employeeId} AND ${IS_PENDING_OR_APPROVED}
+          AND odometer_end > ${odometerStart} AND odometer_start < ${odometerEnd}
+      )`;
+}
+
+/**
+ * Returns the `rate` and `currencyDigits` in force, and the `history` of
+ * `listMileageWarnings`. A median of one-way distances has at most 4 decimals,
+ * so rounding to them removes the floating-point error of `percentile_cont`.
+ */
+export function findTripFacts(transaction, companyId, employeeId, trip) {
+  const {date, fromKey, toKey} = trip;
+  const selectApprovedTrips = (originKey, destinationKey) => sql`
+    SELECT km, is_round_trip FROM request
+    WHERE employee_id = ${employeeId} AND from_key = ${originKey} AND to_key = ${destinationKey}
+      AND status = 'approved'`;
+  return transaction.queryRow(sql`
+    SELECT mileage_rate AS rate, currency_digits AS "currencyDigits", route.*,
+      EXISTS (
+        SELECT FROM request
+        WHERE employee_id = ${employeeId} AND from_key = ${fromKey} AND to_key = ${toKey}
+          AND ${IS_PENDING_OR_APPROVED} AND date = ${date}
+      ) AS "isDuplicate",
+      ${buildOdometerOverlap(employeeId, trip)} AS "hasOdometerOverlap",
+      (
+        SELECT coalesce(sum(${LEAVE_DAY_LENGTH}), 0) = 1 FROM leave_day
+        WHERE employee_id = ${employeeId} AND date = ${date} AND is_approved AND ${IS_LEAVE_DAY_CHARGED}
+      ) AS "isOnLeave"
+    FROM company, (
+      SELECT count(*) AS "routeTripCount",
+        round(percentile_cont(0.5) WITHIN GROUP (
+          ORDER BY CASE WHEN is_round_trip THEN km * 0.5 ELSE km END
+        )::numeric, 4) AS "medianKm"
+      FROM (
+        ${selectApprovedTrips(fromKey, toKey)}
+        UNION ALL
+        ${selectApprovedTrips(toKey, fromKey)} AND from_key <> to_key
+      ) approved_trip
+    ) route
+    WHERE company.id = ${companyId}`);
+}

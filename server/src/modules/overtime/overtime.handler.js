@@ -1,0 +1,68 @@
+import {formatCount, formatDate} from '@tallyday/domain/format';
+import {
+  calculateOvertimeHours,
+  createOvertimeSchema,
+  getOvertimeInterval,
+  getOvertimeMultiplier,
+  listAdjacentDates,
+  listOvertimeWarnings,
+  overtimeDraftSchema,
+} from '@tallyday/domain/overtime';
+import {getDayKind} from '@tallyday/domain/workCalendar';
+import {parseInput, ValidationError} from '../../lib/errors.js';
+import {findWorkCalendar} from '../requests/workCalendar.repository.js';
+import {findCompany} from '../settings/company.repository.js';
+import {findOverlappingOvertime} from './overtime.repository.js';
+
+function describePeriod({date, startTime, endTime}) {
+  return `${formatDate(date)}, ${startTime}–${endTime}`;
+}
+
+async function checkOverlap(transaction, {companyId, id}, overtime) {
+  const other = await findOverlappingOvertime(
+    transaction,
+    companyId,
+    id,
+    overtime,
+  );
+  if (other) {
+    throw new ValidationError({
+      startTime: `This overlaps your overtime on ${describePeriod(other)}.`,
+    });
+  }
+}
+
+export const overtimeHandler = {
+  label: 'Overtime',
+
+  describeRequest: overtime =>
+    `${formatCount(overtime.hours, 'hour')} on ${describePeriod(overtime)}`,
+
+  prepareDraft: (context, input) => parseInput(overtimeDraftSchema, input),
+
+  async prepareSubmission(transaction, {actor, zone}, input) {
+    const {companyId, id} = actor;
+    const fields = parseInput(createOvertimeSchema({zone}), input);
+    const interval = getOvertimeInterval(fields, zone);
+    const overtime = {
+      ...fields,
+      startAt: new Date(interval.start),
+      endAt: new Date(interval.end),
+    };
+    await checkOverlap(transaction, actor, overtime);
+    const [startDate, , endDate] = listAdjacentDates(overtime.date);
+    const calendar = await findWorkCalendar(transaction, companyId, id, {
+      startDate,
+      endDate,
+    });
+    return {
+      ...overtime,
+      hours: calculateOvertimeHours(interval).hours,
+      multiplier: getOvertimeMultiplier(
+        await findCompany(transaction, companyId),
+        getDayKind(calendar, overtime.date),
+      ),
+      warnings: listOvertimeWarnings(overtime, {zone, calendar}),
+    };
+  },
+};

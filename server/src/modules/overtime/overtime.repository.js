@@ -1,0 +1,17 @@
+import sql from 'sql-template-tag';
+import {IS_PENDING_OR_APPROVED} from '../requests/requestColumns.repository.js';
+
+/** Overtime ends by the next day, so only adjacent dates can overlap. */
+export function findOverlappingOvertime(
+  transaction,
+  companyId,
+  employeeId,
+  {date, startAt, endAt},
+) {
+  return transaction.queryRow(sql`
+    SELECT date, start_time AS "startTime", end_time AS "endTime" FROM request
+    WHERE company_id = ${companyId} AND employee_id = ${employeeId} AND ${IS_PENDING_OR_APPROVED}
+      AND type = 'overtime' AND date BETWEEN ${date}::date - 1 AND ${date}::date + 1
+      AND start_at < ${endAt} AND end_at > ${startAt}
+    ORDER BY start_at LIMIT 1`);
+}

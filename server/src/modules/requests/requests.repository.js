@@ -1,0 +1,92 @@
+import sql, {empty, raw} from 'sql-template-tag';
+import {buildNameLookup, REQUEST_COLUMNS} from './requestColumns.repository.js';
+
+/** The orders of `findRequests`; `field` and `id` are a row's sort keys. */
+export const REQUEST_ORDERS = {
+  newestFirst: {field: 'createdAt', column: 'created_at', isDescending: true},
+  latestDateFirst: {field: 'date', column: 'date', isDescending: true},
+  earliestDateFirst: {field: 'date', column: 'date', isDescending: false},
+};
+
+/** Adds the owner's current `supervisorId`, which visibility depends on. */
+export function findRequest(database, companyId, requestId) {
+  return database.queryRow(sql`
+    SELECT ${REQUEST_COLUMNS},
+      (SELECT supervisor_id FROM employee WHERE id = request.employee_id) AS "supervisorId"
+    FROM request WHERE company_id = ${companyId} AND id = ${requestId}`);
+}
+
+export function findRequestByKey(
+  database,
+  companyId,
+  {employeeId, idempotencyKey},
+) {
+  return database.queryRow(sql`
+    SELECT ${REQUEST_COLUMNS}, body_hash AS "bodyHash" FROM request
+    WHERE company_id = ${companyId} AND employee_id = ${employeeId} AND idempotency_key = ${idempotencyKey}`);
+}
+
+function buildOwnerScope(companyId, {employeeId, supervisorId}) {
+  if (!employeeId && !supervisorId) {
+    return {column: sql`company_id`, ids: sql`SELECT ${companyId}::uuid`};
+  }
+  return {
+    column: sql`employee_id`,
+    ids: sql`
+      SELECT id FROM employee WHERE company_id = ${companyId}
+        AND ${employeeId ? sql`id = ${employeeId}` : sql`supervisor_id = ${supervisorId}`}`,
+  };
+}
+
+/**
+ * Returns up to `rowCount` requests of `employeeId`, of the reports of
+ * `supervisorId`, or else of the company. It merges one index range for each
+ * owner, status and type, so its cost does not depend on the history.
+ */
+export function findRequests(database, companyId, filter) {
+  const {statuses, types, startDate, endDate, isPaid, order, cursor} = filter;
+  const scope = buildOwnerScope(companyId, filter);
+  const sortColumn = raw(order.column);
+  const direction = raw(order.isDescending ? 'DESC' : 'ASC');
+  const comparison = raw(order.isDescending ? '<' : '>');
+  const orderClause = sql`ORDER BY sort_key ${direction}, request_id ${direction}`;
+  return database.queryRows(sql`
+    SELECT ${REQUEST_COLUMNS}
+    FROM (
+      SELECT candidate.*
+      FROM (${scope.ids}) scope (id),
+        unnest(${statuses}::text[]) listed_status,
+        unnest(${types}::text[]) listed_type,
+        LATERAL (
+          SELECT ${sortColumn} AS sort_key, id AS request_id FROM request
+          WHERE ${scope.column} = scope.id AND status = listed_status AND type = listed_type
+            ${startDate ? sql`AND date >= ${startDate}` : empty}
+            ${endDate ? sql`AND date <= ${endDate}` : empty}
+            ${isPaid === undefined ? empty : sql`AND (pay_run_id IS NOT NULL) = ${isPaid}`}
+            ${cursor ? sql`AND (${sortColumn}, id) ${comparison} (${cursor[order.field]}, ${cursor.id})` : empty}
+          ${orderClause} LIMIT ${filter.rowCount}
+        ) candidate
+      ${orderClause} LIMIT ${filter.rowCount}
+    ) page
+    JOIN request ON request.id = page.request_id
+    ${orderClause}`);
+}
+
+export function findRequestEvents(database, companyId, requestId) {
+  return database.queryRows(sql`
+    SELECT status, comment, created_at AS "createdAt",
+      ${buildNameLookup('employee', 'request_event.actor_id')} AS "actorName"
+    FROM request_event WHERE company_id = ${companyId} AND request_id = ${requestId}
+    ORDER BY version`);
+}
+
+export async function findPayslipId(
+  database,
+  companyId,
+  {employeeId, payRunId},
+) {
+  const payLine = await database.queryRow(sql`
+    SELECT id FROM pay_line
+    WHERE company_id = ${companyId} AND employee_id = ${employeeId} AND pay_run_id = ${payRunId}`);
+  return payLine?.id ?? null;
+}

@@ -1,0 +1,128 @@
+import {decisionSchema, optionalFlagSchema} from '@tallyday/domain/requests';
+import {
+  dateSchema,
+  idempotencyKeySchema,
+  monthSchema,
+} from '@tallyday/domain/validation';
+import {z} from 'zod';
+import {
+  createListQuerySchema,
+  createListSchema,
+  INSTANT_CURSOR,
+} from '../../lib/pagination.js';
+import {idParamsSchema, noContentResponse} from '../../lib/routeSchemas.js';
+import {decideRequest, withdrawRequest} from './decision.service.js';
+import {
+  ownerFilterFields,
+  requestDetailSchema,
+  requestSchema,
+  requestStatusSchema,
+  requestTypeSchema,
+} from './requests.schemas.js';
+import {getRequestDetail, listRequests} from './requests.service.js';
+import {
+  createRequest,
+  deleteDraft,
+  editDraft,
+  submitDraft,
+} from './submission.service.js';
+
+const listQuerySchema = createListQuerySchema(
+  [...INSTANT_CURSOR, dateSchema.nullable()],
+  {
+    ...ownerFilterFields,
+    type: requestTypeSchema.optional(),
+    status: requestStatusSchema.optional(),
+    month: monthSchema.optional(),
+    isPaid: z.stringbool('Use true or false.').optional(),
+  },
+);
+
+// These two pass other fields through, for the type's handler to parse.
+const newRequestSchema = z.looseObject({
+  type: requestTypeSchema,
+  isDraft: optionalFlagSchema,
+  idempotencyKey: idempotencyKeySchema,
+});
+const draftChangesSchema = z.looseObject({type: requestTypeSchema.optional()});
+
+export default async function registerRequestRoutes(server) {
+  server.post('/requests', {
+    schema: {
+      summary: 'Submit a request or save a draft, with the fields of its type',
+      body: newRequestSchema,
+      response: {200: requestSchema, 201: requestSchema},
+    },
+    async handler({context, body}, reply) {
+      const {request, isRepeat} = await createRequest(context, body);
+      reply.code(isRepeat ? 200 : 201);
+      return request;
+    },
+  });
+
+  server.get('/requests', {
+    schema: {
+      summary: 'List requests, newest first; within a month, by their date',
+      querystring: listQuerySchema,
+      response: {200: createListSchema(requestSchema)},
+    },
+    handler: ({context, query}) => listRequests(context, query),
+  });
+
+  server.get('/requests/:id', {
+    schema: {
+      summary: 'Get a request with its timeline',
+      params: idParamsSchema,
+      response: {200: requestDetailSchema},
+    },
+    handler: ({context, params}) => getRequestDetail(context, params.id),
+  });
+
+  server.patch('/requests/:id', {
+    schema: {
+      summary: 'Edit the fields of a draft',
+      params: idParamsSchema,
+      body: draftChangesSchema,
+      response: {200: requestSchema},
+    },
+    handler: ({context, params, body}) => editDraft(context, params.id, body),
+  });
+
+  server.delete('/requests/:id', {
+    schema: {
+      summary: 'Delete a draft',
+      params: idParamsSchema,
+      response: noContentResponse,
+    },
+    handler: ({context, params}) => deleteDraft(context, params.id),
+  });
+
+  server.post('/requests/:id/submit', {
+    schema: {
+      summary: 'Submit a draft',
+      params: idParamsSchema,
+      response: {200: requestSchema},
+    },
+    handler: ({context, params}) => submitDraft(context, params.id),
+  });
+
+  server.post('/requests/:id/withdraw', {
+    schema: {
+      summary: 'Withdraw a pending request',
+      params: idParamsSchema,
+      response: {200: requestSchema},
+    },
+    handler: ({context, params}) => withdrawRequest(context, params.id),
+  });
+
+  server.post('/requests/:id/decide', {
+    schema: {
+      summary: 'Approve or reject a pending request',
+      params: idParamsSchema,
+      body: decisionSchema,
+      response: {200: requestSchema},
+    },
+    handler: ({context, params, body}) =>
+      decideRequest(context, params.id, body),
+  });
+}
