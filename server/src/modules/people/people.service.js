@@ -13,6 +13,8 @@ import {
 import {createId} from '../../lib/ids.js';
 import {runCompanyTransaction} from '../../lib/locks.js';
 import {buildPage} from '../../lib/pagination.js';
+import {lockAttendance} from '../attendance/punches.repository.js';
+import {rederiveAfterPersonChange} from '../attendance/rederivation.service.js';
 import {
   deleteAccountCode,
   findActivatedAccount,
@@ -162,7 +164,10 @@ export function editPerson(context, employeeId, input) {
       } else if (!previous.active) {
         await resetConflictingAccount(transaction, person);
       }
+      // A punch locks attendance, then the employee row; the same order avoids a deadlock.
+      await lockAttendance(transaction, companyId, employeeId);
       await updatePerson(transaction, companyId, person);
+      await rederiveAfterPersonChange(transaction, previous, person);
       await reassignPendingRequests(transaction, companyId);
       const storedPerson = await loadPerson(transaction, companyId, employeeId);
       await updateAccess(transaction, previous, storedPerson, context.now);

@@ -8,6 +8,7 @@ import {parseInput, ValidationError} from '../../lib/errors.js';
 import {createId} from '../../lib/ids.js';
 import {runCompanyTransaction} from '../../lib/locks.js';
 import {getZone} from '../../lib/timeZones.js';
+import {rederiveAfterSettingsChange} from '../attendance/rederivation.service.js';
 import {
   findCompany,
   findCurrencyUsage,
@@ -105,6 +106,7 @@ export function editSettings({database, actor, now}, changes) {
       graceMinutes,
     });
     await updateCompany(transaction, actor.companyId, company);
+    await rederiveAfterSettingsChange(transaction, previous, company, now);
     return company;
   });
 }

@@ -1,0 +1,69 @@
+import {
+  correctionSchema,
+  punchSchema,
+  voidSchema,
+} from '@tallyday/domain/attendance/punchInput';
+import {idSchema, monthSchema} from '@tallyday/domain/validation';
+import {z} from 'zod';
+import {idParamsSchema} from '../../lib/routeSchemas.js';
+import {daySchema, recordSchema} from './attendance.schemas.js';
+import {addMissedPunch, voidPunch} from './corrections.service.js';
+import {getAttendanceMonth} from './history.service.js';
+import {recordPunch} from './punches.service.js';
+
+function createPunchHandler(storeRecord) {
+  return async ({context, body}, reply) => {
+    const {record, isRepeat} = await storeRecord(context, body);
+    reply.code(isRepeat ? 200 : 201);
+    return record;
+  };
+}
+
+export default async function registerAttendanceRoutes(server) {
+  server.post('/attendance', {
+    schema: {
+      summary: 'Clock in or out; a repeated idempotency key answers 200',
+      body: punchSchema,
+      response: {200: recordSchema, 201: recordSchema},
+    },
+    handler: createPunchHandler(recordPunch),
+  });
+
+  server.get('/attendance', {
+    schema: {
+      summary: "Get every day of one person's month",
+      querystring: z
+        .object({month: monthSchema, employeeId: idSchema})
+        .partial(),
+      response: {
+        200: z.object({
+          month: z.string(),
+          employeeName: z.string(),
+          canCorrect: z.boolean(),
+          attendanceDays: z.array(daySchema),
+        }),
+      },
+    },
+    handler: ({context, query}) => getAttendanceMonth(context, query),
+  });
+
+  server.post('/attendance/corrections', {
+    schema: {
+      summary: 'Add a missed punch; a repeated idempotency key answers 200',
+      body: correctionSchema,
+      response: {200: recordSchema, 201: recordSchema},
+    },
+    handler: createPunchHandler(addMissedPunch),
+  });
+
+  server.post('/attendance/:id/void', {
+    schema: {
+      summary: 'Void a punch',
+      params: idParamsSchema,
+      body: voidSchema,
+      response: {200: recordSchema},
+    },
+    handler: ({context, params, body}) =>
+      voidPunch(context, params.id, body.reason),
+  });
+}

@@ -1,0 +1,75 @@
+// Writes the result of `deriveChanges` in one statement. Each part joins the
+// `guard` CTE, which holds the company id, or no row if nothing may be written.
+import sql, {empty} from 'sql-template-tag';
+
+function buildPunchUpdate(punches) {
+  return sql`, updated_punch AS (
+    UPDATE attendance_record SET work_date = item."workDate", kind = item.kind
+    FROM guard, json_to_recordset(${JSON.stringify(punches)}) AS item(id uuid, "workDate" date, kind text)
+    WHERE attendance_record.company_id = guard.company_id AND attendance_record.id = item.id)`;
+}
+
+function buildDayUpsert(days) {
+  return sql`, upserted_day AS (
+    INSERT INTO attendance_day (company_id, employee_id, date, arrival, first_in, open_since, scheduled_end)
+    SELECT company_id, "employeeId", date, arrival,
+      to_timestamp("firstIn" / 1000), to_timestamp("openSince" / 1000), to_timestamp("scheduledEnd" / 1000)
+    FROM guard, json_to_recordset(${JSON.stringify(days)}) AS item(
+      "employeeId" uuid, date date, arrival smallint, "firstIn" float8, "openSince" float8, "scheduledEnd" float8)
+    ON CONFLICT (employee_id, date) DO UPDATE SET arrival = excluded.arrival, first_in = excluded.first_in,
+      open_since = excluded.open_since, scheduled_end = excluded.scheduled_end)`;
+}
+
+function buildDayDeletion(days) {
+  return sql`, deleted_day AS (
+    DELETE FROM attendance_day
+    USING guard, json_to_recordset(${JSON.stringify(days)}) AS item("employeeId" uuid, date date)
+    WHERE attendance_day.company_id = guard.company_id
+      AND attendance_day.employee_id = item."employeeId" AND attendance_day.date = item.date)`;
+}
+
+function buildChanges({changedPunches, changedDays, emptyDays}) {
+  return sql`
+    ${changedPunches.length > 0 ? buildPunchUpdate(changedPunches) : empty}
+    ${changedDays.length > 0 ? buildDayUpsert(changedDays) : empty}
+    ${emptyDays.length > 0 ? buildDayDeletion(emptyDays) : empty}`;
+}
+
+/** `transaction` must hold `lockAttendance` for every employee in `changes`. */
+export async function saveChanges(transaction, companyId, changes) {
+  await transaction.queryRows(sql`
+    WITH guard AS (SELECT ${companyId}::uuid AS company_id) ${buildChanges(changes)}
+    SELECT FROM guard`);
+}
+
+/**
+ * Inserts `record` and saves `changes` if the employee's attendance is still at
+ * `revision`. Otherwise writes nothing and returns false.
+ */
+export async function insertRecord(
+  database,
+  companyId,
+  {record, changes, revision},
+) {
+  const rows = await database.queryRows(sql`
+    WITH guard AS (
+      INSERT INTO attendance_revision (employee_id, revision) VALUES (${record.employeeId}, ${revision + 1})
+      ON CONFLICT (employee_id) DO UPDATE SET revision = excluded.revision
+        WHERE attendance_revision.revision = excluded.revision - 1
+      RETURNING ${companyId}::uuid AS company_id, employee_id
+    ), inserted_record AS (
+      INSERT INTO attendance_record (
+        id, company_id, employee_id, sequence_number, kind, work_date, device_time, server_time,
+        lat, lng, site_id, no_location, outside_site, is_delayed,
+        note, photo_id, added_by_id, added_reason, idempotency_key, body_hash)
+      SELECT ${record.id}, company_id, employee_id, ${revision}, ${record.kind}, ${record.workDate},
+        ${new Date(record.timestamp)}, ${new Date(record.serverTimestamp)},
+        ${record.lat}, ${record.lng}, ${record.siteId},
+        ${record.noLocation}, ${record.outsideSite}, ${record.isDelayed},
+        ${record.note}, ${record.photoId}, ${record.addition?.actorId}, ${record.addition?.reason},
+        ${record.idempotencyKey}, ${record.bodyHash}
+      FROM guard
+    ) ${buildChanges(changes)}
+    SELECT FROM guard`);
+  return rows.length > 0;
+}

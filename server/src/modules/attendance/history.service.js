@@ -1,0 +1,25 @@
+import {buildDay} from '@tallyday/domain/attendance/day';
+import {getMonth, getMonthRange, listDates} from '@tallyday/domain/dates';
+import {requireVisibleEmployee} from '../access/visibility.js';
+import {presentDay} from './attendance.schemas.js';
+import {canCorrectPunches} from './corrections.service.js';
+import {findTimesheet} from './timesheets.repository.js';
+
+export async function getAttendanceMonth(
+  {database, actor, zone, now, today},
+  {month = getMonth(today), employeeId = actor.id},
+) {
+  const range = getMonthRange(month);
+  const timesheet = requireVisibleEmployee(
+    actor,
+    await findTimesheet(database, actor.companyId, employeeId, range),
+  );
+  return {
+    month,
+    employeeName: timesheet.name,
+    canCorrect: canCorrectPunches(actor, timesheet),
+    attendanceDays: listDates(range.startDate, range.endDate).map(date =>
+      presentDay(buildDay(timesheet, date, +now), zone),
+    ),
+  };
+}

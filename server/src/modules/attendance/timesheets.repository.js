@@ -1,0 +1,115 @@
+import {addDays} from '@tallyday/domain/dates';
+import sql, {empty, raw} from 'sql-template-tag';
+import {
+  buildNameCursorCondition,
+  buildSearchCondition,
+  listColumns,
+} from '../../lib/sqlFragments.js';
+import {APPROVER_ID} from '../people/approver.repository.js';
+import {
+  CALENDAR,
+  createCalendar,
+  selectJsonRows,
+  selectTimestamp,
+} from './calendar.repository.js';
+
+/** Aggregates the `leave_day` rows of one person and date: two halves are a full day. */
+export const LEAVE_PART = sql`CASE WHEN count(*) > 1 THEN 'full' ELSE min(part) END`;
+
+function selectCorrection(columnPrefix) {
+  const actorId = raw(`attendance_record.${columnPrefix}_by_id`);
+  return sql`CASE WHEN ${actorId} IS NOT NULL THEN json_build_object(
+    'actorId', ${actorId},
+    'actorName', (SELECT name FROM employee actor WHERE actor.id = ${actorId}),
+    'reason', ${raw(`${columnPrefix}_reason`)}) END`;
+}
+
+const RECORD_COLUMNS = sql`
+  ${listColumns('attendance_record', [
+    'id',
+    'employeeId',
+    'kind',
+    'workDate',
+    'lat',
+    'lng',
+    'siteId',
+    'noLocation',
+    'outsideSite',
+    'isDelayed',
+    'note',
+    'photoId',
+    'idempotencyKey',
+  ])},
+  ${selectTimestamp('device_time')} AS timestamp,
+  ${selectTimestamp('server_time')} AS "serverTimestamp",
+  voided_by_id IS NOT NULL AS "isVoided",
+  (SELECT name FROM work_site WHERE work_site.id = site_id) AS "siteName",
+  ${selectCorrection('added')} AS addition,
+  ${selectCorrection('voided')} AS voiding`;
+
+function selectTimesheets(companyId, {startDate, endDate}) {
+  // The index is on `device_time`. These bounds contain the work dates in any zone.
+  const startTime = `${addDays(startDate, -1)}T00:00Z`;
+  const endTime = `${addDays(endDate, 3)}T00:00Z`;
+  return sql`
+    SELECT employee.id, employee.name, employee.supervisor_id AS "supervisorId",
+      ${APPROVER_ID} AS "approverId", ${CALENDAR} AS calendar,
+      ${selectJsonRows(sql`
+        SELECT ${RECORD_COLUMNS} FROM attendance_record
+        WHERE employee_id = employee.id AND device_time BETWEEN ${startTime} AND ${endTime}
+          AND work_date BETWEEN ${startDate} AND ${endDate}
+        ORDER BY device_time, "isVoided", sequence_number`)} AS punches,
+      ${selectJsonRows(sql`
+        SELECT date, name FROM holiday
+        WHERE company_id = company.id AND date BETWEEN ${startDate} AND ${endDate}`)} AS holidays,
+      ${selectJsonRows(sql`
+        SELECT date, ${LEAVE_PART} AS part,
+          string_agg(DISTINCT (SELECT name FROM leave_type WHERE id = leave_type_id), ', ') AS "leaveTypeName",
+          max((SELECT end_date FROM request WHERE id = request_id)) AS "endDate"
+        FROM leave_day
+        WHERE employee_id = employee.id AND is_approved AND date BETWEEN ${startDate} AND ${endDate}
+        GROUP BY date`)} AS "leaveDays"
+    FROM employee JOIN company ON company.id = employee.company_id
+    WHERE employee.company_id = ${companyId}`;
+}
+
+function parseTimesheet(row) {
+  return {...row, calendar: createCalendar(row.calendar)};
+}
+
+/** Returns the domain's `timesheet` with the employee's identity, or undefined. */
+export async function findTimesheet(database, companyId, employeeId, range) {
+  const row = await database.queryRow(
+    sql`${selectTimesheets(companyId, range)} AND employee.id = ${employeeId}`,
+  );
+  return row && parseTimesheet(row);
+}
+
+/** Lists active people by name. `supervisorId` and `employeeIds` are optional filters. */
+export async function findTimesheets(
+  database,
+  companyId,
+  {supervisorId, employeeIds, search, cursor, limit},
+  range,
+) {
+  const rows = await database.queryRows(sql`
+    ${selectTimesheets(companyId, range)} AND employee.active
+      ${supervisorId ? sql`AND employee.supervisor_id = ${supervisorId}` : empty}
+      ${employeeIds ? sql`AND employee.id = ANY (${employeeIds}::uuid[])` : empty}
+      ${buildSearchCondition(sql`employee.name`, search)}
+      ${buildNameCursorCondition('employee', cursor)}
+    ORDER BY lower(employee.name), employee.id LIMIT ${limit + 1}`);
+  return rows.map(parseTimesheet);
+}
+
+export function findRecord(database, companyId, recordId) {
+  return database.queryRow(sql`
+    SELECT ${RECORD_COLUMNS}, body_hash AS "bodyHash" FROM attendance_record
+    WHERE company_id = ${companyId} AND id = ${recordId}`);
+}
+
+export function findEmployeeApprover(database, companyId, employeeId) {
+  return database.queryRow(sql`
+    SELECT id, supervisor_id AS "supervisorId", ${APPROVER_ID} AS "approverId"
+    FROM employee WHERE company_id = ${companyId} AND id = ${employeeId}`);
+}

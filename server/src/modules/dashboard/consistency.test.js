@@ -1,0 +1,173 @@
+import fc from 'fast-check';
+import {expect, test} from 'vitest';
+import {
+  addPunch,
+  createLeaveBooker,
+  MIDNIGHT_SCHEDULE,
+  NIGHT_SCHEDULE,
+  useAttendanceServer,
+  voidPunch,
+} from '../attendance/test/helpers.js';
+
+const {setUpTeam, setTime} = useAttendanceServer();
+
+// Scenarios run from 2 March 2026, across Toronto's daylight-saving change on the 8th.
+const START_TIMESTAMP = Date.parse('2026-03-02T06:05:00Z');
+const PERSON_COUNT = 4;
+
+const formatHour = hour =>
+  new Date(START_TIMESTAMP + hour * 3_600_000).toISOString();
+
+const dayArbitrary = fc
+  .integer({min: 1, max: 12})
+  .map(day => `03-${String(day).padStart(2, '0')}`);
+
+const scheduleArbitrary = fc.constantFrom(
+  {workStart: '09:00', workEnd: '17:00'},
+  {workStart: '13:00', workEnd: '21:45', workDays: [2, 4, 6, 7]},
+  {workDays: [1, 2, 3, 4, 5, 6, 7]},
+  NIGHT_SCHEDULE,
+  MIDNIGHT_SCHEDULE,
+);
+
+// Random actions often break a rule, such as leave on a rest day or by former staff.
+function ignoreRefusal(error) {
+  expect(error.message).toMatch(/answered (401|422)/);
+}
+
+const ACTIONS = {
+  punch: ({hr, employee, punchTime}) => addPunch(hr, employee, punchTime),
+  void: async ({hr, employee, punchTime}) =>
+    voidPunch(hr, await addPunch(hr, employee, punchTime)),
+  leave: ({bookLeave, employee, punchTime, halfDayPart}) =>
+    bookLeave(employee, punchTime.slice(5, 10), {halfDayPart}),
+  holiday: ({hr, day}) =>
+    hr.post('/admin/holidays', {date: `2026-${day}`, name: 'Festival'}),
+  companySchedule: ({hr, schedule, ageHours}) =>
+    hr.patch('/admin/settings', {...schedule, graceMinutes: ageHours * 5}),
+  personalSchedule: ({editPerson, schedule}) => editPerson(schedule),
+  joinDate: ({editPerson, day}) => editPerson({joinDate: `2026-${day}`}),
+  deactivate: ({editPerson, day}) =>
+    editPerson({active: false, terminationDate: `2026-${day}`}),
+  reactivate: ({editPerson}) => editPerson({active: true}),
+};
+
+const stepArbitrary = fc.record({
+  action: fc.oneof(
+    {arbitrary: fc.constant('punch'), weight: 4},
+    {arbitrary: fc.constant('leave'), weight: 2},
+    {arbitrary: fc.constantFrom(...Object.keys(ACTIONS)), weight: 3},
+  ),
+  personIndex: fc.nat(PERSON_COUNT - 1),
+  elapsedHours: fc.nat(7),
+  ageHours: fc.nat(20),
+  day: dayArbitrary,
+  schedule: scheduleArbitrary,
+  halfDayPart: fc.constantFrom(undefined, 'first', 'second'),
+});
+
+function countStatuses(days) {
+  const countDays = (...statuses) =>
+    days.filter(day => statuses.includes(day.status)).length;
+  return {
+    presentCount: countDays('present', 'late'),
+    lateCount: countDays('late'),
+    absentCount: countDays('absent'),
+    onLeaveCount: countDays('leave'),
+  };
+}
+
+async function expectMonthToMatchCalendars(viewer, employees, dashboard) {
+  const calendars = await Promise.all(
+    employees.map(({id}) => viewer.get(`/attendance?employeeId=${id}`)),
+  );
+  const days = calendars
+    .flatMap(calendar => calendar.attendanceDays)
+    .filter(day => day.date <= dashboard.todaySummary.date);
+  expect(dashboard.monthSummary).toMatchObject({
+    ...countStatuses(days),
+    dailyCounts: [...new Set(days.map(day => day.date))].map(date => ({
+      date,
+      ...countStatuses(days.filter(day => day.date === date)),
+    })),
+  });
+}
+
+async function expectTodayToMatchTeam(viewer, {todaySummary}) {
+  const {items} = await viewer.get('/team');
+  const selectItems = (...statuses) =>
+    items.filter(item => statuses.includes(item.today.status));
+  const itemsByFilter = {
+    present: selectItems('present', 'late'),
+    late: selectItems('late'),
+    absent: selectItems('absent'),
+    leave: selectItems('leave'),
+    notClockedIn: selectItems(null).filter(item => item.isDueToday),
+  };
+  expect(todaySummary).toMatchObject({
+    ...countStatuses(items.map(item => item.today)),
+    headcount: items.length,
+    notClockedInCount: itemsByFilter.notClockedIn.length,
+  });
+  for (const [status, expected] of Object.entries(itemsByFilter)) {
+    expect((await viewer.get(`/team?status=${status}`)).items).toEqual(
+      expected,
+    );
+  }
+}
+
+async function expectConsistentViews(viewer, employees) {
+  const dashboard = await viewer.get('/dashboard');
+  await expectMonthToMatchCalendars(viewer, employees, dashboard);
+  await expectTodayToMatchTeam(viewer, dashboard);
+}
+
+async function runScenario(timeZone, schedules, steps) {
+  let hour = 0;
+  setTime(formatHour(hour));
+  const {hr, supervisor, staff, addPerson} = await setUpTeam({
+    registration: {timeZone},
+  });
+  const bookLeave = await createLeaveBooker(hr);
+  const people = await Promise.all(
+    schedules.map((schedule, index) =>
+      addPerson({...schedule, supervisorId: index > 0 ? supervisor.id : null}),
+    ),
+  );
+  for (const [index, step] of steps.entries()) {
+    hour += step.elapsedHours;
+    setTime(formatHour(hour));
+    const employee = people[step.personIndex];
+    await ACTIONS[step.action]({
+      ...step,
+      hr,
+      employee,
+      bookLeave,
+      punchTime: formatHour(hour - step.ageHours),
+      editPerson: changes => hr.patch(`/admin/people/${employee.id}`, changes),
+    }).catch(ignoreRefusal);
+    if (index % 6 === 5) {
+      await expectConsistentViews(hr, [hr, supervisor, staff, ...people]);
+      await expectConsistentViews(supervisor, [staff, ...people.slice(1)]);
+    }
+  }
+}
+
+test("the dashboard's counts equal the sum of the calendars and of the team list", async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(
+        'Asia/Kuala_Lumpur',
+        'America/Toronto',
+        'Pacific/Kiritimati',
+      ),
+      fc.array(fc.oneof(fc.constant({}), scheduleArbitrary), {
+        minLength: PERSON_COUNT,
+        maxLength: PERSON_COUNT,
+      }),
+      fc.array(stepArbitrary, {minLength: 66, maxLength: 66}),
+      runScenario,
+    ),
+    {seed: 20260302, numRuns: 8, unbiased: true, endOnFailure: true},
+  );
+});

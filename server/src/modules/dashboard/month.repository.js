@@ -1,0 +1,97 @@
+import sql from 'sql-template-tag';
+import {
+  createCalendar,
+  selectJsonRow,
+  selectJsonRows,
+  selectTimestamp,
+} from '../attendance/calendar.repository.js';
+import {
+  buildEmployeeCondition,
+  buildOwnerCondition,
+  JOIN_COHORT_CALENDAR,
+  listCompanyColumns,
+  selectApprovedLeave,
+} from './scope.repository.js';
+
+// A cohort is the people whose calendars are equal within the range.
+const COHORT_COLUMNS = sql`calendar_hash, tracking_start, termination_date`;
+const COHORT_KEY = sql`concat_ws(' ', ${COHORT_COLUMNS}) AS "cohortKey"`;
+
+function selectPeople(scope, {startDate}) {
+  return sql`
+    SELECT id AS employee_id, calendar_hash, termination_date,
+      greatest(join_date, added_date, ${startDate}) AS tracking_start
+    FROM employee
+    WHERE ${buildEmployeeCondition(scope)} AND (active OR termination_date >= ${startDate})`;
+}
+
+function selectCohorts(scope, range) {
+  return sql`
+    SELECT ${COHORT_KEY}, calendar.*, termination_date AS "terminationDate", count AS "employeeCount"
+    FROM (
+      SELECT ${COHORT_COLUMNS}, count(*) FROM (${selectPeople(scope, range)}) person GROUP BY ${COHORT_COLUMNS}
+    ) cohort ${JOIN_COHORT_CALENDAR}`;
+}
+
+function selectPunchGroups(scope, {startDate, endDate}) {
+  return sql`
+    SELECT date, ${selectTimestamp('scheduled_end')} AS "scheduledEnd", arrival, count(*) AS "employeeCount"
+    FROM attendance_day
+    WHERE ${buildOwnerCondition(scope)} AND date BETWEEN ${startDate} AND ${endDate}
+    GROUP BY date, scheduled_end, arrival`;
+}
+
+function selectLeaveGroups(scope, range) {
+  return sql`
+    SELECT ${COHORT_KEY}, date, part AS "leavePart", count(*) AS "employeeCount",
+      (
+        SELECT arrival FROM attendance_day
+        WHERE employee_id = approved_leave.employee_id AND date = approved_leave.date
+      ) AS arrival
+    FROM (${selectApprovedLeave(scope, range)}) approved_leave
+    JOIN (${selectPeople(scope, range)}) person USING (employee_id)
+    GROUP BY ${COHORT_COLUMNS}, date, part, arrival`;
+}
+
+function selectRequestTotals(scope, {startDate, endDate}) {
+  return sql`
+    SELECT coalesce(sum(amount) FILTER (WHERE type = 'claim'), 0) AS "claimsTotal",
+      coalesce(sum(amount) FILTER (WHERE type = 'mileage'), 0) AS "mileageTotal",
+      coalesce(sum(hours) FILTER (WHERE type = 'overtime'), 0) AS "overtimeHours"
+    FROM request
+    WHERE ${buildOwnerCondition(scope)} AND status = 'approved' AND type <> 'leave'
+      AND date BETWEEN ${startDate} AND ${endDate}`;
+}
+
+// A supervisor outside HR is the approver of exactly their reports' requests.
+function selectPendingCount({companyId, supervisorId}) {
+  return sql`
+    SELECT count(*) FROM request
+    WHERE status = 'pending' AND ${supervisorId ? sql`approver_id = ${supervisorId}` : sql`company_id = ${companyId}`}`;
+}
+
+/**
+ * Returns the first argument of `countDailyStatuses` for `monthRange` up to
+ * `today`, the whole month's `requestTotals`, and `pendingApprovalCount`.
+ */
+export async function findMonthGroups(database, scope, monthRange, today) {
+  const range = {startDate: monthRange.startDate, endDate: today};
+  const month = await database.queryRow(sql`
+    SELECT ${listCompanyColumns(range)},
+      ${selectJsonRows(selectCohorts(scope, range))} AS cohorts,
+      ${selectJsonRows(selectPunchGroups(scope, range))} AS "punchGroups",
+      ${selectJsonRows(selectLeaveGroups(scope, range))} AS "leaveGroups",
+      ${selectJsonRow(selectRequestTotals(scope, monthRange))} AS "requestTotals",
+      (${selectPendingCount(scope)}) AS "pendingApprovalCount"
+    FROM company WHERE id = ${scope.companyId}`);
+  const calendars = new Map(
+    month.cohorts.map(cohort => [
+      cohort.cohortKey,
+      createCalendar(month, cohort),
+    ]),
+  );
+  for (const group of [...month.cohorts, ...month.leaveGroups]) {
+    group.calendar = calendars.get(group.cohortKey);
+  }
+  return month;
+}

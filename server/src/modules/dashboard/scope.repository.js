@@ -1,0 +1,44 @@
+// A `scope` is `{companyId, supervisorId}`: that supervisor's direct reports, or
+// the whole company if `supervisorId` is null.
+import sql, {empty} from 'sql-template-tag';
+import {LEAVE_PART} from '../attendance/timesheets.repository.js';
+
+/** The condition on `employee` that selects the people in scope. */
+export function buildEmployeeCondition({companyId, supervisorId}) {
+  return sql`employee.company_id = ${companyId}
+    ${supervisorId ? sql`AND employee.supervisor_id = ${supervisorId}` : empty}`;
+}
+
+/** The condition on a table with `company_id` and `employee_id` that selects the rows in `scope`. */
+export function buildOwnerCondition(scope) {
+  return scope.supervisorId
+    ? sql`employee_id = ANY (ARRAY(SELECT id FROM employee WHERE ${buildEmployeeCondition(scope)}))`
+    : sql`company_id = ${scope.companyId}`;
+}
+
+/** One row per person and date with approved leave. */
+export function selectApprovedLeave(scope, {startDate, endDate}) {
+  return sql`
+    SELECT date, employee_id, ${LEAVE_PART} AS part FROM leave_day
+    WHERE ${buildOwnerCondition(scope)} AND is_approved AND date BETWEEN ${startDate} AND ${endDate}
+    GROUP BY date, employee_id`;
+}
+
+/** The company's part of every calendar, and its `holidayDates` in the range. */
+export function listCompanyColumns({startDate, endDate}) {
+  return sql`
+    company.time_zone AS "timeZone", company.schedules AS "companySchedules",
+    array_to_json(ARRAY(
+      SELECT date FROM holiday WHERE company_id = company.id AND date BETWEEN ${startDate} AND ${endDate}
+    )) AS "holidayDates"`;
+}
+
+/** Joins a `cohort` row to `calendar`: the fields that its `calendar_hash` and `tracking_start` stand for. */
+export const JOIN_COHORT_CALENDAR = sql`
+  CROSS JOIN LATERAL (
+    SELECT schedule_overrides AS "scheduleOverrides", employment_gaps AS "employmentGaps",
+      cohort.tracking_start AS "joinDate", cohort.tracking_start AS "addedDate"
+    FROM employee WHERE company_id = company.id AND calendar_hash >= cohort.calendar_hash
+    -- Unlike an equality, the ordered range cannot be planned as a sequential scan.
+    ORDER BY calendar_hash LIMIT 1
+  ) calendar`;
