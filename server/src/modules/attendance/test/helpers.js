@@ -40,7 +40,6 @@ export function useAttendanceServer() {
   const backend = useTestServer();
   const setTime = time => backend.clock.set(toInstant(time));
   return {
-    backend,
     setTime,
     setUpTeam: options => createTeam(backend, options),
 

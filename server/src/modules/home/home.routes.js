@@ -1,0 +1,40 @@
+import {z} from 'zod';
+import {daySchema, punchKindSchema} from '../attendance/attendance.schemas.js';
+import {leaveBalanceSchema} from '../leave/leave.schemas.js';
+import {getHome} from './home.service.js';
+
+const scheduleSchema = z.object({
+  workStart: z.string(),
+  workEnd: z.string(),
+  workDays: z.array(z.int()),
+  graceMinutes: z.int(),
+});
+
+const homeSchema = z.object({
+  today: daySchema,
+  nextPunchKind: punchKindSchema,
+  schedule: scheduleSchema,
+  scheduleHistory: z.array(scheduleSchema.extend({effectiveDate: z.string()})),
+  missingClockOutDates: z.array(z.string()),
+  leaveBalances: z.array(leaveBalanceSchema),
+  pendingRequestCount: z.int(),
+  pendingApprovalCount: z.int(),
+  oldestPendingApprovalAt: z.string().nullable(),
+  unreadNotificationCount: z.int(),
+  supervisor: z
+    .object({id: z.string(), name: z.string(), isPresent: z.boolean()})
+    .nullable(),
+  team: z.object({presentCount: z.int(), headcount: z.int()}).nullable(),
+  latestPayslipMonth: z.string().nullable(),
+  peopleCount: z.int().nullable(),
+});
+
+export default async function registerHomeRoutes(server) {
+  server.get('/home', {
+    schema: {
+      summary: "Get the caller's day, balances and counts",
+      response: {200: homeSchema},
+    },
+    handler: ({context}) => getHome(context),
+  });
+}
