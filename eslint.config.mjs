@@ -89,7 +89,11 @@ export default [
   {
     files: ['index.js', 'src/**/*.js', 'dev/{browser,adapters}/**/*.js'],
     languageOptions: {
-      globals: {...globals['shared-node-browser'], __DEV__: 'readonly'},
+      globals: {
+        ...globals['shared-node-browser'],
+        __DEV__: 'readonly',
+        FileReader: 'readonly',
+      },
     },
     plugins: {'react-hooks': reactHooks},
     rules: {

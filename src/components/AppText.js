@@ -1,0 +1,28 @@
+import {Text} from 'react-native';
+import {useTheme} from 'styled-components/native';
+
+const DEFAULT_COLORS = {
+  label: 'secondary',
+  detail: 'secondary',
+  caption: 'tertiary',
+};
+
+/** `variant` is a typography token; `color` is a colour token or a tone. */
+export function AppText({variant = 'body', color, align, style, ...textProps}) {
+  const {typography, colors, tones} = useTheme();
+  const colorName = color ?? DEFAULT_COLORS[variant] ?? 'text';
+  return (
+    <Text
+      {...textProps}
+      style={[
+        typography[variant],
+        {
+          color: colors[colorName] ?? tones[colorName].text,
+          textAlign: align,
+          flexShrink: 1,
+        },
+        style,
+      ]}
+    />
+  );
+}

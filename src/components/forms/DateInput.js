@@ -1,0 +1,34 @@
+import {formatDate, formatDateNear} from '@tallyday/domain/format';
+import {MAX_YEAR, MIN_YEAR} from '@tallyday/domain/validation';
+import {useCompanyClock} from '../../hooks/useCompanyClock';
+import {useFormField} from '../../hooks/useFormField';
+import {DateTimeButton} from './DateTimeButton';
+
+function describeDate(date, today) {
+  return date === today
+    ? `Today, ${formatDate(date, 'd MMM')}`
+    : formatDateNear(date, today);
+}
+
+/** The `YYYY-MM-DD` field `name` of `form`. */
+export function DateInput({
+  form,
+  name,
+  minimum = `${MIN_YEAR}-01-01`,
+  maximum = `${MAX_YEAR}-12-31`,
+  ...buttonProps
+}) {
+  const field = useFormField(form, name);
+  const {today} = useCompanyClock();
+  return (
+    <DateTimeButton
+      {...buttonProps}
+      mode="date"
+      field={field}
+      initialValue={today}
+      minimum={minimum}
+      maximum={maximum}
+      text={field.value && describeDate(field.value, today)}
+    />
+  );
+}

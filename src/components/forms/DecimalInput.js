@@ -1,0 +1,13 @@
+import {FormInput} from './FormInput';
+
+/** Holds the text as typed; `parseFormValues` reads it with either separator. */
+export function DecimalInput(props) {
+  return (
+    <FormInput
+      inputMode="decimal"
+      autoComplete="off"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}

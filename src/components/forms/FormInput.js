@@ -1,0 +1,59 @@
+import {useState} from 'react';
+import styled from 'styled-components/native';
+import {useFormField} from '../../hooks/useFormField';
+import {AppText} from '../AppText';
+import {FieldFrame} from './FieldFrame';
+import {InputBox, InputText} from './InputBox';
+
+const MULTILINE_STYLE = {minHeight: 88, textAlignVertical: 'top'};
+
+const Unit = styled(AppText)`
+  flex-shrink: 0;
+  padding-right: 14px;
+`;
+
+/** The text field `name` of `form`. Other props go to the TextInput. */
+export function FormInput({
+  form,
+  name,
+  label,
+  hint,
+  action,
+  unit,
+  trailing,
+  isStretched,
+  ...inputProps
+}) {
+  const {value, setValue, error, inputRef, isReadOnly} = useFormField(
+    form,
+    name,
+  );
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <FieldFrame
+      label={label}
+      hint={hint}
+      error={error}
+      action={!isReadOnly && action}
+      isStretched={isStretched}>
+      <InputBox
+        $hasError={Boolean(error)}
+        $isFocused={isFocused}
+        $isReadOnly={form.isReadOnly}>
+        <InputText
+          ref={inputRef}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          value={value}
+          onChangeText={setValue}
+          readOnly={isReadOnly}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={inputProps.multiline && MULTILINE_STYLE}
+          {...inputProps}
+        />
+        {unit ? <Unit variant="detail">{unit}</Unit> : trailing}
+      </InputBox>
+    </FieldFrame>
+  );
+}

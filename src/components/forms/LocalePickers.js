@@ -1,0 +1,49 @@
+import {useMemo} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useCachedQuery} from '../../hooks/useCachedQuery';
+import {accountEndpoints} from '../../services/account.service';
+import {formatTimeZone} from '../../utils/text';
+import {OptionPicker} from './OptionPicker';
+
+/** The `currency` and `timeZone` fields of `form`. */
+export function LocalePickers({form, currencyHint}) {
+  const query = useCachedQuery(accountEndpoints.getLocaleOptions);
+  const [currency, timeZone] = useWatch({
+    control: form.control,
+    name: ['currency', 'timeZone'],
+  });
+  const {currencyOptions, timeZoneOptions} = useMemo(() => {
+    const {currencies = [], timeZones = []} = query.data ?? {};
+    return {
+      currencyOptions: currencies.map(({code, name}) => ({
+        value: code,
+        label: `${name} (${code})`,
+      })),
+      timeZoneOptions: timeZones.map(value => ({
+        value,
+        label: formatTimeZone(value),
+      })),
+    };
+  }, [query.data]);
+  return (
+    <>
+      <OptionPicker
+        form={form}
+        name="currency"
+        label="Currency"
+        hint={currencyHint}
+        options={currencyOptions}
+        valueText={currency}
+        query={query}
+      />
+      <OptionPicker
+        form={form}
+        name="timeZone"
+        label="Time zone"
+        options={timeZoneOptions}
+        valueText={formatTimeZone(timeZone)}
+        query={query}
+      />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import styled from 'styled-components/native';
+import {useFormField} from '../../hooks/useFormField';
+import {ListRow} from '../ListRow';
+
+// Drawn, not a Switch, so that the whole row is the one touch target.
+const Track = styled.View`
+  align-items: ${({$isOn}) => ($isOn ? 'flex-end' : 'flex-start')};
+  width: 46px;
+  padding: 2px;
+  border-radius: 14px;
+  background-color: ${({theme, $isOn}) => ($isOn ? theme.colors.button : theme.tones.neutral.dot)};
+`;
+
+const Thumb = styled.View`
+  width: 24px;
+  height: 24px;
+  border-radius: 12px;
+  background-color: ${({theme}) => theme.colors.onButton};
+`;
+
+/** The boolean field `name` of `form`, as a row of a `ListSection`. */
+export function SwitchRow({form, name, label, hint, onChange}) {
+  const {value, setValue, error, isReadOnly} = useFormField(form, name);
+  return (
+    <ListRow
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      disabled={isReadOnly}
+      title={label}
+      titleColor={error && 'danger'}
+      subtitle={error ?? hint}
+      hasChevron={false}
+      trailing={
+        <Track $isOn={value}>
+          <Thumb />
+        </Track>
+      }
+      onPress={() => {
+        setValue(!value);
+        onChange?.(!value);
+      }}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import {useNavigation} from '@react-navigation/native';
+import {
+  formatCount,
+  formatDateNear,
+  getInstantDate,
+} from '@tallyday/domain/format';
+import {useSelector} from 'react-redux';
+import {useCompanyClock} from '../../hooks/useCompanyClock';
+import {selectOutboxEntries} from '../../store/outbox/outboxSlice';
+import {ListRow} from '../ListRow';
+import {ListSection} from '../ListSection';
+
+const OUTBOX_ROWS = [
+  {
+    status: 'refused',
+    icon: 'alert-circle',
+    tone: 'danger',
+    suffix: 'not sent',
+    subtitle: 'See why',
+  },
+  {
+    status: 'waiting',
+    icon: 'upload-cloud',
+    tone: 'neutral',
+    suffix: 'in your outbox',
+    subtitle: 'Saved on this phone until sent',
+  },
+];
+
+export function AttentionSection({home}) {
+  const navigation = useNavigation();
+  const {today} = useCompanyClock();
+  const outboxEntries = useSelector(selectOutboxEntries);
+  const oldestDate =
+    home?.pendingApprovalCount > 0 &&
+    getInstantDate(home.oldestPendingApprovalAt);
+  return (
+    <ListSection title="Needs your attention">
+      {OUTBOX_ROWS.map(({status, icon, tone, suffix, subtitle}) => {
+        const entryCount = outboxEntries.filter(
+          entry => entry.status === status,
+        ).length;
+        return (
+          entryCount > 0 && (
+            <ListRow
+              key={status}
+              icon={icon}
+              iconTone={tone}
+              title={`${formatCount(entryCount, 'item')} ${suffix}`}
+              subtitle={subtitle}
+              onPress={() => navigation.navigate('Outbox')}
+            />
+          )
+        );
+      })}
+      {oldestDate && (
+        <ListRow
+          icon="check-square"
+          iconTone="warning"
+          title={`${formatCount(home.pendingApprovalCount, 'request')} to approve`}
+          subtitle={`Oldest from ${oldestDate === today ? 'today' : formatDateNear(oldestDate, today)}`}
+          onPress={() => navigation.navigate('Approvals')}
+        />
+      )}
+      {home?.missingClockOutDates.map(date => (
+        <ListRow
+          key={date}
+          icon="log-out"
+          iconTone="warning"
+          title="Missing clock-out"
+          subtitle={formatDateNear(date, today)}
+          onPress={() => navigation.navigate('AttendanceHistory', {date})}
+        />
+      ))}
+    </ListSection>
+  );
+}

@@ -1,0 +1,120 @@
+import {useNavigation} from '@react-navigation/native';
+import {formatDate, formatMoney} from '@tallyday/domain/format';
+import {useState} from 'react';
+import {useWindowDimensions} from 'react-native';
+import styled from 'styled-components/native';
+import {useProfile} from '../../hooks/useProfile';
+import {hasTeam} from '../../utils/roles';
+import {AppText} from '../AppText';
+import {IconTile} from '../IconTile';
+import {PressTarget} from '../PressTarget';
+import {RequestTypeSheet} from '../requests/RequestTypeSheet';
+import {Stack} from '../Stack';
+
+// Narrower than this, at the current font scale, three titles do not fit a row.
+const MIN_THREE_COLUMN_WIDTH = 350;
+
+const Tile = styled(PressTarget)`
+  flex: 1 1 ${({$isCompact}) => ($isCompact ? 40 : 28)}%;
+  gap: ${({theme}) => theme.spacing.sm}px;
+  padding: ${({theme}) => theme.spacing.md}px;
+  padding-right: ${({theme}) => theme.spacing.xs}px;
+  border: 1px solid ${({theme}) => theme.colors.border};
+  border-radius: ${({theme}) => theme.radii.lg}px;
+  background-color: ${({theme}) => theme.colors.surface};
+`;
+
+/** Until `home` loads, each tile describes its screen instead of giving a count. */
+function listTiles({employee, company, settings}, home) {
+  const roleTiles = hasTeam(employee)
+    ? [
+        {
+          title: 'Approvals',
+          icon: 'check-square',
+          routeName: 'Approvals',
+          detail: home ? `${home.pendingApprovalCount} waiting` : 'Your queue',
+        },
+        {
+          title: 'Team',
+          icon: 'users',
+          routeName: 'Team',
+          detail: home?.team
+            ? `${home.team.presentCount} of ${home.team.headcount} in`
+            : 'Today',
+        },
+        {
+          title: 'Dashboard',
+          icon: 'bar-chart-2',
+          routeName: 'Dashboard',
+          detail: 'Live',
+        },
+      ]
+    : [
+        {title: 'New request', icon: 'plus', detail: 'Any type'},
+        {
+          title: 'Attendance',
+          icon: 'calendar',
+          routeName: 'AttendanceHistory',
+          detail: 'This month',
+        },
+        {
+          title: 'Mileage log',
+          icon: 'map',
+          routeName: 'MileageLog',
+          detail: 'Your trips',
+        },
+      ];
+  return [
+    {
+      title: 'Log a trip',
+      icon: 'navigation',
+      routeName: 'MileageForm',
+      detail:
+        settings.mileageRate === null
+          ? 'No rate yet'
+          : `${formatMoney(settings.mileageRate, company)} / km`,
+    },
+    {
+      title: 'Requests',
+      icon: 'file-text',
+      routeName: 'MyRequests',
+      detail: home ? `${home.pendingRequestCount} pending` : 'All of yours',
+    },
+    ...roleTiles,
+    {
+      title: 'Payslips',
+      icon: 'credit-card',
+      routeName: 'Payslips',
+      detail: home?.latestPayslipMonth
+        ? `${formatDate(`${home.latestPayslipMonth}-01`, 'MMM')} is ready`
+        : 'By month',
+    },
+  ];
+}
+
+export function HomeTiles({home}) {
+  const navigation = useNavigation();
+  const {width, fontScale} = useWindowDimensions();
+  const [isChoosingType, setIsChoosingType] = useState(false);
+  return (
+    <Stack isRow isWrapping gap="sm" align="stretch">
+      {listTiles(useProfile(), home).map(({title, icon, detail, routeName}) => (
+        <Tile
+          key={title}
+          onPress={() =>
+            routeName ? navigation.navigate(routeName) : setIsChoosingType(true)
+          }
+          $isCompact={width / fontScale < MIN_THREE_COLUMN_WIDTH}>
+          <IconTile icon={icon} tone="accent" />
+          <Stack>
+            <AppText variant="strong">{title}</AppText>
+            <AppText variant="caption">{detail}</AppText>
+          </Stack>
+        </Tile>
+      ))}
+      {isChoosingType && (
+        <RequestTypeSheet onClose={() => setIsChoosingType(false)} />
+      )}
+    </Stack>
+  );
+}
