@@ -1,0 +1,66 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useSelector} from 'react-redux';
+import {useTheme} from 'styled-components/native';
+import {useCachedQuery} from '../hooks/useCachedQuery';
+import {ProfileContext} from '../hooks/useProfile';
+import {LaunchScreen} from '../screens/auth/LaunchScreen';
+import {accountEndpoints} from '../services/account.service';
+import {selectAuth} from '../store/authSlice';
+import {hasTeam, isAdministrator} from '../utils/roles';
+import {adminRoutes} from './adminRoutes';
+import {attendanceRoutes} from './attendanceRoutes';
+import {authRoutes} from './authRoutes';
+import {employeeRoutes} from './employeeRoutes';
+import {payRoutes} from './payRoutes';
+import {supervisorRoutes} from './supervisorRoutes';
+
+const RootStack = createNativeStackNavigator();
+
+function getRoutes(employee) {
+  return employee
+    ? {
+        ...employeeRoutes,
+        ...attendanceRoutes.employee,
+        ...payRoutes.employee,
+        ...(hasTeam(employee) && {
+          ...supervisorRoutes,
+          ...attendanceRoutes.supervisor,
+        }),
+        ...(isAdministrator(employee) && {...adminRoutes, ...payRoutes.admin}),
+      }
+    : authRoutes;
+}
+
+export function RootNavigator() {
+  const {colors, isDark} = useTheme();
+  const {isRestored, employeeId} = useSelector(selectAuth);
+  const profileQuery = useCachedQuery(accountEndpoints.getProfile, undefined, {
+    skip: !employeeId,
+  });
+  const profile = employeeId ? profileQuery.data : null;
+  if (!isRestored || profile === undefined) {
+    return <LaunchScreen profileQuery={profileQuery} />;
+  }
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: {...DefaultTheme.colors, background: colors.background},
+  };
+  // The key unmounts every signed-in screen in the render that removes the profile.
+  return (
+    <ProfileContext key={employeeId} value={profile}>
+      <NavigationContainer
+        theme={navigationTheme}
+        documentTitle={{enabled: false}}>
+        <RootStack.Navigator screenOptions={{headerShown: false}}>
+          {Object.entries(getRoutes(profile?.employee)).map(
+            ([name, component]) => (
+              <RootStack.Screen key={name} name={name} component={component} />
+            ),
+          )}
+        </RootStack.Navigator>
+      </NavigationContainer>
+    </ProfileContext>
+  );
+}

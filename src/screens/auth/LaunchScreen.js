@@ -1,0 +1,20 @@
+import {AuthLayout} from '../../components/auth/AuthLayout';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {TextAction} from '../../components/TextAction';
+import {APP_NAME, APP_TAGLINE} from '../../config/constants';
+import {useServices} from '../../hooks/useServices';
+
+/** Shows while the session is restored and, after a first sign-in, the profile loads. */
+export function LaunchScreen({profileQuery}) {
+  const {httpClient} = useServices();
+  return (
+    <AuthLayout title={APP_NAME} subtitle={APP_TAGLINE}>
+      <QueryBoundary query={profileQuery} hasBanner={false}>
+        {() => null}
+      </QueryBoundary>
+      {profileQuery.error && (
+        <TextAction label="Sign out" onPress={httpClient.endSession} />
+      )}
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,37 @@
+import {forgotPasswordSchema} from '@tallyday/domain/account';
+import {ActionButton} from '../../components/ActionButton';
+import {AuthLayout} from '../../components/auth/AuthLayout';
+import {EmailInput} from '../../components/forms/EmailInput';
+import {useValidatedForm} from '../../hooks/useValidatedForm';
+import {accountEndpoints} from '../../services/account.service';
+import {parseFormValues} from '../../utils/formValues';
+
+export function PasswordResetScreen({navigation, route}) {
+  const [requestPasswordReset] =
+    accountEndpoints.requestPasswordReset.useMutation();
+  const form = useValidatedForm({
+    defaultValues: {email: route.params?.email ?? ''},
+    parseValues: values => parseFormValues(forgotPasswordSchema, values),
+    async onSubmit(input) {
+      await requestPasswordReset(input).unwrap();
+      navigation.replace('SetPassword', input);
+    },
+  });
+  return (
+    <AuthLayout
+      title="Forgot your password?"
+      subtitle="We will e-mail you a code to set a new one."
+      links={['SetPassword', 'SignIn']}>
+      <EmailInput
+        form={form}
+        enterKeyHint="send"
+        onSubmitEditing={() => form.submit()}
+      />
+      <ActionButton
+        label="Send code"
+        isBusy={form.isSubmitting}
+        onPress={form.submit}
+      />
+    </AuthLayout>
+  );
+}

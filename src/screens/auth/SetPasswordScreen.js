@@ -1,0 +1,48 @@
+import {setPasswordSchema} from '@tallyday/domain/account';
+import {ActionButton} from '../../components/ActionButton';
+import {AuthLayout} from '../../components/auth/AuthLayout';
+import {Banner} from '../../components/Banner';
+import {FormInput} from '../../components/forms/FormInput';
+import {PasswordInput} from '../../components/forms/PasswordInput';
+import {useValidatedForm} from '../../hooks/useValidatedForm';
+import {accountEndpoints} from '../../services/account.service';
+import {parseFormValues} from '../../utils/formValues';
+
+export function SetPasswordScreen({route}) {
+  const [setPassword] = accountEndpoints.setPassword.useMutation();
+  const form = useValidatedForm({
+    defaultValues: {token: '', password: ''},
+    parseValues: values => parseFormValues(setPasswordSchema, values),
+    onSubmit: input => setPassword(input).unwrap(),
+  });
+  return (
+    <AuthLayout
+      title="Set your password"
+      subtitle="Use the code that we e-mailed you."
+      links={['ForgotPassword', 'SignIn', 'Register']}>
+      {route.params && (
+        <Banner
+          tone="success"
+          icon="mail"
+          title="Check your e-mail"
+          message={`If ${route.params.email} has an account, a code is on its way.`}
+        />
+      )}
+      <FormInput
+        form={form}
+        name="token"
+        label="Code"
+        placeholder="XXXX-XXXX-XXXX-XXXX"
+        autoComplete="one-time-code"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <PasswordInput form={form} label="New password" isNew />
+      <ActionButton
+        label="Set password"
+        isBusy={form.isSubmitting}
+        onPress={form.submit}
+      />
+    </AuthLayout>
+  );
+}

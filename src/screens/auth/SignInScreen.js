@@ -1,0 +1,67 @@
+import {loginSchema} from '@tallyday/domain/account';
+import {ActionButton} from '../../components/ActionButton';
+import {AuthLayout} from '../../components/auth/AuthLayout';
+import {Banner} from '../../components/Banner';
+import {EmailInput} from '../../components/forms/EmailInput';
+import {PasswordInput} from '../../components/forms/PasswordInput';
+import {Stack} from '../../components/Stack';
+import {TextAction} from '../../components/TextAction';
+import {APP_NAME, APP_TAGLINE} from '../../config/constants';
+import {useValidatedForm} from '../../hooks/useValidatedForm';
+import {accountEndpoints} from '../../services/account.service';
+import {parseFormValues} from '../../utils/formValues';
+
+const isRefusal = error => error?.code === 'unauthenticated';
+
+export function SignInScreen({navigation}) {
+  const [signIn, {error: signInError}] = accountEndpoints.signIn.useMutation();
+  const form = useValidatedForm({
+    defaultValues: {email: '', password: ''},
+    parseValues: values => parseFormValues(loginSchema, values),
+    async onSubmit(credentials) {
+      const {error} = await signIn(credentials);
+      if (error) {
+        throw isRefusal(error) ? {fields: {password: error.message}} : error;
+      }
+    },
+  });
+  return (
+    <AuthLayout title={APP_NAME} subtitle={APP_TAGLINE} links={['Register']}>
+      <EmailInput
+        form={form}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <Stack>
+        <PasswordInput form={form} />
+        <Stack align="flex-end">
+          <TextAction
+            label="Forgot password?"
+            onPress={() =>
+              navigation.navigate('ForgotPassword', {
+                email: form.getValues('email'),
+              })
+            }
+          />
+        </Stack>
+        <ActionButton
+          label="Sign in"
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      </Stack>
+      {isRefusal(signInError) && (
+        <Banner
+          tone="accent"
+          title="First time here?"
+          message="Set your password with the code in your invitation e-mail."
+        />
+      )}
+      <ActionButton
+        variant="secondary"
+        label="Invited? Set password"
+        onPress={() => navigation.navigate('SetPassword')}
+      />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,78 @@
+import {
+  formatCount,
+  formatDateWithYear,
+  formatMoney,
+} from '@tallyday/domain/format';
+import {applyScheduleOverride} from '@tallyday/domain/schedule';
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import {ActionButton} from '../../components/ActionButton';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {FactRow} from '../../components/FactRow';
+import {ListSection} from '../../components/ListSection';
+import {PersonHeading} from '../../components/PersonHeading';
+import {ScreenLayout} from '../../components/ScreenLayout';
+import {useAction} from '../../hooks/useAction';
+import {useRefreshedProfile} from '../../hooks/useProfile';
+import {useServices} from '../../hooks/useServices';
+import {selectOutboxEntries} from '../../store/outbox/outboxSlice';
+import {describeRole} from '../../utils/roles';
+import {formatSchedule} from '../../utils/schedule';
+import {formatTimeZone} from '../../utils/text';
+
+export function AccountScreen() {
+  const {employee, company} = useRefreshedProfile();
+  const {httpClient} = useServices();
+  const [signOut] = useAction(httpClient.endSession);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const waitingCount = useSelector(selectOutboxEntries).filter(
+    entry => entry.status === 'waiting',
+  ).length;
+  return (
+    <ScreenLayout
+      title="Account"
+      footer={
+        <ActionButton
+          variant="danger"
+          icon="log-out"
+          label="Sign out"
+          onPress={waitingCount > 0 ? () => setIsConfirming(true) : signOut}
+        />
+      }>
+      <PersonHeading name={employee.name} subtitle={employee.email} />
+      <ListSection title="Work">
+        <FactRow label="Company" value={company.name} />
+        <FactRow label="Role" value={describeRole(employee)} />
+        <FactRow label="Supervisor" value={employee.supervisorName ?? 'None'} />
+        <FactRow label="Joined" value={formatDateWithYear(employee.joinDate)} />
+        <FactRow
+          label="Hours"
+          value={formatSchedule(applyScheduleOverride(company, employee))}
+        />
+        <FactRow label="Time zone" value={formatTimeZone(company.timeZone)} />
+      </ListSection>
+      <ListSection
+        title="Monthly pay"
+        footnote="Only you and HR can see your pay. Ask HR to change any detail.">
+        <FactRow
+          label="Base salary"
+          value={formatMoney(employee.baseSalary, company)}
+        />
+        <FactRow
+          label="Allowances"
+          value={formatMoney(employee.monthlyAllowances, company)}
+        />
+      </ListSection>
+      {isConfirming && (
+        <ConfirmSheet
+          isDestructive
+          title={`${formatCount(waitingCount, 'item')} not sent yet`}
+          message="Unsent punches and requests stay on this phone until you sign in here again. A punch must be sent within 24 hours."
+          confirmLabel="Sign out"
+          onConfirm={signOut}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,77 @@
+import {TodayCard} from '../../components/attendance/TodayCard';
+import {AttentionSection} from '../../components/home/AttentionSection';
+import {Greeting} from '../../components/home/Greeting';
+import {HomeHeader} from '../../components/home/HomeHeader';
+import {HomeTiles} from '../../components/home/HomeTiles';
+import {SetupChecklist} from '../../components/home/SetupChecklist';
+import {InitialsAvatar} from '../../components/InitialsAvatar';
+import {LeaveBalancePanel} from '../../components/LeaveBalancePanel';
+import {ListRow} from '../../components/ListRow';
+import {ListSection} from '../../components/ListSection';
+import {ScreenLayout} from '../../components/ScreenLayout';
+import {useCachedQuery} from '../../hooks/useCachedQuery';
+import {useRefreshedProfile} from '../../hooks/useProfile';
+import {accountEndpoints} from '../../services/account.service';
+import {isAdministrator} from '../../utils/roles';
+
+export function HomeScreen({navigation}) {
+  const {employee} = useRefreshedProfile();
+  const homeQuery = useCachedQuery(accountEndpoints.getHome);
+  const home = homeQuery.data;
+  return (
+    <ScreenLayout
+      header={<HomeHeader unreadCount={home?.unreadNotificationCount} />}
+      onRefresh={homeQuery.refetch}>
+      <Greeting />
+      <TodayCard homeQuery={homeQuery} />
+      <AttentionSection home={home} />
+      {home && isAdministrator(employee) && <SetupChecklist home={home} />}
+      <HomeTiles home={home} />
+      {home && (
+        <LeaveBalancePanel
+          balances={home.leaveBalances}
+          action={{
+            label: 'Apply',
+            onPress: () => navigation.navigate('LeaveForm'),
+          }}
+        />
+      )}
+      {home?.supervisor && (
+        <ListSection>
+          <ListRow
+            leading={<InitialsAvatar name={home.supervisor.name} />}
+            title={home.supervisor.name}
+            subtitle="Your supervisor"
+            status={
+              home.supervisor.isPresent
+                ? {label: 'In', tone: 'success'}
+                : {label: 'Not in'}
+            }
+          />
+        </ListSection>
+      )}
+      {isAdministrator(employee) && (
+        <ListSection title="Admin">
+          <ListRow
+            icon="users"
+            title="People"
+            subtitle="Staff, supervisors and salaries"
+            onPress={() => navigation.navigate('People')}
+          />
+          <ListRow
+            icon="layers"
+            title="Pay run"
+            subtitle="Calculate and lock a month"
+            onPress={() => navigation.navigate('PayRun')}
+          />
+          <ListRow
+            icon="settings"
+            title="Settings"
+            subtitle="Hours, sites, rates and leave"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </ListSection>
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,101 @@
+import {formatInstantTime, getInstantDate} from '@tallyday/domain/format';
+import {AppText} from '../../components/AppText';
+import {EmptyPlaceholder} from '../../components/EmptyPlaceholder';
+import {ListRow} from '../../components/ListRow';
+import {PagedList} from '../../components/PagedList';
+import {ScreenLayout} from '../../components/ScreenLayout';
+import {Stack} from '../../components/Stack';
+import {StatusLabel} from '../../components/StatusLabel';
+import {TextAction} from '../../components/TextAction';
+import {useAction} from '../../hooks/useAction';
+import {useCachedList} from '../../hooks/useCachedQuery';
+import {useCompanyClock} from '../../hooks/useCompanyClock';
+import {notificationEndpoints} from '../../services/notifications.service';
+import {formatRelativeDate} from '../../utils/relativeDate';
+
+const getRequestRoute = ({refId}) => ['RequestDetail', {id: refId}];
+
+const KINDS = {
+  request_submitted: {
+    icon: 'check-square',
+    tone: 'warning',
+    getRoute: getRequestRoute,
+  },
+  request_approved: {icon: 'check', tone: 'success', getRoute: getRequestRoute},
+  request_rejected: {icon: 'x', tone: 'danger', getRoute: getRequestRoute},
+  punch_corrected: {
+    icon: 'clock',
+    tone: 'accent',
+    getRoute: ({refDate}) => ['AttendanceHistory', {date: refDate}],
+  },
+  payslip_published: {
+    icon: 'credit-card',
+    tone: 'info',
+    getRoute: ({refId}) => ['Payslip', {id: refId}],
+  },
+};
+
+export function InboxScreen({navigation}) {
+  const {today} = useCompanyClock();
+  const list = useCachedList(notificationEndpoints.listNotifications);
+  const [markRead] = notificationEndpoints.markNotificationsRead.useMutation();
+  const [markAllRead, isMarking] = useAction(() => markRead().unwrap());
+
+  function renderNotification(notification) {
+    const {icon, tone, getRoute} = KINDS[notification.kind];
+    return (
+      <ListRow
+        icon={icon}
+        iconTone={tone}
+        title={notification.title}
+        subtitle={notification.body}
+        hasChevron={false}
+        trailing={
+          <Stack align="flex-end" gap="xs">
+            <AppText variant="detail">
+              {formatInstantTime(notification.createdAt)}
+            </AppText>
+            {!notification.read && <StatusLabel label="New" tone="accent" />}
+          </Stack>
+        }
+        onPress={() => {
+          if (!notification.read) {
+            markRead([notification.id]);
+          }
+          navigation.navigate(...getRoute(notification));
+        }}
+      />
+    );
+  }
+
+  return (
+    <ScreenLayout
+      title="Notifications"
+      isScrollable={false}
+      headerAction={
+        list.items.some(({read}) => !read) && (
+          <TextAction
+            variant="status"
+            label="Mark all read"
+            isDisabled={isMarking}
+            onPress={markAllRead}
+          />
+        )
+      }>
+      <PagedList
+        list={list}
+        renderItem={renderNotification}
+        getGroupTitle={({createdAt}) =>
+          formatRelativeDate(getInstantDate(createdAt), today)
+        }
+        emptyState={
+          <EmptyPlaceholder
+            icon="bell"
+            title="No notifications yet"
+            message="Decisions on your requests and new payslips show here."
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}

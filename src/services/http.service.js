@@ -1,0 +1,167 @@
+import axios from 'axios';
+import {REQUEST_TIMEOUT_MS} from '../config/constants';
+
+/**
+ * A failed call. `body` is `{code, message, statusCode?, fields?}`: the API's error,
+ * or one of the codes below when no answer came from the API.
+ */
+export class HttpError extends Error {
+  constructor(body) {
+    super(body.message);
+    this.body = body;
+  }
+}
+
+const TIMEOUT = {
+  code: 'timeout',
+  message: 'The server took too long to answer.',
+};
+const NETWORK_FAILURE = {
+  code: 'network_failure',
+  message: 'Tallyday cannot be reached. This needs a connection.',
+};
+const UNEXPECTED_RESPONSE = {
+  code: 'unexpected_response',
+  message: 'Tallyday is not answering properly. Try again shortly.',
+};
+const SESSION_ENDED = {code: 'session_ended', message: 'Sign in to continue.'};
+
+function describeFailure({code, response}) {
+  if (!response) {
+    return code === 'ETIMEDOUT' ? TIMEOUT : NETWORK_FAILURE;
+  }
+  const body = response.data?.code ? response.data : UNEXPECTED_RESPONSE;
+  return {...body, statusCode: response.status};
+}
+
+/**
+ * Creates the app's HTTP client, which owns the tokens. `onSessionChange` gets
+ * the signed-in employee's id, or null.
+ */
+export function createHttpClient({apiUrl, tokenStorage, onSessionChange}) {
+  const axiosClient = axios.create({
+    baseURL: apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: {clarifyTimeoutError: true},
+  });
+  // Replaced on every sign-in and sign-out, so identity tells sessions apart.
+  let session = null;
+
+  function setSession(tokens) {
+    session = tokens && {tokens, pendingRefresh: null};
+    onSessionChange(tokens?.employeeId ?? null);
+  }
+
+  async function send(config) {
+    const response = await axiosClient.request(config).catch(error => {
+      throw new HttpError(describeFailure(error));
+    });
+    // axios leaves text that is not JSON unparsed: a Wi-Fi sign-in page, say.
+    if (
+      typeof response.data === 'string' &&
+      response.status === 200 &&
+      !config.responseType
+    ) {
+      throw new HttpError(UNEXPECTED_RESPONSE);
+    }
+    return response;
+  }
+
+  function assertCurrent(callSession) {
+    if (!callSession || callSession !== session) {
+      throw new HttpError(SESSION_ENDED);
+    }
+  }
+
+  async function clearSession() {
+    setSession(null);
+    await tokenStorage.clearTokens();
+  }
+
+  async function refreshTokens(callSession) {
+    const {employeeId, refreshToken} = callSession.tokens;
+    try {
+      const {data} = await send({
+        method: 'POST',
+        url: '/auth/refresh',
+        data: {refreshToken},
+      });
+      assertCurrent(callSession);
+      const tokens = {
+        employeeId,
+        accessToken: data.accessToken,
+        refreshToken: data.refreshToken,
+      };
+      await tokenStorage.saveTokens(tokens);
+      callSession.tokens = tokens;
+    } catch (error) {
+      if (error.body?.code === 'unauthenticated' && callSession === session) {
+        await clearSession();
+      }
+      throw error;
+    } finally {
+      callSession.pendingRefresh = null;
+    }
+  }
+
+  async function sendInSession(callSession, config) {
+    assertCurrent(callSession);
+    const response = await send({
+      ...config,
+      headers: {
+        ...config.headers,
+        Authorization: `Bearer ${callSession.tokens.accessToken}`,
+      },
+    });
+    assertCurrent(callSession);
+    return response;
+  }
+
+  return {
+    /**
+     * Sends an axios `config`. After a 401 it refreshes the tokens, once for all
+     * concurrent calls, and retries once. With `employeeId`, the call fails
+     * unless that employee is signed in. `isPublic` sends no token.
+     */
+    async sendRequest({isPublic, employeeId, ...config}) {
+      if (isPublic) {
+        return send(config);
+      }
+      const isOtherEmployee =
+        employeeId && employeeId !== session?.tokens.employeeId;
+      const callSession = isOtherEmployee ? null : session;
+      const sentTokens = callSession?.tokens;
+      try {
+        return await sendInSession(callSession, config);
+      } catch (error) {
+        if (error.body?.statusCode !== 401) {
+          throw error;
+        }
+      }
+      assertCurrent(callSession);
+      if (callSession.tokens === sentTokens) {
+        await (callSession.pendingRefresh ??= refreshTokens(callSession));
+      }
+      return sendInSession(callSession, config);
+    },
+
+    async restoreSession() {
+      setSession(await tokenStorage.loadTokens());
+    },
+
+    async startSession({accessToken, refreshToken, employee}) {
+      const tokens = {employeeId: employee.id, accessToken, refreshToken};
+      await tokenStorage.saveTokens(tokens);
+      setSession(tokens);
+    },
+
+    /** Signs out on this phone even when the server cannot be told. */
+    async endSession() {
+      const {refreshToken} = session.tokens;
+      await clearSession();
+      send({method: 'POST', url: '/auth/logout', data: {refreshToken}}).catch(
+        () => {},
+      );
+    },
+  };
+}

@@ -1,0 +1,88 @@
+import {combineSlices, configureStore} from '@reduxjs/toolkit';
+import {persistReducer, persistStore} from 'redux-persist';
+import {api} from '../services/api';
+import {createHttpClient} from '../services/http.service';
+import {showErrorToast} from '../utils/toast';
+import {authSlice, setEmployeeId} from './authSlice';
+import {networkSlice} from './networkSlice';
+import {createOutbox} from './outbox/createOutbox';
+import {
+  outboxSlice,
+  setOutboxEntries,
+  setUploadProgress,
+} from './outbox/outboxSlice';
+import {preferencesSlice} from './preferencesSlice';
+import {snapshotsSlice} from './snapshotsSlice';
+
+// Raise it when a response changes shape: older snapshots are then discarded.
+const SNAPSHOT_VERSION = 1;
+
+/** Creates the Redux store, the HTTP client and the outbox, and restores the session. */
+export function createStore({platform, apiUrl}) {
+  const {tokenStorage, keyValueStorage, fileStorage} = platform;
+
+  const httpClient = createHttpClient({
+    apiUrl,
+    tokenStorage,
+    onSessionChange(employeeId) {
+      store.dispatch(setEmployeeId(employeeId));
+      outbox.setEmployeeId(employeeId);
+      if (!employeeId) {
+        store.dispatch(api.util.resetApiState());
+      }
+    },
+  });
+
+  const outbox = createOutbox({
+    keyValueStorage,
+    fileStorage,
+    httpClient,
+    listener: {
+      onEntriesChange: entries => store.dispatch(setOutboxEntries(entries)),
+      onUploadProgress: progress => store.dispatch(setUploadProgress(progress)),
+      onEntrySent: ({kind}) =>
+        store.dispatch(
+          api.util.invalidateTags([
+            kind === 'punch' ? 'Attendance' : 'Request',
+          ]),
+        ),
+      onPhotoDropped: () =>
+        showErrorToast({
+          message:
+            'The photo could not be used. Your punch is sent without it.',
+        }),
+    },
+  });
+
+  const store = configureStore({
+    reducer: combineSlices(api, authSlice, networkSlice, outboxSlice, {
+      preferences: persistReducer(
+        {key: 'preferences', storage: keyValueStorage, timeout: 0},
+        preferencesSlice.reducer,
+      ),
+      snapshots: persistReducer(
+        {
+          key: 'snapshots',
+          storage: keyValueStorage,
+          version: SNAPSHOT_VERSION,
+          timeout: 0,
+          migrate: async state =>
+            state?._persist.version === SNAPSHOT_VERSION ? state : undefined,
+        },
+        snapshotsSlice.reducer,
+      ),
+    }),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: {httpClient}},
+        // Both checks walk every cached list on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+
+  // The session comes second, so that it can discard another employee's snapshots.
+  persistStore(store, null, httpClient.restoreSession);
+
+  return {store, httpClient, outbox};
+}

@@ -1,0 +1,174 @@
+import {createOutboxStorage} from './outboxStorage';
+import {isRefusal, sendEntry} from './sendEntry';
+
+const FIRST_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+/**
+ * Creates the queue that every punch and request goes through. It sends the
+ * signed-in employee's entries one at a time, in order, and retries until the
+ * server stores or refuses each.
+ *
+ * `listener` has `onEntriesChange(entries)`, `onUploadProgress(progress)`,
+ * `onEntrySent(entry)` and `onPhotoDropped()`.
+ */
+export function createOutbox({
+  keyValueStorage,
+  fileStorage,
+  httpClient,
+  listener,
+}) {
+  let activeEmployeeId = null;
+  let isOnline = true;
+  let lastFlush = Promise.resolve();
+  let retryTimer;
+  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+  const outcomeResolvers = new Map();
+
+  function publishEntries(employeeId, entries) {
+    if (employeeId === activeEmployeeId) {
+      listener.onEntriesChange(entries);
+    }
+  }
+
+  const storage = createOutboxStorage({
+    keyValueStorage,
+    fileStorage,
+    onChange: publishEntries,
+  });
+
+  function resolveOutcome(entryId, outcome) {
+    outcomeResolvers.get(entryId)?.(outcome);
+    outcomeResolvers.delete(entryId);
+  }
+
+  function resolveAllAsWaiting(error) {
+    for (const entryId of [...outcomeResolvers.keys()]) {
+      resolveOutcome(entryId, {status: 'waiting', error});
+    }
+  }
+
+  async function deliverEntry(employeeId, entry) {
+    const saveChanges = changes =>
+      storage.updateEntries(employeeId, entries =>
+        entries.map(stored =>
+          stored.id === entry.id ? {...stored, ...changes} : stored,
+        ),
+      );
+    let outcome;
+    try {
+      const record = await sendEntry(entry, {
+        fileStorage,
+        saveChanges,
+        sendRequest: async config =>
+          (await httpClient.sendRequest({...config, employeeId})).data,
+        reportProgress: progress =>
+          listener.onUploadProgress(
+            progress && {...progress, entryId: entry.id},
+          ),
+        reportDroppedPhoto: listener.onPhotoDropped,
+      });
+      outcome = {status: 'sent', record, sentAt: Date.now(), photos: []};
+    } catch (error) {
+      if (!isRefusal(error)) {
+        throw error;
+      }
+      outcome = {status: 'refused', error: error.body};
+    }
+    await saveChanges(outcome);
+    if (outcome.status === 'sent') {
+      listener.onEntrySent(entry);
+    }
+    resolveOutcome(entry.id, outcome);
+  }
+
+  async function deliverWaitingEntries() {
+    clearTimeout(retryTimer);
+    try {
+      while (activeEmployeeId) {
+        const employeeId = activeEmployeeId;
+        const entries = await storage.readEntries(employeeId);
+        const entry = entries.find(({status}) => status === 'waiting');
+        if (!entry) {
+          return;
+        }
+        await deliverEntry(employeeId, entry);
+        retryDelayMs = FIRST_RETRY_DELAY_MS;
+      }
+    } catch (error) {
+      resolveAllAsWaiting(error);
+      // Retries continue while offline, because the monitor can be wrong.
+      if (activeEmployeeId) {
+        retryTimer = setTimeout(flushEntries, retryDelayMs);
+        retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      }
+    }
+  }
+
+  /** Sends waiting entries now; resolves when none is left or one has failed. */
+  function flushEntries() {
+    lastFlush = lastFlush.then(deliverWaitingEntries);
+    return lastFlush;
+  }
+
+  return {
+    flushEntries,
+
+    /** Switches to the outbox of `employeeId`; null pauses sending. */
+    async setEmployeeId(employeeId) {
+      activeEmployeeId = employeeId;
+      resolveAllAsWaiting();
+      listener.onEntriesChange([]);
+      flushEntries();
+      if (employeeId) {
+        publishEntries(employeeId, await storage.readEntries(employeeId));
+      }
+    },
+
+    setIsOnline(value) {
+      if (value && !isOnline) {
+        retryDelayMs = FIRST_RETRY_DELAY_MS;
+        flushEntries();
+      }
+      isOnline = value;
+    },
+
+    /**
+     * Stores `{id, kind, body, photos?, draftId?}`, then waits for the first
+     * attempt: `{status: 'sent', record}`, `{status: 'refused', error}` or
+     * `{status: 'waiting', error?}`. Rejects if the entry could not be stored.
+     * An `id` can be reused only after a refusal: until then the server may hold
+     * the earlier body.
+     */
+    async submitEntry({photos = [], ...fields}) {
+      const employeeId = activeEmployeeId;
+      const entry = {
+        ...fields,
+        photos: await storage.storePhotos(photos),
+        status: 'waiting',
+      };
+      await storage.updateEntries(employeeId, entries => {
+        if (
+          entries.some(
+            ({id, status}) => id === entry.id && status !== 'refused',
+          )
+        ) {
+          throw new Error(`Outbox entry ${entry.id} is already queued.`);
+        }
+        return [...entries.filter(({id}) => id !== entry.id), entry];
+      });
+      flushEntries();
+      return isOnline && employeeId === activeEmployeeId
+        ? new Promise(resolve => outcomeResolvers.set(entry.id, resolve))
+        : {status: 'waiting'};
+    },
+
+    /** Removes a refused entry. A waiting one stays, as the server may hold it. */
+    discardEntry: entryId =>
+      storage.updateEntries(activeEmployeeId, entries =>
+        entries.filter(
+          ({id, status}) => id !== entryId || status !== 'refused',
+        ),
+      ),
+  };
+}
