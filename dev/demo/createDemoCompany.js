@@ -1,0 +1,123 @@
+import {
+  addDays,
+  addMonths,
+  getIsoWeekday,
+  getMonth,
+  getMonthRange,
+} from '@tallyday/domain/dates';
+import {getZone} from '../../server/src/lib/timeZones.js';
+import {addActivatedPerson, registerCompany} from '../apiClient.js';
+import {
+  CLAIM_CATEGORIES,
+  DEMO_LOGINS,
+  DEMO_PASSWORD,
+  DEMO_TIME_ZONE,
+  EXPENSES,
+  LEAVE_TYPES,
+  REPORTS,
+  SITES,
+  SUPERVISOR,
+} from './demoData.js';
+import {planHistory} from './demoHistory.js';
+import {drawReceipt} from './receiptImage.js';
+
+function findFirstMonday(month) {
+  const {startDate} = getMonthRange(month);
+  return addDays(startDate, (8 - getIsoWeekday(startDate)) % 7);
+}
+
+async function addPeople(backend, hr) {
+  const supervisor = await addActivatedPerson(backend, hr, {
+    ...SUPERVISOR,
+    supervisorId: hr.id,
+  });
+  const people = [
+    {client: hr, approver: hr, tripProbability: 0.1},
+    {client: supervisor, approver: hr, tripProbability: 0.4},
+  ];
+  for (const [index, report] of REPORTS.entries()) {
+    const client = await addActivatedPerson(backend, hr, {
+      ...report,
+      monthlyAllowances: 150,
+      supervisorId: supervisor.id,
+    });
+    people.push({
+      ...report,
+      client,
+      approver: supervisor,
+      tripProbability: index === 0 ? 0.9 : 0.15,
+    });
+  }
+  return people;
+}
+
+async function lockPayRun(hr, month) {
+  const {id, version} = await hr.post('/admin/pay-runs/run', {month});
+  await hr.post(`/admin/pay-runs/${id}/lock`, {version});
+}
+
+/**
+ * Creates the demo company through the API, moving `backend.clock` from the
+ * start of last month to its current time.
+ */
+export async function createDemoCompany(backend) {
+  const {server, clock} = backend;
+  const now = clock.now();
+  const zone = getZone(DEMO_TIME_ZONE);
+  const today = zone.getDate(now);
+  const previousMonth = addMonths(getMonth(today), -1);
+  const {startDate, endDate} = getMonthRange(previousMonth);
+  // The first upload makes the server disable SVG decoding in this process.
+  const receipts = await Promise.all(EXPENSES.map(drawReceipt));
+
+  clock.set(zone.getTimestamp(startDate, '07:00'));
+  const hr = await registerCompany(server, {
+    companyName: 'Selat Logistics',
+    currency: 'MYR',
+    timeZone: DEMO_TIME_ZONE,
+    workStart: '09:00',
+    workEnd: '17:00',
+    name: 'Daniel Lim',
+    email: DEMO_LOGINS.HR,
+    password: DEMO_PASSWORD,
+  });
+  const addEntries = (path, entries) =>
+    Promise.all(entries.map(entry => hr.post(`/admin/${path}`, entry)));
+  await hr.patch('/admin/settings', {
+    mileageRate: 0.6,
+    monthlyWorkDays: 26,
+    monthlyClaimCap: 500,
+  });
+  await hr.patch(`/admin/people/${hr.id}`, {
+    baseSalary: 6500,
+    monthlyAllowances: 500,
+  });
+  await addEntries('sites', SITES);
+  const holidays = await addEntries('holidays', [
+    {date: findFirstMonday(previousMonth), name: "Founders' Day"},
+    {date: addDays(findFirstMonday(getMonth(today)), 7), name: 'Family Day'},
+  ]);
+
+  const events = planHistory({
+    people: await addPeople(backend, hr),
+    leaveTypes: await addEntries('leave-types', LEAVE_TYPES),
+    categories: await addEntries('claim-categories', CLAIM_CATEGORIES),
+    holidayDates: holidays.map(holiday => holiday.date),
+    receipts,
+    startDate,
+    today,
+    zone,
+  });
+  events.push({
+    timestamp: zone.getTimestamp(endDate, '16:00'),
+    run: () => lockPayRun(hr, previousMonth),
+  });
+  const pastEvents = events
+    .filter(event => event.timestamp <= now)
+    .sort((a, b) => a.timestamp - b.timestamp);
+  for (const event of pastEvents) {
+    clock.set(event.timestamp);
+    await event.run();
+  }
+  clock.set(now);
+}

@@ -1,0 +1,22 @@
+import {defineConfig} from '@playwright/test';
+import {findChromium} from '@tallyday/dev/chromium.js';
+
+export default defineConfig({
+  testMatch: '*.spec.js',
+  globalSetup: './support/globalSetup.js',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: {timeout: 15_000},
+  reporter: 'list',
+  use: {
+    launchOptions: {executablePath: findChromium()},
+    actionTimeout: 15_000,
+    viewport: {width: 390, height: 844},
+    locale: 'en-GB',
+    // Differs from the zones of the test companies and of the server process.
+    timezoneId: 'Europe/Berlin',
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,1 @@
+export {buildBrowserApp as default} from '@tallyday/dev/testing/browserApp.js';
