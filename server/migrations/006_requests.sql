@@ -77,8 +77,10 @@ CREATE INDEX request_company_queue_index ON request (company_id, submitted_at, i
 -- filter costs no more than a common one.
 CREATE INDEX request_employee_created_index ON request (employee_id, status, type, created_at, id);
 CREATE INDEX request_employee_date_index ON request (employee_id, status, type, date, id);
-CREATE INDEX request_company_created_index ON request (company_id, status, type, created_at, id);
-CREATE INDEX request_company_date_index ON request (company_id, status, type, date, id);
+CREATE INDEX request_company_created_index ON request (company_id, status, type, created_at, id)
+  WHERE status <> 'draft';
+CREATE INDEX request_company_date_index ON request (company_id, status, type, date, id)
+  WHERE status <> 'draft';
 CREATE INDEX request_route_index ON request (employee_id, from_key, to_key, status, date)
   INCLUDE (company_id, km, is_round_trip) WHERE from_key IS NOT NULL;
 CREATE INDEX request_odometer_index ON request (employee_id, odometer_end)

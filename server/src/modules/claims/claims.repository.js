@@ -1,6 +1,6 @@
 import {getMonthRange} from '@tallyday/domain/dates';
 import sql from 'sql-template-tag';
-import {IS_PENDING_OR_APPROVED} from '../requests/requestColumns.repository.js';
+import {IS_PENDING_OR_APPROVED} from '../requests/requestFragments.repository.js';
 
 /** Sums an employee's pending and approved claims that are dated in `month`. */
 export async function sumMonthClaims(

@@ -1,6 +1,6 @@
 import {getMonthRange} from '@tallyday/domain/dates';
 import sql, {empty} from 'sql-template-tag';
-import {IS_PENDING_OR_APPROVED} from '../requests/requestColumns.repository.js';
+import {IS_PENDING_OR_APPROVED} from '../requests/requestFragments.repository.js';
 
 const MAX_SUGGESTED_PLACE_COUNT = 100;
 

@@ -49,7 +49,7 @@ export async function prepareMileageExport(context, query) {
         endDate,
         order: REQUEST_ORDERS.earliestDateFirst,
         cursor: lastRow,
-        rowCount: EXPORT_PAGE_SIZE,
+        limit: EXPORT_PAGE_SIZE,
       }),
     getCells: trip =>
       Object.values(COLUMNS).map(getCell =>

@@ -3,7 +3,7 @@ import {
   IS_LEAVE_DAY_CHARGED,
   LEAVE_DAY_LENGTH,
 } from '../leave/leaveBalances.repository.js';
-import {IS_PENDING_OR_APPROVED} from '../requests/requestColumns.repository.js';
+import {IS_PENDING_OR_APPROVED} from '../requests/requestFragments.repository.js';
 
 function buildOdometerOverlap(employeeId, {odometerStart, odometerEnd}) {
   return odometerStart === null

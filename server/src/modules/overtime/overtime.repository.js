@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import {IS_PENDING_OR_APPROVED} from '../requests/requestColumns.repository.js';
+import {IS_PENDING_OR_APPROVED} from '../requests/requestFragments.repository.js';
 
 /** Overtime ends by the next day, so only adjacent dates can overlap. */
 export function findOverlappingOvertime(

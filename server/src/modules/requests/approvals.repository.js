@@ -2,7 +2,10 @@ import {REQUEST_TYPES} from '@tallyday/domain/requests';
 import sql, {empty, join, raw} from 'sql-template-tag';
 import {isAdministrator} from '../access/visibility.js';
 import {LEAVE_DAYS_LEFT} from '../leave/leaveBalances.repository.js';
-import {REQUEST_COLUMNS} from './requestColumns.repository.js';
+import {
+  buildLimitClause,
+  REQUEST_COLUMNS,
+} from './requestFragments.repository.js';
 
 const TYPE_COUNTS = join(
   REQUEST_TYPES.map(type =>
@@ -31,10 +34,11 @@ function buildQueueSource(actor, scope, suffix = empty) {
     SELECT id FROM employee
     WHERE company_id = ${actor.companyId} AND role = 'hr' AND active AND password_hash IS NOT NULL
   ) administrator, LATERAL ${selectPending(sql`
-    approver_id = administrator.id AND (
-      administrator.id = ${actor.id}
-      OR employee_id <> ${actor.id} AND (SELECT supervisor_id FROM employee WHERE id = request.employee_id) IS NULL
-    )`)}`;
+    approver_id = administrator.id AND CASE ${actor.id}::uuid
+      WHEN approver_id THEN true
+      WHEN employee_id THEN false
+      ELSE (SELECT supervisor_id IS NULL FROM employee WHERE id = request.employee_id)
+    END`)}`;
 }
 
 export function findApprovalQueue(
@@ -42,17 +46,19 @@ export function findApprovalQueue(
   actor,
   {scope, type, cursor, limit},
 ) {
-  const pageClause = sql`ORDER BY request.submitted_at, request.id LIMIT ${limit + 1}`;
+  const orderClause = sql`ORDER BY request.submitted_at, request.id`;
+  // The inner limit is a parameter, which makes the planner read the index in
+  // order even when it expects a short queue.
   const source = buildQueueSource(
     actor,
     scope,
     sql`${type ? sql`AND type = ${type}` : empty}
       ${cursor ? sql`AND (submitted_at, id) > (${cursor[0]}, ${cursor[1]})` : empty}
-      ${pageClause}`,
+      ${orderClause} LIMIT ${limit + 1}`,
   );
   return database.queryRows(sql`
     SELECT ${REQUEST_COLUMNS}, CASE request.type WHEN 'leave' THEN ${LEAVE_DAYS_LEFT} END AS "leaveDaysLeft"
-    FROM ${source} ${pageClause}`);
+    FROM ${source} ${orderClause} ${buildLimitClause(limit)}`);
 }
 
 /**

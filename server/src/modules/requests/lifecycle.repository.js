@@ -2,7 +2,10 @@ import sql, {empty} from 'sql-template-tag';
 import {buildInsert, listAssignments} from '../../lib/sqlFragments.js';
 import {buildNotificationInsert} from '../notifications/notifications.repository.js';
 import {APPROVER_ID} from '../people/approver.repository.js';
-import {buildNameLookup, REQUEST_FIELDS} from './requestColumns.repository.js';
+import {
+  buildNameLookup,
+  REQUEST_FIELDS,
+} from './requestFragments.repository.js';
 
 const WRITABLE_FIELDS = [...REQUEST_FIELDS, 'fromKey', 'toKey', 'bodyHash'];
 

@@ -1,5 +1,9 @@
 import sql, {empty, raw} from 'sql-template-tag';
-import {buildNameLookup, REQUEST_COLUMNS} from './requestColumns.repository.js';
+import {
+  buildLimitClause,
+  buildNameLookup,
+  REQUEST_COLUMNS,
+} from './requestFragments.repository.js';
 
 /** The orders of `findRequests`; `field` and `id` are a row's sort keys. */
 export const REQUEST_ORDERS = {
@@ -28,10 +32,13 @@ export function findRequestByKey(
 
 function buildOwnerScope(companyId, {employeeId, supervisorId}) {
   if (!employeeId && !supervisorId) {
-    return {column: sql`company_id`, ids: sql`SELECT ${companyId}::uuid`};
+    return {
+      condition: sql`company_id = scope.id AND status <> 'draft'`,
+      ids: sql`SELECT ${companyId}::uuid`,
+    };
   }
   return {
-    column: sql`employee_id`,
+    condition: sql`employee_id = scope.id`,
     ids: sql`
       SELECT id FROM employee WHERE company_id = ${companyId}
         AND ${employeeId ? sql`id = ${employeeId}` : sql`supervisor_id = ${supervisorId}`}`,
@@ -39,9 +46,9 @@ function buildOwnerScope(companyId, {employeeId, supervisorId}) {
 }
 
 /**
- * Returns up to `rowCount` requests of `employeeId`, of the reports of
- * `supervisorId`, or else of the company. It merges one index range for each
- * owner, status and type, so its cost does not depend on the history.
+ * Returns the requests of `employeeId`, of the reports of `supervisorId`, or else
+ * of the company: more than `limit` if another page follows. It merges one index
+ * range for each owner, status and type, so the history's size does not matter.
  */
 export function findRequests(database, companyId, filter) {
   const {statuses, types, startDate, endDate, isPaid, order, cursor} = filter;
@@ -59,14 +66,14 @@ export function findRequests(database, companyId, filter) {
         unnest(${types}::text[]) listed_type,
         LATERAL (
           SELECT ${sortColumn} AS sort_key, id AS request_id FROM request
-          WHERE ${scope.column} = scope.id AND status = listed_status AND type = listed_type
+          WHERE ${scope.condition} AND status = listed_status AND type = listed_type
             ${startDate ? sql`AND date >= ${startDate}` : empty}
             ${endDate ? sql`AND date <= ${endDate}` : empty}
             ${isPaid === undefined ? empty : sql`AND (pay_run_id IS NOT NULL) = ${isPaid}`}
             ${cursor ? sql`AND (${sortColumn}, id) ${comparison} (${cursor[order.field]}, ${cursor.id})` : empty}
-          ${orderClause} LIMIT ${filter.rowCount}
+          ${orderClause} ${buildLimitClause(filter.limit)}
         ) candidate
-      ${orderClause} LIMIT ${filter.rowCount}
+      ${orderClause} ${buildLimitClause(filter.limit)}
     ) page
     JOIN request ON request.id = page.request_id
     ${orderClause}`);

@@ -34,7 +34,7 @@ export async function listRequests(context, query) {
     isPaid,
     order: month ? REQUEST_ORDERS.latestDateFirst : REQUEST_ORDERS.newestFirst,
     cursor: cursor && {createdAt: cursor[0], id: cursor[1], date: cursor[2]},
-    rowCount: limit + 1,
+    limit,
   });
   return buildPage(
     rows,

@@ -61,3 +61,14 @@ export const REQUEST_COLUMNS = sql`${listColumns('request', REQUEST_FIELDS)},
 
 /** Holds for the requests that count in totals, overlaps and warnings. */
 export const IS_PENDING_OR_APPROVED = sql`status IN ('pending', 'approved')`;
+
+const LIMIT_STEP = 25;
+
+/**
+ * Builds a LIMIT clause for more than `pageSize` rows. PostgreSQL replans these
+ * lists on every call if the limit is a parameter, so it is a literal, rounded
+ * up to keep the number of prepared statements small.
+ */
+export function buildLimitClause(pageSize) {
+  return raw(`LIMIT ${Math.ceil(pageSize / LIMIT_STEP) * LIMIT_STEP + 1}`);
+}
