@@ -42,13 +42,16 @@ function findCategoryErrors(amount, category, currency) {
     : null;
 }
 
-export function createClaimDraftSchema({currencyDigits}) {
+export function createClaimDraftSchema({
+  currencyDigits,
+  attachmentSchema = uploadUrlSchema,
+}) {
   return z.object({
     categoryId: createOptionalSchema(categoryIdSchema),
     date: createOptionalSchema(dateSchema),
     amount: createOptionalSchema(createMoneySchema(currencyDigits)),
     reason: optionalNoteSchema,
-    attachments: createReceiptsSchema(uploadUrlSchema)
+    attachments: createReceiptsSchema(attachmentSchema)
       .nullish()
       .transform(attachments => attachments ?? []),
   });

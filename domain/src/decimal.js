@@ -6,6 +6,9 @@ import Big from 'big.js';
 const GROUPED_INTEGER = /^-?\d{1,3}([.,])(\d{2,3}\1)*\d{3}$/;
 const PLAIN_INTEGER = /^-?\d*$/;
 
+// Keeps the value finite.
+const MAX_INPUT_LENGTH = 40;
+
 export function hasAtMostDigits(value, fractionDigits) {
   return Number.isInteger(value) || Big(value).round(fractionDigits).eq(value);
 }
@@ -44,6 +47,7 @@ export function parseDecimalInput(text, fractionDigits) {
   }
   const [integerPart, fractionPart] = splitAtDecimalSeparator(compactText);
   const isNumber =
+    compactText.length <= MAX_INPUT_LENGTH &&
     /\d/.test(compactText) &&
     /^\d*$/.test(fractionPart) &&
     (PLAIN_INTEGER.test(integerPart) || GROUPED_INTEGER.test(integerPart));

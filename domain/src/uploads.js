@@ -21,3 +21,8 @@ export function getUploadUrl(uploadId) {
 export function getUploadId(uploadUrl) {
   return uploadUrl ? uploadUrl.slice(UPLOAD_URL_PREFIX.length) : null;
 }
+
+/** A photo in a form: just picked (`uri`), queued (`fileName`) or uploaded (`url`). */
+export const localPhotoSchema = z
+  .object({uri: z.string(), fileName: z.string(), url: uploadUrlSchema})
+  .partial();

@@ -1,4 +1,4 @@
-import {KeyboardAvoidingView, Modal, ScrollView} from 'react-native';
+import {Keyboard, KeyboardAvoidingView, Modal, ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled, {useTheme} from 'styled-components/native';
 import {AppText} from './AppText';
@@ -34,12 +34,14 @@ const Title = styled(AppText)`
 
 /**
  * A modal sheet, open while it is rendered. Content that scrolls by itself, or
- * rows that reach the edges, set `isScrollable` to false.
+ * rows that reach the edges, set `isScrollable` to false. With
+ * `hasUnsavedInput`, a tap outside it only dismisses the keyboard.
  */
 export function BottomSheet({
   title,
   footer,
   isScrollable = true,
+  hasUnsavedInput,
   onClose,
   children,
 }) {
@@ -58,7 +60,7 @@ export function BottomSheet({
         <Backdrop
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={hasUnsavedInput ? Keyboard.dismiss : onClose}
           $inset={insets.top}
         />
         <Panel $inset={insets.bottom}>

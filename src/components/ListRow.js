@@ -46,6 +46,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  subtitleLineCount,
   badges,
   icon,
   iconTone,
@@ -65,7 +66,11 @@ export function ListRow({
         <AppText variant="strong" color={titleColor} numberOfLines={3}>
           {title}
         </AppText>
-        {subtitle ? <AppText variant="detail">{subtitle}</AppText> : null}
+        {subtitle ? (
+          <AppText variant="detail" numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </AppText>
+        ) : null}
         {badges?.length > 0 && (
           <Badges>
             {badges.map(badge => (

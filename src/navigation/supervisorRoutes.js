@@ -1,1 +1,7 @@
-export const supervisorRoutes = {};
+import {ApprovalsScreen} from '../screens/supervisor/ApprovalsScreen';
+import {TeamRequestsScreen} from '../screens/supervisor/TeamRequestsScreen';
+
+export const supervisorRoutes = {
+  Approvals: ApprovalsScreen,
+  TeamRequests: TeamRequestsScreen,
+};

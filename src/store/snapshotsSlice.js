@@ -7,8 +7,13 @@ import {setEmployeeId} from './authSlice';
 
 const MAX_EVICTABLE_SNAPSHOTS = 30;
 
-// The app cannot open offline without these.
-const PINNED_ENDPOINTS = ['getProfile', 'getHome', 'listMileageRoutes'];
+// Opening the app and logging a trip offline rely on these.
+const PINNED_ENDPOINTS = [
+  'getProfile',
+  'getHome',
+  'listMileageRoutes',
+  'getMileageSuggestions',
+];
 
 /** Whether `error` means that the caller may no longer see the data. */
 export function isAccessError(error) {

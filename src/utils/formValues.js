@@ -28,11 +28,17 @@ export function parseDecimalFields(values, decimalDigits) {
   return result;
 }
 
-/** Parses decimal text, then checks it with the zod `schema`: `{value}` or `{fields}`. */
-export function parseFormValues(schema, formValues, decimalDigits = {}) {
-  const {values, errors} = parseDecimalFields(formValues, decimalDigits);
+/** Checks the result of `parseDecimalFields` with the zod `schema`: `{value}` or `{fields}`. */
+export function checkParsedValues(schema, {values, errors}) {
   const result = parseFields(schema, values);
   return Object.keys(errors).length > 0
     ? {fields: {...result.fields, ...errors}}
     : result;
+}
+
+export function parseFormValues(schema, formValues, decimalDigits = {}) {
+  return checkParsedValues(
+    schema,
+    parseDecimalFields(formValues, decimalDigits),
+  );
 }

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {formatDate, formatMoney} from '@tallyday/domain/format';
 import {useState} from 'react';
-import {useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {useProfile} from '../../hooks/useProfile';
 import {hasTeam} from '../../utils/roles';
 import {AppText} from '../AppText';
@@ -11,11 +11,8 @@ import {PressTarget} from '../PressTarget';
 import {RequestTypeSheet} from '../requests/RequestTypeSheet';
 import {Stack} from '../Stack';
 
-// Narrower than this, at the current font scale, three titles do not fit a row.
-const MIN_THREE_COLUMN_WIDTH = 350;
-
 const Tile = styled(PressTarget)`
-  flex: 1 1 ${({$isCompact}) => ($isCompact ? 40 : 28)}%;
+  flex: 1 1 ${({$isNarrow}) => ($isNarrow ? 40 : 28)}%;
   gap: ${({theme}) => theme.spacing.sm}px;
   padding: ${({theme}) => theme.spacing.md}px;
   padding-right: ${({theme}) => theme.spacing.xs}px;
@@ -94,7 +91,7 @@ function listTiles({employee, company, settings}, home) {
 
 export function HomeTiles({home}) {
   const navigation = useNavigation();
-  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const [isChoosingType, setIsChoosingType] = useState(false);
   return (
     <Stack isRow isWrapping gap="sm" align="stretch">
@@ -104,7 +101,7 @@ export function HomeTiles({home}) {
           onPress={() =>
             routeName ? navigation.navigate(routeName) : setIsChoosingType(true)
           }
-          $isCompact={width / fontScale < MIN_THREE_COLUMN_WIDTH}>
+          $isNarrow={isNarrow}>
           <IconTile icon={icon} tone="accent" />
           <Stack>
             <AppText variant="strong">{title}</AppText>

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {REQUEST_TYPES} from '../../config/requestTypes';
+import {REQUEST_TYPE_DETAILS} from '../../config/requestLabels';
 import {OptionSheet} from '../OptionSheet';
 
-const OPTIONS = Object.values(REQUEST_TYPES).map(
+const OPTIONS = Object.values(REQUEST_TYPE_DETAILS).map(
   ({formRouteName, label, description, icon}) => ({
     value: formRouteName,
     label,

@@ -102,10 +102,11 @@ export function createOutbox({
         retryTimer = setTimeout(flushEntries, retryDelayMs);
         retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
       }
+      return error;
     }
   }
 
-  /** Sends waiting entries now; resolves when none is left or one has failed. */
+  /** Sends the waiting entries. Resolves when none is left, or with the error that stopped it. */
   function flushEntries() {
     lastFlush = lastFlush.then(deliverWaitingEntries);
     return lastFlush;
@@ -113,6 +114,14 @@ export function createOutbox({
 
   return {
     flushEntries,
+
+    /** `flushEntries` for a button: it rejects if an entry is still waiting. */
+    async retryNow() {
+      const error = await flushEntries();
+      if (error) {
+        throw error;
+      }
+    },
 
     /** Switches to the outbox of `employeeId`; null pauses sending. */
     async setEmployeeId(employeeId) {

@@ -1,5 +1,5 @@
 /** The request types in the order that the app offers them. */
-export const REQUEST_TYPES = {
+export const REQUEST_TYPE_DETAILS = {
   mileage: {
     label: 'Mileage',
     noun: 'Trip',
@@ -28,4 +28,16 @@ export const REQUEST_TYPES = {
     description: 'Extra hours that you worked',
     formRouteName: 'OvertimeForm',
   },
+};
+
+/** `waiting` and `refused` describe a request that is still in the outbox. */
+export const REQUEST_STATUS_LABELS = {
+  waiting: {label: 'Waiting to send', tone: 'neutral'},
+  refused: {label: 'Not sent', tone: 'danger'},
+  draft: {label: 'Draft', tone: 'neutral'},
+  pending: {label: 'Pending', tone: 'warning'},
+  approved: {label: 'Approved', tone: 'success'},
+  rejected: {label: 'Rejected', tone: 'danger'},
+  withdrawn: {label: 'Withdrawn', tone: 'neutral'},
+  paid: {label: 'Paid', tone: 'info'},
 };

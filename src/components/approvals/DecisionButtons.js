@@ -1,0 +1,31 @@
+import {useState} from 'react';
+import {useAction} from '../../hooks/useAction';
+import {useRequestActions} from '../../hooks/useRequestActions';
+import {ActionButton} from '../ActionButton';
+import {Stack} from '../Stack';
+import {RejectSheet} from './RejectSheet';
+
+export function DecisionButtons({request}) {
+  const [approve, isApproving] = useAction(useRequestActions().approveRequest);
+  const [isRejecting, setIsRejecting] = useState(false);
+  return (
+    <Stack isRow gap="md" align="stretch">
+      <ActionButton
+        isStretched
+        variant="danger"
+        label="Reject"
+        isDisabled={isApproving}
+        onPress={() => setIsRejecting(true)}
+      />
+      <ActionButton
+        isStretched
+        label="Approve"
+        isBusy={isApproving}
+        onPress={() => approve(request)}
+      />
+      {isRejecting && (
+        <RejectSheet request={request} onClose={() => setIsRejecting(false)} />
+      )}
+    </Stack>
+  );
+}

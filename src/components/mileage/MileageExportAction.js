@@ -1,0 +1,76 @@
+import {getMonthRange, getYear} from '@tallyday/domain/dates';
+import {formatMonth} from '@tallyday/domain/format';
+import {useState} from 'react';
+import {useAction} from '../../hooks/useAction';
+import {useProfile} from '../../hooks/useProfile';
+import {useServices} from '../../hooks/useServices';
+import {shareCsvExport} from '../../services/export.service';
+import {hasTeam, isAdministrator} from '../../utils/roles';
+import {IconAction} from '../IconAction';
+import {OptionSheet} from '../OptionSheet';
+
+function listOwners(employee, employeeId) {
+  if (employeeId) {
+    return [{label: 'Their trips', icon: 'user', params: {employeeId}}];
+  }
+  const teamLabel = isAdministrator(employee)
+    ? "The company's trips"
+    : "My team's trips";
+  return [
+    {label: 'My trips', icon: 'user'},
+    ...(hasTeam(employee)
+      ? [{label: teamLabel, icon: 'users', params: {scope: 'team'}}]
+      : []),
+  ];
+}
+
+function listOptions(owners, month) {
+  const year = getYear(month);
+  const periods = [
+    {name: month, label: formatMonth(month), range: getMonthRange(month)},
+    {
+      name: year,
+      label: `All of ${year}`,
+      range: {startDate: `${year}-01-01`, endDate: `${year}-12-31`},
+    },
+  ];
+  return owners.flatMap(({label, icon, params}) =>
+    periods.map(period => ({
+      value: `${params?.scope ? 'team-' : ''}mileage-${period.name}.csv`,
+      label,
+      icon,
+      subtitle: period.label,
+      params: {...params, ...period.range},
+    })),
+  );
+}
+
+/** The header button that shares a month or a year of trips as CSV. */
+export function MileageExportAction({month, employeeId}) {
+  const services = useServices();
+  const {employee} = useProfile();
+  const [isOpen, setIsOpen] = useState(false);
+  const [exportTrips, isExporting] = useAction((fileName, {params}) =>
+    shareCsvExport(services, {url: '/mileage/export', params, fileName}),
+  );
+  return (
+    <>
+      <IconAction
+        icon="share"
+        size={20}
+        color="accent"
+        label="Export"
+        isBusy={isExporting}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title="Export as CSV"
+          options={listOptions(listOwners(employee, employeeId), month)}
+          onSelect={exportTrips}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

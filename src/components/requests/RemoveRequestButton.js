@@ -1,0 +1,47 @@
+import {useNavigation} from '@react-navigation/native';
+import {useServices} from '../../hooks/useServices';
+import {requestEndpoints} from '../../services/requests.service';
+import {showSuccessToast} from '../../utils/toast';
+import {ConfirmButton} from '../ConfirmButton';
+
+/** Discards the refused outbox entry of a request `form`, or deletes its draft. */
+export function RemoveRequestButton({form}) {
+  const navigation = useNavigation();
+  const {outbox} = useServices();
+  const [deleteDraft] = requestEndpoints.deleteDraft.useMutation();
+
+  function closeForm(message) {
+    form.isCompleteRef.current = true;
+    showSuccessToast(message);
+    navigation.goBack();
+  }
+
+  if (form.entry?.status === 'refused') {
+    return (
+      <ConfirmButton
+        label="Discard"
+        icon="trash-2"
+        title="Discard this request?"
+        message="It was never sent, and is removed from this phone."
+        onConfirm={() =>
+          outbox
+            .discardEntry(form.entryId)
+            .then(() => closeForm('Request discarded'))
+        }
+      />
+    );
+  }
+  return form.draftId && !form.entry ? (
+    <ConfirmButton
+      label="Delete draft"
+      icon="trash-2"
+      title="Delete this draft?"
+      message="This cannot be undone."
+      onConfirm={() =>
+        deleteDraft(form.draftId)
+          .unwrap()
+          .then(() => closeForm('Draft deleted'))
+      }
+    />
+  ) : null;
+}

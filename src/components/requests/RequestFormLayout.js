@@ -1,0 +1,74 @@
+import {useAction} from '../../hooks/useAction';
+import {useServices} from '../../hooks/useServices';
+import {ActionButton} from '../ActionButton';
+import {AppText} from '../AppText';
+import {Banner} from '../Banner';
+import {FormScreen} from '../forms/FormScreen';
+import {Stack} from '../Stack';
+import {TextAction} from '../TextAction';
+import {RemoveRequestButton} from './RemoveRequestButton';
+
+/** The screen of a `useRequestForm`, with `total` and its `caption` pinned beside Submit. */
+export function RequestFormLayout({form, title, total, caption, children}) {
+  const {outbox} = useServices();
+  const [retryNow, isRetrying] = useAction(outbox.retryNow);
+  const entryStatus = form.isSubmitting ? null : form.entry?.status;
+  const isWaiting = entryStatus === 'waiting';
+  return (
+    <FormScreen
+      form={form}
+      title={title}
+      offlineMessage="Your request is saved on this phone and sent when you reconnect."
+      headerAction={
+        !isWaiting && (
+          <TextAction
+            label="Save draft"
+            isDisabled={form.isSubmitting}
+            onPress={() => form.submit({isDraft: true})}
+          />
+        )
+      }
+      footer={
+        <>
+          {isWaiting && (
+            <Banner
+              icon="upload-cloud"
+              title="Waiting to send"
+              message="Tallyday keeps trying, even if you leave. It cannot be edited now, as it may have arrived."
+            />
+          )}
+          <Stack isRow gap="md">
+            <Stack flex={1} aria-live="polite">
+              {total ? <AppText variant="number">{total}</AppText> : null}
+              <AppText variant="detail">{caption}</AppText>
+            </Stack>
+            {isWaiting ? (
+              <ActionButton
+                isStretched
+                label="Retry now"
+                isBusy={isRetrying}
+                onPress={retryNow}
+              />
+            ) : (
+              <ActionButton
+                isStretched
+                label="Submit"
+                isBusy={form.isSubmitting}
+                onPress={form.submit}
+              />
+            )}
+          </Stack>
+        </>
+      }>
+      {entryStatus === 'refused' && (
+        <Banner
+          tone="danger"
+          title="Not sent"
+          message={form.entry.error.message}
+        />
+      )}
+      {children}
+      {!form.isSubmitting && <RemoveRequestButton form={form} />}
+    </FormScreen>
+  );
+}

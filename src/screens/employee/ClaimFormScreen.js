@@ -1,0 +1,113 @@
+import {
+  createClaimDraftSchema,
+  createClaimSchema,
+  MAX_RECEIPT_COUNT,
+} from '@tallyday/domain/claims';
+import {formatCount, formatMoney} from '@tallyday/domain/format';
+import {localPhotoSchema} from '@tallyday/domain/uploads';
+import {useWatch} from 'react-hook-form';
+import {DateInput} from '../../components/forms/DateInput';
+import {DecimalInput} from '../../components/forms/DecimalInput';
+import {FormInput} from '../../components/forms/FormInput';
+import {OptionPicker} from '../../components/forms/OptionPicker';
+import {PhotoField} from '../../components/photos/PhotoField';
+import {RequestFormLayout} from '../../components/requests/RequestFormLayout';
+import {SetupNeededBanner} from '../../components/requests/SetupNeededBanner';
+import {useCompanyClock} from '../../hooks/useCompanyClock';
+import {useRefreshedProfile} from '../../hooks/useProfile';
+import {useRequestForm} from '../../hooks/useRequestForm';
+import {
+  formatDecimalInput,
+  parseDecimalFields,
+  parseFormValues,
+} from '../../utils/formValues';
+
+export function ClaimFormScreen() {
+  const {company, claimCategories: categories} = useRefreshedProfile();
+  const {today} = useCompanyClock();
+  const decimalDigits = {amount: company.currencyDigits};
+  const form = useRequestForm({
+    type: 'claim',
+    getValues: claim => ({
+      categoryId:
+        claim.categoryId ?? (categories.length === 1 ? categories[0].id : null),
+      date: claim.date ?? today,
+      amount: formatDecimalInput(claim.amount, company.currencyDigits),
+      reason: claim.reason ?? '',
+      attachments: claim.photos ?? [],
+    }),
+    parseValues(formValues, {isDraft}) {
+      const attachmentSchema = localPhotoSchema;
+      const schema = isDraft
+        ? createClaimDraftSchema({...company, attachmentSchema})
+        : createClaimSchema({
+            today,
+            currency: company,
+            categories,
+            attachmentSchema,
+          });
+      return parseFormValues(schema, formValues, decimalDigits);
+    },
+  });
+  const {amount, categoryId, attachments} = parseDecimalFields(
+    useWatch({control: form.control}),
+    decimalDigits,
+  ).values;
+  const options = categories.map(({id, name, capPerClaim}) => ({
+    value: id,
+    label: name,
+    subtitle:
+      capPerClaim === null
+        ? ''
+        : `Up to ${formatMoney(capPerClaim, company)} per claim`,
+  }));
+  return (
+    <RequestFormLayout
+      form={form}
+      title="Make a claim"
+      total={amount > 0 && formatMoney(amount, company)}
+      caption={
+        attachments.length > 0
+          ? formatCount(attachments.length, 'receipt')
+          : 'No receipt yet'
+      }>
+      {categories.length === 0 ? (
+        <SetupNeededBanner
+          noun="claim category"
+          route={['CatalogEntry', {catalog: 'claimCategories'}]}
+        />
+      ) : (
+        <OptionPicker
+          form={form}
+          name="categoryId"
+          label="Category"
+          options={options}
+          hint={options.find(({value}) => value === categoryId)?.subtitle}
+        />
+      )}
+      <DateInput form={form} name="date" label="Date" maximum={today} />
+      <DecimalInput
+        form={form}
+        name="amount"
+        label="Amount"
+        unit={company.currencySymbol}
+      />
+      <FormInput
+        form={form}
+        name="reason"
+        label="Description"
+        placeholder="What you paid for"
+      />
+      <PhotoField
+        form={form}
+        name="attachments"
+        label="Receipts"
+        hint={`1 to ${MAX_RECEIPT_COUNT} photos`}
+        noun="Receipt"
+        limit={MAX_RECEIPT_COUNT}
+        buttonLabels={{camera: 'Camera', library: 'Library'}}
+        entryId={form.entryId}
+      />
+    </RequestFormLayout>
+  );
+}

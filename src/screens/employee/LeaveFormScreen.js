@@ -1,0 +1,89 @@
+import {formatCount} from '@tallyday/domain/format';
+import {createLeaveSchema, leaveDraftSchema} from '@tallyday/domain/leave';
+import {useWatch} from 'react-hook-form';
+import {FormInput} from '../../components/forms/FormInput';
+import {OptionPicker} from '../../components/forms/OptionPicker';
+import {LeaveDateFields} from '../../components/requests/LeaveDateFields';
+import {RequestFormLayout} from '../../components/requests/RequestFormLayout';
+import {SetupNeededBanner} from '../../components/requests/SetupNeededBanner';
+import {useCompanyClock} from '../../hooks/useCompanyClock';
+import {useLeaveBalances} from '../../hooks/useLeaveBalances';
+import {useRefreshedProfile} from '../../hooks/useProfile';
+import {useRequestForm} from '../../hooks/useRequestForm';
+import {useWorkCalendar} from '../../hooks/useWorkCalendar';
+import {parseFormValues} from '../../utils/formValues';
+import {describeLeaveTotal} from '../../utils/leavePreview';
+import {joinDetails} from '../../utils/text';
+
+function buildTypeOption({id, name, isPaid}, balances) {
+  const available = balances.find(
+    balance => balance.leaveTypeId === id,
+  )?.available;
+  return {
+    value: id,
+    label: name,
+    subtitle: joinDetails(
+      available != null && `${formatCount(available, 'day')} left`,
+      !isPaid && 'Deducted from your pay',
+    ),
+  };
+}
+
+export function LeaveFormScreen() {
+  const {leaveTypes} = useRefreshedProfile();
+  const {today} = useCompanyClock();
+  const calendar = useWorkCalendar();
+  const form = useRequestForm({
+    type: 'leave',
+    getValues: leave => ({
+      leaveTypeId: leave.leaveTypeId ?? leaveTypes[0]?.id ?? null,
+      startDate: leave.startDate ?? today,
+      endDate: leave.endDate ?? leave.startDate ?? today,
+      halfDay: leave.halfDay ?? false,
+      halfDayPart: leave.halfDayPart ?? 'first',
+      reason: leave.reason ?? '',
+    }),
+    parseValues: (formValues, {isDraft}) =>
+      parseFormValues(
+        isDraft
+          ? leaveDraftSchema
+          : createLeaveSchema({leaveType, calendar, balances}),
+        formValues,
+      ),
+  });
+  const values = useWatch({control: form.control});
+  const balances = useLeaveBalances(values);
+  const leaveType = leaveTypes.find(({id}) => id === values.leaveTypeId);
+  return (
+    <RequestFormLayout
+      form={form}
+      title="Apply for leave"
+      {...describeLeaveTotal(values, calendar, balances)}>
+      {leaveTypes.length === 0 ? (
+        <SetupNeededBanner
+          noun="leave type"
+          route={['CatalogEntry', {catalog: 'leaveTypes'}]}
+        />
+      ) : (
+        <OptionPicker
+          form={form}
+          name="leaveTypeId"
+          label="Leave type"
+          options={leaveTypes.map(type => buildTypeOption(type, balances))}
+          hint={leaveType && buildTypeOption(leaveType, balances).subtitle}
+        />
+      )}
+      <LeaveDateFields
+        form={form}
+        values={values}
+        allowHalfDay={leaveType?.allowHalfDay}
+      />
+      <FormInput
+        form={form}
+        name="reason"
+        label="Reason (optional)"
+        multiline
+      />
+    </RequestFormLayout>
+  );
+}

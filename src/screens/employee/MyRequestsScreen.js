@@ -1,0 +1,95 @@
+import {REQUEST_STATUSES} from '@tallyday/domain/requests';
+import {useState} from 'react';
+import {ActionButton} from '../../components/ActionButton';
+import {EmptyPlaceholder} from '../../components/EmptyPlaceholder';
+import {OptionSheet} from '../../components/OptionSheet';
+import {PagedList} from '../../components/PagedList';
+import {RequestRow} from '../../components/requests/RequestRow';
+import {RequestTypeFilter} from '../../components/requests/RequestTypeFilter';
+import {RequestTypeSheet} from '../../components/requests/RequestTypeSheet';
+import {ScreenLayout} from '../../components/ScreenLayout';
+import {Stack} from '../../components/Stack';
+import {REQUEST_STATUS_LABELS} from '../../config/requestLabels';
+import {useRequestList} from '../../hooks/useRequestList';
+
+const STATUS_OPTIONS = [
+  {value: null, label: 'Any status'},
+  ...REQUEST_STATUSES.map(value => ({
+    value,
+    label: REQUEST_STATUS_LABELS[value].label,
+  })),
+];
+
+export function MyRequestsScreen({navigation, route}) {
+  // The filters are params, so that a form resets them when it returns here.
+  const {type, status = null} = route.params ?? {};
+  const list = useRequestList({type, status});
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+  return (
+    <ScreenLayout
+      title="My requests"
+      isScrollable={false}
+      footer={
+        <ActionButton
+          icon="plus"
+          label="New request"
+          onPress={() => setOpenSheet('type')}
+        />
+      }>
+      <PagedList
+        list={list}
+        renderItem={request => <RequestRow request={request} />}
+        header={
+          <>
+            <RequestTypeFilter
+              type={type}
+              onChange={value => navigation.setParams({type: value})}
+            />
+            <Stack isRow gap="md" align="stretch">
+              <ActionButton
+                isStretched
+                variant="secondary"
+                icon="filter"
+                label={STATUS_OPTIONS.find(({value}) => value === status).label}
+                onPress={() => setOpenSheet('status')}
+              />
+              <ActionButton
+                isStretched
+                variant="secondary"
+                icon="map"
+                label="Mileage log"
+                onPress={() => navigation.navigate('MileageLog')}
+              />
+            </Stack>
+          </>
+        }
+        emptyState={
+          type || status ? (
+            <EmptyPlaceholder
+              icon="filter"
+              title="No requests match"
+              message="Try another type or status."
+            />
+          ) : (
+            <EmptyPlaceholder
+              icon="file-text"
+              title="Nothing submitted yet"
+              message="Your trips, leave, claims and overtime show here."
+            />
+          )
+        }
+      />
+      {openSheet === 'type' && <RequestTypeSheet onClose={closeSheet} />}
+      {openSheet === 'status' && (
+        <OptionSheet
+          title="Status"
+          options={STATUS_OPTIONS}
+          value={status}
+          onSelect={value => navigation.setParams({status: value})}
+          onClose={closeSheet}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,62 @@
+import {api, defineListEndpoint} from './api';
+
+const providesTags = ['Request'];
+
+// Approved leave changes attendance, and any decision a pay run's pending count.
+const invalidatesTags = ['Request', 'Attendance', 'Pay'];
+
+export const {endpoints: requestEndpoints} = api.injectEndpoints({
+  endpoints: builder => ({
+    listRequests: defineListEndpoint(builder, {
+      query: params => ({url: '/requests', params}),
+      providesTags,
+    }),
+    getRequest: builder.query({
+      query: id => ({url: `/requests/${id}`}),
+      providesTags,
+    }),
+    listLeaveBalances: builder.query({
+      query: params => ({
+        url: '/leave-balances',
+        params: {...params, limit: 200},
+      }),
+      providesTags,
+    }),
+    listApprovals: defineListEndpoint(builder, {
+      query: params => ({url: '/approvals', params}),
+      providesTags,
+    }),
+    getApprovalSummary: builder.query({
+      query: params => ({url: '/approvals/summary', params}),
+      providesTags,
+    }),
+    deleteDraft: builder.mutation({
+      query: id => ({method: 'DELETE', url: `/requests/${id}`}),
+      invalidatesTags,
+    }),
+    withdrawRequest: builder.mutation({
+      query: id => ({
+        method: 'POST',
+        url: `/requests/${id}/withdraw`,
+        data: {},
+      }),
+      invalidatesTags,
+    }),
+    decideRequest: builder.mutation({
+      query: ({id, ...data}) => ({
+        method: 'POST',
+        url: `/requests/${id}/decide`,
+        data,
+      }),
+      invalidatesTags,
+    }),
+    approveRequests: builder.mutation({
+      query: requests => ({
+        method: 'POST',
+        url: '/approvals/approve',
+        data: {items: requests.map(({id, version}) => ({id, version}))},
+      }),
+      invalidatesTags,
+    }),
+  }),
+});
