@@ -1,0 +1,31 @@
+import {AppRegistry} from 'react-native';
+import {name as appName} from './app.json';
+import {App} from './src/App';
+import {readApiUrl} from './src/platform/apiUrl';
+import {dateTimePicker} from './src/platform/dateTimePicker';
+import {documentExporter} from './src/platform/documentExporter';
+import {fileStorage} from './src/platform/fileStorage';
+import {imagePicker} from './src/platform/imagePicker';
+import {keyValueStorage} from './src/platform/keyValueStorage';
+import {locationProvider} from './src/platform/locationProvider';
+import {createNetworkMonitor} from './src/platform/networkMonitor';
+import {tokenStorage} from './src/platform/tokenStorage';
+
+const apiUrl = readApiUrl();
+
+const platform = {
+  tokenStorage,
+  keyValueStorage,
+  fileStorage,
+  networkMonitor: createNetworkMonitor(apiUrl),
+  locationProvider,
+  imagePicker,
+  dateTimePicker,
+  documentExporter,
+};
+
+function NativeApp() {
+  return <App platform={platform} apiUrl={apiUrl} />;
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);

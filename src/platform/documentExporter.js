@@ -1,0 +1,43 @@
+import {generatePDF} from 'react-native-html-to-pdf';
+import Share from 'react-native-share';
+import {convertPathToUri, deletePath, fs} from './fileSystem';
+
+const A4_SIZE_IN_POINTS = {width: 595, height: 842};
+const RESERVED_CHARACTERS = /[/\\:*?"<>|#%]/g;
+
+// react-native-share's Android FileProvider exposes the cache directory.
+const EXPORT_DIRECTORY = `${fs.dirs.CacheDir}/exports`;
+
+// The receiving app can read a file after Share.open resolves, so each export
+// is deleted by the next one.
+async function prepareExportPath(fileName) {
+  await deletePath(EXPORT_DIRECTORY);
+  await fs.mkdir(EXPORT_DIRECTORY);
+  return `${EXPORT_DIRECTORY}/${fileName.replace(RESERVED_CHARACTERS, '-')}`;
+}
+
+function shareFile(path, type) {
+  return Share.open({url: convertPathToUri(path), type, failOnCancel: false});
+}
+
+export const documentExporter = {
+  async shareTextFile({fileName, mimeType, content}) {
+    const path = await prepareExportPath(fileName);
+    await fs.writeFile(path, content, 'utf8');
+    await shareFile(path, mimeType);
+  },
+
+  async sharePdf({fileName, html}) {
+    const {filePath} = await generatePDF({
+      html,
+      ...A4_SIZE_IN_POINTS,
+      // The iOS default is beige.
+      bgColor: '#FFFFFF',
+      shouldPrintBackgrounds: true,
+    });
+    // On Android, generatePDF appends random digits to its `fileName` option.
+    const path = await prepareExportPath(fileName);
+    await fs.mv(filePath, path);
+    await shareFile(path, 'application/pdf');
+  },
+};
