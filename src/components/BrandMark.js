@@ -1,15 +1,25 @@
 import Svg, {Path, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
+import mark from '../assets/brandMark.json';
 
 export function BrandMark({size}) {
   const {colors} = useTheme();
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 64 64">
-      <Rect width="64" height="64" rx="15" fill={colors.button} />
+    <Svg
+      aria-hidden
+      width={size}
+      height={size}
+      viewBox={`0 0 ${mark.size} ${mark.size}`}>
+      <Rect
+        width={mark.size}
+        height={mark.size}
+        rx={mark.cornerRadius}
+        fill={colors.button}
+      />
       <Path
-        d="M20 19v26M28 19v26M36 19v26M44 19v26M14 40l36-16"
+        d={mark.path}
         stroke={colors.onButton}
-        strokeWidth="4"
+        strokeWidth={mark.strokeWidth}
         strokeLinecap="round"
       />
     </Svg>

@@ -1,0 +1,5 @@
+<resources>
+    <color name="icon_background">#4F46E5</color>
+    <color name="accent">#4F46E5</color>
+    <color name="surface">#FFFFFF</color>
+</resources>
