@@ -56,7 +56,10 @@ export function BottomSheet({
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onClose}>
-      <Overlay behavior="padding">
+      <Overlay
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        onAccessibilityEscape={onClose}>
         <Backdrop
           accessible={false}
           tabIndex={-1}

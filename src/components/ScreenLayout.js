@@ -50,7 +50,8 @@ export function ScreenLayout({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <Container behavior="padding">
+    // The offset cancels the bottom inset, which the keyboard covers.
+    <Container behavior="padding" keyboardVerticalOffset={-insets.bottom}>
       <HeaderBar $inset={insets.top}>
         {header ?? <ScreenHeader title={title} action={headerAction} />}
       </HeaderBar>

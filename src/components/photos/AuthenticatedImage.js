@@ -51,7 +51,12 @@ export function AuthenticatedImage({
   const uri = photo.uri ?? storedUri ?? download.currentData;
   if (uri) {
     return (
-      <Picture aria-label={label} source={{uri}} resizeMode={resizeMode} />
+      <Picture
+        accessible
+        aria-label={label}
+        source={{uri}}
+        resizeMode={resizeMode}
+      />
     );
   }
   return (

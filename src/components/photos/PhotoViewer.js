@@ -32,7 +32,7 @@ export function PhotoViewer({photos, initialIndex, noun, onClose}) {
       animationType="fade"
       onRequestClose={onClose}>
       <StatusBar barStyle="light-content" />
-      <Container $insets={insets}>
+      <Container onAccessibilityEscape={onClose} $insets={insets}>
         <Stack isRow justify="space-between" padding="xs">
           <IconAction
             icon="x"
