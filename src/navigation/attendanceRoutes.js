@@ -1,1 +1,7 @@
-export const attendanceRoutes = {employee: {}, supervisor: {}, admin: {}};
+import {AttendanceCalendarScreen} from '../screens/employee/AttendanceCalendarScreen';
+import {PunchScreen} from '../screens/employee/PunchScreen';
+
+export const attendanceRoutes = {
+  employee: {Punch: PunchScreen, AttendanceHistory: AttendanceCalendarScreen},
+  supervisor: {},
+};

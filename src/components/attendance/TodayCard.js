@@ -1,22 +1,119 @@
 import {useNavigation} from '@react-navigation/native';
+import {formatDuration} from '@tallyday/domain/format';
+import {isWorkDay} from '@tallyday/domain/schedule';
+import styled from 'styled-components/native';
+import {useTodayState} from '../../hooks/useTodayState';
+import {
+  describeDayStatus,
+  describePunch,
+  describePunchKind,
+  describeTimeOff,
+  WAITING_BADGE,
+} from '../../utils/attendanceLabels';
+import {isCounted} from '../../utils/outboxPunches';
 import {ActionButton} from '../ActionButton';
+import {AppText} from '../AppText';
+import {Banner} from '../Banner';
 import {Card} from '../Card';
+import {FeatherIcon} from '../FeatherIcon';
+import {PressTarget} from '../PressTarget';
 import {QueryBoundary} from '../QueryBoundary';
+import {Spinner} from '../Spinner';
 import {Stack} from '../Stack';
+import {StatusLabel} from '../StatusLabel';
 
+const Summary = styled(PressTarget)`
+  padding: ${({theme}) => theme.spacing.lg}px;
+  padding-bottom: ${({theme}) => theme.spacing.sm}px;
+`;
+
+const ButtonArea = styled.View`
+  padding: ${({theme}) => theme.spacing.lg}px;
+  padding-top: ${({theme}) => theme.spacing.xs}px;
+`;
+
+function summarizeToday({day, punches, workedMinutes}, homeQuery) {
+  const {data: home, error, isFetching} = homeQuery;
+  const lastPunch = punches.filter(isCounted).at(-1);
+  if (home && lastPunch) {
+    const storedStatus = day?.firstIn && describeDayStatus(day);
+    return {
+      headline: formatDuration(workedMinutes),
+      detail: describePunch(
+        lastPunch.kind === 'in' ? 'In since' : 'Out at',
+        lastPunch,
+      ),
+      status: punches.some(punch => punch.isWaiting)
+        ? WAITING_BADGE
+        : storedStatus,
+    };
+  }
+  if (!day) {
+    const isLoading = !error && (isFetching || !home);
+    return {
+      isLoading,
+      headline: isLoading ? 'Loading your day' : 'Today has not loaded',
+      detail: lastPunch
+        ? describePunch('Last punch on this phone at', lastPunch)
+        : 'You can still punch',
+    };
+  }
+  const {schedule} = home;
+  return {
+    headline: 'Not clocked in',
+    detail:
+      describeTimeOff(day) ??
+      (isWorkDay(schedule, day.date)
+        ? `Your hours are ${schedule.workStart}–${schedule.workEnd}`
+        : 'Rest day'),
+    status: describeDayStatus(day),
+  };
+}
+
+/** The caller's day and its punch button, under the load state of `homeQuery`. */
 export function TodayCard({homeQuery}) {
   const navigation = useNavigation();
-  const kind = homeQuery.data?.nextPunchKind ?? 'in or out';
+  const {data: home, error, isFetching, refetch} = homeQuery;
+  const todayState = useTodayState(homeQuery);
+  const {headline, detail, status, isLoading} = summarizeToday(
+    todayState,
+    homeQuery,
+  );
+  const {actionLabel, icon} = describePunchKind(todayState.nextPunchKind);
   return (
     <>
-      <QueryBoundary query={homeQuery}>{() => null}</QueryBoundary>
+      {home && <QueryBoundary query={homeQuery}>{() => null}</QueryBoundary>}
+      {!home && error && (
+        <Banner
+          icon="cloud-off"
+          title="Could not load this"
+          message={error.message}
+          action={{label: 'Retry', isDisabled: isFetching, onPress: refetch}}
+        />
+      )}
       <Card>
-        <Stack padding="lg">
+        <Summary
+          accessibilityHint="Opens your attendance history"
+          onPress={() =>
+            navigation.navigate('AttendanceHistory', {date: todayState.date})
+          }>
+          <Stack isRow gap="sm" justify="space-between">
+            <AppText variant="number">{headline}</AppText>
+            {isLoading && <Spinner />}
+            {status && <StatusLabel label={status.label} tone={status.tone} />}
+            {!isLoading && !status && (
+              <FeatherIcon name="chevron-right" color="tertiary" />
+            )}
+          </Stack>
+          <AppText variant="detail">{detail}</AppText>
+        </Summary>
+        <ButtonArea>
           <ActionButton
-            label={`Clock ${kind}`}
+            label={actionLabel}
+            icon={icon}
             onPress={() => navigation.navigate('Punch')}
           />
-        </Stack>
+        </ButtonArea>
       </Card>
     </>
   );

@@ -40,6 +40,9 @@ export default async function registerAttendanceRoutes(server) {
           month: z.string(),
           employeeName: z.string(),
           canCorrect: z.boolean(),
+          utcOffsets: z.array(
+            z.object({startTime: z.string(), offsetMinutes: z.number()}),
+          ),
           attendanceDays: z.array(daySchema),
         }),
       },

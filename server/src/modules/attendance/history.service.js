@@ -4,6 +4,7 @@ import {requireVisibleEmployee} from '../access/visibility.js';
 import {presentDay} from './attendance.schemas.js';
 import {canCorrectPunches} from './corrections.service.js';
 import {findTimesheet} from './timesheets.repository.js';
+import {listUtcOffsets} from './utcOffsets.js';
 
 export async function getAttendanceMonth(
   {database, actor, zone, now, today},
@@ -18,6 +19,7 @@ export async function getAttendanceMonth(
     month,
     employeeName: timesheet.name,
     canCorrect: canCorrectPunches(actor, timesheet),
+    utcOffsets: listUtcOffsets(zone, range),
     attendanceDays: listDates(range.startDate, range.endDate).map(date =>
       presentDay(buildDay(timesheet, date, +now), zone),
     ),

@@ -1,0 +1,73 @@
+import {findNearestSite} from '@tallyday/domain/geo';
+import {useProfile} from '../../hooks/useProfile';
+import {formatSiteDistance} from '../../utils/attendanceLabels';
+import {ListRow} from '../ListRow';
+import {ListSection} from '../ListSection';
+import {Spinner} from '../Spinner';
+
+const ROWS_WITHOUT_LOCATION = {
+  locating: {
+    title: 'Finding your location',
+    subtitle: 'A punch now is saved without it.',
+    trailing: <Spinner />,
+  },
+  timeout: {
+    iconTone: 'warning',
+    title: 'Your location is taking a while',
+    subtitle:
+      'If your phone asks for permission, allow it. You can also punch now without a location.',
+  },
+  denied: {
+    iconTone: 'warning',
+    title: 'Location access is off',
+    subtitle:
+      "You can still punch, without a location. To include it, allow it for Tallyday in your phone's settings.",
+    canRetry: true,
+  },
+  disabled: {
+    iconTone: 'warning',
+    title: 'Location is turned off',
+    subtitle:
+      "You can still punch, without a location. To include it, turn it on in your phone's settings.",
+    canRetry: true,
+  },
+};
+
+function describeNearestSite(sites, location) {
+  const {nearest, containing} = findNearestSite(sites, location);
+  if (!nearest) {
+    return {
+      title: 'No work sites yet',
+      subtitle: 'Punches save without a site.',
+    };
+  }
+  const {site, distanceM} = containing ?? nearest;
+  const status = containing
+    ? {label: 'Inside site', tone: 'success'}
+    : {label: 'Outside site', tone: 'warning'};
+  return {
+    iconTone: status.tone,
+    title: site.name,
+    subtitle: `${formatSiteDistance(distanceM)} away`,
+    status,
+    footnote: containing
+      ? null
+      : 'You can still punch. It is marked as outside the site.',
+  };
+}
+
+/** `location` comes from `useDeviceLocation`. */
+export function LocationSection({location, onRetry}) {
+  const {sites} = useProfile();
+  const {canRetry, footnote, ...rowProps} =
+    ROWS_WITHOUT_LOCATION[location.status] ??
+    describeNearestSite(sites, location);
+  return (
+    <ListSection
+      title="Location"
+      action={canRetry && {label: 'Try again', onPress: onRetry}}
+      footnote={footnote}>
+      <ListRow icon="map-pin" {...rowProps} />
+    </ListSection>
+  );
+}

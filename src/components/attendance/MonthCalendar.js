@@ -1,0 +1,109 @@
+import {getIsoWeekday} from '@tallyday/domain/dates';
+import {formatDate, formatFullDate} from '@tallyday/domain/format';
+import {daysInWeek} from 'date-fns/constants';
+import styled from 'styled-components/native';
+import {
+  DAY_STATUSES,
+  describeDayStatus,
+  WAITING_BADGE,
+} from '../../utils/attendanceLabels';
+import {WEEKDAY_NAMES} from '../../utils/schedule';
+import {AppText} from '../AppText';
+import {FeatherIcon} from '../FeatherIcon';
+import {ListSection} from '../ListSection';
+import {PressTarget} from '../PressTarget';
+import {Stack} from '../Stack';
+import {StatusLegend} from './StatusLegend';
+
+// The border is the gap between cells, so the gap is part of the touch target.
+const Cell = styled(PressTarget)`
+  flex-grow: 1;
+  align-items: center;
+  min-height: 46px;
+  padding: ${({theme}) => theme.spacing.xs}px 0;
+  border: 2px solid
+    ${({theme, $isSelected}) => ($isSelected ? theme.tones.accent.dot : theme.colors.surface)};
+  border-radius: ${({theme}) => theme.radii.lg}px;
+  background-color: ${({theme, $tone}) => ($tone ? theme.tones[$tone].tint : theme.colors.surface)};
+`;
+
+/** Returns rows of seven from Monday, with undefined outside the month. */
+function splitIntoWeeks(days) {
+  const offset = getIsoWeekday(days[0].date) - 1;
+  return Array.from(
+    {length: Math.ceil((offset + days.length) / daysInWeek)},
+    (_, weekIndex) =>
+      WEEKDAY_NAMES.map(
+        (name, index) => days[weekIndex * daysInWeek + index - offset],
+      ),
+  );
+}
+
+function findMarker({records, isMissingClockOut}) {
+  if (records.some(punch => punch.refusalReason)) {
+    return {label: 'Not sent', icon: 'alert-circle'};
+  }
+  if (records.some(punch => punch.isWaiting)) {
+    return {label: WAITING_BADGE.label, icon: 'upload-cloud'};
+  }
+  return isMissingClockOut
+    ? {label: 'Missing clock-out', icon: 'alert-triangle'}
+    : null;
+}
+
+function DayCell({day, isSelected, onSelect}) {
+  const status = describeDayStatus(day);
+  const marker = findMarker(day);
+  const icon = (marker ?? status)?.icon;
+  const color = status?.tone ?? 'tertiary';
+  return (
+    <Cell
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={[formatFullDate(day.date), status?.label, marker?.label]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => onSelect(day.date)}
+      $isSelected={isSelected}
+      $tone={status?.tone}>
+      <AppText variant={status ? 'button' : 'body'} color={color}>
+        {formatDate(day.date, 'd')}
+      </AppText>
+      {icon && <FeatherIcon name={icon} size={12} color={color} />}
+    </Cell>
+  );
+}
+
+export function MonthCalendar({days, selectedDate, onSelect}) {
+  return (
+    <ListSection>
+      <Stack role="radiogroup" aria-label="Day" padding="sm">
+        <Stack aria-hidden isRow>
+          {WEEKDAY_NAMES.map(name => (
+            <Stack key={name} flex={1} padding="xs">
+              <AppText variant="caption" align="center">
+                {name[0]}
+              </AppText>
+            </Stack>
+          ))}
+        </Stack>
+        {splitIntoWeeks(days).map((week, weekIndex) => (
+          <Stack key={weekIndex} isRow align="stretch">
+            {week.map((day, index) => (
+              <Stack key={index} flex={1}>
+                {day && (
+                  <DayCell
+                    day={day}
+                    isSelected={day.date === selectedDate}
+                    onSelect={onSelect}
+                  />
+                )}
+              </Stack>
+            ))}
+          </Stack>
+        ))}
+      </Stack>
+      <StatusLegend items={Object.values(DAY_STATUSES)} />
+    </ListSection>
+  );
+}

@@ -1,0 +1,100 @@
+import {
+  formatDate,
+  formatInstantTime,
+  getInstantDate,
+} from '@tallyday/domain/format';
+import styled from 'styled-components/native';
+import {describePunchKind, listFlagBadges} from '../../utils/attendanceLabels';
+import {isCounted} from '../../utils/outboxPunches';
+import {joinDetails} from '../../utils/text';
+import {AppText} from '../AppText';
+import {IconAction} from '../IconAction';
+import {ListRow} from '../ListRow';
+import {PhotoThumbnails} from '../photos/PhotoThumbnails';
+
+// The left padding aligns it with the title of the row above.
+const Details = styled.View`
+  gap: ${({theme}) => theme.spacing.xs}px;
+  margin-top: -${({theme}) => theme.spacing.xs}px;
+  padding: 0 14px ${({theme}) => theme.spacing.md}px 60px;
+`;
+
+const Time = styled(AppText)`
+  flex-shrink: 0;
+  text-decoration-line: ${({$isCounted}) => ($isCounted ? 'none' : 'line-through')};
+`;
+
+function listBadges(punch) {
+  return [
+    punch.refusalReason && {label: 'Not sent', tone: 'danger'},
+    punch.isVoided && {label: 'Voided', tone: 'danger'},
+    punch.addedByName && {
+      label: `Added by ${punch.addedByName}`,
+      tone: 'accent',
+    },
+    ...listFlagBadges([punch]),
+  ].filter(Boolean);
+}
+
+function listRemarks(punch) {
+  return [
+    punch.refusalReason,
+    punch.note && `“${punch.note}”`,
+    punch.addedReason && `Reason: ${punch.addedReason}`,
+    punch.isVoided &&
+      `Voided by ${punch.correctedByName}: ${punch.correctionReason}`,
+  ].filter(Boolean);
+}
+
+/** An API record or an outbox punch. With `onVoid`, a counted one offers Void. */
+export function PunchRow({punch, hasDate, onVoid}) {
+  const {resultLabel, icon} = describePunchKind(punch.kind);
+  const time = formatInstantTime(punch.deviceTime);
+  const calendarDate = getInstantDate(punch.deviceTime);
+  const color = isCounted(punch) ? 'text' : 'tertiary';
+  const remarks = listRemarks(punch);
+  const photos = punch.photoUrl
+    ? [{url: punch.photoUrl}]
+    : (punch.photos ?? []);
+  return (
+    <>
+      <ListRow
+        icon={icon}
+        title={resultLabel}
+        titleColor={color}
+        subtitle={joinDetails(
+          (hasDate || calendarDate !== punch.workDate) &&
+            formatDate(calendarDate),
+          punch.siteName,
+        )}
+        badges={listBadges(punch)}
+        trailing={
+          <>
+            <Time variant="strong" color={color} $isCounted={isCounted(punch)}>
+              {time}
+            </Time>
+            {onVoid && isCounted(punch) && !punch.isWaiting && (
+              <IconAction
+                label={`Void the ${time} punch`}
+                onPress={() => onVoid(punch)}>
+                <AppText variant="status" color="accent">
+                  Void
+                </AppText>
+              </IconAction>
+            )}
+          </>
+        }
+      />
+      {remarks.length + photos.length > 0 && (
+        <Details>
+          {remarks.map(remark => (
+            <AppText key={remark} variant="detail">
+              {remark}
+            </AppText>
+          ))}
+          {photos.length > 0 && <PhotoThumbnails photos={photos} size={64} />}
+        </Details>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import {voidSchema} from '@tallyday/domain/attendance/punchInput';
+import {formatInstantTime} from '@tallyday/domain/format';
+import {parseFields} from '@tallyday/domain/validation';
+import {useValidatedForm} from '../../hooks/useValidatedForm';
+import {attendanceEndpoints} from '../../services/attendance.service';
+import {showSuccessToast} from '../../utils/toast';
+import {AppText} from '../AppText';
+import {CorrectionSheet} from './CorrectionSheet';
+
+export function VoidPunchSheet({punch, onClose}) {
+  const [voidPunch] = attendanceEndpoints.voidPunch.useMutation();
+  const form = useValidatedForm({
+    defaultValues: {reason: ''},
+    parseValues: values => parseFields(voidSchema, values),
+    onSubmit: ({reason}) => voidPunch({id: punch.id, reason}).unwrap(),
+    onSuccess() {
+      onClose();
+      showSuccessToast('Punch voided');
+    },
+  });
+  return (
+    <CorrectionSheet
+      form={form}
+      title={`Void the ${formatInstantTime(punch.deviceTime)} punch?`}
+      submitLabel="Void punch"
+      submitVariant="destructive"
+      onClose={onClose}>
+      <AppText color="secondary">
+        It stays in the history and no longer counts. This cannot be undone.
+      </AppText>
+    </CorrectionSheet>
+  );
+}

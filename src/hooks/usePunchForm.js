@@ -1,0 +1,86 @@
+import {useNavigation} from '@react-navigation/native';
+import {nanoid} from '@reduxjs/toolkit';
+import {punchSchema} from '@tallyday/domain/attendance/punchInput';
+import {formatInstantTime} from '@tallyday/domain/format';
+import {parseFields} from '@tallyday/domain/validation';
+import {useState} from 'react';
+import {accountEndpoints} from '../services/account.service';
+import {describePunchKind} from '../utils/attendanceLabels';
+import {describeRefusal} from '../utils/outboxPunches';
+import {showSuccessToast} from '../utils/toast';
+import {useCachedQuery} from './useCachedQuery';
+import {useCompanyClock} from './useCompanyClock';
+import {useServices} from './useServices';
+import {useTodayState} from './useTodayState';
+import {useValidatedForm} from './useValidatedForm';
+
+// The screen stays open this long after a tap, so a second tap cannot reach Home.
+const DOUBLE_TAP_WINDOW_MS = 500;
+
+function describeResult({kind, deviceTime}) {
+  return `${describePunchKind(kind).resultLabel} at ${formatInstantTime(deviceTime)}`;
+}
+
+/**
+ * Returns the `form` that queues a punch at `getCoordinates()` and returns to
+ * Home, its outbox `entryId`, and `todayState`. That state is frozen from the
+ * tap, or the queued punch would turn "Clock in" into "Clock out" on screen.
+ */
+export function usePunchForm(getCoordinates) {
+  const navigation = useNavigation();
+  const {outbox} = useServices();
+  const {zone} = useCompanyClock();
+  const currentState = useTodayState(useCachedQuery(accountEndpoints.getHome));
+  const [frozenState, setFrozenState] = useState(null);
+  const [entryId, setEntryId] = useState(() => nanoid());
+
+  async function submitPunch({deviceTime, lat, lng, note}) {
+    const body = {deviceTime: zone.formatInstant(deviceTime), lat, lng, note};
+    const [{status, record, error}] = await Promise.all([
+      outbox.submitEntry({
+        id: entryId,
+        kind: 'punch',
+        body,
+        photos: form.getValues('photos'),
+      }),
+      new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_WINDOW_MS)),
+    ]);
+    if (status === 'refused') {
+      // Reusing the id would replace the refused entry, and lose its time.
+      setEntryId(nanoid());
+      throw {fields: {punch: describeRefusal(error)}};
+    }
+    return status === 'sent'
+      ? describeResult(record)
+      : `${describeResult({...body, kind: currentState.nextPunchKind})}. Saved on this phone, waiting to send.`;
+  }
+
+  const form = useValidatedForm({
+    defaultValues: {note: '', photos: []},
+    parseValues: ({note}) =>
+      parseFields(punchSchema, {
+        deviceTime: new Date().toISOString(),
+        ...getCoordinates(),
+        note,
+      }),
+    onSubmit(punch) {
+      setFrozenState(currentState);
+      return submitPunch(punch).catch(error => {
+        setFrozenState(null);
+        throw error;
+      });
+    },
+    onSuccess(message) {
+      showSuccessToast(message);
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    },
+  });
+
+  return {
+    form: {...form, isReadOnly: frozenState !== null},
+    entryId,
+    todayState: frozenState ?? currentState,
+  };
+}

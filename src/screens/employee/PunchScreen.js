@@ -1,0 +1,66 @@
+import {ActionButton} from '../../components/ActionButton';
+import {CurrentTime} from '../../components/attendance/CurrentTime';
+import {LocationSection} from '../../components/attendance/LocationSection';
+import {PunchRow} from '../../components/attendance/PunchRow';
+import {DiscardGuard} from '../../components/forms/DiscardGuard';
+import {FormErrorBanner} from '../../components/forms/FormErrorBanner';
+import {FormInput} from '../../components/forms/FormInput';
+import {ListSection} from '../../components/ListSection';
+import {OfflineBanner} from '../../components/OfflineBanner';
+import {PhotoField} from '../../components/photos/PhotoField';
+import {ScreenLayout} from '../../components/ScreenLayout';
+import {useDeviceLocation} from '../../hooks/useDeviceLocation';
+import {usePunchForm} from '../../hooks/usePunchForm';
+import {describePunchKind} from '../../utils/attendanceLabels';
+
+export function PunchScreen({navigation}) {
+  const {location, getCoordinates, retryLocation} = useDeviceLocation();
+  const {form, entryId, todayState} = usePunchForm(getCoordinates);
+  const {date, punches, nextPunchKind} = todayState;
+  const {actionLabel, icon} = describePunchKind(nextPunchKind);
+  return (
+    <ScreenLayout
+      title={actionLabel}
+      footer={
+        <>
+          <FormErrorBanner form={form} />
+          <ActionButton
+            label={actionLabel}
+            icon={icon}
+            isBusy={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
+      }>
+      <CurrentTime />
+      <OfflineBanner message="Your punch keeps this time and is sent when you reconnect." />
+      <LocationSection location={location} onRetry={retryLocation} />
+      <ListSection
+        title="Today"
+        action={{
+          label: 'History',
+          isDisabled: form.isReadOnly,
+          onPress: () => navigation.navigate('AttendanceHistory', {date}),
+        }}>
+        {punches.map(punch => (
+          <PunchRow key={punch.id} punch={punch} />
+        ))}
+      </ListSection>
+      <FormInput
+        form={form}
+        name="note"
+        label="Note (optional)"
+        placeholder="Anything your supervisor should know"
+        enterKeyHint="done"
+      />
+      <PhotoField
+        form={form}
+        name="photos"
+        limit={1}
+        buttonLabels={{camera: 'Add a photo'}}
+        entryId={entryId}
+      />
+      <DiscardGuard form={form} />
+    </ScreenLayout>
+  );
+}
