@@ -2,23 +2,18 @@ import {
   expectError,
   expectFieldError,
 } from '@tallyday/dev/testing/assertions.js';
-import {useTestServer} from '@tallyday/dev/testing/useTestServer.js';
 import {REQUEST_TYPES} from '@tallyday/domain/requests';
-import {beforeEach, describe, expect, test} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {
   createRequestTeam,
   readAllIds,
   REJECTION,
   sendDecision,
   sendWithdrawal,
+  useRequestTeam,
 } from './test/fixtures.js';
 
-const backend = useTestServer();
-let team;
-
-beforeEach(async () => {
-  team = await createRequestTeam(backend);
-});
+const {backend, team} = useRequestTeam();
 
 const listStatusCodes = responses => responses.map(({status}) => status).sort();
 

@@ -1,5 +1,7 @@
 import {createTeam} from '@tallyday/dev/testing/company.js';
 import {createJpeg} from '@tallyday/dev/testing/images.js';
+import {useTestServer} from '@tallyday/dev/testing/useTestServer.js';
+import {beforeEach} from 'vitest';
 
 export const buildTrip = fields => ({
   type: 'mileage',
@@ -11,7 +13,7 @@ export const buildTrip = fields => ({
   ...fields,
 });
 
-export const buildOvertime = fields => ({
+const buildOvertime = fields => ({
   type: 'overtime',
   date: '2026-06-01',
   startTime: '18:00',
@@ -70,6 +72,22 @@ export async function createRequestTeam(backend, options) {
     postRequest: (type, fields) =>
       team.staff.post('/requests', buildBody(type, fields)),
   };
+}
+
+/** Returns `{backend, team}`; each test gets a new company in `team`. */
+export function useRequestTeam() {
+  const backend = useTestServer();
+  const team = {};
+  beforeEach(async () => {
+    Object.assign(team, await createRequestTeam(backend));
+  });
+  return {backend, team};
+}
+
+/** Submits a request as `staff`, and returns it as the supervisor decided it. */
+export async function createDecidedRequest(team, type, fields, decision) {
+  const request = await team.postRequest(type, fields);
+  return (await sendDecision(team.supervisor, request, decision)).body;
 }
 
 /** Approves, unless `fields` say otherwise. Returns the response. */
