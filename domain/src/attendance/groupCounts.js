@@ -41,12 +41,12 @@ export function countTodayStatuses({groups, holidayDates}, today, now) {
  * Returns the four status counts of `dates`, in total and as `dailyCounts`.
  * Everyone is first counted as having no punch and no leave; the days with a
  * punch, then those with leave, are moved to their status.
- *   cohorts      `{calendar, employeeCount}`
+ *   cohorts      `{calendar, employeeCount, leaveGroups}`
  *   punchGroups  `{date, scheduledEnd, arrival, employeeCount}`
- *   leaveGroups  `{date, calendar, arrival, leavePart, employeeCount}`
+ *   leaveGroups  `[date, leavePart, arrival, employeeCount]`
  */
 export function countDailyStatuses(
-  {cohorts, punchGroups, leaveGroups, holidayDates},
+  {cohorts, punchGroups, holidayDates},
   dates,
   now,
 ) {
@@ -59,25 +59,28 @@ export function countDailyStatuses(
     addStatusCount(countsByDate.get(date), status, employeeCount);
     addStatusCount(totals, status, employeeCount);
   }
+  function moveGroup(date, facts, changedFacts, employeeCount) {
+    addGroup(date, facts, -employeeCount);
+    addGroup(date, {...facts, ...changedFacts}, employeeCount);
+  }
 
-  for (const date of dates) {
-    const isHoliday = holidayDates.includes(date);
-    for (const {calendar, employeeCount} of cohorts) {
-      addGroup(date, buildFacts(calendar, date, {isHoliday}), employeeCount);
+  for (const {calendar, employeeCount, leaveGroups} of cohorts) {
+    const factsByDate = new Map();
+    for (const date of dates) {
+      const isHoliday = holidayDates.includes(date);
+      const facts = buildFacts(calendar, date, {isHoliday});
+      factsByDate.set(date, facts);
+      addGroup(date, facts, employeeCount);
+    }
+    for (const [date, leavePart, arrival, leaveCount] of leaveGroups) {
+      const facts = {...factsByDate.get(date), arrival};
+      moveGroup(date, facts, {leavePart}, leaveCount);
     }
   }
   for (const {date, scheduledEnd, arrival, employeeCount} of punchGroups) {
     const isHoliday = holidayDates.includes(date);
-    const facts = {arrival, scheduledEnd, leavePart: null, isHoliday};
-    addGroup(date, {...facts, arrival: null}, -employeeCount);
-    addGroup(date, facts, employeeCount);
-  }
-  for (const group of leaveGroups) {
-    const {date, calendar, arrival, leavePart, employeeCount} = group;
-    const isHoliday = holidayDates.includes(date);
-    const facts = buildFacts(calendar, date, {isHoliday, arrival, leavePart});
-    addGroup(date, {...facts, leavePart: null}, -employeeCount);
-    addGroup(date, facts, employeeCount);
+    const facts = {arrival: null, scheduledEnd, leavePart: null, isHoliday};
+    moveGroup(date, facts, {arrival}, employeeCount);
   }
   return {...totals, dailyCounts: [...countsByDate.values()]};
 }

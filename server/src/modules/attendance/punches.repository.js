@@ -22,15 +22,18 @@ const SITES = selectJsonRows(sql`
 // A punch log is the input of `deriveChanges`: an employee's `punches` from
 // `startTime` onward, and the `precedingPunch` that is not voided.
 function listPunchLogColumns(startTime) {
+  // The subquery hides the value from the planner, which would otherwise plan
+  // every call anew, at several times the cost of running it.
+  const boundary = sql`(SELECT ${startTime}::timestamptz)`;
   return sql`
     employee.id AS "employeeId", ${CALENDAR} AS calendar,
     ${selectJsonRow(sql`
       SELECT ${PUNCH_COLUMNS}, ${FIRST_IN} AS "firstIn" FROM attendance_record
-      WHERE employee_id = employee.id AND device_time < ${startTime} AND voided_by_id IS NULL
+      WHERE employee_id = employee.id AND device_time < ${boundary} AND voided_by_id IS NULL
       ORDER BY device_time DESC, sequence_number DESC LIMIT 1`)} AS "precedingPunch",
     ${selectJsonRows(sql`
       SELECT id, ${PUNCH_COLUMNS}, voided_by_id IS NOT NULL AS "isVoided" FROM attendance_record
-      WHERE employee_id = employee.id AND device_time >= ${startTime}
+      WHERE employee_id = employee.id AND device_time >= ${boundary}
       ORDER BY device_time, sequence_number`)} AS punches`;
 }
 

@@ -47,7 +47,8 @@ const RECORD_COLUMNS = sql`
   ${selectCorrection('added')} AS addition,
   ${selectCorrection('voided')} AS voiding`;
 
-function selectTimesheets(companyId, {startDate, endDate}) {
+/** `employeeClause` continues the WHERE clause that selects the employees. */
+function selectTimesheets(companyId, {startDate, endDate}, employeeClause) {
   // The index is on `device_time`. These bounds contain the work dates in any zone.
   const startTime = `${addDays(startDate, -1)}T00:00Z`;
   const endTime = `${addDays(endDate, 3)}T00:00Z`;
@@ -69,8 +70,8 @@ function selectTimesheets(companyId, {startDate, endDate}) {
         FROM leave_day
         WHERE employee_id = employee.id AND is_approved AND date BETWEEN ${startDate} AND ${endDate}
         GROUP BY date`)} AS "leaveDays"
-    FROM employee JOIN company ON company.id = employee.company_id
-    WHERE employee.company_id = ${companyId}`;
+    FROM (SELECT * FROM employee WHERE company_id = ${companyId} ${employeeClause}) employee
+    JOIN company ON company.id = employee.company_id`;
 }
 
 function parseTimesheet(row) {
@@ -80,7 +81,7 @@ function parseTimesheet(row) {
 /** Returns the domain's `timesheet` with the employee's identity, or undefined. */
 export async function findTimesheet(database, companyId, employeeId, range) {
   const row = await database.queryRow(
-    sql`${selectTimesheets(companyId, range)} AND employee.id = ${employeeId}`,
+    selectTimesheets(companyId, range, sql`AND id = ${employeeId}`),
   );
   return row && parseTimesheet(row);
 }
@@ -92,13 +93,15 @@ export async function findTimesheets(
   {supervisorId, employeeIds, search, cursor, limit},
   range,
 ) {
-  const rows = await database.queryRows(sql`
-    ${selectTimesheets(companyId, range)} AND employee.active
+  const pageClause = sql`
+    AND employee.active
       ${supervisorId ? sql`AND employee.supervisor_id = ${supervisorId}` : empty}
       ${employeeIds ? sql`AND employee.id = ANY (${employeeIds}::uuid[])` : empty}
       ${buildSearchCondition(sql`employee.name`, search)}
       ${buildNameCursorCondition('employee', cursor)}
-    ORDER BY lower(employee.name), employee.id LIMIT ${limit + 1}`);
+    ORDER BY lower(employee.name), employee.id LIMIT ${limit + 1}`;
+  const rows = await database.queryRows(sql`
+    ${selectTimesheets(companyId, range, pageClause)} ORDER BY lower(employee.name), employee.id`);
   return rows.map(parseTimesheet);
 }
 

@@ -41,16 +41,18 @@ function selectPunchGroups(scope, {startDate, endDate}) {
     GROUP BY date, scheduled_end, arrival`;
 }
 
-function selectLeaveGroups(scope, range) {
+function selectCohortLeave(scope, range) {
   return sql`
-    SELECT ${COHORT_KEY}, date, part AS "leavePart", count(*) AS "employeeCount",
-      (
+    SELECT ${COHORT_KEY}, json_agg(json_build_array(date, part, arrival, count)) AS "leaveGroups"
+    FROM (
+      SELECT ${COHORT_COLUMNS}, date, part, count(*), (
         SELECT arrival FROM attendance_day
         WHERE employee_id = approved_leave.employee_id AND date = approved_leave.date
       ) AS arrival
-    FROM (${selectApprovedLeave(scope, range)}) approved_leave
-    JOIN (${selectPeople(scope, range)}) person USING (employee_id)
-    GROUP BY ${COHORT_COLUMNS}, date, part, arrival`;
+      FROM (${selectApprovedLeave(scope, range)}) approved_leave
+      JOIN (${selectPeople(scope, range)}) person USING (employee_id)
+      GROUP BY ${COHORT_COLUMNS}, date, part, arrival
+    ) leave_group GROUP BY ${COHORT_COLUMNS}`;
 }
 
 function selectRequestTotals(scope, {startDate, endDate}) {
@@ -80,18 +82,16 @@ export async function findMonthGroups(database, scope, monthRange, today) {
     SELECT ${listCompanyColumns(range)},
       ${selectJsonRows(selectCohorts(scope, range))} AS cohorts,
       ${selectJsonRows(selectPunchGroups(scope, range))} AS "punchGroups",
-      ${selectJsonRows(selectLeaveGroups(scope, range))} AS "leaveGroups",
+      ${selectJsonRows(selectCohortLeave(scope, range))} AS "cohortLeave",
       ${selectJsonRow(selectRequestTotals(scope, monthRange))} AS "requestTotals",
       (${selectPendingCount(scope)}) AS "pendingApprovalCount"
     FROM company WHERE id = ${scope.companyId}`);
-  const calendars = new Map(
-    month.cohorts.map(cohort => [
-      cohort.cohortKey,
-      createCalendar(month, cohort),
-    ]),
+  const leaveGroupsByKey = new Map(
+    month.cohortLeave.map(row => [row.cohortKey, row.leaveGroups]),
   );
-  for (const group of [...month.cohorts, ...month.leaveGroups]) {
-    group.calendar = calendars.get(group.cohortKey);
+  for (const cohort of month.cohorts) {
+    cohort.calendar = createCalendar(month, cohort);
+    cohort.leaveGroups = leaveGroupsByKey.get(cohort.cohortKey) ?? [];
   }
   return month;
 }
