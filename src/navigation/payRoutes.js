@@ -1,1 +1,13 @@
-export const payRoutes = {employee: {}, supervisor: {}, admin: {}};
+import {PayRunScreen} from '../screens/admin/PayRunScreen';
+import {PayItemsScreen} from '../screens/employee/PayItemsScreen';
+import {PayslipDetailScreen} from '../screens/employee/PayslipDetailScreen';
+import {PayslipListScreen} from '../screens/employee/PayslipListScreen';
+
+export const payRoutes = {
+  employee: {
+    Payslips: PayslipListScreen,
+    Payslip: PayslipDetailScreen,
+    PayItems: PayItemsScreen,
+  },
+  admin: {PayRun: PayRunScreen},
+};

@@ -1,0 +1,46 @@
+import {
+  formatCount,
+  formatDecimal,
+  formatMoney,
+  formatMonth,
+} from '@tallyday/domain/format';
+import {useProfile} from '../../hooks/useProfile';
+import {Banner} from '../Banner';
+import {ConfirmSheet} from '../ConfirmSheet';
+import {FactRow} from '../FactRow';
+import {ListSection} from '../ListSection';
+
+export function LockRunSheet({run, onConfirm, onClose}) {
+  const {company} = useProfile();
+  const {pendingRequestCount, noSalaryCount} = run.review;
+  return (
+    <ConfirmSheet
+      title={`Lock ${formatMonth(run.month)}?`}
+      message="Everyone gets their payslip straight away. A locked month cannot be changed or run again."
+      confirmLabel="Lock month"
+      onConfirm={() => onConfirm(run)}
+      onClose={onClose}>
+      <ListSection>
+        <FactRow label="People" value={formatDecimal(run.employeeCount)} />
+        <FactRow
+          label="Total net pay"
+          value={formatMoney(run.netTotal, company)}
+        />
+      </ListSection>
+      {pendingRequestCount > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatCount(pendingRequestCount, 'request is', 'requests are')} still pending`}
+          message="Anything approved after the lock waits for the next run."
+        />
+      )}
+      {noSalaryCount > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatCount(noSalaryCount, 'person has', 'people have')} no salary`}
+          message="Base pay is not carried over to a later run."
+        />
+      )}
+    </ConfirmSheet>
+  );
+}

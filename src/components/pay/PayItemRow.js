@@ -1,0 +1,20 @@
+import {formatDateNear} from '@tallyday/domain/format';
+import {describePayItem, isOverCap} from '../../utils/pay/payText';
+import {joinDetails} from '../../utils/text';
+import {ListRow} from '../ListRow';
+
+export function PayItemRow({line, item, onPress}) {
+  const {value, detail} = describePayItem(line, item);
+  return (
+    <ListRow
+      title={item.description}
+      subtitle={joinDetails(formatDateNear(item.date, line.month), detail)}
+      badges={[
+        item.isCarriedOver && {label: 'Carried over', tone: 'info'},
+        isOverCap(item) && {label: 'Over the cap', tone: 'warning'},
+      ].filter(Boolean)}
+      value={value}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import {
+  formatDateNear,
+  formatMoney,
+  formatMonth,
+  getInstantDate,
+} from '@tallyday/domain/format';
+import {buildPayslipSections} from '@tallyday/domain/pay/payslipSections';
+import {useCompanyClock} from '../../hooks/useCompanyClock';
+import {formatRowAmount, TAX_NOTE} from '../../utils/pay/payText';
+import {AppText} from '../AppText';
+import {InitialsAvatar} from '../InitialsAvatar';
+import {ListRow} from '../ListRow';
+import {ListSection} from '../ListSection';
+import {StatusLabel} from '../StatusLabel';
+import {AmountHeadline} from './AmountHeadline';
+
+/** A pay line's net and sections. With `onOpenPerson` it also names the employee. */
+export function PayLineBreakdown({line, onOpenRow, onOpenPerson}) {
+  const {today} = useCompanyClock();
+  const {publishedAt, employeeName} = line;
+  return (
+    <>
+      <ListSection>
+        <AmountHeadline
+          label={`Net pay · ${formatMonth(line.month)}`}
+          amount={formatMoney(line.net, line)}
+          caption={
+            publishedAt &&
+            `Published ${formatDateNear(getInstantDate(publishedAt), today)}`
+          }>
+          {!publishedAt && (
+            <StatusLabel label="Draft, not published" tone="warning" />
+          )}
+        </AmountHeadline>
+        {onOpenPerson && (
+          <ListRow
+            leading={<InitialsAvatar name={employeeName} />}
+            title={employeeName}
+            subtitle={
+              line.baseSalary > 0
+                ? `${formatMoney(line.baseSalary, line)} a month`
+                : 'No salary'
+            }
+            onPress={onOpenPerson}
+          />
+        )}
+      </ListSection>
+      {buildPayslipSections(line).map(section => (
+        <ListSection key={section.title} title={section.title}>
+          {section.rows.map(row => (
+            <ListRow
+              key={row.key}
+              accessible
+              title={row.label}
+              subtitle={row.detail}
+              value={formatRowAmount(line, section, row)}
+              onPress={row.items.length > 0 ? () => onOpenRow(row) : undefined}
+            />
+          ))}
+        </ListSection>
+      ))}
+      <AppText variant="caption" align="center">
+        {TAX_NOTE}
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import {formatMoney} from '@tallyday/domain/format';
+import {LINE_FLAGS} from '../../utils/pay/lineFlags';
+import {summarizePayLine} from '../../utils/pay/payText';
+import {InitialsAvatar} from '../InitialsAvatar';
+import {ListRow} from '../ListRow';
+
+export function PayLineRow({line, onPress}) {
+  return (
+    <ListRow
+      leading={<InitialsAvatar name={line.employeeName} />}
+      title={line.employeeName}
+      subtitle={summarizePayLine(line)}
+      badges={Object.values(LINE_FLAGS)
+        .map(({getBadgeLabel, tone}) => ({label: getBadgeLabel(line), tone}))
+        .filter(badge => badge.label)}
+      value={formatMoney(line.net, line)}
+      hasChevron={false}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import {useNavigation} from '@react-navigation/native';
+import {formatDecimal} from '@tallyday/domain/format';
+import {LINE_FLAGS} from '../../utils/pay/lineFlags';
+import {Banner} from '../Banner';
+import {ListRow} from '../ListRow';
+import {ListSection} from '../ListSection';
+
+/** The counts in a draft's `review`, or the explanation of the selected `flag`. */
+export function PayRunReview({review, flag, onChangeFlag}) {
+  const navigation = useNavigation();
+  if (flag) {
+    const {title, icon, tone, explanation} = LINE_FLAGS[flag];
+    return (
+      <Banner
+        tone={tone}
+        icon={icon}
+        title={title}
+        message={explanation}
+        action={{label: 'Show all', onPress: () => onChangeFlag(undefined)}}
+      />
+    );
+  }
+  return (
+    <ListSection
+      title="Check before locking"
+      footnote="After you approve or change anything, run again.">
+      {review.pendingRequestCount > 0 && (
+        <ListRow
+          icon="check-square"
+          iconTone="warning"
+          title="Requests still pending"
+          value={formatDecimal(review.pendingRequestCount)}
+          onPress={() => navigation.navigate('Approvals', {scope: 'company'})}
+        />
+      )}
+      {Object.entries(LINE_FLAGS).map(
+        ([key, {title, icon, tone, countField}]) =>
+          review[countField] > 0 && (
+            <ListRow
+              key={key}
+              icon={icon}
+              iconTone={tone}
+              title={title}
+              value={formatDecimal(review[countField])}
+              onPress={() => onChangeFlag(key)}
+            />
+          ),
+      )}
+    </ListSection>
+  );
+}

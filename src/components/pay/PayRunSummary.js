@@ -1,0 +1,32 @@
+import {
+  formatCount,
+  formatDateNear,
+  formatMoney,
+  getInstantDate,
+} from '@tallyday/domain/format';
+import {useCompanyClock} from '../../hooks/useCompanyClock';
+import {useProfile} from '../../hooks/useProfile';
+import {ListSection} from '../ListSection';
+import {StatusLabel} from '../StatusLabel';
+import {AmountHeadline} from './AmountHeadline';
+
+export function PayRunSummary({run}) {
+  const {company} = useProfile();
+  const {today} = useCompanyClock();
+  return (
+    <ListSection>
+      <AmountHeadline
+        label={`Total net pay · ${formatCount(run.employeeCount, 'person', 'people')}`}
+        amount={formatMoney(run.netTotal, company)}>
+        {run.status === 'locked' ? (
+          <StatusLabel
+            tone="success"
+            label={`Locked ${formatDateNear(getInstantDate(run.lockedAt), today)}`}
+          />
+        ) : (
+          <StatusLabel tone="warning" label="Draft" />
+        )}
+      </AmountHeadline>
+    </ListSection>
+  );
+}

@@ -1,0 +1,140 @@
+import {addMonths, getMonth} from '@tallyday/domain/dates';
+import {getInstantDate} from '@tallyday/domain/format';
+import {useState} from 'react';
+import {MonthStepper} from '../../components/MonthStepper';
+import {PagedList} from '../../components/PagedList';
+import {LockRunSheet} from '../../components/pay/LockRunSheet';
+import {PayLineRow} from '../../components/pay/PayLineRow';
+import {PayLinesPlaceholder} from '../../components/pay/PayLinesPlaceholder';
+import {PayMonthBanner} from '../../components/pay/PayMonthBanner';
+import {PayRunActions} from '../../components/pay/PayRunActions';
+import {PayRunExportAction} from '../../components/pay/PayRunExportAction';
+import {PayRunReview} from '../../components/pay/PayRunReview';
+import {PayRunSummary} from '../../components/pay/PayRunSummary';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {ScreenLayout} from '../../components/ScreenLayout';
+import {SearchInput} from '../../components/SearchInput';
+import {useCachedList} from '../../hooks/useCachedQuery';
+import {useCompanyClock} from '../../hooks/useCompanyClock';
+import {usePayLines} from '../../hooks/usePayLines';
+import {usePayRun} from '../../hooks/usePayRun';
+import {useRefreshedProfile} from '../../hooks/useProfile';
+import {payEndpoints} from '../../services/pay.service';
+import {
+  chooseInitialMonth,
+  getMonthConstraints,
+} from '../../utils/pay/payMonths';
+
+const TITLE = 'Pay run';
+
+function PayMonthView({runList, navigation}) {
+  const {company} = useRefreshedProfile();
+  const {today} = useCompanyClock();
+  const [month, setMonth] = useState(() =>
+    chooseInitialMonth({
+      runs: runList.items,
+      today,
+      registrationDate: getInstantDate(company.createdAt),
+    }),
+  );
+  // A copy, so that a background refetch cannot change the version that HR confirms.
+  const [runToLock, setRunToLock] = useState(null);
+  const payRun = usePayRun(month);
+  const {run, query} = payRun;
+  const {list, searchText, setSearchText, flag, setFlag} = usePayLines(run);
+  const constraints = getMonthConstraints(month, runList.items);
+  const canRun =
+    Boolean(query.data) && !constraints.isClosed && run?.status !== 'locked';
+  const refetch = () =>
+    Promise.all([runList.refetch(), query.refetch(), run && list.refetch()]);
+
+  // A search hides the overview, which keeps the matches above the keyboard.
+  const header = (
+    <>
+      <MonthStepper
+        month={month}
+        maxMonth={addMonths(getMonth(today), 1)}
+        onChange={setMonth}
+      />
+      {query.data && (
+        <PayMonthBanner
+          month={month}
+          run={run}
+          constraints={constraints}
+          onChangeMonth={setMonth}
+        />
+      )}
+      {run && !searchText && <PayRunSummary run={run} />}
+      {run && canRun && (Boolean(flag) || !searchText) && (
+        <PayRunReview review={run.review} flag={flag} onChangeFlag={setFlag} />
+      )}
+      {run?.employeeCount > 0 && (
+        <SearchInput
+          label="Search by name"
+          value={searchText}
+          onChange={setSearchText}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      title={TITLE}
+      isScrollable={false}
+      headerAction={run && <PayRunExportAction run={run} />}
+      footer={
+        canRun && (
+          <PayRunActions
+            month={month}
+            payRun={payRun}
+            isOutOfOrder={constraints.isOutOfOrder}
+            onLock={() => setRunToLock(run)}
+          />
+        )
+      }>
+      <PagedList
+        list={{...(run ? list : query), refetch}}
+        items={list.items}
+        header={header}
+        renderItem={line => (
+          <PayLineRow
+            line={line}
+            onPress={() =>
+              navigation.navigate('Payslip', {
+                id: line.id,
+                payRunId: line.payRunId,
+              })
+            }
+          />
+        )}
+        emptyState={
+          <PayLinesPlaceholder
+            month={month}
+            run={run}
+            isClosed={constraints.isClosed}
+          />
+        }
+      />
+      {runToLock && (
+        <LockRunSheet
+          run={runToLock}
+          onConfirm={payRun.lockRun}
+          onClose={() => setRunToLock(null)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}
+
+/** Loads the runs first, because the initial month depends on them. */
+export function PayRunScreen({navigation}) {
+  const runList = useCachedList(payEndpoints.listPayRuns);
+  return runList.data ? (
+    <PayMonthView runList={runList} navigation={navigation} />
+  ) : (
+    <ScreenLayout title={TITLE}>
+      <QueryBoundary query={runList} />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,55 @@
+import {ActionButton} from '../../components/ActionButton';
+import {PayLineBreakdown} from '../../components/pay/PayLineBreakdown';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {ScreenLayout} from '../../components/ScreenLayout';
+import {useAction} from '../../hooks/useAction';
+import {usePayLine} from '../../hooks/usePayLine';
+import {useProfile} from '../../hooks/useProfile';
+import {useServices} from '../../hooks/useServices';
+import {buildPayslipDocument} from '../../utils/pay/payslipDocument';
+
+/** Takes `{id}`. The pay run screen adds `payRunId`, which also opens a draft line. */
+export function PayslipDetailScreen({navigation, route: {params}}) {
+  const {employee} = useProfile();
+  const {platform} = useServices();
+  const query = usePayLine(params);
+  const [exportPdf, isExporting] = useAction(() =>
+    platform.documentExporter.sharePdf(buildPayslipDocument(query.data)),
+  );
+  return (
+    <ScreenLayout
+      title="Payslip"
+      onRefresh={query.refetch}
+      footer={
+        query.data?.publishedAt && (
+          <ActionButton
+            variant="secondary"
+            icon="download"
+            label="Export PDF"
+            isBusy={isExporting}
+            onPress={exportPdf}
+          />
+        )
+      }>
+      <QueryBoundary query={query}>
+        {line => (
+          <PayLineBreakdown
+            line={line}
+            onOpenRow={row =>
+              navigation.navigate('PayItems', {
+                ...params,
+                rowKey: row.key,
+                title: row.label,
+              })
+            }
+            onOpenPerson={
+              params.payRunId || line.employeeId !== employee.id
+                ? () => navigation.navigate('Person', {id: line.employeeId})
+                : undefined
+            }
+          />
+        )}
+      </QueryBoundary>
+    </ScreenLayout>
+  );
+}

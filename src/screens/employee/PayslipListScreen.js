@@ -1,0 +1,36 @@
+import {getYear} from '@tallyday/domain/dates';
+import {formatMoney, formatMonthName} from '@tallyday/domain/format';
+import {EmptyPlaceholder} from '../../components/EmptyPlaceholder';
+import {ListRow} from '../../components/ListRow';
+import {PagedList} from '../../components/PagedList';
+import {ScreenLayout} from '../../components/ScreenLayout';
+import {useCachedList} from '../../hooks/useCachedQuery';
+import {payEndpoints} from '../../services/pay.service';
+import {summarizePayLine} from '../../utils/pay/payText';
+
+export function PayslipListScreen({navigation}) {
+  const list = useCachedList(payEndpoints.listPayslips);
+  return (
+    <ScreenLayout title="Payslips" isScrollable={false}>
+      <PagedList
+        list={list}
+        getGroupTitle={({month}) => String(getYear(month))}
+        renderItem={line => (
+          <ListRow
+            title={formatMonthName(line.month)}
+            subtitle={summarizePayLine(line)}
+            value={formatMoney(line.net, line)}
+            onPress={() => navigation.navigate('Payslip', {id: line.id})}
+          />
+        )}
+        emptyState={
+          <EmptyPlaceholder
+            icon="credit-card"
+            title="No payslips yet"
+            message="You get a notification when HR publishes your first one."
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}

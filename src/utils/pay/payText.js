@@ -1,0 +1,70 @@
+import {
+  formatCount,
+  formatDecimal,
+  formatDuration,
+  formatMoney,
+} from '@tallyday/domain/format';
+import {buildPayslipSections} from '@tallyday/domain/pay/payslipSections';
+import {joinDetails} from '../text';
+
+export const TAX_NOTE =
+  'Tax and statutory contributions are not calculated. Net pay is the amount before them.';
+
+/** Formats a row of `buildPayslipSections`, with a minus sign for a deduction. */
+export function formatRowAmount(line, section, row) {
+  return `${section.isDeduction ? '− ' : ''}${formatMoney(row.amount, line)}`;
+}
+
+const ITEM_FORMATTERS = {
+  overtime: ({hours, multiplier}) => ({
+    value: `${formatDecimal(hours)} h at ${formatDecimal(multiplier)}×`,
+  }),
+  mileage: ({km, rate, amount}, line) => ({
+    value: formatMoney(amount, line),
+    detail: `${formatDecimal(km)} km × ${formatMoney(rate, line)}`,
+  }),
+  claim: (item, line) => ({
+    value: formatMoney(item.paidAmount, line),
+    detail: isOverCap(item) && `${formatMoney(item.amount, line)} claimed`,
+  }),
+  leave: ({days}) => ({value: formatCount(days, 'day')}),
+};
+
+export function isOverCap({type, amount, paidAmount}) {
+  return type === 'claim' && paidAmount < amount;
+}
+
+/** Returns `{value, detail?}` for one of `line.items`. */
+export function describePayItem(line, item) {
+  return ITEM_FORMATTERS[item.type](item, line);
+}
+
+/** Returns `{rateLabel, rate, formula, note}`, or undefined if `rowKey` uses no salary rate. */
+export function describeDerivation(line, rowKey) {
+  const dailyFormula = `${formatMoney(line.baseSalary, line)} ÷ ${formatCount(line.monthlyWorkDays, 'day')}`;
+  const capNote =
+    line.unpaidLeaveDeduction === line.base ? ' It stops at the base pay.' : '';
+  return {
+    overtimePay: {
+      rateLabel: 'Hourly rate',
+      rate: formatMoney(line.hourlyRate, line),
+      formula: `${dailyFormula} ÷ ${formatDuration(line.dailyWorkMinutes)}`,
+      note: 'Overtime is hours × multiplier × the exact hourly rate, rounded once.',
+    },
+    unpaidLeaveDeduction: {
+      rateLabel: 'Daily rate',
+      rate: formatMoney(line.dailyRate, line),
+      formula: dailyFormula,
+      note: `The deduction is days × the exact daily rate, rounded once.${capNote}`,
+    },
+  }[rowKey];
+}
+
+/** Names the rows of `line` that come from requests: "Overtime · Mileage". */
+export function summarizePayLine(line) {
+  return joinDetails(
+    ...buildPayslipSections(line)
+      .flatMap(section => section.rows)
+      .map(row => row.items.length > 0 && row.label),
+  );
+}
