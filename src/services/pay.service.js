@@ -6,7 +6,7 @@ const PAY_RUNS_URL = '/admin/pay-runs';
 export const {endpoints: payEndpoints} = api.injectEndpoints({
   endpoints: builder => ({
     listPayslips: defineListEndpoint(builder, {
-      query: params => ({url: '/payslips', params}),
+      query: () => ({url: '/payslips'}),
       providesTags: ['Pay'],
     }),
     // With `payRunId` the line is read as HR, which includes drafts.

@@ -1,12 +1,10 @@
-import {
-  formatDateNear,
-  formatMoney,
-  formatMonth,
-  getInstantDate,
-} from '@tallyday/domain/format';
+import {formatMoney, formatMonth} from '@tallyday/domain/format';
 import {buildPayslipSections} from '@tallyday/domain/pay/payslipSections';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
-import {formatRowAmount, TAX_NOTE} from '../../utils/pay/payText';
+import {
+  describePublication,
+  formatRowAmount,
+  TAX_NOTE,
+} from '../../utils/pay/payText';
 import {AppText} from '../AppText';
 import {InitialsAvatar} from '../InitialsAvatar';
 import {ListRow} from '../ListRow';
@@ -16,7 +14,6 @@ import {AmountHeadline} from './AmountHeadline';
 
 /** A pay line's net and sections. With `onOpenPerson` it also names the employee. */
 export function PayLineBreakdown({line, onOpenRow, onOpenPerson}) {
-  const {today} = useCompanyClock();
   const {publishedAt, employeeName} = line;
   return (
     <>
@@ -24,10 +21,7 @@ export function PayLineBreakdown({line, onOpenRow, onOpenPerson}) {
         <AmountHeadline
           label={`Net pay · ${formatMonth(line.month)}`}
           amount={formatMoney(line.net, line)}
-          caption={
-            publishedAt &&
-            `Published ${formatDateNear(getInstantDate(publishedAt), today)}`
-          }>
+          caption={describePublication(line)}>
           {!publishedAt && (
             <StatusLabel label="Draft, not published" tone="warning" />
           )}

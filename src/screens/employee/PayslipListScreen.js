@@ -6,7 +6,7 @@ import {PagedList} from '../../components/PagedList';
 import {ScreenLayout} from '../../components/ScreenLayout';
 import {useCachedList} from '../../hooks/useCachedQuery';
 import {payEndpoints} from '../../services/pay.service';
-import {summarizePayLine} from '../../utils/pay/payText';
+import {describePublication} from '../../utils/pay/payText';
 
 export function PayslipListScreen({navigation}) {
   const list = useCachedList(payEndpoints.listPayslips);
@@ -18,7 +18,7 @@ export function PayslipListScreen({navigation}) {
         renderItem={line => (
           <ListRow
             title={formatMonthName(line.month)}
-            subtitle={summarizePayLine(line)}
+            subtitle={describePublication(line)}
             value={formatMoney(line.net, line)}
             onPress={() => navigation.navigate('Payslip', {id: line.id})}
           />

@@ -1,14 +1,24 @@
 import {
   formatCount,
+  formatDateNear,
   formatDecimal,
   formatDuration,
   formatMoney,
+  getInstantDate,
 } from '@tallyday/domain/format';
 import {buildPayslipSections} from '@tallyday/domain/pay/payslipSections';
 import {joinDetails} from '../text';
 
 export const TAX_NOTE =
   'Tax and statutory contributions are not calculated. Net pay is the amount before them.';
+
+/** "Published Mon, 29 Jun", or null for a draft. */
+export function describePublication({publishedAt, month}) {
+  return (
+    publishedAt &&
+    `Published ${formatDateNear(getInstantDate(publishedAt), month)}`
+  );
+}
 
 /** Formats a row of `buildPayslipSections`, with a minus sign for a deduction. */
 export function formatRowAmount(line, section, row) {

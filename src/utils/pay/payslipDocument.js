@@ -17,7 +17,7 @@ import {
 } from './payText';
 
 // This many single-line rows fit one A4 page with names of the maximum length.
-const MAX_ITEM_ROWS = 14;
+const MAX_ITEM_ROWS = 12;
 
 function renderSection(line, section) {
   const rows = section.rows.map(
@@ -66,8 +66,8 @@ function renderItemTable(line, rows) {
   }
   return html`<table class="items">
     <colgroup>
-      <col width="11%" />
-      <col width="11%" />
+      <col width="12%" />
+      <col width="12%" />
       <col />
       <col width="28%" />
       <col width="15%" />
@@ -115,7 +115,7 @@ export function buildPayslipDocument(line) {
           <div class="fill">
             <p class="detail">Employee</p>
             <p class="name"><bdi>${line.employeeName}</bdi></p>
-            <p class="detail">${line.employeeEmail}</p>
+            <p class="detail email">${line.employeeEmail}</p>
           </div>
           <div class="net end">
             <p class="detail">Net pay · ${monthText}</p>

@@ -45,12 +45,7 @@ export const PAYSLIP_STYLES = `
     font-size: 14px;
     font-weight: 700;
   }
-  .items td {
-    overflow: hidden;
-    padding: 2px 0;
-    font-size: 10px;
-    text-overflow: ellipsis;
-    white-space: nowrap;
-  }
+  .items td { padding: 2px 0; font-size: 10px; }
+  .items td, .email { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
   footer { margin-top: 16px; color: ${colors.secondary}; font-size: 10px; }
 `;
