@@ -1,1 +1,25 @@
-export const adminRoutes = {};
+import {CatalogEntryScreen} from '../screens/admin/CatalogEntryScreen';
+import {CatalogScreen} from '../screens/admin/CatalogScreen';
+import {CompanySettingsScreen} from '../screens/admin/CompanySettingsScreen';
+import {MileageSettingsScreen} from '../screens/admin/MileageSettingsScreen';
+import {OvertimeSettingsScreen} from '../screens/admin/OvertimeSettingsScreen';
+import {PaySettingsScreen} from '../screens/admin/PaySettingsScreen';
+import {PeopleScreen} from '../screens/admin/PeopleScreen';
+import {PersonFormScreen} from '../screens/admin/PersonFormScreen';
+import {PersonScreen} from '../screens/admin/PersonScreen';
+import {SettingsOverviewScreen} from '../screens/admin/SettingsOverviewScreen';
+import {WorkHoursSettingsScreen} from '../screens/admin/WorkHoursSettingsScreen';
+
+export const adminRoutes = {
+  People: PeopleScreen,
+  Person: PersonScreen,
+  PersonForm: PersonFormScreen,
+  Settings: SettingsOverviewScreen,
+  CompanySettings: CompanySettingsScreen,
+  WorkHoursSettings: WorkHoursSettingsScreen,
+  MileageSettings: MileageSettingsScreen,
+  OvertimeSettings: OvertimeSettingsScreen,
+  PaySettings: PaySettingsScreen,
+  Catalog: CatalogScreen,
+  CatalogEntry: CatalogEntryScreen,
+};

@@ -1,0 +1,44 @@
+import {ActionButton} from '../ActionButton';
+import {BottomSheet} from '../BottomSheet';
+import {FormErrorBanner} from '../forms/FormErrorBanner';
+import {OfflineBanner} from '../OfflineBanner';
+import {Stack} from '../Stack';
+
+/** A `BottomSheet` for `form`. Unlike `ConfirmSheet`, it shows field errors. */
+export function FormSheet({
+  form,
+  title,
+  submitLabel,
+  submitVariant,
+  onClose,
+  children,
+}) {
+  return (
+    <BottomSheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          <FormErrorBanner form={form} />
+          <Stack isRow gap="md" align="stretch">
+            <ActionButton
+              isStretched
+              variant="secondary"
+              label="Cancel"
+              onPress={onClose}
+            />
+            <ActionButton
+              isStretched
+              variant={submitVariant}
+              label={submitLabel}
+              isBusy={form.isSubmitting}
+              onPress={form.submit}
+            />
+          </Stack>
+        </>
+      }>
+      <OfflineBanner message="This needs a connection." />
+      {children}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,77 @@
+import {useState} from 'react';
+import {ActionButton} from '../../components/ActionButton';
+import {CATALOGS} from '../../components/admin/catalogs';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {FormInput} from '../../components/forms/FormInput';
+import {FormScreen} from '../../components/forms/FormScreen';
+import {useCompanyClock} from '../../hooks/useCompanyClock';
+import {useProfile} from '../../hooks/useProfile';
+import {useRecordForm} from '../../hooks/useRecordForm';
+import {settingsEndpoints} from '../../services/settings.service';
+
+export function CatalogEntryScreen({route}) {
+  const {catalog, entry} = route.params;
+  const {
+    path,
+    noun,
+    exampleName,
+    deleteMessage,
+    getDefaultValues,
+    parseValues,
+    Fields,
+  } = CATALOGS[catalog];
+  const context = {
+    currencyDigits: useProfile().company.currencyDigits,
+    today: useCompanyClock().today,
+  };
+  const [saveEntry] = settingsEndpoints.saveCatalogEntry.useMutation();
+  const [deleteEntry] = settingsEndpoints.deleteCatalogEntry.useMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const form = useRecordForm({
+    record: entry,
+    defaultValues: {
+      name: entry?.name ?? '',
+      ...getDefaultValues(entry ?? {}, context),
+    },
+    parseValues: values => parseValues(values, context),
+    onSubmit: fields => saveEntry({path, id: entry?.id, ...fields}).unwrap(),
+    getSuccessMessage: ({name}) => `${name} ${entry ? 'saved' : 'added'}`,
+  });
+
+  async function confirmDeletion() {
+    await deleteEntry({path, id: entry.id}).unwrap();
+    form.closeScreen(`${entry.name} deleted`);
+  }
+
+  return (
+    <FormScreen form={form} title={`${entry ? 'Edit' : 'Add'} ${noun}`}>
+      <FormInput
+        form={form}
+        name="name"
+        label="Name"
+        placeholder={`For example, ${exampleName}`}
+        autoComplete="off"
+      />
+      <Fields form={form} />
+      {entry && (
+        <ActionButton
+          variant="danger"
+          icon="trash-2"
+          label={`Delete ${noun}`}
+          isDisabled={form.isSubmitting}
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
+      {isConfirming && (
+        <ConfirmSheet
+          isDestructive
+          title={`Delete ${entry.name}?`}
+          message={deleteMessage}
+          confirmLabel="Delete"
+          onConfirm={confirmDeletion}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </FormScreen>
+  );
+}

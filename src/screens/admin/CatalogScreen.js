@@ -1,0 +1,48 @@
+import {ActionButton} from '../../components/ActionButton';
+import {CATALOGS} from '../../components/admin/catalogs';
+import {EmptyPlaceholder} from '../../components/EmptyPlaceholder';
+import {ListRow} from '../../components/ListRow';
+import {PagedList} from '../../components/PagedList';
+import {ScreenLayout} from '../../components/ScreenLayout';
+import {useCachedQuery} from '../../hooks/useCachedQuery';
+import {useProfile} from '../../hooks/useProfile';
+import {accountEndpoints} from '../../services/account.service';
+
+export function CatalogScreen({navigation, route}) {
+  const {catalog} = route.params;
+  const {title, noun, icon, emptyMessage, describeEntry, getGroupTitle} =
+    CATALOGS[catalog];
+  const profileQuery = useCachedQuery(accountEndpoints.getProfile);
+  const profile = useProfile();
+  const openEntry = entry =>
+    navigation.navigate('CatalogEntry', {catalog, entry});
+  return (
+    <ScreenLayout
+      title={title}
+      isScrollable={false}
+      footer={
+        <ActionButton icon="plus" label={`Add ${noun}`} onPress={openEntry} />
+      }>
+      <PagedList
+        list={profileQuery}
+        items={profile[catalog]}
+        getGroupTitle={getGroupTitle}
+        renderItem={entry => (
+          <ListRow
+            icon={icon}
+            title={entry.name}
+            subtitle={describeEntry(entry, profile.company)}
+            onPress={() => openEntry(entry)}
+          />
+        )}
+        emptyState={
+          <EmptyPlaceholder
+            icon={icon}
+            title={`No ${title.toLowerCase()} yet`}
+            message={emptyMessage}
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}

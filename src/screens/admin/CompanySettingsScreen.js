@@ -1,0 +1,27 @@
+import {FormInput} from '../../components/forms/FormInput';
+import {FormScreen} from '../../components/forms/FormScreen';
+import {LocalePickers} from '../../components/forms/LocalePickers';
+import {useProfile} from '../../hooks/useProfile';
+import {useSettingsForm} from '../../hooks/useSettingsForm';
+
+export function CompanySettingsScreen() {
+  const {name, currency, timeZone} = useProfile().settings;
+  const form = useSettingsForm({
+    defaultValues: {name, currency, timeZone},
+    successMessage: 'Company saved',
+  });
+  return (
+    <FormScreen form={form} title="Company">
+      <FormInput
+        form={form}
+        name="name"
+        label="Company name"
+        autoCapitalize="words"
+      />
+      <LocalePickers
+        form={form}
+        currencyHint="Amounts are not converted. You can change it until the first claim, trip or pay run."
+      />
+    </FormScreen>
+  );
+}

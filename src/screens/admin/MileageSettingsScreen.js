@@ -1,0 +1,39 @@
+import {RATE_DIGITS} from '@tallyday/domain/money';
+import {MileageRatePreview} from '../../components/admin/MileageRatePreview';
+import {DecimalInput} from '../../components/forms/DecimalInput';
+import {FormScreen} from '../../components/forms/FormScreen';
+import {useProfile} from '../../hooks/useProfile';
+import {useSettingsForm} from '../../hooks/useSettingsForm';
+import {formatDecimalInput} from '../../utils/formValues';
+
+// The API accepts a null `mileageRate`, which blocks every trip submission.
+function requireRate(schema) {
+  return schema.refine(({mileageRate}) => mileageRate !== null, {
+    path: ['mileageRate'],
+    error: 'Enter a rate.',
+  });
+}
+
+export function MileageSettingsScreen() {
+  const {mileageRate, currencyDigits, currencySymbol} = useProfile().settings;
+  const form = useSettingsForm({
+    defaultValues: {
+      mileageRate: formatDecimalInput(mileageRate, currencyDigits),
+    },
+    decimalDigits: {mileageRate: RATE_DIGITS},
+    refineSchema: requireRate,
+    successMessage: 'Mileage rate saved',
+  });
+  return (
+    <FormScreen form={form} title="Mileage rate">
+      <DecimalInput
+        form={form}
+        name="mileageRate"
+        label="Rate per km"
+        unit={`${currencySymbol} / km`}
+        hint="Trips already submitted keep their rate."
+      />
+      <MileageRatePreview form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,72 @@
+import {ActionButton} from '../../components/ActionButton';
+import {getPersonStatus} from '../../components/admin/personStatus';
+import {EmptyPlaceholder} from '../../components/EmptyPlaceholder';
+import {InitialsAvatar} from '../../components/InitialsAvatar';
+import {ListRow} from '../../components/ListRow';
+import {PagedList} from '../../components/PagedList';
+import {ScreenLayout} from '../../components/ScreenLayout';
+import {SearchInput} from '../../components/SearchInput';
+import {usePeopleSearch} from '../../hooks/usePeopleSearch';
+import {describeRole} from '../../utils/roles';
+import {joinDetails} from '../../utils/text';
+
+export function PeopleScreen({navigation}) {
+  const {list, search, searchText, setSearchText} = usePeopleSearch();
+  const isOnlyEmployee = !search && list.items.length === 1;
+
+  function renderPerson(person) {
+    return (
+      <ListRow
+        leading={<InitialsAvatar name={person.name} />}
+        title={person.name}
+        subtitle={joinDetails(
+          describeRole(person),
+          person.supervisorName && `Reports to ${person.supervisorName}`,
+        )}
+        status={getPersonStatus(person)}
+        onPress={() => navigation.navigate('Person', {id: person.id})}
+      />
+    );
+  }
+
+  return (
+    <ScreenLayout
+      title="People"
+      isScrollable={false}
+      footer={
+        <ActionButton
+          icon="user-plus"
+          label="Add person"
+          onPress={() => navigation.navigate('PersonForm')}
+        />
+      }>
+      <PagedList
+        list={list}
+        renderItem={renderPerson}
+        header={
+          <SearchInput
+            label="Search by name or e-mail"
+            value={searchText}
+            onChange={setSearchText}
+          />
+        }
+        emptyState={
+          <EmptyPlaceholder
+            icon="search"
+            title="Nobody found"
+            message="Try another spelling, or part of the e-mail."
+          />
+        }
+        footer={
+          isOnlyEmployee && (
+            <EmptyPlaceholder
+              icon="users"
+              title="Add your first employee"
+              message="Each person gets an e-mail with a code to set their password."
+            />
+          )
+        }
+      />
+    </ScreenLayout>
+  );
+}

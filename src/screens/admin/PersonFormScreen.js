@@ -1,0 +1,17 @@
+import {PersonEditor} from '../../components/admin/PersonEditor';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {ScreenLayout} from '../../components/ScreenLayout';
+import {useCachedQuery} from '../../hooks/useCachedQuery';
+import {peopleEndpoints} from '../../services/people.service';
+
+export function PersonFormScreen({route}) {
+  const id = route.params?.id;
+  const query = useCachedQuery(peopleEndpoints.getPerson, id, {skip: !id});
+  return id && !query.data ? (
+    <ScreenLayout title="Edit person">
+      <QueryBoundary query={query} />
+    </ScreenLayout>
+  ) : (
+    <PersonEditor person={query.data} />
+  );
+}

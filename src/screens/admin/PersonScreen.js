@@ -1,0 +1,69 @@
+import {useDispatch} from 'react-redux';
+import {ActionButton} from '../../components/ActionButton';
+import {ActivationControl} from '../../components/admin/ActivationControl';
+import {EntitlementSection} from '../../components/admin/EntitlementSection';
+import {InvitationRow} from '../../components/admin/InvitationRow';
+import {PersonFacts} from '../../components/admin/PersonFacts';
+import {getPersonStatus} from '../../components/admin/personStatus';
+import {ListRow} from '../../components/ListRow';
+import {ListSection} from '../../components/ListSection';
+import {PersonHeading} from '../../components/PersonHeading';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {ScreenLayout} from '../../components/ScreenLayout';
+import {useCachedQuery} from '../../hooks/useCachedQuery';
+import {api} from '../../services/api';
+import {peopleEndpoints} from '../../services/people.service';
+
+export function PersonScreen({navigation, route}) {
+  const {id} = route.params;
+  const dispatch = useDispatch();
+  const query = useCachedQuery(peopleEndpoints.getPerson, id);
+
+  function refreshScreen() {
+    // Refetches the entitlements and the company's schedule.
+    dispatch(api.util.invalidateTags(['Settings']));
+    return query.refetch();
+  }
+
+  return (
+    <ScreenLayout
+      title="Person"
+      onRefresh={refreshScreen}
+      footer={
+        query.data && (
+          <ActionButton
+            icon="edit-2"
+            label="Edit"
+            onPress={() => navigation.navigate('PersonForm', {id})}
+          />
+        )
+      }>
+      <QueryBoundary query={query}>
+        {person => (
+          <>
+            <PersonHeading
+              name={person.name}
+              subtitle={person.email}
+              status={getPersonStatus(person)}
+            />
+            <ListSection>
+              {person.active && !person.isActivated && (
+                <InvitationRow person={person} />
+              )}
+              <ListRow
+                icon="calendar"
+                title="Attendance and requests"
+                onPress={() =>
+                  navigation.navigate('TeamMember', {employeeId: id})
+                }
+              />
+            </ListSection>
+            <PersonFacts person={person} />
+            <EntitlementSection employeeId={id} />
+            <ActivationControl person={person} />
+          </>
+        )}
+      </QueryBoundary>
+    </ScreenLayout>
+  );
+}

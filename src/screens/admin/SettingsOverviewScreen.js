@@ -1,0 +1,91 @@
+import {
+  formatCount,
+  formatDecimal,
+  formatDuration,
+  formatMoney,
+} from '@tallyday/domain/format';
+import {CatalogRow} from '../../components/admin/CatalogRow';
+import {ListRow} from '../../components/ListRow';
+import {ListSection} from '../../components/ListSection';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {ScreenLayout} from '../../components/ScreenLayout';
+import {useCachedQuery} from '../../hooks/useCachedQuery';
+import {accountEndpoints} from '../../services/account.service';
+import {formatSchedule} from '../../utils/schedule';
+import {formatTimeZone, joinDetails} from '../../utils/text';
+
+export function SettingsOverviewScreen({navigation}) {
+  const query = useCachedQuery(accountEndpoints.getProfile);
+  return (
+    <ScreenLayout title="Settings" onRefresh={query.refetch}>
+      <QueryBoundary query={query}>
+        {({settings}) => (
+          <>
+            <ListSection title="Company">
+              <ListRow
+                icon="briefcase"
+                iconTone="accent"
+                title={settings.name}
+                subtitle={joinDetails(
+                  settings.currency,
+                  formatTimeZone(settings.timeZone),
+                )}
+                onPress={() => navigation.navigate('CompanySettings')}
+              />
+            </ListSection>
+            <ListSection title="Attendance and leave">
+              <ListRow
+                icon="clock"
+                title="Work hours"
+                subtitle={joinDetails(
+                  formatSchedule(settings),
+                  settings.breakMinutes > 0 &&
+                    `${formatDuration(settings.breakMinutes)} break`,
+                  `${formatDuration(settings.graceMinutes)} grace`,
+                )}
+                onPress={() => navigation.navigate('WorkHoursSettings')}
+              />
+              <CatalogRow catalog="sites" />
+              <CatalogRow catalog="leaveTypes" />
+              <CatalogRow catalog="holidays" />
+            </ListSection>
+            <ListSection title="Claims and pay">
+              <ListRow
+                icon="navigation"
+                title="Mileage rate"
+                subtitle={
+                  settings.mileageRate === null
+                    ? 'Not set yet'
+                    : `${formatMoney(settings.mileageRate, settings)} / km`
+                }
+                onPress={() => navigation.navigate('MileageSettings')}
+              />
+              <CatalogRow catalog="claimCategories" />
+              <ListRow
+                icon="moon"
+                title="Overtime rates"
+                subtitle={joinDetails(
+                  `Work day ${formatDecimal(settings.otMultiplierWeekday)}×`,
+                  `Rest day ${formatDecimal(settings.otMultiplierRestDay)}×`,
+                  `Holiday ${formatDecimal(settings.otMultiplierHoliday)}×`,
+                )}
+                onPress={() => navigation.navigate('OvertimeSettings')}
+              />
+              <ListRow
+                icon="credit-card"
+                title="Pay rules"
+                subtitle={joinDetails(
+                  `${formatCount(settings.monthlyWorkDays, 'work day')} a month`,
+                  settings.monthlyClaimCap === null
+                    ? 'No claim cap'
+                    : `Claims up to ${formatMoney(settings.monthlyClaimCap, settings)}`,
+                )}
+                onPress={() => navigation.navigate('PaySettings')}
+              />
+            </ListSection>
+          </>
+        )}
+      </QueryBoundary>
+    </ScreenLayout>
+  );
+}

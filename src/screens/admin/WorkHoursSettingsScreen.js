@@ -1,0 +1,50 @@
+import {WeekdayInput} from '../../components/admin/WeekdayInput';
+import {Banner} from '../../components/Banner';
+import {DecimalInput} from '../../components/forms/DecimalInput';
+import {FormScreen} from '../../components/forms/FormScreen';
+import {WorkHoursInputs} from '../../components/forms/WorkHoursInputs';
+import {useProfile} from '../../hooks/useProfile';
+import {useSettingsForm} from '../../hooks/useSettingsForm';
+import {formatDecimalInput} from '../../utils/formValues';
+
+export function WorkHoursSettingsScreen() {
+  const {workDays, workStart, workEnd, breakMinutes, graceMinutes} =
+    useProfile().settings;
+  const form = useSettingsForm({
+    defaultValues: {
+      workDays,
+      workStart,
+      workEnd,
+      breakMinutes: formatDecimalInput(breakMinutes),
+      graceMinutes: formatDecimalInput(graceMinutes),
+    },
+    decimalDigits: {breakMinutes: 0, graceMinutes: 0},
+    successMessage: 'Work hours saved',
+  });
+  return (
+    <FormScreen form={form} title="Work hours">
+      <Banner
+        tone="accent"
+        message="A change applies from today. Earlier days keep their status."
+      />
+      <WeekdayInput form={form} />
+      <WorkHoursInputs form={form} />
+      <DecimalInput
+        form={form}
+        name="breakMinutes"
+        label="Break"
+        unit="min"
+        inputMode="numeric"
+        hint="Taken off the day’s hours to work out the hourly rate."
+      />
+      <DecimalInput
+        form={form}
+        name="graceMinutes"
+        label="Grace period"
+        unit="min"
+        inputMode="numeric"
+        hint="Clocking in this long after the start is still on time."
+      />
+    </FormScreen>
+  );
+}

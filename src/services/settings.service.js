@@ -1,0 +1,24 @@
+import {api} from './api';
+
+// Day statuses, leave balances and pay lines derive from settings.
+const SETTINGS_DEPENDENT_TAGS = ['Settings', 'Attendance', 'Request', 'Pay'];
+
+export const {endpoints: settingsEndpoints} = api.injectEndpoints({
+  endpoints: builder => ({
+    updateSettings: builder.mutation({
+      query: data => ({method: 'PATCH', url: '/admin/settings', data}),
+      invalidatesTags: SETTINGS_DEPENDENT_TAGS,
+    }),
+    saveCatalogEntry: builder.mutation({
+      query: ({path, id, ...data}) =>
+        id
+          ? {method: 'PATCH', url: `${path}/${id}`, data}
+          : {method: 'POST', url: path, data},
+      invalidatesTags: SETTINGS_DEPENDENT_TAGS,
+    }),
+    deleteCatalogEntry: builder.mutation({
+      query: ({path, id}) => ({method: 'DELETE', url: `${path}/${id}`}),
+      invalidatesTags: SETTINGS_DEPENDENT_TAGS,
+    }),
+  }),
+});
