@@ -2,6 +2,23 @@ import Big from 'big.js';
 import {getMonth} from '../dates.js';
 import {sumDecimals} from '../decimal.js';
 import {isEmployedOn} from '../employment.js';
+import {formatRoute} from '../mileage.js';
+
+const DETAIL_BUILDERS = {
+  claim: ({catalogName, amount}) => ({description: catalogName, amount}),
+  leave: ({catalogName, days}) => ({description: catalogName, days}),
+  mileage: trip => ({
+    description: formatRoute(trip),
+    km: trip.km,
+    rate: trip.rate,
+    amount: trip.amount,
+  }),
+  overtime: ({startTime, endTime, hours, multiplier}) => ({
+    description: `${startTime}–${endTime}`,
+    hours,
+    multiplier,
+  }),
+};
 
 export function filterItemsByType(items, type) {
   return items.filter(item => item.type === type);
@@ -33,7 +50,7 @@ function createClaimAllocator(monthlyClaimCap, paidClaimsByMonth) {
   };
 }
 
-/** Returns the `sources` that affect pay, with `isCarriedOver` and a claim's `paidAmount`. */
+/** Returns an item for each of the `sources` that affects pay. */
 export function buildPayItems({
   period,
   company,
@@ -47,11 +64,12 @@ export function buildPayItems({
   );
   return sources
     .filter(source => affectsPay(employee, source))
-    .map(({isPaid, isHoliday, ...item}) => {
-      item.isCarriedOver = getMonth(item.date) < period.month;
-      if (item.type === 'claim') {
-        item.paidAmount = allocateClaim(item);
-      }
-      return item;
-    });
+    .map(source => ({
+      requestId: source.requestId,
+      type: source.type,
+      date: source.date,
+      isCarriedOver: getMonth(source.date) < period.month,
+      ...DETAIL_BUILDERS[source.type](source),
+      ...(source.type === 'claim' && {paidAmount: allocateClaim(source)}),
+    }));
 }

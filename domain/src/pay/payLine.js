@@ -99,7 +99,8 @@ function calculateReimbursements(items) {
  * - `company`, `employee`: their current records.
  * - `sources`: approved requests and leave dates that no locked run has taken,
  *   oldest first, which is the order in which claims consume the cap. Each has
- *   `type`, `date` and its quantity; a leave date adds `isPaid` and `isHoliday`.
+ *   `requestId`, the request's fields and the `catalogName` of its category or
+ *   leave type; a leave date adds `isPaid` and `isHoliday`.
  * - `paidClaimsByMonth`: what locked runs paid, by month of the claim's date.
  */
 export function calculatePayLine(input) {

@@ -5,6 +5,7 @@ import {
   formatMoney,
   formatMonthName,
 } from '../format.js';
+import {formatKm} from '../mileage.js';
 import {filterItemsByType, sumItemField} from './payItems.js';
 
 function describeCarryOver(items) {
@@ -42,7 +43,7 @@ const ITEM_ROWS = {
     label: 'Mileage',
     type: 'mileage',
     describeItems: items =>
-      `${formatCount(items.length, 'trip')} · ${formatDecimal(sumItemField(items, 'km'))} km`,
+      `${formatCount(items.length, 'trip')} · ${formatKm(sumItemField(items, 'km'))}`,
   },
   claims: {
     label: 'Claims',

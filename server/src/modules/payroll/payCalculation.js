@@ -17,27 +17,12 @@ function createLimitError(subject) {
   });
 }
 
-function summarizeRun(company, serializedLines, netTotal) {
-  const {name: companyName, currency, currencySymbol, currencyDigits} = company;
-  const summary = {
-    companyName,
-    currency,
-    currencySymbol,
-    currencyDigits,
-    employeeCount: serializedLines.length,
-    netTotal,
-  };
-  const hash = createHash('sha256').update(JSON.stringify(summary));
-  serializedLines.forEach(line => hash.update(line));
-  return {...summary, contentHash: hash.digest()};
-}
-
 /**
- * Calculates `month` from current data and writes nothing. Returns the run's
- * `summary`, its `serializedLines`, and the `leaveRequestIds` that it read,
- * whether or not it deducted them.
+ * Calculates `month` from current data and writes nothing. `onLine` receives the
+ * JSON text of each line. Returns the run's `summary` and the `leaveRequestIds`
+ * that it read, whether or not it deducted them.
  */
-export async function calculatePayRun(transaction, companyId, month) {
+export async function calculatePayRun(transaction, companyId, month, onLine) {
   const period = createPayPeriod(month);
   const company = await findCompany(transaction, companyId);
   const employees = await findPayInputs(
@@ -45,8 +30,15 @@ export async function calculatePayRun(transaction, companyId, month) {
     companyId,
     period.dates.at(-1),
   );
-  const serializedLines = [];
+  const companyFields = {
+    companyName: company.name,
+    currency: company.currency,
+    currencySymbol: company.currencySymbol,
+    currencyDigits: company.currencyDigits,
+  };
+  const hash = createHash('sha256').update(JSON.stringify(companyFields));
   const leaveRequestIds = new Set();
+  let employeeCount = 0;
   let netTotal = Big(0);
   for (const employee of employees) {
     const sources = JSON.parse(employee.sourcesJson);
@@ -67,21 +59,26 @@ export async function calculatePayRun(transaction, companyId, month) {
       throw createLimitError(`The pay of ${employee.name}`);
     }
     netTotal = netTotal.plus(line.net);
-    serializedLines.push(
-      JSON.stringify({
-        employeeId: employee.id,
-        employeeName: employee.name,
-        employeeEmail: employee.email,
-        ...line,
-      }),
-    );
+    employeeCount += 1;
+    const lineJson = JSON.stringify({
+      employeeId: employee.id,
+      employeeName: employee.name,
+      employeeEmail: employee.email,
+      ...line,
+    });
+    hash.update(lineJson);
+    onLine?.(lineJson);
   }
   if (netTotal.gte(MONEY_LIMIT)) {
     throw createLimitError("This month's total");
   }
   return {
-    summary: summarizeRun(company, serializedLines, netTotal.toNumber()),
-    serializedLines,
+    summary: {
+      ...companyFields,
+      employeeCount,
+      netTotal: netTotal.toNumber(),
+      contentHash: hash.digest(),
+    },
     leaveRequestIds: [...leaveRequestIds],
   };
 }

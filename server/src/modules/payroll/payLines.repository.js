@@ -59,15 +59,9 @@ export function findPayLines(
     ORDER BY lower(employee_name), pay_line.id LIMIT ${rowCount}`);
 }
 
-export function findPayslips(
-  database,
-  companyId,
-  employeeId,
-  {payRunId, cursor, limit},
-) {
+export function findPayslips(database, companyId, employeeId, {cursor, limit}) {
   return database.queryRows(sql`
     ${buildLineSelect(companyId)} AND employee_id = ${employeeId} AND status = 'locked'
-      ${payRunId ? sql`AND pay_run_id = ${payRunId}` : empty}
       ${cursor ? sql`AND month < ${cursor[0]}` : empty}
     ORDER BY month DESC LIMIT ${limit + 1}`);
 }
@@ -86,12 +80,21 @@ export function countFlaggedLines(database, companyId, payRunId) {
     FROM pay_line WHERE company_id = ${companyId} AND pay_run_id = ${payRunId}`);
 }
 
-/** `serializedLines` holds the JSON text of each line. */
+function encodeJsonArray(encodedValues) {
+  const comma = Buffer.from(',');
+  return Buffer.concat([
+    Buffer.from('['),
+    ...encodedValues.flatMap(value => [comma, value]).slice(1),
+    Buffer.from(']'),
+  ]);
+}
+
+/** `encodedLines` holds each line as UTF-8 JSON. */
 export async function replacePayLines(
   transaction,
   companyId,
   payRunId,
-  serializedLines,
+  encodedLines,
 ) {
   await transaction.queryRows(sql`
     DELETE FROM pay_line WHERE company_id = ${companyId} AND pay_run_id = ${payRunId}`);
@@ -104,7 +107,7 @@ export async function replacePayLines(
       mileage, unpaid_leave_deduction, net, items
     )
     SELECT gen_random_uuid(), ${companyId}, ${payRunId}, line.*
-    FROM json_to_recordset(${`[${serializedLines.join()}]`}) AS line(
+    FROM json_to_recordset(${encodeJsonArray(encodedLines)}) AS line(
       "employeeId" uuid, "employeeName" text, "employeeEmail" text, "baseSalary" numeric, "monthlyAllowances" numeric,
       "monthlyWorkDays" integer, "dailyWorkMinutes" integer, "dailyRate" numeric, "hourlyRate" numeric, proration json,
       base numeric, allowances numeric, "overtimePay" numeric, claims numeric, "claimsOverCap" numeric,

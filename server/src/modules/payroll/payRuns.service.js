@@ -83,10 +83,13 @@ export function runPayMonth({database, actor, zone, now, today}, month) {
       month,
       await findLatestLockedMonth(transaction, companyId),
     );
-    const {summary, serializedLines} = await calculatePayRun(
+    // Buffers keep the lines outside the JavaScript heap, at half the size.
+    const encodedLines = [];
+    const {summary} = await calculatePayRun(
       transaction,
       companyId,
       month,
+      lineJson => encodedLines.push(Buffer.from(lineJson)),
     );
     const run = await upsertDraftRun(
       transaction,
@@ -95,7 +98,7 @@ export function runPayMonth({database, actor, zone, now, today}, month) {
       summary,
       now,
     );
-    await replacePayLines(transaction, companyId, run.id, serializedLines);
+    await replacePayLines(transaction, companyId, run.id, encodedLines);
     return presentPayRun(run, zone);
   });
 }

@@ -19,33 +19,35 @@ const FROM_PAYABLE_REQUESTS = sql`
 
 const SELECT_SOURCES = sql`
   SELECT id AS "requestId", type, date,
-    CASE type
-      WHEN 'mileage' THEN from_place || ' → ' || to_place
-      WHEN 'overtime' THEN start_time || '–' || end_time
-      ELSE (SELECT name FROM claim_category WHERE id = category_id)
-    END AS description,
+    (SELECT name FROM claim_category WHERE id = category_id) AS "catalogName",
+    from_place AS "fromPlace", to_place AS "toPlace", start_time AS "startTime", end_time AS "endTime",
     amount, km, rate, hours, multiplier, NULL AS days, NULL AS "isPaid", NULL AS "isHoliday"
   ${FROM_PAYABLE_REQUESTS}
   UNION ALL
-  SELECT request_id, 'leave', date, leave_type.name, NULL, NULL, NULL, NULL, NULL,
+  SELECT request_id, 'leave', date, leave_type.name, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL,
     CASE part WHEN 'full' THEN 1 ELSE 0.5 END, is_paid,
     EXISTS (SELECT FROM holiday WHERE company_id = leave_day.company_id AND date = leave_day.date)
   FROM leave_day JOIN leave_type ON leave_type.id = leave_type_id
   WHERE employee_id = employee.id AND is_approved AND NOT is_settled`;
 
 const SELECT_PAID_CLAIMS = sql`
-  SELECT to_char(date, 'YYYY-MM') AS month, sum(paid_amount) AS total FROM request
-  WHERE employee_id = employee.id AND paid_amount IS NOT NULL AND date >= (
-    SELECT date_trunc('month', min(date)::timestamp)::date ${FROM_PAYABLE_REQUESTS} AND type = 'claim'
-  )
-  GROUP BY 1`;
+  SELECT to_char(month_start, 'YYYY-MM') AS month, (
+    SELECT coalesce(sum(paid_amount), 0) FROM request
+    WHERE employee_id = employee.id AND paid_amount IS NOT NULL
+      AND date >= month_start AND date < month_start + interval '1 month'
+  ) AS total
+  FROM (
+    SELECT DISTINCT date_trunc('month', date::timestamp) AS month_start ${FROM_PAYABLE_REQUESTS} AND type = 'claim'
+  ) claim_month`;
 
 /**
  * Returns every employee with their sources up to `endDate`, from one snapshot.
  * `sourcesJson` stays text, so that only one employee's sources are in memory as
  * objects at a time.
  */
-export function findPayInputs(transaction, companyId, endDate) {
+export async function findPayInputs(transaction, companyId, endDate) {
+  // At thousands of employees, JIT compilation takes longer than the query.
+  await transaction.queryRows(sql`SET LOCAL jit = off`);
   return transaction.queryRows(sql`
     SELECT ${EMPLOYEE_COLUMNS},
       (

@@ -1,4 +1,3 @@
-import {idSchema} from '@tallyday/domain/validation';
 import {createListQuerySchema, createListSchema} from '../../lib/pagination.js';
 import {idParamsSchema} from '../../lib/routeSchemas.js';
 import {getPayslip, listPayslips} from './payLines.service.js';
@@ -8,9 +7,7 @@ export default async function registerPayslipRoutes(server) {
   server.get('/payslips', {
     schema: {
       summary: "List the caller's payslips, latest month first",
-      querystring: createListQuerySchema(MONTH_CURSOR, {
-        payRunId: idSchema.optional(),
-      }),
+      querystring: createListQuerySchema(MONTH_CURSOR),
       response: {200: createListSchema(payLineSchema)},
     },
     handler: ({context, query}) => listPayslips(context, query),
