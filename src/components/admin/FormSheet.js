@@ -1,3 +1,4 @@
+import {useFormState} from 'react-hook-form';
 import {ActionButton} from '../ActionButton';
 import {BottomSheet} from '../BottomSheet';
 import {FormErrorBanner} from '../forms/FormErrorBanner';
@@ -13,8 +14,10 @@ export function FormSheet({
   onClose,
   children,
 }) {
+  const {isDirty} = useFormState({control: form.control});
   return (
     <BottomSheet
+      hasUnsavedInput={isDirty}
       title={title}
       onClose={onClose}
       footer={

@@ -1,6 +1,6 @@
-import {useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
 import {useFormField} from '../../hooks/useFormField';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {WEEKDAY_NAMES} from '../../utils/schedule';
 import {AppText} from '../AppText';
 import {FeatherIcon} from '../FeatherIcon';
@@ -8,9 +8,7 @@ import {FieldFrame} from '../forms/FieldFrame';
 import {PressTarget} from '../PressTarget';
 import {Stack} from '../Stack';
 
-// A narrower window cannot fit seven touch targets in one row.
-const MIN_SINGLE_ROW_WIDTH = 352;
-
+// Seven touch targets do not fit one row of a narrow window.
 const DayToggle = styled(PressTarget)`
   flex: ${({$isCompact}) => ($isCompact ? '0 0 24%' : '1 1 0px')};
   align-items: center;
@@ -24,7 +22,7 @@ const DayToggle = styled(PressTarget)`
 /** The `workDays` field of `form`. While it is null, `inheritedValue` shows. */
 export function WeekdayInput({form, inheritedValue, onChange, ...frameProps}) {
   const {value, setValue, error, isReadOnly} = useFormField(form, 'workDays');
-  const {width} = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const workDays = value ?? inheritedValue;
 
   function toggleWeekday(weekday) {
@@ -54,7 +52,7 @@ export function WeekdayInput({form, inheritedValue, onChange, ...frameProps}) {
               aria-checked={isSelected}
               disabled={isReadOnly}
               onPress={() => toggleWeekday(index + 1)}
-              $isCompact={width < MIN_SINGLE_ROW_WIDTH}
+              $isCompact={isNarrow}
               $isSelected={isSelected}>
               <AppText variant="label" color={color}>
                 {name.slice(0, 3)}

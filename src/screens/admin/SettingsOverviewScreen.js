@@ -14,6 +14,23 @@ import {accountEndpoints} from '../../services/account.service';
 import {formatSchedule} from '../../utils/schedule';
 import {formatTimeZone, joinDetails} from '../../utils/text';
 
+function describeWorkHours(settings) {
+  const minutesText = joinDetails(
+    settings.breakMinutes > 0 &&
+      `${formatDuration(settings.breakMinutes)} break`,
+    `${formatDuration(settings.graceMinutes)} grace`,
+  );
+  return `${formatSchedule(settings)}\n${minutesText}`;
+}
+
+function describePayRules(settings) {
+  const capText =
+    settings.monthlyClaimCap === null
+      ? 'No claim cap'
+      : `Claims up to ${formatMoney(settings.monthlyClaimCap, settings)}`;
+  return `${formatCount(settings.monthlyWorkDays, 'work day')} a month\n${capText}`;
+}
+
 export function SettingsOverviewScreen({navigation}) {
   const query = useCachedQuery(accountEndpoints.getProfile);
   return (
@@ -37,12 +54,7 @@ export function SettingsOverviewScreen({navigation}) {
               <ListRow
                 icon="clock"
                 title="Work hours"
-                subtitle={joinDetails(
-                  formatSchedule(settings),
-                  settings.breakMinutes > 0 &&
-                    `${formatDuration(settings.breakMinutes)} break`,
-                  `${formatDuration(settings.graceMinutes)} grace`,
-                )}
+                subtitle={describeWorkHours(settings)}
                 onPress={() => navigation.navigate('WorkHoursSettings')}
               />
               <CatalogRow catalog="sites" />
@@ -74,12 +86,7 @@ export function SettingsOverviewScreen({navigation}) {
               <ListRow
                 icon="credit-card"
                 title="Pay rules"
-                subtitle={joinDetails(
-                  `${formatCount(settings.monthlyWorkDays, 'work day')} a month`,
-                  settings.monthlyClaimCap === null
-                    ? 'No claim cap'
-                    : `Claims up to ${formatMoney(settings.monthlyClaimCap, settings)}`,
-                )}
+                subtitle={describePayRules(settings)}
                 onPress={() => navigation.navigate('PaySettings')}
               />
             </ListSection>
