@@ -1,6 +1,8 @@
+import {useEffect} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import styled from 'styled-components/native';
+import {restoreLatestToast} from '../utils/toast';
 import {AppText} from './AppText';
 import {FeatherIcon} from './FeatherIcon';
 
@@ -37,6 +39,8 @@ const TOAST_RENDERERS = {
 /** The host that mounted last shows the toasts, so each modal has its own. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // A sheet often closes right after showing a toast.
+  useEffect(() => restoreLatestToast, []);
   return (
     <Toast
       config={TOAST_RENDERERS}

@@ -78,7 +78,7 @@ export function createStore({platform, apiUrl}) {
         // Both checks walk every cached list on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(api.middleware),
   });
 
   // The session comes second, so that it can discard another employee's snapshots.

@@ -3,18 +3,26 @@ import Toast from 'react-native-toast-message';
 const ERROR_VISIBILITY_MS = 6000;
 const SUCCESS_VISIBILITY_MS = 3000;
 
+let latestToast = {expiresAt: 0};
+
+/** Shows the latest toast for its remaining time, in the host that is now on top. */
+export function restoreLatestToast() {
+  const {type, message, expiresAt} = latestToast;
+  const visibilityTime = expiresAt - performance.now();
+  if (visibilityTime > 0) {
+    Toast.show({type, text1: message, visibilityTime});
+  }
+}
+
+function showToast(type, message, visibilityMs) {
+  latestToast = {type, message, expiresAt: performance.now() + visibilityMs};
+  restoreLatestToast();
+}
+
 export function showSuccessToast(message) {
-  Toast.show({
-    type: 'success',
-    text1: message,
-    visibilityTime: SUCCESS_VISIBILITY_MS,
-  });
+  showToast('success', message, SUCCESS_VISIBILITY_MS);
 }
 
 export function showErrorToast({message}) {
-  Toast.show({
-    type: 'error',
-    text1: message,
-    visibilityTime: ERROR_VISIBILITY_MS,
-  });
+  showToast('error', message, ERROR_VISIBILITY_MS);
 }
