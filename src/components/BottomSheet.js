@@ -1,10 +1,20 @@
-import {Keyboard, KeyboardAvoidingView, Modal, ScrollView} from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled, {useTheme} from 'styled-components/native';
 import {AppText} from './AppText';
 import {IconAction} from './IconAction';
 import {Stack} from './Stack';
 import {ToastHost} from './ToastHost';
+
+// iOS can refuse to present another sheet, or the share sheet, while a modal's
+// dismissal is animating.
+const ANIMATION_TYPE = Platform.OS === 'ios' ? 'none' : 'fade';
 
 const Overlay = styled(KeyboardAvoidingView)`
   flex: 1;
@@ -54,7 +64,7 @@ export function BottomSheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={ANIMATION_TYPE}
       onRequestClose={onClose}>
       <Overlay
         behavior="padding"

@@ -31,7 +31,8 @@ export const documentExporter = {
     const {filePath} = await generatePDF({
       html,
       ...A4_SIZE_IN_POINTS,
-      // The iOS default is beige.
+      // The iOS defaults are a 10-point margin and a beige page.
+      padding: 0,
       bgColor: '#FFFFFF',
       shouldPrintBackgrounds: true,
     });
