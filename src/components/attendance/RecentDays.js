@@ -1,0 +1,94 @@
+import {useNavigation} from '@react-navigation/native';
+import {excludeVoided} from '@tallyday/domain/attendance/punches';
+import {addDays, getMonth} from '@tallyday/domain/dates';
+import {formatDuration, formatInstantTime} from '@tallyday/domain/format';
+import {useCachedQuery} from '../../hooks/useCachedQuery';
+import {useCompanyClock} from '../../hooks/useCompanyClock';
+import {attendanceEndpoints} from '../../services/attendance.service';
+import {
+  describeDayStatus,
+  describeTimeOff,
+  listFlagBadges,
+} from '../../utils/attendanceLabels';
+import {formatRelativeDate} from '../../utils/relativeDate';
+import {joinDetails} from '../../utils/text';
+import {ListRow} from '../ListRow';
+import {ListSection} from '../ListSection';
+import {QueryBoundary} from '../QueryBoundary';
+
+const RECENT_DAY_COUNT = 7;
+
+function describeHours(day) {
+  if (!day.firstIn) {
+    return describeTimeOff(day);
+  }
+  const startTime = formatInstantTime(day.firstIn);
+  return excludeVoided(day.records).at(-1).kind === 'in'
+    ? `In ${startTime}`
+    : joinDetails(
+        `${startTime}–${formatInstantTime(day.lastOut)}`,
+        formatDuration(day.workedMinutes),
+      );
+}
+
+function listBadges({records, isMissingClockOut}) {
+  const badges = listFlagBadges(excludeVoided(records));
+  return isMissingClockOut
+    ? [{label: 'Missing clock-out', tone: 'warning'}, ...badges]
+    : badges;
+}
+
+/** A person's last week, newest first. `attendance` is their current month. */
+export function RecentDays({employeeId, attendance}) {
+  const navigation = useNavigation();
+  const {today} = useCompanyClock();
+  const startDate = addDays(today, 1 - RECENT_DAY_COUNT);
+  const spansTwoMonths = getMonth(startDate) !== attendance.month;
+  const previousMonthQuery = useCachedQuery(
+    attendanceEndpoints.getAttendanceMonth,
+    spansTwoMonths ? {employeeId, month: getMonth(startDate)} : undefined,
+    {skip: !spansTwoMonths},
+  );
+  const openCalendar = date =>
+    navigation.navigate('AttendanceHistory', {employeeId, date});
+  const days = [
+    ...(previousMonthQuery.data?.attendanceDays ?? []),
+    ...attendance.attendanceDays,
+  ]
+    .filter(
+      ({date, status, firstIn}) =>
+        date >= startDate && (firstIn || (status && date <= today)),
+    )
+    .reverse();
+
+  const section = (
+    <ListSection
+      title="Recent days"
+      action={{label: 'Calendar', onPress: () => openCalendar(today)}}>
+      {days.map(day => (
+        <ListRow
+          key={day.date}
+          title={formatRelativeDate(day.date, today)}
+          subtitle={describeHours(day)}
+          badges={listBadges(day)}
+          status={describeDayStatus(day)}
+          onPress={() => openCalendar(day.date)}
+        />
+      ))}
+      {days.length === 0 && (
+        <ListRow
+          icon="calendar"
+          title={`Nothing in the last ${RECENT_DAY_COUNT} days`}
+          titleColor="secondary"
+        />
+      )}
+    </ListSection>
+  );
+  return spansTwoMonths ? (
+    <QueryBoundary query={previousMonthQuery} hasBanner={false}>
+      {() => section}
+    </QueryBoundary>
+  ) : (
+    section
+  );
+}

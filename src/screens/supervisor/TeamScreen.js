@@ -1,0 +1,89 @@
+import {useState} from 'react';
+import {TeamCounts} from '../../components/attendance/TeamCounts';
+import {TeamRow} from '../../components/attendance/TeamRow';
+import {EmptyPlaceholder} from '../../components/EmptyPlaceholder';
+import {PagedList} from '../../components/PagedList';
+import {ScreenLayout} from '../../components/ScreenLayout';
+import {SearchInput} from '../../components/SearchInput';
+import {TextAction} from '../../components/TextAction';
+import {SEARCH_DEBOUNCE_MS} from '../../config/constants';
+import {useCachedList, useCachedQuery} from '../../hooks/useCachedQuery';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {dashboardEndpoints} from '../../services/dashboard.service';
+import {STATUS_FILTERS} from '../../utils/statusCounts';
+
+function describeEmptyList(search, statusLabel) {
+  if (search) {
+    return {
+      icon: 'search',
+      title: 'No one matches',
+      message: statusLabel
+        ? 'Check the spelling, or tap Show all.'
+        : 'Check the spelling of the name.',
+    };
+  }
+  return statusLabel
+    ? {
+        icon: 'users',
+        title: `${statusLabel}: no one today`,
+        message: 'Tap Show all to see the whole team.',
+      }
+    : {
+        icon: 'users',
+        title: 'No one in your team yet',
+        message: 'HR sets who reports to you.',
+      };
+}
+
+export function TeamScreen({navigation, route}) {
+  const status = route.params?.status;
+  const statusLabel = STATUS_FILTERS[status]?.label;
+  const [searchText, setSearchText] = useState('');
+  const search =
+    useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS) || undefined;
+  const list = useCachedList(dashboardEndpoints.listTeam, {status, search});
+  const countsQuery = useCachedQuery(dashboardEndpoints.getDashboard);
+
+  function toggleStatus(value) {
+    navigation.setParams({status: value === status ? undefined : value});
+    countsQuery.refetch();
+  }
+
+  return (
+    <ScreenLayout
+      title="Team"
+      isScrollable={false}
+      headerAction={
+        status && (
+          <TextAction label="Show all" onPress={() => toggleStatus(status)} />
+        )
+      }>
+      <PagedList
+        list={{
+          ...list,
+          refetch: () => Promise.all([list.refetch(), countsQuery.refetch()]),
+        }}
+        header={
+          <>
+            {countsQuery.data && (
+              <TeamCounts
+                summary={countsQuery.data.todaySummary}
+                onSelectStatus={toggleStatus}
+              />
+            )}
+            <SearchInput
+              label="Search by name"
+              value={searchText}
+              onChange={setSearchText}
+            />
+          </>
+        }
+        getGroupTitle={() => statusLabel}
+        renderItem={member => <TeamRow member={member} />}
+        emptyState={
+          <EmptyPlaceholder {...describeEmptyList(search, statusLabel)} />
+        }
+      />
+    </ScreenLayout>
+  );
+}
