@@ -110,6 +110,11 @@ test('each review point filters the lines or opens the approvals', async ({
   );
   await phone.tapButtons('Cancel', 'Requests still pending');
   await phone.expectText('Head office → Port Klang');
+
+  await phone.tapButtons('Back', 'Hana Idris');
+  await phone.expectText('Draft, not published');
+  await phone.tapControl('Hana Idris');
+  await phone.expectText(team.hr.email);
 });
 
 test('a stale draft must be run again, and a month cannot be skipped', async ({

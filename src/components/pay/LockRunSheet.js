@@ -16,7 +16,7 @@ export function LockRunSheet({run, onConfirm, onClose}) {
   return (
     <ConfirmSheet
       title={`Lock ${formatMonth(run.month)}?`}
-      message="Everyone gets their payslip straight away. A locked month cannot be changed or run again."
+      message="Everyone gets their payslip straight away. This month and earlier ones can then no longer be run or changed."
       confirmLabel="Lock month"
       onConfirm={() => onConfirm(run)}
       onClose={onClose}>

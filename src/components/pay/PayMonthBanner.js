@@ -29,16 +29,24 @@ function describeConstraint(month, run, {isClosed, openMonth}) {
 }
 
 /** Explains why `month` cannot be run or locked, and links to the month that can. */
-export function PayMonthBanner({month, run, constraints, onChangeMonth}) {
+export function PayMonthBanner({
+  month,
+  maxMonth,
+  run,
+  constraints,
+  onChangeMonth,
+}) {
   const {isClosed, isOutOfOrder, openMonth} = constraints;
   return (
     (isClosed || isOutOfOrder) && (
       <Banner
         {...describeConstraint(month, run, constraints)}
-        action={{
-          label: `Go to ${formatDate(`${openMonth}-01`, 'MMM')}`,
-          onPress: () => onChangeMonth(openMonth),
-        }}
+        action={
+          openMonth <= maxMonth && {
+            label: `Go to ${formatDate(`${openMonth}-01`, 'MMM')}`,
+            onPress: () => onChangeMonth(openMonth),
+          }
+        }
       />
     )
   );

@@ -42,24 +42,24 @@ function PayMonthView({runList, navigation}) {
   const payRun = usePayRun(month);
   const {run, query} = payRun;
   const {list, searchText, setSearchText, flag, setFlag} = usePayLines(run);
+  const maxMonth = addMonths(getMonth(today), 1);
   const constraints = getMonthConstraints(month, runList.items);
   const canRun =
     Boolean(query.data) && !constraints.isClosed && run?.status !== 'locked';
+  // The lines' banner also reports a failed refresh of the total above them.
+  const listState = run ? {...list, error: list.error ?? query.error} : query;
   const refetch = () =>
     Promise.all([runList.refetch(), query.refetch(), run && list.refetch()]);
 
   // A search hides the overview, which keeps the matches above the keyboard.
   const header = (
     <>
-      <MonthStepper
-        month={month}
-        maxMonth={addMonths(getMonth(today), 1)}
-        onChange={setMonth}
-      />
+      <MonthStepper month={month} maxMonth={maxMonth} onChange={setMonth} />
       {query.data && (
         <PayMonthBanner
           month={month}
           run={run}
+          maxMonth={maxMonth}
           constraints={constraints}
           onChangeMonth={setMonth}
         />
@@ -94,7 +94,7 @@ function PayMonthView({runList, navigation}) {
         )
       }>
       <PagedList
-        list={{...(run ? list : query), refetch}}
+        list={{...listState, refetch}}
         items={list.items}
         header={header}
         renderItem={line => (

@@ -1,12 +1,16 @@
 import {getYear} from '@tallyday/domain/dates';
-import {formatMoney, formatMonthName} from '@tallyday/domain/format';
+import {
+  formatDate,
+  formatMoney,
+  formatMonthName,
+  getInstantDate,
+} from '@tallyday/domain/format';
 import {EmptyPlaceholder} from '../../components/EmptyPlaceholder';
 import {ListRow} from '../../components/ListRow';
 import {PagedList} from '../../components/PagedList';
 import {ScreenLayout} from '../../components/ScreenLayout';
 import {useCachedList} from '../../hooks/useCachedQuery';
 import {payEndpoints} from '../../services/pay.service';
-import {describePublication} from '../../utils/pay/payText';
 
 export function PayslipListScreen({navigation}) {
   const list = useCachedList(payEndpoints.listPayslips);
@@ -18,7 +22,7 @@ export function PayslipListScreen({navigation}) {
         renderItem={line => (
           <ListRow
             title={formatMonthName(line.month)}
-            subtitle={describePublication(line)}
+            subtitle={`Published ${formatDate(getInstantDate(line.publishedAt), 'd MMM')}`}
             value={formatMoney(line.net, line)}
             onPress={() => navigation.navigate('Payslip', {id: line.id})}
           />
