@@ -6,15 +6,18 @@ import {ListRow} from '../../components/ListRow';
 import {PagedList} from '../../components/PagedList';
 import {ScreenLayout} from '../../components/ScreenLayout';
 import {SearchInput} from '../../components/SearchInput';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {usePeopleSearch} from '../../hooks/usePeopleSearch';
 import {describeRole} from '../../utils/roles';
 import {joinDetails} from '../../utils/text';
 
 export function PeopleScreen({navigation}) {
   const {list, search, searchText, setSearchText} = usePeopleSearch();
+  const isNarrow = useIsNarrow();
   const isOnlyEmployee = !search && list.items.length === 1;
 
   function renderPerson(person) {
+    const status = getPersonStatus(person);
     return (
       <ListRow
         leading={<InitialsAvatar name={person.name} />}
@@ -23,7 +26,7 @@ export function PeopleScreen({navigation}) {
           describeRole(person),
           person.supervisorName && `Reports to ${person.supervisorName}`,
         )}
-        status={getPersonStatus(person)}
+        {...(isNarrow && status ? {badges: [status]} : {status})}
         onPress={() => navigation.navigate('Person', {id: person.id})}
       />
     );
