@@ -18,6 +18,18 @@ export function canViewEmployee(actor, {id, supervisorId}) {
   return id === actor.id || supervisorId === actor.id || isAdministrator(actor);
 }
 
+/** Applies to an employee whom `actor` may view. */
+export function canCorrectPunches(actor, {id, approverId}) {
+  return id !== actor.id || approverId === actor.id;
+}
+
+/** A pay line is a payslip once published. A supervisor never sees one. */
+export function canViewPayslip(actor, {employeeId, publishedAt}) {
+  return (
+    publishedAt !== null && (employeeId === actor.id || isAdministrator(actor))
+  );
+}
+
 /** `supervisorId` is the current supervisor of the request's owner. */
 export function canViewRequest(
   actor,

@@ -9,18 +9,16 @@ import {
   ValidationError,
 } from '../../lib/errors.js';
 import {runEmployeeTransaction} from '../../lib/locks.js';
-import {requireVisibleEmployee} from '../access/visibility.js';
+import {
+  canCorrectPunches,
+  requireVisibleEmployee,
+} from '../access/visibility.js';
 import {insertNotifications} from '../notifications/notifications.repository.js';
 import {presentRecord} from './attendance.schemas.js';
 import {lockAttendance, markRecordVoided} from './punches.repository.js';
 import {storePunch} from './punches.service.js';
 import {rederiveAttendance} from './rederivation.service.js';
 import {findEmployeeApprover, findRecord} from './timesheets.repository.js';
-
-/** Applies to an employee whom `actor` may view. */
-export function canCorrectPunches(actor, {id, approverId}) {
-  return id !== actor.id || approverId === actor.id;
-}
 
 function runCorrection({database, actor}, employeeId, callback) {
   const {companyId} = actor;

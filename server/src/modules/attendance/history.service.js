@@ -1,8 +1,10 @@
 import {buildDay} from '@tallyday/domain/attendance/day';
 import {getMonth, getMonthRange, listDates} from '@tallyday/domain/dates';
-import {requireVisibleEmployee} from '../access/visibility.js';
+import {
+  canCorrectPunches,
+  requireVisibleEmployee,
+} from '../access/visibility.js';
 import {presentDay} from './attendance.schemas.js';
-import {canCorrectPunches} from './corrections.service.js';
 import {findTimesheet} from './timesheets.repository.js';
 import {listUtcOffsets} from './utcOffsets.js';
 

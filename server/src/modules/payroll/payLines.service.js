@@ -1,6 +1,6 @@
 import {NotFoundError} from '../../lib/errors.js';
 import {buildPage} from '../../lib/pagination.js';
-import {isAdministrator} from '../access/visibility.js';
+import {canViewPayslip} from '../access/visibility.js';
 import {
   findPayLine,
   findPayLines,
@@ -43,10 +43,7 @@ export async function listPayslips({database, actor, zone}, query) {
 
 export async function getPayslip({database, actor, zone}, lineId) {
   const line = await findPayLine(database, actor.companyId, lineId);
-  const isVisible =
-    line?.publishedAt &&
-    (line.employeeId === actor.id || isAdministrator(actor));
-  if (!isVisible) {
+  if (!line || !canViewPayslip(actor, line)) {
     throw new NotFoundError();
   }
   return presentPayLine(line, zone);
