@@ -15,9 +15,9 @@ export const SUBMITTED_STATUSES = [
 export const REQUEST_STATUSES = ['draft', ...SUBMITTED_STATUSES];
 export const MAX_BULK_APPROVAL_COUNT = 100;
 
-/** Returns `status`, or `paid` once a locked pay run includes the request. */
-export function getDisplayStatus({status, payRunId}) {
-  return payRunId ? 'paid' : status;
+/** Returns `status`, or `paid` once a locked pay run pays it. Leave is deducted, not paid. */
+export function getDisplayStatus({type, status, payRunId}) {
+  return payRunId && type !== 'leave' ? 'paid' : status;
 }
 
 /** The approver decides a pending request; so may HR, unless it is their own. */

@@ -80,7 +80,7 @@ export function useRequestForm({type, getValues, parseValues}) {
         throw error;
       }
       if (error) {
-        throw new Error(`${error.message} It is saved on this phone.`);
+        throw new Error('No answer yet. It is saved on this phone.');
       }
       if (status === 'waiting' && navigation.isFocused()) {
         openList(body, 'Saved. It is sent when you reconnect.');

@@ -1,4 +1,3 @@
-import {REQUEST_TYPE_DETAILS} from '../../config/requestLabels';
 import {useCompanyClock} from '../../hooks/useCompanyClock';
 import {useProfile} from '../../hooks/useProfile';
 import {describeRequestFacts} from '../../utils/requestFacts';
@@ -27,7 +26,7 @@ export function RequestDetails({request}) {
       {request.warnings.map(({code, title, message}) => (
         <Banner key={code} tone="warning" title={title} message={message} />
       ))}
-      <ListSection title={REQUEST_TYPE_DETAILS[request.type].noun}>
+      <ListSection title={request.type === 'mileage' ? 'Trip' : 'Details'}>
         {facts.map(([label, value]) => (
           <FactRow key={label} label={label} value={value} />
         ))}

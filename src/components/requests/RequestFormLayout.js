@@ -1,3 +1,4 @@
+import {REQUEST_STATUS_LABELS} from '../../config/requestLabels';
 import {useAction} from '../../hooks/useAction';
 import {useServices} from '../../hooks/useServices';
 import {ActionButton} from '../ActionButton';
@@ -5,6 +6,7 @@ import {AppText} from '../AppText';
 import {Banner} from '../Banner';
 import {FormScreen} from '../forms/FormScreen';
 import {Stack} from '../Stack';
+import {StatusLabel} from '../StatusLabel';
 import {TextAction} from '../TextAction';
 import {RemoveRequestButton} from './RemoveRequestButton';
 
@@ -29,37 +31,39 @@ export function RequestFormLayout({form, title, total, caption, children}) {
         )
       }
       footer={
-        <>
-          {isWaiting && (
-            <Banner
-              icon="upload-cloud"
-              title="Waiting to send"
-              message="Tallyday keeps trying, even if you leave. It cannot be edited now, as it may have arrived."
-            />
-          )}
-          <Stack isRow gap="md">
-            <Stack flex={1} aria-live="polite">
-              {total ? <AppText variant="number">{total}</AppText> : null}
-              <AppText variant="detail">{caption}</AppText>
-            </Stack>
+        <Stack isRow gap="md">
+          <Stack flex={1} aria-live="polite">
+            {total ? <AppText variant="number">{total}</AppText> : null}
             {isWaiting ? (
-              <ActionButton
-                isStretched
-                label="Retry now"
-                isBusy={isRetrying}
-                onPress={retryNow}
-              />
+              <StatusLabel {...REQUEST_STATUS_LABELS.waiting} />
             ) : (
-              <ActionButton
-                isStretched
-                label="Submit"
-                isBusy={form.isSubmitting}
-                onPress={form.submit}
-              />
+              <AppText variant="detail">{caption}</AppText>
             )}
           </Stack>
-        </>
+          {isWaiting ? (
+            <ActionButton
+              isStretched
+              label="Retry now"
+              isBusy={isRetrying}
+              onPress={retryNow}
+            />
+          ) : (
+            <ActionButton
+              isStretched
+              label="Submit"
+              isBusy={form.isSubmitting}
+              onPress={form.submit}
+            />
+          )}
+        </Stack>
       }>
+      {isWaiting && (
+        <Banner
+          icon="upload-cloud"
+          title="Saved on this phone"
+          message="Tallyday keeps trying, even if you leave. It cannot be edited now, as it may have arrived."
+        />
+      )}
       {entryStatus === 'refused' && (
         <Banner
           tone="danger"
