@@ -53,8 +53,9 @@ export function useDeviceLocation() {
       });
       isPending = false;
       if (!isCancelled) {
+        // One failed reading does not discard a recent position.
         setLocation(previous =>
-          result.status === 'timeout' && isFresh(previous)
+          result.status !== 'found' && isFresh(previous)
             ? previous
             : {...result, receivedAt: Date.now()},
         );

@@ -6,7 +6,6 @@ import {parseFields} from '@tallyday/domain/validation';
 import {useState} from 'react';
 import {accountEndpoints} from '../services/account.service';
 import {describePunchKind} from '../utils/attendanceLabels';
-import {describeRefusal} from '../utils/outboxPunches';
 import {showSuccessToast} from '../utils/toast';
 import {useCachedQuery} from './useCachedQuery';
 import {useCompanyClock} from './useCompanyClock';
@@ -48,7 +47,7 @@ export function usePunchForm(getCoordinates) {
     if (status === 'refused') {
       // Reusing the id would replace the refused entry, and lose its time.
       setEntryId(nanoid());
-      throw {fields: {punch: describeRefusal(error)}};
+      throw {fields: {punch: error.message}};
     }
     return status === 'sent'
       ? describeResult(record)

@@ -13,10 +13,6 @@ export function listCountedTimes(punches) {
   return punches.filter(isCounted).map(punch => punch.deviceTime);
 }
 
-export function describeRefusal({fields, message}) {
-  return fields ? Object.values(fields).join(' ') : message;
-}
-
 /** Converts outbox `entries`. Without a cached `home`, a work date is the calendar date. */
 export function buildOutboxPunches(entries, {home, zone, sites}) {
   const punches = [];
@@ -36,7 +32,7 @@ export function buildOutboxPunches(entries, {home, zone, sites}) {
         note: body.note,
         photos,
         isWaiting: status === 'waiting',
-        refusalReason: error && describeRefusal(error),
+        refusalReason: error?.message,
       },
     );
   }

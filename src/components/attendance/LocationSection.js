@@ -50,9 +50,7 @@ function describeNearestSite(sites, location) {
     title: site.name,
     subtitle: `${formatSiteDistance(distanceM)} away`,
     status,
-    footnote: containing
-      ? null
-      : 'You can still punch. It is marked as outside the site.',
+    footnote: containing ? null : 'You can still punch. It gets this label.',
   };
 }
 

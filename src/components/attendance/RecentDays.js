@@ -60,35 +60,33 @@ export function RecentDays({employeeId, attendance}) {
         date >= startDate && (firstIn || (status && date <= today)),
     )
     .reverse();
+  const isIncomplete = spansTwoMonths && !previousMonthQuery.data;
 
-  const section = (
-    <ListSection
-      title="Recent days"
-      action={{label: 'Calendar', onPress: () => openCalendar(today)}}>
-      {days.map(day => (
-        <ListRow
-          key={day.date}
-          title={formatRelativeDate(day.date, today)}
-          subtitle={describeHours(day)}
-          badges={listBadges(day)}
-          status={describeDayStatus(day)}
-          onPress={() => openCalendar(day.date)}
-        />
-      ))}
-      {days.length === 0 && (
-        <ListRow
-          icon="calendar"
-          title={`Nothing in the last ${RECENT_DAY_COUNT} days`}
-          titleColor="secondary"
-        />
-      )}
-    </ListSection>
-  );
-  return spansTwoMonths ? (
-    <QueryBoundary query={previousMonthQuery} hasBanner={false}>
-      {() => section}
-    </QueryBoundary>
-  ) : (
-    section
+  return (
+    <>
+      {' '}
+      <ListSection
+        title="Recent days"
+        action={{label: 'Calendar', onPress: () => openCalendar(today)}}>
+        {days.map(day => (
+          <ListRow
+            key={day.date}
+            title={formatRelativeDate(day.date, today)}
+            subtitle={describeHours(day)}
+            badges={listBadges(day)}
+            status={describeDayStatus(day)}
+            onPress={() => openCalendar(day.date)}
+          />
+        ))}
+        {days.length === 0 && !isIncomplete && (
+          <ListRow
+            icon="calendar"
+            title={`Nothing in the last ${RECENT_DAY_COUNT} days`}
+            titleColor="secondary"
+          />
+        )}
+      </ListSection>
+      {isIncomplete && <QueryBoundary query={previousMonthQuery} />}
+    </>
   );
 }

@@ -44,7 +44,7 @@ export function MonthAttendance({monthName, summary}) {
         <EmptyPlaceholder
           icon="bar-chart-2"
           title="No attendance yet"
-          message="The chart fills in as people clock in."
+          message="It appears as people clock in."
         />
       </ListSection>
     );

@@ -1,5 +1,7 @@
 import {formatDecimal} from '@tallyday/domain/format';
 import styled from 'styled-components/native';
+import {useCompanyClock} from '../../hooks/useCompanyClock';
+import {formatRelativeDate} from '../../utils/relativeDate';
 import {
   addOnTimeCount,
   listCountMetrics,
@@ -48,10 +50,11 @@ function listSegments(summary) {
 
 /** `onSelectStatus(status)` gets a filter of the team list. */
 export function TodaySummary({summary, onSelectStatus}) {
+  const {today} = useCompanyClock();
   const presentText = formatDecimal(summary.presentCount);
   const headcountText = `of ${formatDecimal(summary.headcount)} present`;
   return (
-    <ListSection title="Today">
+    <ListSection title={formatRelativeDate(summary.date, today)}>
       <Headline
         aria-label={`${presentText} ${headcountText}`}
         onPress={() => onSelectStatus('present')}>
