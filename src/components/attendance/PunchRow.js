@@ -1,6 +1,7 @@
 import {
   formatDate,
   formatInstantTime,
+  getFirstName,
   getInstantDate,
 } from '@tallyday/domain/format';
 import styled from 'styled-components/native';
@@ -29,7 +30,7 @@ function listBadges(punch) {
     punch.refusalReason && {label: 'Not sent', tone: 'danger'},
     punch.isVoided && {label: 'Voided', tone: 'danger'},
     punch.addedByName && {
-      label: `Added by ${punch.addedByName}`,
+      label: `Added by ${getFirstName(punch.addedByName)}`,
       tone: 'accent',
     },
     ...listFlagBadges([punch]),
@@ -40,15 +41,17 @@ function listRemarks(punch) {
   return [
     punch.refusalReason,
     punch.note && `“${punch.note}”`,
-    punch.addedReason && `Reason: ${punch.addedReason}`,
-    punch.isVoided &&
-      `Voided by ${punch.correctedByName}: ${punch.correctionReason}`,
+    punch.addedReason && `${punch.addedByName}: ${punch.addedReason}`,
+    punch.isVoided && `${punch.correctedByName}: ${punch.correctionReason}`,
   ].filter(Boolean);
 }
 
 /** An API record or an outbox punch. With `onVoid`, a counted one offers Void. */
 export function PunchRow({punch, hasDate, onVoid}) {
-  const {resultLabel, icon} = describePunchKind(punch.kind);
+  // The kind of a voided punch is hypothetical, and changes with later corrections.
+  const {resultLabel, icon} = describePunchKind(
+    punch.isVoided ? null : punch.kind,
+  );
   const time = formatInstantTime(punch.deviceTime);
   const calendarDate = getInstantDate(punch.deviceTime);
   const color = isCounted(punch) ? 'text' : 'tertiary';
@@ -70,9 +73,6 @@ export function PunchRow({punch, hasDate, onVoid}) {
         badges={listBadges(punch)}
         trailing={
           <>
-            <Time variant="strong" color={color} $isCounted={isCounted(punch)}>
-              {time}
-            </Time>
             {onVoid && isCounted(punch) && !punch.isWaiting && (
               <IconAction
                 label={`Void the ${time} punch`}
@@ -82,6 +82,9 @@ export function PunchRow({punch, hasDate, onVoid}) {
                 </AppText>
               </IconAction>
             )}
+            <Time variant="strong" color={color} $isCounted={isCounted(punch)}>
+              {time}
+            </Time>
           </>
         }
       />

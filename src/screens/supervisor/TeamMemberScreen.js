@@ -23,7 +23,7 @@ const RECENT_REQUEST_COUNT = 3;
 
 function describeMonth({month, attendanceDays}) {
   const {presentCount, workedMinutes} = calculateMonthTotals(attendanceDays);
-  return `${formatCount(presentCount, 'day')} present in ${formatMonthName(month)} · ${formatDuration(workedMinutes)}`;
+  return `${formatCount(presentCount, 'day')} present in ${formatMonthName(month)}\n${formatDuration(workedMinutes)} worked`;
 }
 
 export function TeamMemberScreen({navigation, route}) {
