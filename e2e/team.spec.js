@@ -89,7 +89,7 @@ test('a supervisor corrects a night shift that spans a daylight-saving change', 
   );
   await phone.expectText('Enter a reason.');
   await phone.fillInputs({Reason: 'Tapped by mistake'});
-  await phone.tapButtons('Close', 'Keep editing', 'Void punch');
+  await phone.tapControl('Void punch');
   await phone.expectText('Voided', 'Aisha Rahman: Tapped by mistake');
 
   await phone.tapControl('Add a missed punch');

@@ -1,36 +1,10 @@
-import {useState} from 'react';
-import {ActionButton} from '../ActionButton';
-import {BottomSheet} from '../BottomSheet';
-import {ConfirmSheet} from '../ConfirmSheet';
-import {FormErrorBanner} from '../forms/FormErrorBanner';
+import {FormSheet} from '../admin/FormSheet';
 import {FormInput} from '../forms/FormInput';
-import {OfflineBanner} from '../OfflineBanner';
 
-/** A sheet for a `form` that ends in a `reason`. It asks before a typed one is lost. */
-export function CorrectionSheet({
-  form,
-  title,
-  submitLabel,
-  submitVariant,
-  onClose,
-  children,
-}) {
-  const [isDiscarding, setIsDiscarding] = useState(false);
+/** A `FormSheet` that ends in the field `reason`. */
+export function CorrectionSheet({form, children, ...sheetProps}) {
   return (
-    <BottomSheet
-      title={title}
-      onClose={() =>
-        form.getValues('reason') ? setIsDiscarding(true) : onClose()
-      }
-      footer={
-        <ActionButton
-          variant={submitVariant}
-          label={submitLabel}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }>
-      <OfflineBanner message="A correction needs a connection." />
+    <FormSheet form={form} {...sheetProps}>
       {children}
       <FormInput
         form={form}
@@ -39,17 +13,6 @@ export function CorrectionSheet({
         hint="The employee is notified and sees this."
         multiline
       />
-      <FormErrorBanner form={form} />
-      {isDiscarding && (
-        <ConfirmSheet
-          isDestructive
-          title="Discard this correction?"
-          cancelLabel="Keep editing"
-          confirmLabel="Discard"
-          onConfirm={onClose}
-          onClose={() => setIsDiscarding(false)}
-        />
-      )}
-    </BottomSheet>
+    </FormSheet>
   );
 }
