@@ -351,4 +351,7 @@ test('a leave entitlement is set and cleared for one person and year', async ({
   await phone.tapControl('Save');
   await phone.expectText('0 taken · 3 pending · 11 left');
   await phone.expectNoText('Personal');
+
+  await phone.tapControl('Attendance and requests');
+  await phone.expectText('Team member', 'Ravi Kumar', '11');
 });
