@@ -134,7 +134,7 @@ test('the last HR administrator cannot be made staff or deactivated', async ({
   await phone.tapControl('Staff', 'radio');
   await phone.tapControl('Save');
   await expectFieldError(phone, 'Role', LAST_ADMINISTRATOR_MESSAGE);
-  await phone.expectText('Not saved. Check the messages above.');
+  await phone.expectText('Check the messages above.');
   await phone.auditScreen('person-form-dark');
 
   await phone.tapButtons('Back', 'Discard', 'Deactivate', 'Deactivate');

@@ -25,7 +25,7 @@ const createToastRenderer =
   icon =>
   ({text1, isVisible}) =>
     isVisible && (
-      <Container role="alert" aria-live="polite">
+      <Container role="alert" testID="toast">
         <FeatherIcon name={icon} color="onButton" />
         <AppText color="onButton">{text1}</AppText>
       </Container>

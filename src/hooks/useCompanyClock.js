@@ -3,9 +3,23 @@ import {millisecondsInMinute, millisecondsInSecond} from 'date-fns/constants';
 import {useMemo, useSyncExternalStore} from 'react';
 import {useProfile} from './useProfile';
 
-function subscribeToClock(onTick) {
-  const timer = setInterval(onTick, millisecondsInSecond);
-  return () => clearInterval(timer);
+// Every row of a list reads the clock, so the subscribers share one timer.
+const listeners = new Set();
+let timer;
+
+function subscribeToClock(listener) {
+  if (listeners.add(listener).size === 1) {
+    timer = setInterval(
+      () => listeners.forEach(notify => notify()),
+      millisecondsInSecond,
+    );
+  }
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) {
+      clearInterval(timer);
+    }
+  };
 }
 
 function getCurrentMinute() {

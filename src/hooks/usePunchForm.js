@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {nanoid} from '@reduxjs/toolkit';
 import {punchSchema} from '@tallyday/domain/attendance/punchInput';
 import {formatInstantTime} from '@tallyday/domain/format';
@@ -6,7 +5,6 @@ import {parseFields} from '@tallyday/domain/validation';
 import {useState} from 'react';
 import {accountEndpoints} from '../services/account.service';
 import {describePunchKind} from '../utils/attendanceLabels';
-import {showSuccessToast} from '../utils/toast';
 import {useCachedQuery} from './useCachedQuery';
 import {useCompanyClock} from './useCompanyClock';
 import {useServices} from './useServices';
@@ -26,7 +24,6 @@ function describeResult({kind, deviceTime}) {
  * tap, or the queued punch would turn "Clock in" into "Clock out" on screen.
  */
 export function usePunchForm(getCoordinates) {
-  const navigation = useNavigation();
   const {outbox} = useServices();
   const {zone} = useCompanyClock();
   const currentState = useTodayState(useCachedQuery(accountEndpoints.getHome));
@@ -69,12 +66,7 @@ export function usePunchForm(getCoordinates) {
         throw error;
       });
     },
-    onSuccess(message) {
-      showSuccessToast(message);
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
-    },
+    onSuccess: message => form.closeScreen(message),
   });
 
   return {

@@ -1,6 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {showSuccessToast} from '../utils/toast';
 import {useValidatedForm} from './useValidatedForm';
 
 function pickChangedFields(record, values) {
@@ -14,8 +12,7 @@ function pickChangedFields(record, values) {
 /**
  * A `useValidatedForm` whose screen closes with a toast once saved. With a
  * stored `record`, `onSubmit` receives only the changed fields, so a stale
- * record cannot overwrite a concurrent edit. `form.closeScreen(message)` closes
- * the screen without the discard confirmation.
+ * record cannot overwrite a concurrent edit.
  */
 export function useRecordForm({
   record,
@@ -24,18 +21,8 @@ export function useRecordForm({
   onSubmit,
   getSuccessMessage,
 }) {
-  const navigation = useNavigation();
   // A refetched `record` would differ from the inputs in fields nobody edited.
   const [initialRecord] = useState(record);
-
-  function closeScreen(message) {
-    form.isCompleteRef.current = true;
-    showSuccessToast(message);
-    // The user may have left while the request was pending.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
 
   const form = useValidatedForm({
     defaultValues,
@@ -44,7 +31,7 @@ export function useRecordForm({
       onSubmit(
         initialRecord ? pickChangedFields(initialRecord, values) : values,
       ),
-    onSuccess: result => closeScreen(getSuccessMessage(result)),
+    onSuccess: result => form.closeScreen(getSuccessMessage(result)),
   });
-  return {...form, closeScreen};
+  return form;
 }

@@ -6,7 +6,6 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {REQUEST_TYPE_DETAILS} from '../config/requestLabels';
 import {selectOutboxEntries} from '../store/outbox/outboxSlice';
-import {showSuccessToast} from '../utils/toast';
 import {useServices} from './useServices';
 import {useValidatedForm} from './useValidatedForm';
 
@@ -51,13 +50,11 @@ export function useRequestForm({type, getValues, parseValues}) {
   }));
 
   function openList({isDraft, date}, message) {
-    form.isCompleteRef.current = true;
-    showSuccessToast(message);
-    if (type === 'mileage' && !isDraft) {
-      navigation.popTo('MileageLog', {month: getMonth(date)});
-    } else {
-      navigation.popTo('MyRequests', {});
-    }
+    const listRoute =
+      type === 'mileage' && !isDraft
+        ? ['MileageLog', {month: getMonth(date)}]
+        : ['MyRequests', {}];
+    form.closeScreen(message, () => navigation.popTo(...listRoute));
   }
 
   const form = useValidatedForm({
@@ -82,7 +79,7 @@ export function useRequestForm({type, getValues, parseValues}) {
       if (error) {
         throw new Error('No answer yet. It is saved on this phone.');
       }
-      if (status === 'waiting' && navigation.isFocused()) {
+      if (status === 'waiting') {
         openList(body, 'Saved. It is sent when you reconnect.');
       }
     },

@@ -1,6 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {Keyboard} from 'react-native';
+import {showSuccessToast} from '../utils/toast';
 import {useAction} from './useAction';
 
 /**
@@ -18,6 +20,7 @@ export function useValidatedForm({
   onSubmit,
   onSuccess,
 }) {
+  const navigation = useNavigation();
   const hookForm = useForm({defaultValues});
   const isCompleteRef = useRef(false);
   const mountedFieldNames = useRef(new Set()).current;
@@ -73,6 +76,15 @@ export function useValidatedForm({
       }
     },
     showFieldErrors,
+    /** Shows `message` and calls `leaveScreen`, without the question about unsaved changes. */
+    closeScreen(message, leaveScreen = navigation.goBack) {
+      isCompleteRef.current = true;
+      showSuccessToast(message);
+      // The user may have left while the request was pending.
+      if (navigation.isFocused()) {
+        leaveScreen();
+      }
+    },
     // The screen stays tappable during the transition that follows a success.
     submit: options => (isCompleteRef.current ? undefined : submit(options)),
     isSubmitting,

@@ -9,25 +9,24 @@ import {accountEndpoints} from '../services/account.service';
 import {selectAuth} from '../store/authSlice';
 import {hasTeam, isAdministrator} from '../utils/roles';
 import {adminRoutes} from './adminRoutes';
-import {attendanceRoutes} from './attendanceRoutes';
 import {authRoutes} from './authRoutes';
 import {employeeRoutes} from './employeeRoutes';
-import {payRoutes} from './payRoutes';
 import {supervisorRoutes} from './supervisorRoutes';
 
 const RootStack = createNativeStackNavigator();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // On iOS 26 the back gesture would otherwise compete with a swipe to approve.
+  fullScreenGestureEnabled: false,
+};
 
 function getRoutes(employee) {
   return employee
     ? {
         ...employeeRoutes,
-        ...attendanceRoutes.employee,
-        ...payRoutes.employee,
-        ...(hasTeam(employee) && {
-          ...supervisorRoutes,
-          ...attendanceRoutes.supervisor,
-        }),
-        ...(isAdministrator(employee) && {...adminRoutes, ...payRoutes.admin}),
+        ...(hasTeam(employee) && supervisorRoutes),
+        ...(isAdministrator(employee) && adminRoutes),
       }
     : authRoutes;
 }
@@ -53,7 +52,7 @@ export function RootNavigator() {
       <NavigationContainer
         theme={navigationTheme}
         documentTitle={{enabled: false}}>
-        <RootStack.Navigator screenOptions={{headerShown: false}}>
+        <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
           {Object.entries(getRoutes(profile?.employee)).map(
             ([name, component]) => (
               <RootStack.Screen key={name} name={name} component={component} />

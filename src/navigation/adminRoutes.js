@@ -3,6 +3,7 @@ import {CatalogScreen} from '../screens/admin/CatalogScreen';
 import {CompanySettingsScreen} from '../screens/admin/CompanySettingsScreen';
 import {MileageSettingsScreen} from '../screens/admin/MileageSettingsScreen';
 import {OvertimeSettingsScreen} from '../screens/admin/OvertimeSettingsScreen';
+import {PayRunScreen} from '../screens/admin/PayRunScreen';
 import {PaySettingsScreen} from '../screens/admin/PaySettingsScreen';
 import {PeopleScreen} from '../screens/admin/PeopleScreen';
 import {PersonFormScreen} from '../screens/admin/PersonFormScreen';
@@ -22,4 +23,5 @@ export const adminRoutes = {
   PaySettings: PaySettingsScreen,
   Catalog: CatalogScreen,
   CatalogEntry: CatalogEntryScreen,
+  PayRun: PayRunScreen,
 };

@@ -1,4 +1,5 @@
 import {AccountScreen} from '../screens/employee/AccountScreen';
+import {AttendanceCalendarScreen} from '../screens/employee/AttendanceCalendarScreen';
 import {ClaimFormScreen} from '../screens/employee/ClaimFormScreen';
 import {HomeScreen} from '../screens/employee/HomeScreen';
 import {InboxScreen} from '../screens/employee/InboxScreen';
@@ -8,6 +9,10 @@ import {MileageLogScreen} from '../screens/employee/MileageLogScreen';
 import {MyRequestsScreen} from '../screens/employee/MyRequestsScreen';
 import {OutboxScreen} from '../screens/employee/OutboxScreen';
 import {OvertimeFormScreen} from '../screens/employee/OvertimeFormScreen';
+import {PayItemsScreen} from '../screens/employee/PayItemsScreen';
+import {PayslipDetailScreen} from '../screens/employee/PayslipDetailScreen';
+import {PayslipListScreen} from '../screens/employee/PayslipListScreen';
+import {PunchScreen} from '../screens/employee/PunchScreen';
 import {RequestDetailScreen} from '../screens/employee/RequestDetailScreen';
 
 export const employeeRoutes = {
@@ -22,4 +27,9 @@ export const employeeRoutes = {
   ClaimForm: ClaimFormScreen,
   OvertimeForm: OvertimeFormScreen,
   Notifications: InboxScreen,
+  Punch: PunchScreen,
+  AttendanceHistory: AttendanceCalendarScreen,
+  Payslips: PayslipListScreen,
+  Payslip: PayslipDetailScreen,
+  PayItems: PayItemsScreen,
 };

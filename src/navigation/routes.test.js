@@ -1,20 +1,15 @@
 import {act, screen} from '@testing-library/react-native';
 import {demoServer, fetchAsHr, loadNativeApp} from '../test/nativeApp';
 import {adminRoutes} from './adminRoutes';
-import {attendanceRoutes} from './attendanceRoutes';
 import {authRoutes} from './authRoutes';
 import {employeeRoutes} from './employeeRoutes';
-import {payRoutes} from './payRoutes';
 import {supervisorRoutes} from './supervisorRoutes';
 
-const SIGNED_IN_ROUTES = Object.assign(
-  {},
-  employeeRoutes,
-  supervisorRoutes,
-  adminRoutes,
-  ...Object.values(attendanceRoutes),
-  ...Object.values(payRoutes),
-);
+const SIGNED_IN_ROUTES = {
+  ...employeeRoutes,
+  ...supervisorRoutes,
+  ...adminRoutes,
+};
 
 const FAILURE_TEXT =
   /Could not load|Not available|Not loaded|You are offline|undefined|NaN/;

@@ -1,3 +1,4 @@
+import {AccessibilityInfo} from 'react-native';
 import Toast from 'react-native-toast-message';
 
 const ERROR_VISIBILITY_MS = 6000;
@@ -17,6 +18,7 @@ export function restoreLatestToast() {
 function showToast(type, message, visibilityMs) {
   latestToast = {type, message, expiresAt: performance.now() + visibilityMs};
   restoreLatestToast();
+  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function showSuccessToast(message) {

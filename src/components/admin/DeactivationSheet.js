@@ -5,7 +5,7 @@ import {peopleEndpoints} from '../../services/people.service';
 import {showSuccessToast} from '../../utils/toast';
 import {AppText} from '../AppText';
 import {DateInput} from '../forms/DateInput';
-import {FormSheet} from './FormSheet';
+import {FormSheet} from '../forms/FormSheet';
 
 export function DeactivationSheet({person, onClose}) {
   const {employee} = useProfile();

@@ -6,7 +6,7 @@ import {peopleEndpoints} from '../../services/people.service';
 import {formatDecimalInput, parseFormValues} from '../../utils/formValues';
 import {showSuccessToast} from '../../utils/toast';
 import {DecimalInput} from '../forms/DecimalInput';
-import {FormSheet} from './FormSheet';
+import {FormSheet} from '../forms/FormSheet';
 
 /** Edits `balance.entitled`. `balance.yearlyDays` is the leave type's default. */
 export function EntitlementSheet({employeeId, balance, onClose}) {

@@ -1,12 +1,9 @@
 import {createPersonSchema} from '@tallyday/domain/people';
-import {useFormState} from 'react-hook-form';
 import {useCompanyClock} from '../../hooks/useCompanyClock';
 import {useProfile} from '../../hooks/useProfile';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {peopleEndpoints} from '../../services/people.service';
 import {formatDecimalInput, parseFormValues} from '../../utils/formValues';
-import {ActionButton} from '../ActionButton';
-import {AppText} from '../AppText';
 import {DateInput} from '../forms/DateInput';
 import {EmailInput} from '../forms/EmailInput';
 import {FormInput} from '../forms/FormInput';
@@ -42,25 +39,6 @@ function fillBlankAmounts(values) {
   };
 }
 
-// The form is taller than the window, so an invalid field may be out of view.
-function SubmitFooter({form, label}) {
-  const {errors} = useFormState({control: form.control});
-  return (
-    <>
-      {Object.keys(errors).some(name => name !== 'root') && (
-        <AppText variant="detail" color="danger" align="center">
-          Not saved. Check the messages above.
-        </AppText>
-      )}
-      <ActionButton
-        label={label}
-        isBusy={form.isSubmitting}
-        onPress={form.submit}
-      />
-    </>
-  );
-}
-
 /** The form screen that edits `person`, or without one adds a person. */
 export function PersonEditor({person}) {
   const {currencyDigits} = useProfile().company;
@@ -89,9 +67,7 @@ export function PersonEditor({person}) {
     <FormScreen
       form={form}
       title={person ? 'Edit person' : 'Add person'}
-      footer={
-        <SubmitFooter form={form} label={person ? 'Save' : 'Send invitation'} />
-      }>
+      submitLabel={person ? 'Save' : 'Send invitation'}>
       <FormInput
         form={form}
         name="name"

@@ -4,9 +4,8 @@ import {useWatch} from 'react-hook-form';
 import {useRequestActions} from '../../hooks/useRequestActions';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
 import {parseFormValues} from '../../utils/formValues';
-import {ActionButton} from '../ActionButton';
-import {BottomSheet} from '../BottomSheet';
 import {FormInput} from '../forms/FormInput';
+import {FormSheet} from '../forms/FormSheet';
 import {ListSection} from '../ListSection';
 import {RequestRow} from '../requests/RequestRow';
 
@@ -23,19 +22,13 @@ export function RejectSheet({request, onRejected, onClose}) {
   });
   const comment = useWatch({control: form.control, name: 'comment'});
   return (
-    <BottomSheet
+    <FormSheet
       title={`Reject ${getFirstName(request.employeeName)}'s request`}
-      hasUnsavedInput={comment !== ''}
-      onClose={onClose}
-      footer={
-        <ActionButton
-          variant="destructive"
-          label="Reject"
-          isDisabled={comment.trim() === ''}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }>
+      form={form}
+      submitLabel="Reject"
+      submitVariant="destructive"
+      isSubmitDisabled={comment.trim() === ''}
+      onClose={onClose}>
       <ListSection>
         <RequestRow request={request} status={null} onPress={null} />
       </ListSection>
@@ -46,6 +39,6 @@ export function RejectSheet({request, onRejected, onClose}) {
         placeholder="Say why, so that they can fix it"
         multiline
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -1,4 +1,4 @@
-import {FormSheet} from '../admin/FormSheet';
+import {FormSheet} from '../forms/FormSheet';
 import {FormInput} from '../forms/FormInput';
 
 /** A `FormSheet` that ends in the field `reason`. */

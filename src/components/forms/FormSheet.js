@@ -1,7 +1,7 @@
 import {useFormState} from 'react-hook-form';
 import {ActionButton} from '../ActionButton';
 import {BottomSheet} from '../BottomSheet';
-import {FormErrorBanner} from '../forms/FormErrorBanner';
+import {FormErrorBanner} from './FormErrorBanner';
 import {OfflineBanner} from '../OfflineBanner';
 import {Stack} from '../Stack';
 
@@ -11,6 +11,7 @@ export function FormSheet({
   title,
   submitLabel,
   submitVariant,
+  isSubmitDisabled,
   onClose,
   children,
 }) {
@@ -34,6 +35,7 @@ export function FormSheet({
               isStretched
               variant={submitVariant}
               label={submitLabel}
+              isDisabled={isSubmitDisabled}
               isBusy={form.isSubmitting}
               onPress={form.submit}
             />

@@ -1,20 +1,11 @@
-import {useNavigation} from '@react-navigation/native';
 import {useServices} from '../../hooks/useServices';
 import {requestEndpoints} from '../../services/requests.service';
-import {showSuccessToast} from '../../utils/toast';
 import {ConfirmButton} from '../ConfirmButton';
 
 /** Discards the refused outbox entry of a request `form`, or deletes its draft. */
 export function RemoveRequestButton({form}) {
-  const navigation = useNavigation();
   const {outbox} = useServices();
   const [deleteDraft] = requestEndpoints.deleteDraft.useMutation();
-
-  function closeForm(message) {
-    form.isCompleteRef.current = true;
-    showSuccessToast(message);
-    navigation.goBack();
-  }
 
   if (form.entry?.status === 'refused') {
     return (
@@ -26,7 +17,7 @@ export function RemoveRequestButton({form}) {
         onConfirm={() =>
           outbox
             .discardEntry(form.entryId)
-            .then(() => closeForm('Request discarded'))
+            .then(() => form.closeScreen('Request discarded'))
         }
       />
     );
@@ -40,7 +31,7 @@ export function RemoveRequestButton({form}) {
       onConfirm={() =>
         deleteDraft(form.draftId)
           .unwrap()
-          .then(() => closeForm('Draft deleted'))
+          .then(() => form.closeScreen('Draft deleted'))
       }
     />
   ) : null;

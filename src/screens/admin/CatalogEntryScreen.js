@@ -1,7 +1,5 @@
-import {useState} from 'react';
-import {ActionButton} from '../../components/ActionButton';
 import {CATALOGS} from '../../components/admin/catalogs';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {ConfirmButton} from '../../components/ConfirmButton';
 import {FormInput} from '../../components/forms/FormInput';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {useCompanyClock} from '../../hooks/useCompanyClock';
@@ -26,7 +24,6 @@ export function CatalogEntryScreen({route}) {
   };
   const [saveEntry] = settingsEndpoints.saveCatalogEntry.useMutation();
   const [deleteEntry] = settingsEndpoints.deleteCatalogEntry.useMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
   const form = useRecordForm({
     record: entry,
     defaultValues: {
@@ -53,23 +50,14 @@ export function CatalogEntryScreen({route}) {
         autoComplete="off"
       />
       <Fields form={form} />
-      {entry && (
-        <ActionButton
-          variant="danger"
+      {entry && !form.isSubmitting && (
+        <ConfirmButton
           icon="trash-2"
           label={`Delete ${noun}`}
-          isDisabled={form.isSubmitting}
-          onPress={() => setIsConfirming(true)}
-        />
-      )}
-      {isConfirming && (
-        <ConfirmSheet
-          isDestructive
           title={`Delete ${entry.name}?`}
           message={deleteMessage}
           confirmLabel="Delete"
           onConfirm={confirmDeletion}
-          onClose={() => setIsConfirming(false)}
         />
       )}
     </FormScreen>
