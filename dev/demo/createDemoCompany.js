@@ -56,6 +56,31 @@ async function lockPayRun(hr, month) {
   await hr.post(`/admin/pay-runs/${id}/lock`, {version});
 }
 
+// On any day, the supervisor's queue then has leave, overtime and a warning.
+async function submitRecentRequests(staff, leaveType, today) {
+  const leaveDate = findFirstMonday(addMonths(getMonth(today), 2));
+  const [route] = ROUTES;
+  for (const body of [
+    {type: 'mileage', date: today, ...route, km: route.km * 2},
+    {
+      type: 'overtime',
+      date: addDays(today, -1),
+      startTime: '20:00',
+      endTime: '22:00',
+      reason: 'Stock count',
+    },
+    {
+      type: 'leave',
+      leaveTypeId: leaveType.id,
+      startDate: leaveDate,
+      endDate: addDays(leaveDate, 1),
+      reason: "My sister's wedding",
+    },
+  ]) {
+    await staff.post('/requests', body);
+  }
+}
+
 /**
  * Creates the demo company through the API, moving `backend.clock` from the
  * start of last month to its current time.
@@ -98,9 +123,11 @@ export async function createDemoCompany(backend) {
     {date: addDays(findFirstMonday(getMonth(today)), 7), name: 'Family Day'},
   ]);
 
+  const people = await addPeople(backend, hr);
+  const leaveTypes = await addEntries('leave-types', LEAVE_TYPES);
   const events = planHistory({
-    people: await addPeople(backend, hr),
-    leaveTypes: await addEntries('leave-types', LEAVE_TYPES),
+    people,
+    leaveTypes,
     categories: await addEntries('claim-categories', CLAIM_CATEGORIES),
     holidayDates: holidays.map(holiday => holiday.date),
     receipts,
@@ -120,4 +147,9 @@ export async function createDemoCompany(backend) {
     await event.run();
   }
   clock.set(now);
+  await submitRecentRequests(
+    people.find(({email}) => email === DEMO_LOGINS.Staff).client,
+    leaveTypes[2],
+    today,
+  );
 }

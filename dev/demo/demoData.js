@@ -66,14 +66,34 @@ export const SUPERVISOR = {
   monthlyAllowances: 400,
 };
 
+const EARLY_SHIFT = {workStart: '06:00', workEnd: '14:00'};
+
 /** The supervisor's reports; the first is the staff login. */
 export const REPORTS = [
   {name: 'Ravi Kumar', email: DEMO_LOGINS.Staff, baseSalary: 3000},
   {name: 'Mei Ling Tan', email: 'meiling@example.com', baseSalary: 3600},
-  {name: 'Amir Hassan', email: 'amir@example.com', baseSalary: 2800},
+  {
+    name: 'Amir Hassan',
+    email: 'amir@example.com',
+    baseSalary: 2800,
+    ...EARLY_SHIFT,
+    workDays: [2, 3, 4, 5, 6],
+  },
   {name: 'Chloe Wong', email: 'chloe@example.com', baseSalary: 3400},
-  {name: 'Farah Yusof', email: 'farah@example.com', baseSalary: 3100},
-  {name: 'Jason Ong', email: 'jason@example.com', baseSalary: 2950},
+  {
+    name: 'Farah Yusof',
+    email: 'farah@example.com',
+    baseSalary: 3100,
+    ...EARLY_SHIFT,
+    workDays: [1, 4, 5, 6, 7],
+  },
+  {
+    name: 'Jason Ong',
+    email: 'jason@example.com',
+    baseSalary: 2950,
+    ...EARLY_SHIFT,
+    workDays: [1, 2, 3, 6, 7],
+  },
   {name: 'Nurul Izzah', email: 'nurul@example.com', baseSalary: 3250},
   {
     name: 'Siva Pillai',

@@ -142,17 +142,23 @@ export function planHistory({
   }
 
   // Leave is requested ahead, so the plan runs past today.
-  const workDates = listDates(
-    startDate,
-    addDays(today, DECISION_DELAY_DAYS + 1),
-  ).filter(date => getIsoWeekday(date) <= 5 && !holidayDates.includes(date));
-  for (const date of workDates) {
-    people.forEach((person, index) =>
-      planDay(
-        {workStart: '09:00', site: SITES[index % SITES.length], ...person},
-        date,
-      ),
-    );
+  const dates = listDates(startDate, addDays(today, DECISION_DELAY_DAYS + 1));
+  for (const [
+    index,
+    {workStart = '09:00', workDays = [1, 2, 3, 4, 5], ...person},
+  ] of people.entries()) {
+    const site = SITES[index % SITES.length];
+    dates
+      .filter(
+        date =>
+          workDays.includes(getIsoWeekday(date)) &&
+          !holidayDates.includes(date),
+      )
+      .forEach(date => planDay({...person, workStart, site}, date));
+    events.push({
+      timestamp: zone.getTimestamp(addDays(today, -1), '09:00'),
+      run: () => person.client.post('/notifications/read', {}),
+    });
   }
   return events;
 }

@@ -3,33 +3,37 @@ import styled from 'styled-components/native';
 import {AppText} from './AppText';
 import {IconAction} from './IconAction';
 
-// Equal sides keep the title centred.
-const Side = styled.View`
+const getSideWidth = ({$hasAction}) => ($hasAction ? 84 : 44);
+
+// Equal sides keep the title centred. This one shrinks before a long title does.
+const StartSide = styled.View`
+  flex: 1 1000 ${getSideWidth}px;
+  min-width: ${({theme}) => theme.sizes.touchTarget}px;
+`;
+
+const EndSide = styled.View`
   flex: 1 0 auto;
-  flex-direction: row;
-  justify-content: ${({$isEnd}) => ($isEnd ? 'flex-end' : 'flex-start')};
-  min-width: ${({$isWide}) => ($isWide ? 84 : 44)}px;
-  padding-right: ${({theme, $isEnd}) => ($isEnd ? theme.spacing.sm : 0)}px;
+  align-items: flex-end;
+  min-width: ${getSideWidth}px;
+  padding-right: ${({theme}) => theme.spacing.sm}px;
 `;
 
 export function ScreenHeader({title, action}) {
   const navigation = useNavigation();
   return (
     <>
-      <Side $isWide={Boolean(action)}>
+      <StartSide $hasAction={Boolean(action)}>
         <IconAction
           icon="chevron-left"
           size={26}
           label="Back"
           onPress={navigation.goBack}
         />
-      </Side>
+      </StartSide>
       <AppText role="heading" variant="title" align="center" numberOfLines={1}>
         {title}
       </AppText>
-      <Side $isEnd $isWide={Boolean(action)}>
-        {action}
-      </Side>
+      <EndSide $hasAction={Boolean(action)}>{action}</EndSide>
     </>
   );
 }

@@ -8,7 +8,7 @@ import {IconAction} from '../IconAction';
 import {InitialsAvatar} from '../InitialsAvatar';
 import {Stack} from '../Stack';
 
-const MAX_SHOWN_COUNT = 99;
+const MAX_SHOWN_COUNT = 9;
 
 const Container = styled(Stack)`
   padding: 0 ${({theme}) => `${theme.spacing.sm}px 0 ${theme.spacing.md}px`};
@@ -17,7 +17,7 @@ const Container = styled(Stack)`
 const CountBubble = styled.View`
   position: absolute;
   top: 3px;
-  right: 2px;
+  right: 1px;
   min-width: 18px;
   padding: 1px 4px;
   border-radius: 9px;
