@@ -15,11 +15,15 @@ import {
   EXPENSES,
   LEAVE_TYPES,
   REPORTS,
+  ROUTES,
   SITES,
   SUPERVISOR,
 } from './demoData.js';
 import {planHistory} from './demoHistory.js';
 import {drawReceipt} from './receiptImage.js';
+
+// Drawn on import: the first upload makes the server disable SVG decoding in this process.
+const receipts = await Promise.all(EXPENSES.map(drawReceipt));
 
 function findFirstMonday(month) {
   const {startDate} = getMonthRange(month);
@@ -92,8 +96,6 @@ export async function createDemoCompany(backend) {
   const today = zone.getDate(now);
   const previousMonth = addMonths(getMonth(today), -1);
   const {startDate, endDate} = getMonthRange(previousMonth);
-  // The first upload makes the server disable SVG decoding in this process.
-  const receipts = await Promise.all(EXPENSES.map(drawReceipt));
 
   clock.set(zone.getTimestamp(startDate, '07:00'));
   const hr = await registerCompany(server, {
