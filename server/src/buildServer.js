@@ -40,6 +40,11 @@ export async function buildServer({
     // A migration, or the wait for another process's, has no time limit.
     pluginTimeout: 0,
   });
+  // Closing ends only the connections that are idle at that moment. One that is
+  // still answering would then delay the exit by the whole keep-alive timeout.
+  server.addHook('preClose', async () => {
+    server.server.keepAliveTimeout = 1;
+  });
   server.register(errorsPlugin);
   server.register(schemasPlugin);
   server.register(headersPlugin);

@@ -23,16 +23,18 @@ const LOG_LEVELS = [
   'silent',
 ];
 
-const proxyAddressSchema = z.union(
-  [
-    z.ipv4(),
-    z.ipv6(),
-    z.cidrv4(),
-    z.cidrv6(),
-    z.enum(['loopback', 'linklocal', 'uniquelocal']),
-  ],
-  'must be a comma-separated list of IP addresses or CIDR ranges',
-);
+const proxyAddressSchema = z
+  .union(
+    [
+      z.ipv4(),
+      z.ipv6(),
+      z.cidrv4(),
+      z.cidrv6(),
+      z.enum(['loopback', 'linklocal', 'uniquelocal']),
+    ],
+    'must be a comma-separated list of IP addresses or CIDR ranges',
+  )
+  .refine(address => !address.endsWith('/0'), 'must not trust every address');
 
 const environmentSchema = z.object({
   DATABASE_URL: createUrlSchema(
@@ -43,10 +45,15 @@ const environmentSchema = z.object({
   SMTP_URL: createUrlSchema(
     /^smtps?:\/\/./,
     'smtps://user:password@mail.example.com',
+  ).refine(
+    url => URL.canParse(url),
+    'must be a valid URL, with its password percent-encoded',
   ),
   MAIL_FROM: z.string('must be an e-mail address').regex(/\S@\S/),
   UPLOAD_DIRECTORY: z.string('must be the path of a writable directory'),
-  HOST: z.string().default('127.0.0.1'),
+  HOST: z
+    .union([z.ipv6(), z.hostname()], 'must be an IP address or a host name')
+    .default('127.0.0.1'),
   PORT: createIntegerSchema(0, 65535).default(3000),
   LOG_LEVEL: z
     .enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`)

@@ -5,9 +5,14 @@ async function startServer() {
   const config = readConfig(process.env);
   const server = await buildServer({config});
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => server.close());
+    process.once(signal, () => {
+      server.log.info({signal}, 'Shutting down');
+      server.close();
+    });
   }
-  await server.listen({host: config.host, port: config.port});
+  await server.listen({host: config.host, port: config.port}).catch(error => {
+    throw new ConfigError(`HOST and PORT cannot be bound: ${error.message}.`);
+  });
 }
 
 try {

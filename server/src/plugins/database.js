@@ -8,15 +8,22 @@ import {createJobLogger} from './jobs.js';
 
 const MIGRATION_DIRECTORY = path.join(import.meta.dirname, '../../migrations');
 
+async function connectFirstClient(pool) {
+  try {
+    // pg parses the URL here, and throws synchronously if it is invalid.
+    return await pool.connect();
+  } catch (error) {
+    throw new ConfigError(
+      `DATABASE_URL does not reach a database: ${error.message || error.code}.`,
+    );
+  }
+}
+
 // One session lock covers both schemas, so processes that start together
 // migrate one after the other. Closing the pool releases it.
 async function migrateDatabase(databaseUrl, logger) {
   const pool = createPool(databaseUrl, logger, {max: 2});
-  const client = await pool.connect().catch(error => {
-    throw new ConfigError(
-      `DATABASE_URL does not reach a database: ${error.message || error.code}.`,
-    );
-  });
+  const client = await connectFirstClient(pool);
   try {
     await client.query("SELECT pg_advisory_lock(hashtext('migrations'), 0)");
     await migrateSchema({
