@@ -46,6 +46,15 @@ export function createHttpClient({apiUrl, tokenStorage, onSessionChange}) {
   });
   // Replaced on every sign-in and sign-out, so identity tells sessions apart.
   let session = null;
+  let lastTokenWrite = Promise.resolve();
+
+  /** Saves `tokens`, or clears them if null. A slow save cannot undo a later clear. */
+  function writeTokens(tokens) {
+    const runWrite = () =>
+      tokens ? tokenStorage.saveTokens(tokens) : tokenStorage.clearTokens();
+    lastTokenWrite = lastTokenWrite.then(runWrite, runWrite);
+    return lastTokenWrite;
+  }
 
   function setSession(tokens) {
     session = tokens && {tokens, pendingRefresh: null};
@@ -59,7 +68,7 @@ export function createHttpClient({apiUrl, tokenStorage, onSessionChange}) {
     // axios leaves text that is not JSON unparsed: a Wi-Fi sign-in page, say.
     if (
       typeof response.data === 'string' &&
-      response.status === 200 &&
+      response.status !== 204 &&
       !config.responseType
     ) {
       throw new HttpError(UNEXPECTED_RESPONSE);
@@ -75,7 +84,7 @@ export function createHttpClient({apiUrl, tokenStorage, onSessionChange}) {
 
   async function clearSession() {
     setSession(null);
-    await tokenStorage.clearTokens();
+    await writeTokens(null);
   }
 
   async function refreshTokens(callSession) {
@@ -92,7 +101,7 @@ export function createHttpClient({apiUrl, tokenStorage, onSessionChange}) {
         accessToken: data.accessToken,
         refreshToken: data.refreshToken,
       };
-      await tokenStorage.saveTokens(tokens);
+      await writeTokens(tokens);
       callSession.tokens = tokens;
     } catch (error) {
       if (error.body?.code === 'unauthenticated' && callSession === session) {
@@ -151,12 +160,15 @@ export function createHttpClient({apiUrl, tokenStorage, onSessionChange}) {
 
     async startSession({accessToken, refreshToken, employee}) {
       const tokens = {employeeId: employee.id, accessToken, refreshToken};
-      await tokenStorage.saveTokens(tokens);
+      await writeTokens(tokens);
       setSession(tokens);
     },
 
     /** Signs out on this phone even when the server cannot be told. */
     async endSession() {
+      if (!session) {
+        return;
+      }
       const {refreshToken} = session.tokens;
       await clearSession();
       send({method: 'POST', url: '/auth/logout', data: {refreshToken}}).catch(

@@ -84,9 +84,11 @@ export function createOutbox({
 
   async function deliverWaitingEntries() {
     clearTimeout(retryTimer);
+    const employeeId = activeEmployeeId;
+    // A change of employee resolves the outcomes and queues a flush of its own.
+    const isActive = () => employeeId && employeeId === activeEmployeeId;
     try {
-      while (activeEmployeeId) {
-        const employeeId = activeEmployeeId;
+      while (isActive()) {
         const entries = await storage.readEntries(employeeId);
         const entry = entries.find(({status}) => status === 'waiting');
         if (!entry) {
@@ -96,9 +98,9 @@ export function createOutbox({
         retryDelayMs = FIRST_RETRY_DELAY_MS;
       }
     } catch (error) {
-      resolveAllAsWaiting(error);
-      // Retries continue while offline, because the monitor can be wrong.
-      if (activeEmployeeId) {
+      if (isActive()) {
+        resolveAllAsWaiting(error);
+        // Retries continue while offline, because the monitor can be wrong.
         retryTimer = setTimeout(flushEntries, retryDelayMs);
         retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
       }
@@ -149,23 +151,12 @@ export function createOutbox({
      * An `id` can be reused only after a refusal: until then the server may hold
      * the earlier body.
      */
-    async submitEntry({photos = [], ...fields}) {
+    async submitEntry(entry) {
       const employeeId = activeEmployeeId;
-      const entry = {
-        ...fields,
-        photos: await storage.storePhotos(photos),
-        status: 'waiting',
-      };
-      await storage.updateEntries(employeeId, entries => {
-        if (
-          entries.some(
-            ({id, status}) => id === entry.id && status !== 'refused',
-          )
-        ) {
-          throw new Error(`Outbox entry ${entry.id} is already queued.`);
-        }
-        return [...entries.filter(({id}) => id !== entry.id), entry];
-      });
+      if (!employeeId) {
+        throw new Error('This was not saved. Sign in and try again.');
+      }
+      await storage.addEntry(employeeId, entry);
       flushEntries();
       return isOnline && employeeId === activeEmployeeId
         ? new Promise(resolve => outcomeResolvers.set(entry.id, resolve))

@@ -25,6 +25,13 @@ function listFileNames(entries) {
   );
 }
 
+function appendEntry(entries, entry) {
+  if (entries.some(({id, status}) => id === entry.id && status !== 'refused')) {
+    throw new Error(`Outbox entry ${entry.id} is already queued.`);
+  }
+  return [...entries.filter(({id}) => id !== entry.id), entry];
+}
+
 /** Stores entries and their photo files. `onChange(employeeId, entries)` follows each write. */
 export function createOutboxStorage({keyValueStorage, fileStorage, onChange}) {
   let lastOperation = Promise.resolve();
@@ -41,35 +48,50 @@ export function createOutboxStorage({keyValueStorage, fileStorage, onChange}) {
     );
   }
 
+  function deleteFiles(fileNames) {
+    return Promise.allSettled(
+      fileNames.map(fileName => fileStorage.deleteFile(fileName)),
+    );
+  }
+
+  /** Replaces the entries with `transform(entries)`; resolves once they are stored. */
+  function updateEntries(employeeId, transform) {
+    return runSerially(async () => {
+      const previousEntries = await readEntries(employeeId);
+      const entries = dropOldSentEntries(transform(previousEntries));
+      await keyValueStorage.setItem(
+        STORAGE_KEY_PREFIX + employeeId,
+        JSON.stringify(entries),
+      );
+      onChange(employeeId, entries);
+      const usedFileNames = new Set(listFileNames(entries));
+      await deleteFiles(
+        listFileNames(previousEntries).filter(name => !usedFileNames.has(name)),
+      );
+    });
+  }
+
   return {
     readEntries: employeeId => runSerially(() => readEntries(employeeId)),
+    updateEntries,
 
-    /** Replaces the entries with `transform(entries)`; resolves once they are stored. */
-    updateEntries: (employeeId, transform) =>
-      runSerially(async () => {
-        const previousEntries = await readEntries(employeeId);
-        const entries = dropOldSentEntries(transform(previousEntries));
-        await keyValueStorage.setItem(
-          STORAGE_KEY_PREFIX + employeeId,
-          JSON.stringify(entries),
-        );
-        onChange(employeeId, entries);
-        const usedFileNames = new Set(listFileNames(entries));
-        await Promise.allSettled(
-          listFileNames(previousEntries)
-            .filter(fileName => !usedFileNames.has(fileName))
-            .map(fileName => fileStorage.deleteFile(fileName)),
-        );
-      }),
-
-    /** Copies each newly picked `{uri}`, which is temporary, to a durable file. */
-    storePhotos: photos =>
-      Promise.all(
-        photos.map(async photo =>
-          photo.uri
-            ? {fileName: await fileStorage.storeFile(photo.uri)}
-            : photo,
-        ),
-      ),
+    /** Queues an entry, with a durable copy of each picked `{uri}`, which is temporary. */
+    async addEntry(employeeId, {photos = [], ...fields}) {
+      const entry = {...fields, photos: [...photos], status: 'waiting'};
+      const copiedFileNames = [];
+      try {
+        for (const [photoIndex, {uri}] of photos.entries()) {
+          if (uri) {
+            const fileName = await fileStorage.storeFile(uri);
+            copiedFileNames.push(fileName);
+            entry.photos[photoIndex] = {fileName};
+          }
+        }
+        await updateEntries(employeeId, entries => appendEntry(entries, entry));
+      } catch (error) {
+        await deleteFiles(copiedFileNames);
+        throw error;
+      }
+    },
   };
 }

@@ -57,20 +57,27 @@ async function uploadPhotos(entry, transport) {
 }
 
 async function sendPunch(entry, transport) {
-  // The photo is optional, so its refusal must not cost the punch.
-  const [photoUrl] = await uploadPhotos(entry, transport).catch(async error => {
-    if (!isRefusal(error)) {
+  const postPunch = photoUrl =>
+    transport.sendRequest({
+      method: 'POST',
+      url: '/attendance',
+      data: {...entry.body, photoUrl, idempotencyKey: entry.id},
+    });
+  let photoUrls;
+  try {
+    photoUrls = await uploadPhotos(entry, transport);
+    return await postPunch(photoUrls[0]);
+  } catch (error) {
+    const isPhotoRefused =
+      isRefusal(error) && (!photoUrls || error.body.fields?.photoUrl);
+    if (!isPhotoRefused) {
       throw error;
     }
-    await transport.saveChanges({photos: []});
-    transport.reportDroppedPhoto();
-    return [];
-  });
-  return transport.sendRequest({
-    method: 'POST',
-    url: '/attendance',
-    data: {...entry.body, photoUrl, idempotencyKey: entry.id},
-  });
+  }
+  // The photo is optional, so its refusal must not cost the punch.
+  await transport.saveChanges({photos: []});
+  transport.reportDroppedPhoto();
+  return postPunch();
 }
 
 async function sendEmployeeRequest(entry, transport) {
