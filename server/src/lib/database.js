@@ -4,6 +4,7 @@ import {ServiceUnavailableError} from './errors.js';
 
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const PING_TIMEOUT_MS = 5000;
 
 // SQLSTATE classes: connection failure, insufficient resources, shutdown.
 const UNAVAILABLE_SQL_STATE = /^(08|53|57)/;
@@ -88,6 +89,14 @@ export class Database extends QueryRunner {
     } finally {
       client.release(rollbackError);
     }
+  }
+
+  /** Throws a 503 unless the database answers within `PING_TIMEOUT_MS`. */
+  async checkConnection() {
+    await runQuery(this.client, {
+      text: 'SELECT 1',
+      query_timeout: PING_TIMEOUT_MS,
+    });
   }
 
   close() {

@@ -1,6 +1,4 @@
-import {pingDatabase} from './health.repository.js';
-
 export async function checkHealth({database}) {
-  await pingDatabase(database);
+  await database.checkConnection();
   return {status: 'ok'};
 }
