@@ -3,8 +3,14 @@
 // zone of the process.
 import {millisecondsInDay, minutesInHour} from 'date-fns/constants';
 
-function formatUtcDate(timestamp) {
-  return new Date(timestamp).toISOString().slice(0, 10);
+export function padDigits(value, digitCount = 2) {
+  return String(value).padStart(digitCount, '0');
+}
+
+/** A month view formats hundreds of dates, and `toISOString` is several times slower. */
+export function formatUtcDate(timestamp) {
+  const date = new Date(timestamp);
+  return `${padDigits(date.getUTCFullYear(), 4)}-${padDigits(date.getUTCMonth() + 1)}-${padDigits(date.getUTCDate())}`;
 }
 
 export function addDays(date, dayCount) {

@@ -3,13 +3,17 @@ import {
   millisecondsInMinute,
   minutesInHour,
 } from 'date-fns/constants';
-import {getMinuteOfDay} from './dates.js';
+import {formatUtcDate, getMinuteOfDay, padDigits} from './dates.js';
 
 function formatOffset(offsetMinutes) {
   const magnitude = Math.abs(offsetMinutes);
-  const hours = String(Math.floor(magnitude / minutesInHour)).padStart(2, '0');
-  const minutes = String(magnitude % minutesInHour).padStart(2, '0');
-  return `${offsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`;
+  const hours = Math.floor(magnitude / minutesInHour);
+  return `${offsetMinutes < 0 ? '-' : '+'}${padDigits(hours)}:${padDigits(magnitude % minutesInHour)}`;
+}
+
+function formatUtcTime(timestamp) {
+  const date = new Date(timestamp);
+  return `${padDigits(date.getUTCHours())}:${padDigits(date.getUTCMinutes())}:${padDigits(date.getUTCSeconds())}.${padDigits(date.getUTCMilliseconds(), 3)}`;
 }
 
 /**
@@ -21,24 +25,26 @@ function formatOffset(offsetMinutes) {
 export function createZone(getOffsetMinutes) {
   const getOffset = timestamp =>
     getOffsetMinutes(timestamp) * millisecondsInMinute;
-  const formatLocal = instant =>
-    new Date(+instant + getOffset(+instant)).toISOString();
+  const shiftToLocal = instant => +instant + getOffset(+instant);
 
   return {
     getOffsetMinutes: instant => getOffsetMinutes(+instant),
 
     /** Returns the local `YYYY-MM-DD`. */
-    getDate: instant => formatLocal(instant).slice(0, 10),
+    getDate: instant => formatUtcDate(shiftToLocal(instant)),
 
     /** Returns the local `HH:mm`. */
-    getTime: instant => formatLocal(instant).slice(11, 16),
+    getTime: instant => formatUtcTime(shiftToLocal(instant)).slice(0, 5),
 
     /** Returns ISO 8601 with the local offset; a null `instant` stays null. */
-    formatInstant: instant =>
-      instant == null
-        ? null
-        : formatLocal(instant).slice(0, -1) +
-          formatOffset(getOffsetMinutes(+instant)),
+    formatInstant(instant) {
+      if (instant == null) {
+        return null;
+      }
+      const localTimestamp = shiftToLocal(instant);
+      const offsetMinutes = (localTimestamp - instant) / millisecondsInMinute;
+      return `${formatUtcDate(localTimestamp)}T${formatUtcTime(localTimestamp)}${formatOffset(offsetMinutes)}`;
+    },
 
     /**
      * Returns the timestamp of a local `date` and `time`. A time that a

@@ -1,5 +1,5 @@
 CREATE TABLE request (
-  id uuid PRIMARY KEY,
+  id uuid NOT NULL,
   company_id uuid NOT NULL,
   employee_id uuid NOT NULL,
   approver_id uuid,
@@ -47,6 +47,7 @@ CREATE TABLE request (
   created_at timestamptz NOT NULL,
   submitted_at timestamptz,
   decided_at timestamptz,
+  withdrawn_at timestamptz,
   CONSTRAINT request_decision_check CHECK (
     num_nonnulls(decided_by_id, decided_at) = CASE WHEN status IN ('approved', 'rejected') THEN 2 ELSE 0 END
   ),
@@ -59,7 +60,7 @@ CREATE TABLE request (
       ELSE multiplier IS NOT NULL AND end_at > start_at AND hours BETWEEN 0.5 AND 12.0
     END IS TRUE
   ),
-  UNIQUE (company_id, id),
+  PRIMARY KEY (id, company_id),
   FOREIGN KEY (company_id, employee_id) REFERENCES employee (company_id, id),
   FOREIGN KEY (company_id, approver_id) REFERENCES employee (company_id, id),
   FOREIGN KEY (company_id, decided_by_id) REFERENCES employee (company_id, id),
@@ -77,28 +78,12 @@ CREATE INDEX request_company_queue_index ON request (company_id, submitted_at, i
 -- filter costs no more than a common one.
 CREATE INDEX request_employee_created_index ON request (employee_id, status, type, created_at, id);
 CREATE INDEX request_employee_date_index ON request (employee_id, status, type, date, id);
-CREATE INDEX request_company_created_index ON request (company_id, status, type, created_at, id)
-  WHERE status <> 'draft';
 CREATE INDEX request_company_date_index ON request (company_id, status, type, date, id)
-  WHERE status <> 'draft';
+  INCLUDE (amount, hours) WHERE status <> 'draft';
 CREATE INDEX request_route_index ON request (employee_id, from_key, to_key, status, date)
   INCLUDE (company_id, km, is_round_trip) WHERE from_key IS NOT NULL;
 CREATE INDEX request_odometer_index ON request (employee_id, odometer_end)
   WHERE odometer_end IS NOT NULL;
-
--- The timeline: one row for each status that a submitted request has had.
-CREATE TABLE request_event (
-  company_id uuid NOT NULL,
-  request_id uuid NOT NULL,
-  version integer NOT NULL,
-  status text NOT NULL,
-  actor_id uuid NOT NULL,
-  comment text,
-  created_at timestamptz NOT NULL,
-  PRIMARY KEY (request_id, version),
-  FOREIGN KEY (company_id, request_id) REFERENCES request (company_id, id),
-  FOREIGN KEY (company_id, actor_id) REFERENCES employee (company_id, id)
-);
 
 CREATE TABLE request_attachment (
   company_id uuid NOT NULL,

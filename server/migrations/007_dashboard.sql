@@ -3,6 +3,3 @@ CREATE INDEX employee_calendar_index ON employee (company_id, calendar_hash)
 
 CREATE INDEX leave_day_dashboard_index ON leave_day (company_id, date, employee_id) INCLUDE (part)
   WHERE is_approved;
-
-CREATE INDEX request_dashboard_index ON request (company_id, date) INCLUDE (employee_id, type, amount, hours)
-  WHERE status = 'approved' AND type <> 'leave';

@@ -4,7 +4,7 @@ import {REQUEST_TYPE_DETAILS} from '../config/requestLabels';
 export function getFormRoute(request, params) {
   const initialFields = {
     ...request,
-    photos: request.attachments.map(url => ({url})),
+    photos: request.attachments?.map(url => ({url})),
   };
   return [
     REQUEST_TYPE_DETAILS[request.type].formRouteName,

@@ -72,10 +72,9 @@ export function buildRepeatTrip(trip) {
 }
 
 /** A trip that starts where, and on the day that, `trip` ended. */
-export function buildNextLeg({type, attachments, date, toPlace, odometerEnd}) {
+export function buildNextLeg({type, date, toPlace, odometerEnd}) {
   return {
     type,
-    attachments,
     date,
     fromPlace: toPlace,
     odometerStart: odometerEnd,

@@ -69,15 +69,16 @@ export class Database extends QueryRunner {
   /**
    * Runs `callback(transaction)` and commits, or rolls back if it throws.
    * `callback` queries through `transaction` only: waiting for a second
-   * connection can exhaust the pool.
+   * connection can exhaust the pool. `lockStatement`, which has no parameters, is
+   * sent in the same round trip as BEGIN.
    */
-  async runTransaction(callback) {
+  async runTransaction(callback, lockStatement = '') {
     const client = await this.client.connect().catch(error => {
       throw new ServiceUnavailableError(error);
     });
     let rollbackError;
     try {
-      await runQuery(client, 'BEGIN');
+      await runQuery(client, `BEGIN;${lockStatement}`);
       const result = await callback(new QueryRunner(client));
       await runQuery(client, 'COMMIT');
       return result;

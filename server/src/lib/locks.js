@@ -1,18 +1,20 @@
 // Transaction-scoped advisory locks. Statements that run after the lock see
 // everything that its previous holder committed.
-import sql from 'sql-template-tag';
+
+/** Returns the random last 48 bits of the UUID `id` as an integer. */
+export function getLockKey(id) {
+  return Number.parseInt(id.slice(-12), 16);
+}
 
 /**
  * Runs `callback(transaction)` after, and never beside, any other locked
  * transaction of the company. For changes to people, settings and pay runs.
  */
 export function runCompanyTransaction(database, companyId, callback) {
-  return database.runTransaction(async transaction => {
-    await transaction.queryRows(
-      sql`SELECT pg_advisory_xact_lock(hashtextextended(${companyId}, 0))`,
-    );
-    return callback(transaction);
-  });
+  return database.runTransaction(
+    callback,
+    `SELECT pg_advisory_xact_lock(${getLockKey(companyId)})`,
+  );
 }
 
 /**
@@ -25,10 +27,8 @@ export function runEmployeeTransaction(
   employeeId,
   callback,
 ) {
-  return database.runTransaction(async transaction => {
-    await transaction.queryRows(sql`
-      SELECT pg_advisory_xact_lock_shared(hashtextextended(${companyId}, 0)),
-        pg_advisory_xact_lock(hashtextextended(${employeeId}, 0))`);
-    return callback(transaction);
-  });
+  return database.runTransaction(
+    callback,
+    `SELECT pg_advisory_xact_lock_shared(${getLockKey(companyId)}), pg_advisory_xact_lock(${getLockKey(employeeId)})`,
+  );
 }

@@ -1,10 +1,11 @@
 import fastifyJwt from '@fastify/jwt';
+import DataLoader from 'dataloader';
 import fastifyPlugin from 'fastify-plugin';
 import {UnauthenticatedError} from '../lib/errors.js';
 import {getZone} from '../lib/timeZones.js';
 import {assertAdministrator} from '../modules/access/visibility.js';
 import {verifyAccessToken} from '../modules/auth/accessToken.js';
-import {findSessionActor} from '../modules/auth/session.repository.js';
+import {findSessionActors} from '../modules/auth/session.repository.js';
 
 /**
  * Gives each request the `context` that services take: `{database, config, jwt,
@@ -19,6 +20,12 @@ export const authenticationPlugin = fastifyPlugin(
       verify: {algorithms: ['HS256'], ignoreExpiration: true},
     });
     const {database, jwt} = server;
+    // Requests that arrive in one turn of the event loop share a query. It starts
+    // after all of them, so none is answered from an earlier read.
+    const actorLoader = new DataLoader(
+      sessionIds => findSessionActors(database, sessionIds),
+      {cache: false, batchScheduleFn: setImmediate},
+    );
 
     server.decorateRequest('context', null);
     server.addHook('onRequest', async request => {
@@ -29,7 +36,7 @@ export const authenticationPlugin = fastifyPlugin(
         return;
       }
       const sessionId = verifyAccessToken(jwt, request, now);
-      const actor = await findSessionActor(database, sessionId);
+      const actor = await actorLoader.load(sessionId);
       if (!actor) {
         throw new UnauthenticatedError();
       }

@@ -5,7 +5,7 @@ class RouteLogController extends LogController {
   incomingRequest() {}
 
   requestCompleted(error, request, reply) {
-    reply.log.info(
+    reply.log[error || reply.statusCode >= 400 ? 'info' : 'debug'](
       {
         method: request.method,
         route: request.routeOptions.url,

@@ -31,7 +31,7 @@ export function RequestDetails({request}) {
           <FactRow key={label} label={label} value={value} />
         ))}
       </ListSection>
-      {request.attachments.length > 0 && (
+      {request.attachments && (
         <ListSection title="Receipts">
           <Stack padding="md">
             <PhotoThumbnails

@@ -6,13 +6,19 @@ const ACTOR_COLUMNS = sql`
   ${listColumns('employee', ['id', 'companyId', 'name', 'role', 'supervisorId'])},
   ${listColumns('company', ['timeZone', 'currencyDigits', 'currencySymbol'])}`;
 
-export function findSessionActor(database, sessionId) {
-  return database.queryRow(sql`
-    SELECT ${ACTOR_COLUMNS}
-    FROM session
-    JOIN employee ON employee.id = session.employee_id
-    JOIN company ON company.id = session.company_id
-    WHERE session.id = ${sessionId} AND employee.active`);
+/** Returns the actor of each of `sessionIds`, or null for a revoked session. */
+export async function findSessionActors(database, sessionIds) {
+  // The subquery and LIMIT keep this on one cached plan of index lookups.
+  const rows = await database.queryRows(sql`
+    SELECT actor.* FROM unnest((SELECT ${sessionIds}::uuid[])) session_id, LATERAL (
+      SELECT session_id AS "sessionId", ${ACTOR_COLUMNS}
+      FROM session
+      JOIN employee ON employee.id = session.employee_id
+      JOIN company ON company.id = session.company_id
+      WHERE session.id = session_id AND employee.active LIMIT 1
+    ) actor`);
+  const actorsBySessionId = new Map(rows.map(row => [row.sessionId, row]));
+  return sessionIds.map(sessionId => actorsBySessionId.get(sessionId) ?? null);
 }
 
 export async function insertSession(transaction, companyId, {id, employeeId}) {

@@ -5,7 +5,7 @@ import {
 } from '@tallyday/domain/claims';
 import {getMonth} from '@tallyday/domain/dates';
 import {formatDate, formatMoney} from '@tallyday/domain/format';
-import {getUploadId} from '@tallyday/domain/uploads';
+import {getUploadId, getUploadUrl} from '@tallyday/domain/uploads';
 import {parseInput} from '../../lib/errors.js';
 import {findEntries} from '../settings/catalog.repository.js';
 import {CATALOGS} from '../settings/catalogs.js';
@@ -21,6 +21,13 @@ export const claimHandler = {
 
   describeRequest: ({categoryName, date, amount}, currency) =>
     `${categoryName} on ${formatDate(date, 'd MMM')}, ${formatMoney(amount, currency)}`,
+
+  presentFields: claim => ({
+    categoryId: claim.categoryId,
+    categoryName: claim.categoryName,
+    amount: claim.amount,
+    attachments: claim.uploadIds?.map(getUploadUrl) ?? [],
+  }),
 
   prepareDraft: ({actor}, input) =>
     mapToStoredFields(parseInput(createClaimDraftSchema(actor), input)),

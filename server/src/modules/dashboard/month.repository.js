@@ -61,7 +61,7 @@ function selectRequestTotals(scope, {startDate, endDate}) {
       coalesce(sum(amount) FILTER (WHERE type = 'mileage'), 0) AS "mileageTotal",
       coalesce(sum(hours) FILTER (WHERE type = 'overtime'), 0) AS "overtimeHours"
     FROM request
-    WHERE ${buildOwnerCondition(scope)} AND status = 'approved' AND type <> 'leave'
+    WHERE ${buildOwnerCondition(scope)} AND status = 'approved' AND type IN ('claim', 'mileage', 'overtime')
       AND date BETWEEN ${startDate} AND ${endDate}`;
 }
 

@@ -37,6 +37,16 @@ export const leaveHandler = {
   describeRequest: ({leaveTypeName, date, endDate, halfDay, days}) =>
     `${leaveTypeName}, ${formatDateRange(date, endDate)} (${halfDay ? 'half a day' : formatCount(days, 'day')})`,
 
+  presentFields: leave => ({
+    startDate: leave.date,
+    endDate: leave.endDate,
+    leaveTypeId: leave.leaveTypeId,
+    leaveTypeName: leave.leaveTypeName,
+    halfDay: leave.halfDay,
+    halfDayPart: leave.halfDayPart,
+    days: leave.days,
+  }),
+
   prepareDraft(context, input) {
     const leave = parseInput(leaveDraftSchema, input);
     return {...leave, date: leave.startDate};

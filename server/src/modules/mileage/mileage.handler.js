@@ -21,6 +21,18 @@ export const mileageHandler = {
   describeRequest: (trip, currency) =>
     `${formatRoute(trip)}, ${formatMoney(trip.amount, currency)}`,
 
+  presentFields: trip => ({
+    fromPlace: trip.fromPlace,
+    toPlace: trip.toPlace,
+    km: trip.km,
+    isRoundTrip: trip.isRoundTrip,
+    odometerStart: trip.odometerStart,
+    odometerEnd: trip.odometerEnd,
+    rate: trip.rate,
+    amount: trip.amount,
+    purpose: trip.reason,
+  }),
+
   prepareDraft: (context, input) =>
     mapToStoredFields(parseInput(mileageDraftSchema, input)),
 

@@ -38,6 +38,16 @@ export const overtimeHandler = {
   describeRequest: overtime =>
     `${formatCount(overtime.hours, 'hour')} on ${describePeriod(overtime)}`,
 
+  presentFields: (overtime, zone) => ({
+    startTime: overtime.startTime,
+    endTime: overtime.endTime,
+    endsNextDay: overtime.endsNextDay,
+    hours: overtime.hours,
+    multiplier: overtime.multiplier,
+    start: zone.formatInstant(overtime.startAt),
+    end: zone.formatInstant(overtime.endAt),
+  }),
+
   prepareDraft: (context, input) => parseInput(overtimeDraftSchema, input),
 
   async prepareSubmission(transaction, {actor, zone}, input) {

@@ -4,7 +4,7 @@ import {
   findApprovalQueue,
   summarizeApprovalQueue,
 } from './approvals.repository.js';
-import {presentRequest} from './requests.schemas.js';
+import {presentRequest} from './presentRequest.js';
 
 function assertScopeAllowed(actor, scope) {
   if (scope === 'company') {

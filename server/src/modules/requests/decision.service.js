@@ -7,7 +7,7 @@ import {saveOutcome} from './lifecycle.repository.js';
 import {loadOwnRequest, loadVisibleRequest} from './requestAccess.js';
 import {REQUEST_HANDLERS} from './requestHandlers.js';
 import {buildDecisionNotification} from './requestNotifications.js';
-import {presentRequest} from './requests.schemas.js';
+import {presentRequest} from './presentRequest.js';
 
 const STATUS_BY_DECISION = {approve: 'approved', reject: 'rejected'};
 
@@ -20,17 +20,12 @@ function assertPending({status, version, decidedByName}, expectedVersion) {
   }
 }
 
-/** Returns the response, or null if `pendingRequest` changed since its read. */
-async function closeRequest(context, pendingRequest, outcome) {
+/** Applies `outcome` to `request`. Returns the response, or null if the row changed since its read. */
+async function closeRequest(context, request, outcome) {
   const {database, actor, zone, now} = context;
-  const request = {
-    ...pendingRequest,
-    ...outcome,
-    version: pendingRequest.version + 1,
-  };
+  Object.assign(request, outcome, {version: request.version + 1});
   const {applyDecision} = REQUEST_HANDLERS[request.type];
   const transition = {
-    actorId: actor.id,
     now,
     notification:
       request.decidedById && buildDecisionNotification(request, actor),
@@ -71,8 +66,10 @@ export async function withdrawRequest(context, requestId) {
   const request = await loadOwnRequest(database, actor, requestId);
   assertPending(request, request.version);
   return (
-    (await closeRequest(context, request, {status: 'withdrawn'})) ??
-    withdrawRequest(context, requestId)
+    (await closeRequest(context, request, {
+      status: 'withdrawn',
+      withdrawnAt: context.now,
+    })) ?? withdrawRequest(context, requestId)
   );
 }
 

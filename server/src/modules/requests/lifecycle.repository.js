@@ -1,4 +1,5 @@
 import sql, {empty} from 'sql-template-tag';
+import {getLockKey} from '../../lib/locks.js';
 import {buildInsert, listAssignments} from '../../lib/sqlFragments.js';
 import {buildNotificationInsert} from '../notifications/notifications.repository.js';
 import {APPROVER_ID} from '../people/approver.repository.js';
@@ -24,11 +25,11 @@ function buildRequestWrite(companyId, fields) {
 
 /**
  * Builds the CTEs of a status change: `saved`, the row of `requestWrite`, then
- * its timeline event and its notification, if any, for `recipientId`, an
- * expression over `saved`. A null recipient gets none.
+ * its notification, if any, for `recipientId`, an expression over `saved`. A null
+ * recipient gets none.
  */
 function buildTransition(companyId, requestWrite, transition) {
-  const {actorId, now, notification, recipientId} = transition;
+  const {now, notification, recipientId} = transition;
   const notificationInsert =
     notification &&
     buildNotificationInsert(
@@ -38,10 +39,7 @@ function buildTransition(companyId, requestWrite, transition) {
     );
   return sql`
     WITH saved AS (
-      ${requestWrite} RETURNING company_id, id, employee_id, approver_id, version, status, comment
-    ), event AS (
-      INSERT INTO request_event (company_id, request_id, version, status, comment, actor_id, created_at)
-      SELECT company_id, id, version, status, comment, ${actorId}, ${now} FROM saved
+      ${requestWrite} RETURNING id, employee_id, approver_id
     ) ${notification ? sql`, notified AS (${notificationInsert} FROM saved WHERE ${recipientId} IS NOT NULL)` : empty}`;
 }
 
@@ -59,7 +57,7 @@ export function saveSubmission(transaction, companyId, fields, transition) {
   const requestWrite = buildRequestWrite(companyId, {
     ...fields,
     warnings: JSON.stringify(fields.warnings),
-    approverId: sql`(SELECT ${APPROVER_ID} FROM employee WHERE id = ${transition.actorId})`,
+    approverId: sql`(SELECT ${APPROVER_ID} FROM employee WHERE id = ${fields.employeeId})`,
   });
   return transaction.queryRow(sql`
     ${buildTransition(companyId, requestWrite, {...transition, recipientId: sql`nullif(approver_id, employee_id)`})}
@@ -75,8 +73,8 @@ export function saveSubmission(transaction, companyId, fields, transition) {
  */
 export async function saveOutcome(database, companyId, request, transition) {
   const requestWrite = sql`
-    UPDATE request SET ${listAssignments(request, ['status', 'version', 'comment', 'decidedById', 'decidedAt'])}
-    FROM pg_advisory_xact_lock_shared(hashtextextended(${companyId}, 0))
+    UPDATE request SET ${listAssignments(request, ['status', 'version', 'comment', 'decidedById', 'decidedAt', 'withdrawnAt'])}
+    FROM pg_advisory_xact_lock_shared(${getLockKey(companyId)})
     WHERE company_id = ${companyId} AND id = ${request.id}
       AND version = ${request.version - 1} AND approver_id = ${request.approverId}`;
   const saved = await database.queryRow(sql`

@@ -41,6 +41,7 @@ export const REQUEST_FIELDS = [
   'createdAt',
   'submittedAt',
   'decidedAt',
+  'withdrawnAt',
 ];
 
 /** The name of the row of `table` that `column` refers to. */

@@ -6,6 +6,7 @@ import {overtimeHandler} from '../overtime/overtime.handler.js';
 /**
  * What the lifecycle needs from each request type:
  * - `label` and `describeRequest(request, currency)`: notification text.
+ * - `presentFields(request, zone)`: returns the type's part of the response.
  * - `prepareDraft(context, input)`: returns the request's entered fields.
  * - `prepareSubmission(transaction, context, input)`: applies every rule under
  *   the owner's lock, and returns the entered and the computed fields.

@@ -1,7 +1,6 @@
 import sql, {empty, raw} from 'sql-template-tag';
 import {
   buildLimitClause,
-  buildNameLookup,
   REQUEST_COLUMNS,
 } from './requestFragments.repository.js';
 
@@ -77,14 +76,6 @@ export function findRequests(database, companyId, filter) {
     ) page
     JOIN request ON request.id = page.request_id
     ${orderClause}`);
-}
-
-export function findRequestEvents(database, companyId, requestId) {
-  return database.queryRows(sql`
-    SELECT status, comment, created_at AS "createdAt",
-      ${buildNameLookup('employee', 'request_event.actor_id')} AS "actorName"
-    FROM request_event WHERE company_id = ${companyId} AND request_id = ${requestId}
-    ORDER BY version`);
 }
 
 export async function findPayslipId(

@@ -62,7 +62,8 @@ export default async function registerRequestRoutes(server) {
 
   server.get('/requests', {
     schema: {
-      summary: 'List requests, newest first; within a month, by their date',
+      summary:
+        'List requests, newest first; for a month or a team, by their date',
       querystring: listQuerySchema,
       response: {200: createListSchema(requestSchema)},
     },

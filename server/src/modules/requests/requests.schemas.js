@@ -1,5 +1,4 @@
 import {REQUEST_STATUSES, REQUEST_TYPES} from '@tallyday/domain/requests';
-import {getUploadUrl} from '@tallyday/domain/uploads';
 import {idSchema} from '@tallyday/domain/validation';
 import {z} from 'zod';
 import {leaveBalanceSchema} from '../leave/leave.schemas.js';
@@ -21,38 +20,9 @@ export const ownerFilterFields = {
   scope: z.enum(['own', 'team'], 'Use own or team.').default('own'),
 };
 
-/** The fields of the other types are null. */
-export const requestSchema = z.object({
-  id: z.string(),
-  companyId: z.string(),
-  employeeId: z.string(),
-  employeeName: z.string(),
-  approverId: nullableString,
-  approverName: nullableString,
-  decidedById: nullableString,
-  decidedByName: nullableString,
-  isSelfApproved: z.boolean(),
-  type: requestTypeSchema,
-  status: requestStatusSchema,
-  version: z.int(),
-  date: nullableString,
-  reason: nullableString,
-  comment: nullableString,
+// A request has only those of its own type.
+const typeFieldsSchema = z.object({
   amount: nullableNumber,
-  warnings: z.array(
-    z.object({
-      code: z.string(),
-      title: z.string(),
-      label: z.string(),
-      message: z.string(),
-    }),
-  ),
-  payRunId: nullableString,
-  idempotencyKey: nullableString,
-  createdAt: z.string(),
-  submittedAt: nullableString,
-  decidedAt: nullableString,
-
   fromPlace: nullableString,
   toPlace: nullableString,
   purpose: nullableString,
@@ -83,6 +53,39 @@ export const requestSchema = z.object({
   multiplier: nullableNumber,
 });
 
+export const requestSchema = z.object({
+  id: z.string(),
+  companyId: z.string(),
+  employeeId: z.string(),
+  employeeName: z.string(),
+  approverId: nullableString,
+  approverName: nullableString,
+  decidedById: nullableString,
+  decidedByName: nullableString,
+  isSelfApproved: z.boolean(),
+  type: requestTypeSchema,
+  status: requestStatusSchema,
+  version: z.int(),
+  date: nullableString,
+  reason: nullableString,
+  comment: nullableString,
+  warnings: z.array(
+    z.object({
+      code: z.string(),
+      title: z.string(),
+      label: z.string(),
+      message: z.string(),
+    }),
+  ),
+  payRunId: nullableString,
+  idempotencyKey: nullableString,
+  createdAt: z.string(),
+  submittedAt: nullableString,
+  decidedAt: nullableString,
+
+  ...typeFieldsSchema.partial().shape,
+});
+
 export const requestDetailSchema = requestSchema.extend({
   events: z.array(
     z.object({
@@ -111,27 +114,3 @@ export const approvalSummarySchema = z.object({
     Object.fromEntries(REQUEST_TYPES.map(type => [type, z.int()])),
   ),
 });
-
-/** A request with every response field unset. */
-export const BLANK_REQUEST = {
-  ...Object.fromEntries(
-    Object.keys(requestSchema.shape).map(field => [field, null]),
-  ),
-  warnings: [],
-};
-
-/** Converts a stored request to its response, which is also valid form input. */
-export function presentRequest(request, zone) {
-  return {
-    ...request,
-    isSelfApproved: request.decidedById === request.employeeId,
-    purpose: request.type === 'mileage' ? request.reason : null,
-    startDate: request.type === 'leave' ? request.date : null,
-    attachments: request.uploadIds?.map(getUploadUrl) ?? [],
-    start: zone.formatInstant(request.startAt),
-    end: zone.formatInstant(request.endAt),
-    createdAt: zone.formatInstant(request.createdAt),
-    submittedAt: zone.formatInstant(request.submittedAt),
-    decidedAt: zone.formatInstant(request.decidedAt),
-  };
-}

@@ -12,11 +12,10 @@ import {findMonthSoFar} from '../mileage/mileage.repository.js';
 import {loadVisibleRequest, resolveOwnerFilter} from './requestAccess.js';
 import {
   findPayslipId,
-  findRequestEvents,
   findRequests,
   REQUEST_ORDERS,
 } from './requests.repository.js';
-import {presentRequest} from './requests.schemas.js';
+import {presentEvents, presentRequest} from './presentRequest.js';
 
 export async function listRequests(context, query) {
   const {database, actor, zone} = context;
@@ -32,7 +31,10 @@ export async function listRequests(context, query) {
     statuses: visibleStatuses.filter(item => !status || item === status),
     types: type ? [type] : REQUEST_TYPES,
     isPaid,
-    order: month ? REQUEST_ORDERS.latestDateFirst : REQUEST_ORDERS.newestFirst,
+    order:
+      month || scope === 'team'
+        ? REQUEST_ORDERS.latestDateFirst
+        : REQUEST_ORDERS.newestFirst,
     cursor: cursor && {createdAt: cursor[0], id: cursor[1], date: cursor[2]},
     limit,
   });
@@ -57,8 +59,7 @@ export async function getRequestDetail(context, requestId) {
   const {companyId, employeeId, supervisorId, type, date} = request;
   // Having decided a request gives no access to its owner's other records.
   const canViewOwner = canViewEmployee(actor, {id: employeeId, supervisorId});
-  const [events, leaveBalances, monthSoFar, payslipId] = await Promise.all([
-    findRequestEvents(database, companyId, requestId),
+  const [leaveBalances, monthSoFar, payslipId] = await Promise.all([
     canViewOwner ? listOwnerBalances(context, request) : [],
     canViewOwner && type === 'mileage' && date
       ? findMonthSoFar(database, companyId, employeeId, getMonth(date))
@@ -69,10 +70,7 @@ export async function getRequestDetail(context, requestId) {
   ]);
   return {
     ...presentRequest(request, zone),
-    events: events.map(event => ({
-      ...event,
-      createdAt: zone.formatInstant(event.createdAt),
-    })),
+    events: presentEvents(request, zone),
     leaveBalances,
     monthSoFar,
     payslipId,

@@ -20,7 +20,7 @@ import {loadOwnRequest} from './requestAccess.js';
 import {REQUEST_HANDLERS} from './requestHandlers.js';
 import {buildSubmissionNotification} from './requestNotifications.js';
 import {findRequest, findRequestByKey} from './requests.repository.js';
-import {BLANK_REQUEST, presentRequest} from './requests.schemas.js';
+import {presentRequest} from './presentRequest.js';
 
 const rethrowUnknownReference = mapConstraintErrors({
   request_leave_type_fkey: {leaveTypeId: LEAVE_TYPE_MESSAGE},
@@ -77,7 +77,6 @@ async function storeSubmission(transaction, context, revision, input) {
     submittedAt: now,
   };
   const approver = await saveSubmission(transaction, actor.companyId, fields, {
-    actorId: actor.id,
     now,
     notification: buildSubmissionNotification(fields, actor),
   });
@@ -122,7 +121,7 @@ export async function createRequest(context, body) {
       storeRequest(transaction, context, revision, body),
     );
     return {
-      request: presentRequest({...BLANK_REQUEST, ...fields}, zone),
+      request: presentRequest(fields, zone),
       isRepeat: false,
     };
   } catch (error) {
