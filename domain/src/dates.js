@@ -2,38 +2,40 @@
 // correctly with `<`. Arithmetic runs in UTC, so no result depends on the time
 // zone of the process.
 import {millisecondsInDay, minutesInHour} from 'date-fns/constants';
+import {memoize} from './memoize.js';
 
-export function padDigits(value, digitCount = 2) {
-  return String(value).padStart(digitCount, '0');
-}
+// A month view converts the same few dates hundreds of times.
 
-/** A month view formats hundreds of dates, and `toISOString` is several times slower. */
-export function formatUtcDate(timestamp) {
-  const date = new Date(timestamp);
-  return `${padDigits(date.getUTCFullYear(), 4)}-${padDigits(date.getUTCMonth() + 1)}-${padDigits(date.getUTCDate())}`;
-}
+/** Converts a date to its number of days after 1970-01-01. */
+export const getEpochDay = memoize(
+  date => Date.parse(date) / millisecondsInDay,
+);
+
+export const formatEpochDay = memoize(epochDay =>
+  new Date(epochDay * millisecondsInDay).toISOString().slice(0, 10),
+);
 
 export function addDays(date, dayCount) {
-  return formatUtcDate(Date.parse(date) + dayCount * millisecondsInDay);
+  return formatEpochDay(getEpochDay(date) + dayCount);
 }
 
 /** Returns `endDate` minus `startDate`, in days. */
 export function countDaysBetween(startDate, endDate) {
-  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
+  return getEpochDay(endDate) - getEpochDay(startDate);
 }
 
 /** Returns every date from `startDate` to `endDate`, both included. */
 export function listDates(startDate, endDate) {
-  return Array.from(
-    {length: countDaysBetween(startDate, endDate) + 1},
-    (_, index) => addDays(startDate, index),
-  );
+  const dates = [];
+  const endDay = getEpochDay(endDate);
+  for (let epochDay = getEpochDay(startDate); epochDay <= endDay; epochDay++) {
+    dates.push(formatEpochDay(epochDay));
+  }
+  return dates;
 }
 
 /** Returns 1 for Monday through 7 for Sunday. */
-export function getIsoWeekday(date) {
-  return new Date(date).getUTCDay() || 7;
-}
+export const getIsoWeekday = memoize(date => new Date(date).getUTCDay() || 7);
 
 export function getMonth(date) {
   return date.slice(0, 7);
@@ -45,7 +47,7 @@ export function getYear(dateOrMonth) {
 
 export function addMonths(month, monthCount) {
   const monthIndex = Number(month.slice(5)) - 1 + monthCount;
-  return getMonth(formatUtcDate(Date.UTC(getYear(month), monthIndex)));
+  return getMonth(new Date(Date.UTC(getYear(month), monthIndex)).toISOString());
 }
 
 /** Returns the first and the last date of `month`. */
@@ -57,6 +59,6 @@ export function getMonthRange(month) {
 }
 
 /** Converts `HH:mm` to minutes after midnight. */
-export function getMinuteOfDay(time) {
-  return Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3, 5));
-}
+export const getMinuteOfDay = memoize(
+  time => Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3, 5)),
+);

@@ -1,19 +1,34 @@
 import {
   millisecondsInDay,
   millisecondsInMinute,
-  minutesInHour,
+  millisecondsInSecond,
+  minutesInDay,
 } from 'date-fns/constants';
-import {formatUtcDate, getMinuteOfDay, padDigits} from './dates.js';
+import {formatEpochDay, getEpochDay, getMinuteOfDay} from './dates.js';
+import {memoize} from './memoize.js';
 
-function formatOffset(offsetMinutes) {
-  const magnitude = Math.abs(offsetMinutes);
-  const hours = Math.floor(magnitude / minutesInHour);
-  return `${offsetMinutes < 0 ? '-' : '+'}${padDigits(hours)}:${padDigits(magnitude % minutesInHour)}`;
+const formatMinuteOfDay = memoize(minute =>
+  new Date(minute * millisecondsInMinute).toISOString().slice(11, 16),
+);
+
+const formatOffset = memoize(
+  minutes => (minutes < 0 ? '-' : '+') + formatMinuteOfDay(Math.abs(minutes)),
+);
+
+const formatSecond = memoize(second => `:${String(second).padStart(2, '0')}.`);
+
+const formatMillisecond = memoize(value => String(value).padStart(3, '0'));
+
+function getRemainder(value, divisor) {
+  return value - Math.floor(value / divisor) * divisor;
 }
 
-function formatUtcTime(timestamp) {
-  const date = new Date(timestamp);
-  return `${padDigits(date.getUTCHours())}:${padDigits(date.getUTCMinutes())}:${padDigits(date.getUTCSeconds())}.${padDigits(date.getUTCMilliseconds(), 3)}`;
+function formatLocalDate(epochMinute) {
+  return formatEpochDay(Math.floor(epochMinute / minutesInDay));
+}
+
+function formatLocalTime(epochMinute) {
+  return formatMinuteOfDay(getRemainder(epochMinute, minutesInDay));
 }
 
 /**
@@ -25,25 +40,36 @@ function formatUtcTime(timestamp) {
 export function createZone(getOffsetMinutes) {
   const getOffset = timestamp =>
     getOffsetMinutes(timestamp) * millisecondsInMinute;
-  const shiftToLocal = instant => +instant + getOffset(+instant);
+  const getLocalMinute = instant =>
+    Math.floor(instant / millisecondsInMinute) + getOffsetMinutes(+instant);
 
   return {
     getOffsetMinutes: instant => getOffsetMinutes(+instant),
 
     /** Returns the local `YYYY-MM-DD`. */
-    getDate: instant => formatUtcDate(shiftToLocal(instant)),
+    getDate: instant => formatLocalDate(getLocalMinute(instant)),
 
     /** Returns the local `HH:mm`. */
-    getTime: instant => formatUtcTime(shiftToLocal(instant)).slice(0, 5),
+    getTime: instant => formatLocalTime(getLocalMinute(instant)),
 
     /** Returns ISO 8601 with the local offset; a null `instant` stays null. */
     formatInstant(instant) {
       if (instant == null) {
         return null;
       }
-      const localTimestamp = shiftToLocal(instant);
-      const offsetMinutes = (localTimestamp - instant) / millisecondsInMinute;
-      return `${formatUtcDate(localTimestamp)}T${formatUtcTime(localTimestamp)}${formatOffset(offsetMinutes)}`;
+      const timestamp = +instant;
+      const offsetMinutes = getOffsetMinutes(timestamp);
+      const minute =
+        Math.floor(timestamp / millisecondsInMinute) + offsetMinutes;
+      const milliseconds = getRemainder(timestamp, millisecondsInMinute);
+      return [
+        formatLocalDate(minute),
+        'T',
+        formatLocalTime(minute),
+        formatSecond(Math.floor(milliseconds / millisecondsInSecond)),
+        formatMillisecond(milliseconds % millisecondsInSecond),
+        formatOffset(offsetMinutes),
+      ].join('');
     },
 
     /**
@@ -53,7 +79,8 @@ export function createZone(getOffsetMinutes) {
      */
     getTimestamp(date, time) {
       const localTimestamp =
-        Date.parse(date) + getMinuteOfDay(time) * millisecondsInMinute;
+        getEpochDay(date) * millisecondsInDay +
+        getMinuteOfDay(time) * millisecondsInMinute;
       const offsets = [
         getOffset(localTimestamp - millisecondsInDay),
         getOffset(localTimestamp + millisecondsInDay),

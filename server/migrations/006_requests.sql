@@ -4,8 +4,8 @@ CREATE TABLE request (
   employee_id uuid NOT NULL,
   approver_id uuid,
   decided_by_id uuid,
-  type text NOT NULL CHECK (type IN ('leave', 'claim', 'overtime', 'mileage')),
-  status text NOT NULL CHECK (status IN ('draft', 'pending', 'approved', 'rejected', 'withdrawn')),
+  type text NOT NULL,
+  status text NOT NULL,
   version integer NOT NULL,
   -- For leave, the first date.
   date date,
@@ -48,18 +48,6 @@ CREATE TABLE request (
   submitted_at timestamptz,
   decided_at timestamptz,
   withdrawn_at timestamptz,
-  CONSTRAINT request_decision_check CHECK (
-    num_nonnulls(decided_by_id, decided_at) = CASE WHEN status IN ('approved', 'rejected') THEN 2 ELSE 0 END
-  ),
-  CONSTRAINT request_payment_check CHECK (pay_run_id IS NULL OR status = 'approved'),
-  CONSTRAINT request_submission_check CHECK (
-    status = 'draft' OR num_nulls(approver_id, submitted_at, date) = 0 AND CASE type
-      WHEN 'mileage' THEN num_nulls(from_place, to_place, rate, amount) = 0 AND km > 0.0 AND km <= 1000.0
-      WHEN 'leave' THEN leave_type_id IS NOT NULL AND end_date >= date AND days > 0.0
-      WHEN 'claim' THEN category_id IS NOT NULL AND amount > 0.0
-      ELSE multiplier IS NOT NULL AND end_at > start_at AND hours BETWEEN 0.5 AND 12.0
-    END IS TRUE
-  ),
   PRIMARY KEY (id, company_id),
   FOREIGN KEY (company_id, employee_id) REFERENCES employee (company_id, id),
   FOREIGN KEY (company_id, approver_id) REFERENCES employee (company_id, id),
@@ -68,6 +56,25 @@ CREATE TABLE request (
   CONSTRAINT request_category_fkey FOREIGN KEY (company_id, category_id) REFERENCES claim_category (company_id, id),
   FOREIGN KEY (company_id, pay_run_id) REFERENCES pay_run (company_id, id)
 );
+
+-- PostgreSQL parses a CHECK expression for every statement, but a function only
+-- once per connection.
+CREATE FUNCTION is_consistent_request(r request) RETURNS boolean LANGUAGE plpgsql IMMUTABLE AS $$
+BEGIN
+  RETURN r.type IN ('leave', 'claim', 'overtime', 'mileage')
+    AND r.status IN ('draft', 'pending', 'approved', 'rejected', 'withdrawn')
+    AND num_nonnulls(r.decided_by_id, r.decided_at) = CASE WHEN r.status IN ('approved', 'rejected') THEN 2 ELSE 0 END
+    AND (r.withdrawn_at IS NOT NULL) = (r.status = 'withdrawn')
+    AND (r.pay_run_id IS NULL OR r.status = 'approved')
+    AND (r.status = 'draft' OR num_nulls(r.approver_id, r.submitted_at, r.date) = 0 AND CASE r.type
+      WHEN 'mileage' THEN num_nulls(r.from_place, r.to_place, r.rate, r.amount) = 0 AND r.km > 0 AND r.km <= 1000
+      WHEN 'leave' THEN r.leave_type_id IS NOT NULL AND r.end_date >= r.date AND r.days > 0
+      WHEN 'claim' THEN r.category_id IS NOT NULL AND r.amount > 0
+      ELSE r.multiplier IS NOT NULL AND r.end_at > r.start_at AND r.hours BETWEEN 0.5 AND 12
+    END IS TRUE);
+END $$;
+ALTER TABLE request ADD CONSTRAINT request_consistency_check CHECK (is_consistent_request(request));
+
 CREATE UNIQUE INDEX request_idempotency_key ON request (employee_id, idempotency_key)
   WHERE idempotency_key IS NOT NULL;
 CREATE INDEX request_approver_queue_index ON request (approver_id, submitted_at, id)

@@ -57,7 +57,10 @@ export function derivePunches(calendar, punches, precedingPunch) {
       const workDate = getWorkDate(calendar, punch.timestamp, previousPunch);
       const isOpen =
         previousPunch?.workDate === workDate && previousPunch.kind === 'in';
-      const derivedPunch = {...punch, workDate, kind: isOpen ? 'out' : 'in'};
+      const derivedPunch = Object.assign({}, punch, {
+        workDate,
+        kind: isOpen ? 'out' : 'in',
+      });
       if (!punch.isVoided) {
         previousPunch = derivedPunch;
       }

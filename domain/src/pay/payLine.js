@@ -126,7 +126,7 @@ export function calculatePayLine(input) {
     amounts.mileage,
     -amounts.unpaidLeaveDeduction,
   ]);
-  return {...basis, ...amounts, net, proration, items};
+  return {net, proration, items, ...basis, ...amounts};
 }
 
 export function exceedsMoneyLimit(line) {

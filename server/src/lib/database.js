@@ -14,6 +14,7 @@ pg.defaults.user ??= os.userInfo().username;
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, text => text);
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, text => new Date(text));
 types.setTypeParser(pg.types.builtins.INT8, Number);
 // Exact, because stored decimals have at most 15 significant digits.
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);

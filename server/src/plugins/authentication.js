@@ -16,8 +16,13 @@ export const authenticationPlugin = fastifyPlugin(
   async (server, {config, clock}) => {
     await server.register(fastifyJwt, {
       secret: config.jwtSecret,
-      // verifyAccessToken checks the expiry against the injected clock.
-      verify: {algorithms: ['HS256'], ignoreExpiration: true},
+      verify: {
+        algorithms: ['HS256'],
+        // Only the signature check is cached. The expiry is checked against the
+        // injected clock, and the session against the database, on every call.
+        ignoreExpiration: true,
+        cache: true,
+      },
     });
     const {database, jwt} = server;
     // Requests that arrive in one turn of the event loop share a query. It starts

@@ -7,9 +7,10 @@ export function findEmployeeIdentity(database, companyId, employeeId) {
 }
 
 export async function hasReports(database, companyId, supervisorId) {
+  // Without the index's order, LIMIT 1 is planned as a scan of every employee.
   const report = await database.queryRow(sql`
     SELECT id FROM employee
     WHERE company_id = ${companyId} AND supervisor_id = ${supervisorId} AND active
-    LIMIT 1`);
+    ORDER BY lower(name), id LIMIT 1`);
   return report !== undefined;
 }

@@ -12,7 +12,7 @@ import {parseInput} from '../../lib/errors.js';
 import {findTripFacts} from './tripFacts.repository.js';
 
 function mapToStoredFields({purpose, ...trip}) {
-  return {...trip, reason: purpose};
+  return {reason: purpose, ...trip};
 }
 
 export const mileageHandler = {
@@ -39,9 +39,9 @@ export const mileageHandler = {
   async prepareSubmission(transaction, {actor, today}, input) {
     const fields = parseInput(mileageFieldsSchema, input);
     const trip = {
-      ...mapToStoredFields(fields),
       fromKey: normalizePlace(fields.fromPlace),
       toKey: normalizePlace(fields.toPlace),
+      ...mapToStoredFields(fields),
     };
     const facts = await findTripFacts(
       transaction,
@@ -52,10 +52,10 @@ export const mileageHandler = {
     const {rate, currencyDigits} = facts;
     parseInput(createMileageSchema({today, rate}), fields);
     return {
-      ...trip,
       rate,
       amount: calculateMileageAmount(trip.km, rate, currencyDigits),
       warnings: listMileageWarnings(trip, facts),
+      ...trip,
     };
   },
 };

@@ -25,7 +25,8 @@ const SELECT_PEOPLE = sql`
     employee.password_hash IS NOT NULL AS "isActivated",
     (SELECT name FROM employee supervisor WHERE supervisor.id = employee.supervisor_id) AS "supervisorName",
     (
-      SELECT report.id FROM employee report WHERE report.supervisor_id = employee.id AND report.active LIMIT 1
+      SELECT report.id FROM employee report WHERE report.supervisor_id = employee.id AND report.active
+      ORDER BY lower(report.name), report.id LIMIT 1
     ) IS NOT NULL AS "isSupervisor"
   FROM employee`;
 

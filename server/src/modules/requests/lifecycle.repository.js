@@ -28,13 +28,17 @@ function buildRequestWrite(companyId, fields) {
  * its notification, if any, for `recipientId`, an expression over `saved`. A null
  * recipient gets none.
  */
-function buildTransition(companyId, requestWrite, transition) {
-  const {now, notification, recipientId} = transition;
+function buildTransition(
+  companyId,
+  requestWrite,
+  {now, notification},
+  recipientId,
+) {
   const notificationInsert =
     notification &&
     buildNotificationInsert(
       companyId,
-      {...notification, employeeId: recipientId, refId: sql`id`},
+      {employeeId: recipientId, refId: sql`id`, ...notification},
       now,
     );
   return sql`
@@ -55,12 +59,12 @@ export async function removeDraft(transaction, companyId, requestId) {
 /** Assigns and notifies the approver. Returns `{approverId, approverName}`. */
 export function saveSubmission(transaction, companyId, fields, transition) {
   const requestWrite = buildRequestWrite(companyId, {
+    approverId: sql`(SELECT ${APPROVER_ID} FROM employee WHERE id = ${fields.employeeId})`,
     ...fields,
     warnings: JSON.stringify(fields.warnings),
-    approverId: sql`(SELECT ${APPROVER_ID} FROM employee WHERE id = ${fields.employeeId})`,
   });
   return transaction.queryRow(sql`
-    ${buildTransition(companyId, requestWrite, {...transition, recipientId: sql`nullif(approver_id, employee_id)`})}
+    ${buildTransition(companyId, requestWrite, transition, sql`nullif(approver_id, employee_id)`)}
     SELECT approver_id AS "approverId", ${buildNameLookup('employee', 'saved.approver_id')} AS "approverName"
     FROM saved`);
 }
@@ -78,7 +82,7 @@ export async function saveOutcome(database, companyId, request, transition) {
     WHERE company_id = ${companyId} AND id = ${request.id}
       AND version = ${request.version - 1} AND approver_id = ${request.approverId}`;
   const saved = await database.queryRow(sql`
-    ${buildTransition(companyId, requestWrite, {...transition, recipientId: sql`employee_id`})}
+    ${buildTransition(companyId, requestWrite, transition, sql`employee_id`)}
     SELECT id FROM saved`);
   return saved !== undefined;
 }

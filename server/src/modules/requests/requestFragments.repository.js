@@ -46,7 +46,9 @@ export const REQUEST_FIELDS = [
 
 /** The name of the row of `table` that `column` refers to. */
 export function buildNameLookup(table, column) {
-  return raw(`(SELECT name FROM ${table} WHERE id = ${column})`);
+  return raw(
+    `CASE WHEN ${column} IS NOT NULL THEN (SELECT name FROM ${table} WHERE id = ${column}) END`,
+  );
 }
 
 /** The argument of `presentRequest`, for the `request` row in scope. */

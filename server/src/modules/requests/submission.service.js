@@ -70,18 +70,18 @@ async function storeSubmission(transaction, context, revision, input) {
   const {actor, now} = context;
   const handler = REQUEST_HANDLERS[revision.type];
   const fields = {
-    ...revision,
-    ...(await handler.prepareSubmission(transaction, context, input)),
     employeeName: actor.name,
     status: 'pending',
     submittedAt: now,
+    ...revision,
+    ...(await handler.prepareSubmission(transaction, context, input)),
   };
   const approver = await saveSubmission(transaction, actor.companyId, fields, {
     now,
     notification: buildSubmissionNotification(fields, actor),
   });
   await handler.saveDetails?.(transaction, actor.companyId, fields);
-  return {...fields, ...approver};
+  return Object.assign(fields, approver);
 }
 
 /** Hashes the entered fields only. A malformed body matches no stored one. */
@@ -89,7 +89,7 @@ function hashRequestBody(context, body) {
   const {type, isDraft} = body;
   try {
     const fields = REQUEST_HANDLERS[type].prepareDraft(context, body);
-    return hashBody({...fields, type, isDraft});
+    return hashBody({type, isDraft, ...fields});
   } catch (error) {
     if (error instanceof ValidationError) {
       return hashBody({});
