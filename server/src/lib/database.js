@@ -1,6 +1,8 @@
 import os from 'node:os';
 import pg from 'pg';
+import sql from 'sql-template-tag';
 import {ServiceUnavailableError} from './errors.js';
+import {selectJsonRows} from './sqlFragments.js';
 
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -54,6 +56,13 @@ class QueryRunner {
   async queryRows({text, values}) {
     const name = getStatementName(text);
     return (await runQuery(this.client, {name, text, values})).rows;
+  }
+
+  /** `queryRows` for wide rows of JSON-compatible values. */
+  async queryJsonRows(statement) {
+    return (
+      await this.queryRow(sql`SELECT ${selectJsonRows(statement)} AS rows`)
+    ).rows;
   }
 
   /** Returns the first row, or undefined. */

@@ -50,3 +50,28 @@ export function buildNameCursorCondition(table, cursor) {
     ? sql`AND (lower(${raw(table)}.name), ${raw(table)}.id) > (lower(${cursor[0]}), ${cursor[1]})`
     : empty;
 }
+
+/** Converts a `timestamptz` SQL `expression` to a timestamp in milliseconds. */
+export function selectTimestamp(expression) {
+  return raw(`(date_part('epoch', ${expression}) * 1000)::bigint`);
+}
+
+/** The rows of `query`, in its order, as one JSON array. Node parses that faster than wide rows. */
+export function selectJsonRows(query) {
+  return sql`array_to_json(ARRAY(SELECT item FROM (${query}) item))`;
+}
+
+/** The only row of `query` as a JSON object, or null. */
+export function selectJsonRow(query) {
+  return sql`(SELECT row_to_json(item) FROM (${query}) item)`;
+}
+
+/** `listColumns` for instants, as timestamps in milliseconds. */
+export function listTimestampColumns(table, fields) {
+  return join(
+    fields.map(
+      field =>
+        sql`${selectTimestamp(`${table}.${getColumnName(field)}`)} AS "${raw(field)}"`,
+    ),
+  );
+}

@@ -33,7 +33,12 @@ function compileValidator({schema, httpPart}) {
 // schema omits cannot leak. The OpenAPI 3.0 target marks null with `nullable`,
 // which serializes without the validation pass that `anyOf` needs.
 function compileSerializer({schema}) {
-  return createSerializer(z.toJSONSchema(schema, {target: 'openapi-3.0'}));
+  // Compiled on first use: each serializer holds its own Ajv instance.
+  let serialize;
+  return data =>
+    (serialize ??= createSerializer(
+      z.toJSONSchema(schema, {target: 'openapi-3.0'}),
+    ))(data);
 }
 
 function applyDeclaredStatus(route) {

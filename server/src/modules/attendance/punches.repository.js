@@ -1,12 +1,11 @@
 import sql, {empty} from 'sql-template-tag';
-import {listColumns} from '../../lib/sqlFragments.js';
 import {
-  CALENDAR,
-  createCalendar,
+  listColumns,
   selectJsonRow,
   selectJsonRows,
   selectTimestamp,
-} from './calendar.repository.js';
+} from '../../lib/sqlFragments.js';
+import {CALENDAR, createCalendar} from './calendar.repository.js';
 
 const PUNCH_COLUMNS = sql`
   ${selectTimestamp('device_time')} AS timestamp, work_date AS "workDate", kind`;

@@ -4,14 +4,11 @@ import {
   buildNameCursorCondition,
   buildSearchCondition,
   listColumns,
-} from '../../lib/sqlFragments.js';
-import {APPROVER_ID} from '../people/approver.repository.js';
-import {
-  CALENDAR,
-  createCalendar,
   selectJsonRows,
   selectTimestamp,
-} from './calendar.repository.js';
+} from '../../lib/sqlFragments.js';
+import {APPROVER_ID} from '../people/approver.repository.js';
+import {CALENDAR, createCalendar} from './calendar.repository.js';
 
 /** Aggregates the `leave_day` rows of one person and date: two halves are a full day. */
 export const LEAVE_PART = sql`CASE WHEN count(*) > 1 THEN 'full' ELSE min(part) END`;

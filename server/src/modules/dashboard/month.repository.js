@@ -1,10 +1,10 @@
 import sql from 'sql-template-tag';
 import {
-  createCalendar,
   selectJsonRow,
   selectJsonRows,
   selectTimestamp,
-} from '../attendance/calendar.repository.js';
+} from '../../lib/sqlFragments.js';
+import {createCalendar} from '../attendance/calendar.repository.js';
 import {
   buildEmployeeCondition,
   buildOwnerCondition,

@@ -1,11 +1,8 @@
 import {MAX_OPEN_INTERVAL_MS} from '@tallyday/domain/attendance/punches';
 import {getTodayRange} from '@tallyday/domain/attendance/day';
 import sql, {empty} from 'sql-template-tag';
-import {
-  createCalendar,
-  selectJsonRows,
-  selectTimestamp,
-} from '../attendance/calendar.repository.js';
+import {selectJsonRows, selectTimestamp} from '../../lib/sqlFragments.js';
+import {createCalendar} from '../attendance/calendar.repository.js';
 import {
   buildEmployeeCondition,
   buildOwnerCondition,

@@ -56,7 +56,7 @@ export function findApprovalQueue(
       ${cursor ? sql`AND (submitted_at, id) > (${cursor[0]}, ${cursor[1]})` : empty}
       ${orderClause} LIMIT ${limit + 1}`,
   );
-  return database.queryRows(sql`
+  return database.queryJsonRows(sql`
     SELECT ${REQUEST_COLUMNS}, CASE request.type WHEN 'leave' THEN ${LEAVE_DAYS_LEFT} END AS "leaveDaysLeft"
     FROM ${source} ${orderClause} ${buildLimitClause(limit)}`);
 }

@@ -17,7 +17,7 @@ export async function listApprovals({database, actor, zone}, query) {
   return buildPage(
     await findApprovalQueue(database, actor, query),
     query.limit,
-    row => [row.submittedAt, row.id],
+    row => [new Date(row.submittedAt), row.id],
     row => presentRequest(row, zone),
   );
 }

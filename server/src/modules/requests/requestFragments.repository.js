@@ -1,8 +1,16 @@
 import sql, {raw} from 'sql-template-tag';
-import {listColumns} from '../../lib/sqlFragments.js';
+import {listColumns, listTimestampColumns} from '../../lib/sqlFragments.js';
 
-/** The stored fields that a response shows. */
-export const REQUEST_FIELDS = [
+const INSTANT_FIELDS = [
+  'startAt',
+  'endAt',
+  'createdAt',
+  'submittedAt',
+  'decidedAt',
+  'withdrawnAt',
+];
+
+const PLAIN_FIELDS = [
   'id',
   'companyId',
   'employeeId',
@@ -32,17 +40,14 @@ export const REQUEST_FIELDS = [
   'startTime',
   'endTime',
   'endsNextDay',
-  'startAt',
-  'endAt',
   'hours',
   'multiplier',
   'payRunId',
   'idempotencyKey',
-  'createdAt',
-  'submittedAt',
-  'decidedAt',
-  'withdrawnAt',
 ];
+
+/** The stored fields that a response shows. */
+export const REQUEST_FIELDS = [...PLAIN_FIELDS, ...INSTANT_FIELDS];
 
 /** The name of the row of `table` that `column` refers to. */
 export function buildNameLookup(table, column) {
@@ -52,7 +57,8 @@ export function buildNameLookup(table, column) {
 }
 
 /** The argument of `presentRequest`, for the `request` row in scope. */
-export const REQUEST_COLUMNS = sql`${listColumns('request', REQUEST_FIELDS)},
+export const REQUEST_COLUMNS = sql`${listColumns('request', PLAIN_FIELDS)},
+  ${listTimestampColumns('request', INSTANT_FIELDS)},
   ${buildNameLookup('employee', 'request.employee_id')} AS "employeeName",
   ${buildNameLookup('employee', 'request.approver_id')} AS "approverName",
   ${buildNameLookup('employee', 'request.decided_by_id')} AS "decidedByName",

@@ -12,11 +12,12 @@ export const REQUEST_ORDERS = {
 };
 
 /** Adds the owner's current `supervisorId`, which visibility depends on. */
-export function findRequest(database, companyId, requestId) {
-  return database.queryRow(sql`
+export async function findRequest(database, companyId, requestId) {
+  const [request] = await database.queryJsonRows(sql`
     SELECT ${REQUEST_COLUMNS},
       (SELECT supervisor_id FROM employee WHERE id = request.employee_id) AS "supervisorId"
     FROM request WHERE company_id = ${companyId} AND id = ${requestId}`);
+  return request;
 }
 
 export function findRequestByKey(
@@ -56,7 +57,7 @@ export function findRequests(database, companyId, filter) {
   const direction = raw(order.isDescending ? 'DESC' : 'ASC');
   const comparison = raw(order.isDescending ? '<' : '>');
   const orderClause = sql`ORDER BY sort_key ${direction}, request_id ${direction}`;
-  return database.queryRows(sql`
+  return database.queryJsonRows(sql`
     SELECT ${REQUEST_COLUMNS}
     FROM (
       SELECT candidate.*

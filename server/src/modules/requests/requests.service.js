@@ -41,7 +41,7 @@ export async function listRequests(context, query) {
   return buildPage(
     rows,
     limit,
-    row => [row.createdAt, row.id, row.date],
+    row => [new Date(row.createdAt), row.id, row.date],
     row => presentRequest(row, zone),
   );
 }
