@@ -62,14 +62,14 @@ export function createZone(getOffsetMinutes) {
       const minute =
         Math.floor(timestamp / millisecondsInMinute) + offsetMinutes;
       const milliseconds = getRemainder(timestamp, millisecondsInMinute);
-      return [
-        formatLocalDate(minute),
-        'T',
-        formatLocalTime(minute),
-        formatSecond(Math.floor(milliseconds / millisecondsInSecond)),
-        formatMillisecond(milliseconds % millisecondsInSecond),
-        formatOffset(offsetMinutes),
-      ].join('');
+      return (
+        formatLocalDate(minute) +
+        'T' +
+        formatLocalTime(minute) +
+        formatSecond(Math.floor(milliseconds / millisecondsInSecond)) +
+        formatMillisecond(milliseconds % millisecondsInSecond) +
+        formatOffset(offsetMinutes)
+      );
     },
 
     /**

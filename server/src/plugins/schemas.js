@@ -29,6 +29,13 @@ function compileValidator({schema, httpPart}) {
   };
 }
 
+// Ids, dates and instants hold no user text, and nothing that JSON escapes.
+function skipEscaping({jsonSchema}) {
+  if (['uuid', 'date', 'date-time'].includes(jsonSchema.format)) {
+    jsonSchema.format = 'unsafe';
+  }
+}
+
 // The serializer writes declared properties only, so a column that a response
 // schema omits cannot leak. The OpenAPI 3.0 target marks null with `nullable`,
 // which serializes without the validation pass that `anyOf` needs.
@@ -37,7 +44,7 @@ function compileSerializer({schema}) {
   let serialize;
   return data =>
     (serialize ??= createSerializer(
-      z.toJSONSchema(schema, {target: 'openapi-3.0'}),
+      z.toJSONSchema(schema, {target: 'openapi-3.0', override: skipEscaping}),
     ))(data);
 }
 

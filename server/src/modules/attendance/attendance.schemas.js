@@ -1,20 +1,21 @@
 import {getUploadUrl} from '@tallyday/domain/uploads';
 import {z} from 'zod';
+import {dateField, idField, instantField} from '../../lib/routeSchemas.js';
 
 const nullableText = z.string().nullable();
 
 export const punchKindSchema = z.enum(['in', 'out']);
 
 export const recordSchema = z.object({
-  id: z.string(),
-  employeeId: z.string(),
+  id: idField,
+  employeeId: idField,
   kind: punchKindSchema,
-  workDate: z.string(),
-  deviceTime: z.string(),
-  serverTime: z.string(),
+  workDate: dateField,
+  deviceTime: instantField,
+  serverTime: instantField,
   lat: z.number().nullable(),
   lng: z.number().nullable(),
-  siteId: nullableText,
+  siteId: idField.nullable(),
   siteName: nullableText,
   noLocation: z.boolean(),
   outsideSite: z.boolean(),
@@ -22,7 +23,7 @@ export const recordSchema = z.object({
   isVoided: z.boolean(),
   note: nullableText,
   photoUrl: nullableText,
-  correctedById: nullableText,
+  correctedById: idField.nullable(),
   correctedByName: nullableText,
   correctionReason: nullableText,
   addedByName: nullableText,
@@ -31,10 +32,10 @@ export const recordSchema = z.object({
 });
 
 export const daySchema = z.object({
-  date: z.string(),
+  date: dateField,
   status: z.enum(['present', 'late', 'absent', 'leave', 'holiday']).nullable(),
-  firstIn: nullableText,
-  lastOut: nullableText,
+  firstIn: instantField.nullable(),
+  lastOut: instantField.nullable(),
   workedMinutes: z.int(),
   lateMinutes: z.int(),
   isMissingClockOut: z.boolean(),

@@ -1,6 +1,7 @@
 import {REQUEST_STATUSES, REQUEST_TYPES} from '@tallyday/domain/requests';
 import {idSchema} from '@tallyday/domain/validation';
 import {z} from 'zod';
+import {dateField, idField, instantField} from '../../lib/routeSchemas.js';
 import {leaveBalanceSchema} from '../leave/leave.schemas.js';
 
 const nullableString = z.string().nullable();
@@ -32,41 +33,41 @@ const typeFieldsSchema = z.object({
   odometerEnd: nullableNumber,
   rate: nullableNumber,
 
-  leaveTypeId: nullableString,
+  leaveTypeId: idField.nullable(),
   leaveTypeName: nullableString,
-  startDate: nullableString,
-  endDate: nullableString,
+  startDate: dateField.nullable(),
+  endDate: dateField.nullable(),
   halfDay: nullableBoolean,
   halfDayPart: nullableString,
   days: nullableNumber,
 
-  categoryId: nullableString,
+  categoryId: idField.nullable(),
   categoryName: nullableString,
   attachments: z.array(z.string()),
 
   startTime: nullableString,
   endTime: nullableString,
   endsNextDay: nullableBoolean,
-  start: nullableString,
-  end: nullableString,
+  start: instantField.nullable(),
+  end: instantField.nullable(),
   hours: nullableNumber,
   multiplier: nullableNumber,
 });
 
 export const requestSchema = z.object({
-  id: z.string(),
-  companyId: z.string(),
-  employeeId: z.string(),
+  id: idField,
+  companyId: idField,
+  employeeId: idField,
   employeeName: z.string(),
-  approverId: nullableString,
+  approverId: idField.nullable(),
   approverName: nullableString,
-  decidedById: nullableString,
+  decidedById: idField.nullable(),
   decidedByName: nullableString,
   isSelfApproved: z.boolean(),
   type: requestTypeSchema,
   status: requestStatusSchema,
   version: z.int(),
-  date: nullableString,
+  date: dateField.nullable(),
   reason: nullableString,
   comment: nullableString,
   warnings: z.array(
@@ -77,11 +78,11 @@ export const requestSchema = z.object({
       message: z.string(),
     }),
   ),
-  payRunId: nullableString,
+  payRunId: idField.nullable(),
   idempotencyKey: nullableString,
-  createdAt: z.string(),
-  submittedAt: nullableString,
-  decidedAt: nullableString,
+  createdAt: instantField,
+  submittedAt: instantField.nullable(),
+  decidedAt: instantField.nullable(),
 
   ...typeFieldsSchema.partial().shape,
 });
@@ -92,7 +93,7 @@ export const requestDetailSchema = requestSchema.extend({
       status: requestStatusSchema,
       actorName: z.string(),
       comment: nullableString,
-      createdAt: z.string(),
+      createdAt: instantField,
     }),
   ),
   leaveBalances: z.array(leaveBalanceSchema),
@@ -100,7 +101,7 @@ export const requestDetailSchema = requestSchema.extend({
     .object({month: z.string(), tripCount: z.int(), km: z.number()})
     .nullable(),
   canDecide: z.boolean(),
-  payslipId: nullableString,
+  payslipId: idField.nullable(),
 });
 
 export const approvalSchema = requestSchema.extend({
@@ -109,7 +110,7 @@ export const approvalSchema = requestSchema.extend({
 
 export const approvalSummarySchema = z.object({
   totalCount: z.int(),
-  oldestSubmittedAt: nullableString,
+  oldestSubmittedAt: instantField.nullable(),
   countsByType: z.object(
     Object.fromEntries(REQUEST_TYPES.map(type => [type, z.int()])),
   ),
