@@ -22,9 +22,6 @@ import {
 import {planHistory} from './demoHistory.js';
 import {drawReceipt} from './receiptImage.js';
 
-// Drawn on import: the first upload makes the server disable SVG decoding in this process.
-const receipts = await Promise.all(EXPENSES.map(drawReceipt));
-
 function findFirstMonday(month) {
   const {startDate} = getMonthRange(month);
   return addDays(startDate, (8 - getIsoWeekday(startDate)) % 7);
@@ -132,7 +129,7 @@ export async function createDemoCompany(backend) {
     leaveTypes,
     categories: await addEntries('claim-categories', CLAIM_CATEGORIES),
     holidayDates: holidays.map(holiday => holiday.date),
-    receipts,
+    receipts: await Promise.all(EXPENSES.map(drawReceipt)),
     startDate,
     today,
     zone,

@@ -1,5 +1,5 @@
+import {readFile, writeFile} from 'node:fs/promises';
 import sharp from 'sharp';
-import {ValidationError} from '../../lib/errors.js';
 
 const MAX_PIXELS = 50_000_000;
 const JPEG_QUALITY = 85;
@@ -16,27 +16,33 @@ sharp.unblock({
   ],
 });
 
-function throwUnreadableImage() {
-  throw new ValidationError({
-    file: 'Use a JPEG, PNG or WebP photo that is not damaged.',
-  });
+/** Returns `{content}`, an upright JPEG without metadata, or the user's `{error}`. */
+async function reencodeImage(buffer) {
+  try {
+    // Some phone cameras write JPEG files that decode with a harmless warning.
+    const image = sharp(buffer, {failOn: 'error', limitInputPixels: false});
+    const {width, height} = await image.metadata();
+    if (width * height > MAX_PIXELS) {
+      return {error: 'Use a photo of 50 megapixels or less.'};
+    }
+    const content = await image
+      .autoOrient()
+      .flatten({background: 'white'})
+      .jpeg({quality: JPEG_QUALITY})
+      .toBuffer();
+    return {content};
+  } catch {
+    return {error: 'Use a JPEG, PNG or WebP photo that is not damaged.'};
+  }
 }
 
-/** Returns the image in `buffer` as an upright JPEG without metadata. */
-export async function reencodeImage(buffer) {
-  if (buffer.length === 0) {
-    throwUnreadableImage();
+/** Returns the user's error message, or null once the file is flushed to disk. */
+export default async function convertImageFile({inputPath, outputPath}) {
+  const {content, error = null} = await reencodeImage(
+    await readFile(inputPath),
+  );
+  if (content) {
+    await writeFile(outputPath, content, {flush: true, mode: 0o600});
   }
-  // Some phone cameras write JPEG files that decode with a harmless warning.
-  const image = sharp(buffer, {failOn: 'error', limitInputPixels: false});
-  const {width, height} = await image.metadata().catch(throwUnreadableImage);
-  if (width * height > MAX_PIXELS) {
-    throw new ValidationError({file: 'Use a photo of 50 megapixels or less.'});
-  }
-  return image
-    .autoOrient()
-    .flatten({background: 'white'})
-    .jpeg({quality: JPEG_QUALITY})
-    .toBuffer()
-    .catch(throwUnreadableImage);
+  return error;
 }

@@ -1,4 +1,4 @@
-import {access, constants, mkdir, open, writeFile} from 'node:fs/promises';
+import {access, constants, mkdir, open} from 'node:fs/promises';
 import path from 'node:path';
 import {ConfigError} from '../../config.js';
 
@@ -17,11 +17,11 @@ export async function prepareUploadDirectory({uploadDirectory}) {
   }
 }
 
-/** Resolves once `content` is flushed to disk. */
-export async function writeUploadFile(config, companyId, uploadId, content) {
+/** Creates the company's directory and returns the path for a new upload. */
+export async function prepareUploadPath(config, companyId, uploadId) {
   const filePath = getFilePath(config, companyId, uploadId);
   await mkdir(path.dirname(filePath), {recursive: true, mode: 0o700});
-  await writeFile(filePath, content, {flush: true, mode: 0o600});
+  return filePath;
 }
 
 export async function openUploadFile(config, companyId, uploadId) {

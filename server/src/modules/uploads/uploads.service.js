@@ -1,20 +1,21 @@
 import {getUploadUrl} from '@tallyday/domain/uploads';
-import {NotFoundError} from '../../lib/errors.js';
+import {NotFoundError, ValidationError} from '../../lib/errors.js';
 import {createId} from '../../lib/ids.js';
 import {canViewUpload} from '../access/visibility.js';
-import {openUploadFile, writeUploadFile} from './uploadFiles.js';
+import {openUploadFile, prepareUploadPath} from './uploadFiles.js';
 import {findUploadReferences, insertUpload} from './uploads.repository.js';
 
-export async function storeUpload({database, config, actor, now}, buffer) {
-  // libvips takes tens of megabytes, so it loads with the first upload.
-  const {reencodeImage} = await import('./image.js');
+export async function storeUpload(
+  {database, config, actor, now},
+  imagePool,
+  inputPath,
+) {
   const id = createId();
-  await writeUploadFile(
-    config,
-    actor.companyId,
-    id,
-    await reencodeImage(buffer),
-  );
+  const outputPath = await prepareUploadPath(config, actor.companyId, id);
+  const error = await imagePool.run({inputPath, outputPath});
+  if (error) {
+    throw new ValidationError({file: error});
+  }
   await insertUpload(database, actor.companyId, {
     id,
     employeeId: actor.id,
