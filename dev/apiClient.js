@@ -7,7 +7,7 @@
 export function createApiClient(server, account) {
   let tokens = account;
 
-  async function inject(method, url, body, options) {
+  async function injectRequest(method, url, body, options) {
     const response = await server.inject({
       method,
       url,
@@ -29,11 +29,11 @@ export function createApiClient(server, account) {
   }
 
   async function renewTokens() {
-    let response = await inject('POST', '/auth/refresh', {
+    let response = await injectRequest('POST', '/auth/refresh', {
       refreshToken: tokens.refreshToken,
     });
     if (response.status !== 200) {
-      response = await inject('POST', '/auth/login', {
+      response = await injectRequest('POST', '/auth/login', {
         email: account.employee.email,
         password: account.password,
       });
@@ -43,12 +43,12 @@ export function createApiClient(server, account) {
 
   /** Returns `{status, headers, body, rawBody}` for any status. */
   async function send(method, url, body, options) {
-    const response = await inject(method, url, body, options);
+    const response = await injectRequest(method, url, body, options);
     if (response.status !== 401 || !account) {
       return response;
     }
     await renewTokens();
-    return inject(method, url, body, options);
+    return injectRequest(method, url, body, options);
   }
 
   /** Creates a function that returns the body, or throws unless the status is 2xx. */

@@ -21,7 +21,7 @@ function setAppVisibility({page}, visibilityState) {
   }, visibilityState);
 }
 
-test('acceptance check 12: Dashboard refresh', async ({backend, openPhone}) => {
+test('acceptance check 12: dashboard refresh', async ({backend, openPhone}) => {
   const {hr, staff} = await createTeam(backend);
   const phone = await openPhone(hr);
   await phone.tapControl('Dashboard');

@@ -3,7 +3,7 @@ import {createEmail} from '@tallyday/dev/testing/company.js';
 import {expect, test} from './support/fixtures.js';
 import {createPayTeam} from './support/payFixtures.js';
 
-test('acceptance check 9: Overtime pay', async ({
+test('acceptance check 9: overtime pay', async ({
   backend,
   setTime,
   openPhone,
@@ -31,7 +31,7 @@ test('acceptance check 9: Overtime pay', async ({
   await phone.expectText('Stock count');
 });
 
-test('acceptance check 10: Pay run lock', async ({
+test('acceptance check 10: pay run lock', async ({
   backend,
   setTime,
   openPhone,

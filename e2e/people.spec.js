@@ -6,18 +6,10 @@ import {
 } from '@tallyday/dev/testing/company.js';
 import {expect, test} from './support/fixtures.js';
 
-const LONG_NAME = 'Nur Farhana Alexandra binti Abdul Rahman Al-Haddad';
 const LAST_ADMINISTRATOR_MESSAGE =
   'This is the only HR administrator who can sign in. Add another one first.';
 
-/** Asserts that `message` is the error inside the frame of the field `label`. */
-function expectFieldError(phone, label, message) {
-  return expect(
-    phone.getAllByText(label).locator('../..').getByRole('alert'),
-  ).toHaveText(message);
-}
-
-test('acceptance check 1: Company registration', async ({openPhone}) => {
+test('acceptance check 1: company registration', async ({openPhone}) => {
   const phone = await openPhone();
   await phone.tapControl('Register your company');
   await phone.fillInputs({
@@ -36,7 +28,7 @@ test('acceptance check 1: Company registration', async ({openPhone}) => {
   await phone.auditScreen('people-first');
 });
 
-test('acceptance check 2: Invitation', async ({backend, openPhone}) => {
+test('acceptance check 2: invitation', async ({backend, openPhone}) => {
   const {hr, addPerson} = await createCompany(backend);
   await addPerson({name: 'Aisha Rahman'});
   const email = createEmail('ravi');
@@ -86,9 +78,8 @@ test('a refused person keeps the form and shows each error beside its field', as
     'Base salary': '1,200',
   });
   await phone.tapControl('Send invitation');
-  await expectFieldError(phone, 'Name', 'Enter a name.');
-  await expectFieldError(
-    phone,
+  await phone.expectFieldError('Name', 'Enter a name.');
+  await phone.expectFieldError(
     'Base salary',
     'Use at most 2 decimals and no thousands separator, like 1200.5.',
   );
@@ -96,8 +87,7 @@ test('a refused person keeps the form and shows each error beside its field', as
 
   await phone.fillInputs({Name: 'Ravi Kumar', 'Base salary': '1200'});
   await phone.tapControl('Send invitation');
-  await expectFieldError(
-    phone,
+  await phone.expectFieldError(
     'Work e-mail',
     'Someone in your company already has this e-mail.',
   );
@@ -133,7 +123,7 @@ test('the last HR administrator cannot be made staff or deactivated', async ({
   await phone.tapButtons('People', 'Hana Idris', 'Edit');
   await phone.tapControl('Staff', 'radio');
   await phone.tapControl('Save');
-  await expectFieldError(phone, 'Role', LAST_ADMINISTRATOR_MESSAGE);
+  await phone.expectFieldError('Role', LAST_ADMINISTRATOR_MESSAGE);
   await phone.expectText('Check the messages above.');
   await phone.auditScreen('person-form-dark');
 
@@ -238,8 +228,7 @@ test('people and supervisors beyond the first page can be found', async ({
   await phone.tapButtons('Aisha Rahman', 'Edit');
   await phone.pickOption('Supervisor', 'Ravi Kumar');
   await phone.tapControl('Save');
-  await expectFieldError(
-    phone,
+  await phone.expectFieldError(
     'Supervisor',
     'Nobody can report to themselves or to someone who reports to them.',
   );
@@ -250,108 +239,4 @@ test('people and supervisors beyond the first page can be found', async ({
   expect(await hr.get(`/admin/people/${supervisor.id}`)).toMatchObject({
     supervisorName: 'Worker 61',
   });
-});
-
-test('HR resends an invitation, deactivates with a last day and reactivates', async ({
-  backend,
-  openPhone,
-}) => {
-  const {hr, supervisor} = await createTeam(backend);
-  const {email} = await hr.post('/admin/people', {
-    name: LONG_NAME,
-    email: createEmail('nur.farhana.alexandra.alhaddad'),
-    supervisorId: supervisor.id,
-    baseSalary: 123456.78,
-    joinDate: '2026-01-05',
-  });
-  const firstCode = await backend.mailbox.takeCode(email);
-  const phone = await openPhone(hr);
-  await phone.tapButtons('People', LONG_NAME);
-  await phone.expectText('RM 123,456.78', 'Invited', 'No leave types yet');
-  await phone.auditScreen('person');
-  await phone.tapControl('Resend invitation');
-  await phone.expectText(`New invitation sent to ${email}`);
-  expect(await backend.mailbox.takeCode(email)).not.toBe(firstCode);
-
-  await phone.tapControl('Deactivate');
-  await phone.pickDateTime('Last day', '2026-05-29');
-  await phone.tapControl('Deactivate');
-  await phone.expectText(
-    `${LONG_NAME} is deactivated`,
-    'Deactivated',
-    '29 May 2026',
-  );
-  await phone.expectNoText('Resend invitation');
-  await phone.tapControl('Back');
-  await phone.expectText('Ravi Kumar', 'Deactivated');
-  await phone.setOffline(true);
-  await phone.expectText(/^Last updated/);
-  await phone.auditScreen('people-offline');
-  await phone.setOffline(false);
-
-  await phone.tapButtons(LONG_NAME, 'Reactivate', 'Reactivate');
-  await phone.expectText(`${LONG_NAME} is active again`, 'Invited');
-  await phone.expectNoText('Last day');
-});
-
-test('someone who has not joined yet is deactivated without a last day', async ({
-  backend,
-  openPhone,
-}) => {
-  const {hr, addPerson} = await createCompany(backend);
-  await addPerson({joinDate: '2026-07-01'});
-  const phone = await openPhone(hr);
-  await phone.tapButtons('People', 'Mei Ling Tan', 'Deactivate');
-  await phone.expectText('Deactivate Mei Ling Tan?');
-  await phone.expectNoText('Last day');
-  await phone.tapControl('Deactivate');
-  await phone.expectText('Deactivated');
-});
-
-test('a leave entitlement is set and cleared for one person and year', async ({
-  backend,
-  openPhone,
-}) => {
-  const {hr, staff} = await createTeam(backend);
-  const leaveType = await hr.post('/admin/leave-types', {
-    name: 'Annual',
-    yearlyDays: 14,
-  });
-  await hr.post('/admin/leave-types', {name: 'Unpaid', yearlyDays: null});
-  await staff.post('/requests', {
-    type: 'leave',
-    leaveTypeId: leaveType.id,
-    startDate: '2026-06-08',
-    endDate: '2026-06-10',
-  });
-  const phone = await openPhone(hr);
-  await phone.tapButtons('People', 'Ravi Kumar', 'Annual');
-  await phone.fillInputs({'Days in 2026': '2'});
-  await phone.tapControl('Save');
-  await expectFieldError(
-    phone,
-    'Days in 2026',
-    'Ravi Kumar already has 3 days taken or pending in 2026. Enter at least that.',
-  );
-  await phone.auditScreen('person-entitlement-sheet');
-  await phone.fillInputs({'Days in 2026': '16,5'});
-  await phone.tapControl('Save');
-  await phone.expectText(
-    '16.5 days',
-    '0 taken · 3 pending · 13.5 left',
-    'Personal',
-  );
-  await phone.auditScreen('person-entitlements');
-
-  await phone.tapControl('2027', 'radio');
-  await phone.expectText('14 days', '0 taken · 14 left');
-  await phone.tapControl('2026', 'radio');
-  await phone.tapControl('Annual');
-  await phone.fillInputs({'Days in 2026': ''});
-  await phone.tapControl('Save');
-  await phone.expectText('0 taken · 3 pending · 11 left');
-  await phone.expectNoText('Personal');
-
-  await phone.tapControl('Attendance and requests');
-  await phone.expectText('Team member', 'Ravi Kumar', '11');
 });

@@ -14,7 +14,7 @@ async function createTeamWithSite(backend) {
   return team;
 }
 
-test('acceptance check 3: Late punch', async ({
+test('acceptance check 3: late punch', async ({
   backend,
   openPhone,
   setTime,
@@ -40,7 +40,7 @@ test('acceptance check 3: Late punch', async ({
   await phone.expectText('Mon, 1 Jun · Late by 5 min');
 });
 
-test('acceptance check 4: Denied location', async ({backend, openPhone}) => {
+test('acceptance check 4: denied location', async ({backend, openPhone}) => {
   const {staff, supervisor} = await createTeamWithSite(backend);
   const phone = await openPhone(staff, {permissions: []});
   await phone.tapControl('Clock in');
@@ -60,7 +60,7 @@ test('acceptance check 4: Denied location', async ({backend, openPhone}) => {
   );
 });
 
-test('acceptance check 11: Offline punch', async ({
+test('acceptance check 11: offline punch', async ({
   backend,
   openPhone,
   setTime,

@@ -182,7 +182,7 @@ function injectFaults(phone, drawFault) {
       misattributedIds.push(getEntryId(body));
     }
     if (drawFault('killDuringRequest')) {
-      phone.app.kill();
+      phone.app.killApp();
     }
     return REQUEST_FAULTS[Object.keys(REQUEST_FAULTS).find(drawFault)];
   };

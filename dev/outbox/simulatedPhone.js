@@ -59,7 +59,7 @@ function createApp(phone) {
   let reportKilled;
   const killed = new Promise(resolve => (reportKilled = resolve));
 
-  function kill() {
+  function killApp() {
     isKilled = true;
     reportKilled({status: 'killed'});
   }
@@ -67,7 +67,7 @@ function createApp(phone) {
   // A killed process never resumes from its storage or network call.
   async function passCheckpoint() {
     if (!isKilled && phone.shouldKillApp()) {
-      kill();
+      killApp();
     }
     if (isKilled) {
       await new Promise(() => {});
@@ -99,7 +99,7 @@ function createApp(phone) {
     httpClient,
     outbox,
     listener,
-    kill,
+    killApp,
     killed,
     isKilled: () => isKilled,
     async signIn({email, password}) {
@@ -135,7 +135,7 @@ export function createPhone(apiUrl, gallery) {
 
     /** Kills the running app, if any, and starts it again. */
     async launchApp() {
-      phone.app?.kill();
+      phone.app?.killApp();
       phone.app = createApp(phone);
       await Promise.race([
         phone.app.httpClient.restoreSession(),
@@ -144,6 +144,6 @@ export function createPhone(apiUrl, gallery) {
       return phone.app;
     },
   };
-  onTestFinished(() => phone.app.kill());
+  onTestFinished(() => phone.app.killApp());
   return phone;
 }

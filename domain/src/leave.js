@@ -49,7 +49,7 @@ export function calculateDaysLeft({available}, days) {
 }
 
 /** Returns the field errors if `days` exceed one year's `balance`, else null. */
-export function findBalanceErrors(balance, days) {
+function findBalanceErrors(balance, days) {
   const {name, year, available} = balance;
   if (available === null || days <= available) {
     return null;

@@ -20,8 +20,8 @@ import {
 } from './validation.js';
 
 export const DISTANCE_DIGITS = 2;
-export const MAX_TRIP_KM = 1000;
-export const MISSING_RATE_MESSAGE =
+const MAX_TRIP_KM = 1000;
+const MISSING_RATE_MESSAGE =
   'No mileage rate is set yet. HR can add one in Settings.';
 
 const MAX_ODOMETER_READING = 99_999_999;

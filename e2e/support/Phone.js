@@ -50,6 +50,13 @@ export class Phone {
     return expect(this.getAllByText(text)).toHaveCount(0);
   }
 
+  /** Asserts that `message` is the error inside the frame of the field `label`. */
+  expectFieldError(label, message) {
+    return expect(
+      this.getAllByText(label).locator('../..').getByRole('alert'),
+    ).toHaveText(message);
+  }
+
   expectHome() {
     return this.expectText(/^Good (morning|afternoon|evening)/);
   }

@@ -1,6 +1,6 @@
 import {createRequestTeam} from '../../server/src/modules/requests/test/fixtures.js';
 
-export const PAY_DAY_INSTANT = '2026-06-29T10:00:00+08:00';
+const PAY_DAY_INSTANT = '2026-06-29T10:00:00+08:00';
 
 /** Like `createRequestTeam`, with an unpaid leave type and everyone employed since January. */
 export async function createPayTeam({backend, setTime}, options) {

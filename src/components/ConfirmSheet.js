@@ -15,7 +15,7 @@ export function ConfirmSheet({
   onClose,
   children,
 }) {
-  const [confirm, isBusy] = useAction(async () => {
+  const [confirmAction, isBusy] = useAction(async () => {
     await onConfirm();
     onClose();
   });
@@ -36,7 +36,7 @@ export function ConfirmSheet({
             variant={isDestructive ? 'destructive' : 'primary'}
             label={confirmLabel}
             isBusy={isBusy}
-            onPress={confirm}
+            onPress={confirmAction}
           />
         </Stack>
       }>

@@ -5,12 +5,12 @@ import {useAction} from './useAction';
 /** Returns the pull-to-refresh element for `onRefresh`, if there is one. */
 export function useRefreshControl(onRefresh) {
   const color = useTheme().tones.accent.text;
-  const [refresh, isRefreshing] = useAction(() => onRefresh());
+  const [refreshContent, isRefreshing] = useAction(() => onRefresh());
   return (
     onRefresh && (
       <RefreshControl
         refreshing={isRefreshing}
-        onRefresh={refresh}
+        onRefresh={refreshContent}
         colors={[color]}
         tintColor={color}
       />

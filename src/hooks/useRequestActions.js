@@ -25,17 +25,18 @@ async function reportOutcome(mutation, request) {
 
 /** The actions on a pending request. Each reports its outcome and refreshes the lists. */
 export function useRequestActions() {
-  const [decide] = requestEndpoints.decideRequest.useMutation();
-  const [withdraw] = requestEndpoints.withdrawRequest.useMutation();
+  const [postDecision] = requestEndpoints.decideRequest.useMutation();
+  const [postWithdrawal] = requestEndpoints.withdrawRequest.useMutation();
   const sendDecision = (request, fields) =>
     reportOutcome(
-      decide({id: request.id, version: request.version, ...fields}),
+      postDecision({id: request.id, version: request.version, ...fields}),
       request,
     );
   return {
     approveRequest: request => sendDecision(request, {decision: 'approve'}),
     rejectRequest: (request, comment) =>
       sendDecision(request, {decision: 'reject', comment}),
-    withdrawRequest: request => reportOutcome(withdraw(request.id), request),
+    withdrawRequest: request =>
+      reportOutcome(postWithdrawal(request.id), request),
   };
 }

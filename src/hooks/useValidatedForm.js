@@ -43,7 +43,7 @@ export function useValidatedForm({
     }
   }
 
-  const [submit, isSubmitting] = useAction(async options => {
+  const [submitForm, isSubmitting] = useAction(async options => {
     Keyboard.dismiss();
     hookForm.clearErrors();
     const {value, fields} = parseValues(hookForm.getValues(), options);
@@ -86,7 +86,8 @@ export function useValidatedForm({
       }
     },
     // The screen stays tappable during the transition that follows a success.
-    submit: options => (isCompleteRef.current ? undefined : submit(options)),
+    submit: options =>
+      isCompleteRef.current ? undefined : submitForm(options),
     isSubmitting,
     isCompleteRef,
     mountedFieldNames,

@@ -61,7 +61,7 @@ export function createHttpClient({apiUrl, tokenStorage, onSessionChange}) {
     onSessionChange(tokens?.employeeId ?? null);
   }
 
-  async function send(config) {
+  async function sendOnce(config) {
     const response = await axiosClient.request(config).catch(error => {
       throw new HttpError(describeFailure(error));
     });
@@ -90,7 +90,7 @@ export function createHttpClient({apiUrl, tokenStorage, onSessionChange}) {
   async function refreshTokens(callSession) {
     const {employeeId, refreshToken} = callSession.tokens;
     try {
-      const {data} = await send({
+      const {data} = await sendOnce({
         method: 'POST',
         url: '/auth/refresh',
         data: {refreshToken},
@@ -115,7 +115,7 @@ export function createHttpClient({apiUrl, tokenStorage, onSessionChange}) {
 
   async function sendInSession(callSession, config) {
     assertCurrent(callSession);
-    const response = await send({
+    const response = await sendOnce({
       ...config,
       headers: {
         ...config.headers,
@@ -134,7 +134,7 @@ export function createHttpClient({apiUrl, tokenStorage, onSessionChange}) {
      */
     async sendRequest({isPublic, employeeId, ...config}) {
       if (isPublic) {
-        return send(config);
+        return sendOnce(config);
       }
       const isOtherEmployee =
         employeeId && employeeId !== session?.tokens.employeeId;
@@ -171,9 +171,11 @@ export function createHttpClient({apiUrl, tokenStorage, onSessionChange}) {
       }
       const {refreshToken} = session.tokens;
       await clearSession();
-      send({method: 'POST', url: '/auth/logout', data: {refreshToken}}).catch(
-        () => {},
-      );
+      sendOnce({
+        method: 'POST',
+        url: '/auth/logout',
+        data: {refreshToken},
+      }).catch(() => {});
     },
   };
 }

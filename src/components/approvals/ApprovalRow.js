@@ -46,7 +46,7 @@ export function ApprovalRow({request, onApprove, onReject}) {
   const swipeableRef = useRef(null);
   // With a mouse, the release that ends a swipe is also a click on the row.
   const isSwipingRef = useRef(false);
-  const [decide, isDeciding] = useAction(async decision => {
+  const [decideRequest, isDeciding] = useAction(async decision => {
     try {
       await (decision === 'approve' ? onApprove : onReject)(request);
     } finally {
@@ -75,7 +75,7 @@ export function ApprovalRow({request, onApprove, onReject}) {
         isSwipingRef.current = true;
       }}
       onSwipeableWillOpen={openedSide =>
-        decide(openedSide === 'left' ? 'approve' : 'reject')
+        decideRequest(openedSide === 'left' ? 'approve' : 'reject')
       }
       onSwipeableClose={() => {
         isSwipingRef.current = false;
@@ -88,7 +88,9 @@ export function ApprovalRow({request, onApprove, onReject}) {
           `${formatCount(request.leaveDaysLeft, 'day')} left after`
         }
         accessibilityActions={SCREEN_READER_ACTIONS}
-        onAccessibilityAction={event => decide(event.nativeEvent.actionName)}
+        onAccessibilityAction={event =>
+          decideRequest(event.nativeEvent.actionName)
+        }
         onPress={() =>
           !isSwipingRef.current &&
           navigation.navigate('RequestDetail', {id: request.id})

@@ -22,7 +22,7 @@ export function BulkApprovalSheet({requests, onDecided, onClose}) {
   const {company} = useProfile();
   const [approveRequests, {data}] =
     requestEndpoints.approveRequests.useMutation();
-  const [approve, isApproving] = useAction(async () => {
+  const [approveAll, isApproving] = useAction(async () => {
     await approveRequests(requests).unwrap();
     onDecided(requests);
   });
@@ -50,7 +50,7 @@ export function BulkApprovalSheet({requests, onDecided, onClose}) {
             icon="check"
             label={`Approve ${requests.length}`}
             isBusy={isApproving}
-            onPress={approve}
+            onPress={approveAll}
           />
         )
       }>

@@ -6,7 +6,9 @@ import {Stack} from '../Stack';
 import {RejectSheet} from './RejectSheet';
 
 export function DecisionButtons({request}) {
-  const [approve, isApproving] = useAction(useRequestActions().approveRequest);
+  const [approveRequest, isApproving] = useAction(
+    useRequestActions().approveRequest,
+  );
   const [isRejecting, setIsRejecting] = useState(false);
   return (
     <Stack isRow gap="md" align="stretch">
@@ -21,7 +23,7 @@ export function DecisionButtons({request}) {
         isStretched
         label="Approve"
         isBusy={isApproving}
-        onPress={() => approve(request)}
+        onPress={() => approveRequest(request)}
       />
       {isRejecting && (
         <RejectSheet request={request} onClose={() => setIsRejecting(false)} />

@@ -15,13 +15,14 @@ import {describe, expect, test} from 'vitest';
 
 const backend = useTestServer();
 
-const post = (path, body, options) =>
+const postAuthRoute = (path, body, options) =>
   backend.anonymous.send('POST', `/auth/${path}`, body, options);
 const logIn = (email, password = TEST_PASSWORD, options) =>
-  post('login', {email, password}, options);
-const refreshTokens = ({refreshToken}) => post('refresh', {refreshToken});
+  postAuthRoute('login', {email, password}, options);
+const refreshTokens = ({refreshToken}) =>
+  postAuthRoute('refresh', {refreshToken});
 const setPassword = (token, password = TEST_PASSWORD, options) =>
-  post('set-password', {token, password}, options);
+  postAuthRoute('set-password', {token, password}, options);
 const getProfile = ({accessToken}) =>
   backend.anonymous.send('GET', '/me', undefined, {
     headers: {authorization: `Bearer ${accessToken}`},
@@ -34,7 +35,7 @@ async function invitePerson(hr, email = createEmail()) {
 
 describe('registration', () => {
   test('makes the first person HR and returns no secret', async () => {
-    const {status, body} = await post(
+    const {status, body} = await postAuthRoute(
       'register-company',
       createRegistration({currency: ' jpy ', timeZone: 'asia/tokyo'}),
     );
@@ -69,7 +70,10 @@ describe('registration', () => {
     ['companyName', '   '],
   ])('refuses %s %j', async (field, value) => {
     expectFieldError(
-      await post('register-company', createRegistration({[field]: value})),
+      await postAuthRoute(
+        'register-company',
+        createRegistration({[field]: value}),
+      ),
       field,
     );
   });
@@ -77,7 +81,7 @@ describe('registration', () => {
   test('refuses an address that already has an account', async () => {
     const {hr} = await createCompany(backend);
     expectFieldError(
-      await post(
+      await postAuthRoute(
         'register-company',
         createRegistration({email: hr.email.toUpperCase()}),
       ),
@@ -147,7 +151,8 @@ describe('tokens', () => {
     const {hr} = await createCompany(backend);
     const tokens = (await logIn(hr.email)).body;
     expect(
-      (await post('logout', {refreshToken: tokens.refreshToken})).status,
+      (await postAuthRoute('logout', {refreshToken: tokens.refreshToken}))
+        .status,
     ).toBe(204);
     expect((await refreshTokens(tokens)).status).toBe(401);
     expect((await getProfile(tokens)).status).toBe(401);
@@ -184,7 +189,9 @@ describe('codes', () => {
 
   test('a reset code lasts 1 hour and revokes every session', async () => {
     const {hr} = await createCompany(backend);
-    expect((await post('forgot-password', {email: hr.email})).status).toBe(204);
+    expect(
+      (await postAuthRoute('forgot-password', {email: hr.email})).status,
+    ).toBe(204);
     const code = await backend.mailbox.takeCode(hr.email);
     backend.clock.set('2026-06-01T09:00:00+08:00');
     expectFieldError(await setPassword(code), 'token');
@@ -199,14 +206,14 @@ describe('codes', () => {
     const {email} = await invitePerson((await createCompany(backend)).hr);
     let message;
     for (let attempt = 0; attempt < 3; attempt += 1) {
-      await post('forgot-password', {email});
+      await postAuthRoute('forgot-password', {email});
       message = await backend.mailbox.takeMessage(email);
     }
     expect(message.subject).toBe('Join Selat Logistics on Tallyday');
-    expect((await post('forgot-password', {email})).status).toBe(204);
-    expect((await post('forgot-password', {email: createEmail()})).status).toBe(
-      204,
-    );
+    expect((await postAuthRoute('forgot-password', {email})).status).toBe(204);
+    expect(
+      (await postAuthRoute('forgot-password', {email: createEmail()})).status,
+    ).toBe(204);
     // A fourth e-mail would have cancelled the third code.
     expect((await setPassword(extractCode(message))).status).toBe(200);
   });

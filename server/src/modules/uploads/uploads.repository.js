@@ -5,14 +5,6 @@ export async function insertUpload(database, companyId, upload) {
   await database.queryRows(buildInsert('upload', {...upload, companyId}));
 }
 
-/** Returns whether `employeeId` uploaded every one of `uploadIds`. */
-export async function ownsUploads(database, companyId, employeeId, uploadIds) {
-  const {count} = await database.queryRow(sql`
-    SELECT count(*) FROM upload
-    WHERE company_id = ${companyId} AND employee_id = ${employeeId} AND id = ANY (${uploadIds}::uuid[])`);
-  return count === new Set(uploadIds).size;
-}
-
 /** Returns the argument of `canViewUpload`. */
 export function findUploadReferences(database, companyId, uploadId) {
   return database.queryRow(sql`
