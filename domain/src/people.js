@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {emailSchema} from './account.js';
+import {memoize} from './memoize.js';
 import {workDaysSchema} from './schedule.js';
 import {
   createIdSchema,
@@ -11,8 +12,8 @@ import {
 } from './validation.js';
 
 /** The fields of a new person; only `name` and `email` are required. */
-export function createPersonSchema(currencyDigits) {
-  return z
+export const createPersonSchema = memoize(currencyDigits =>
+  z
     .object({
       role: z.enum(['staff', 'hr'], 'Choose a role.'),
       supervisorId: createIdSchema('Choose a supervisor.').nullable(),
@@ -24,11 +25,11 @@ export function createPersonSchema(currencyDigits) {
       workDays: workDaysSchema.nullable(),
     })
     .partial()
-    .extend({name: nameSchema, email: emailSchema});
-}
+    .extend({name: nameSchema, email: emailSchema}),
+);
 
-export function createPersonChangesSchema(currencyDigits) {
-  return createPersonSchema(currencyDigits)
+export const createPersonChangesSchema = memoize(currencyDigits =>
+  createPersonSchema(currencyDigits)
     .extend({active: flagSchema, terminationDate: dateSchema.nullable()})
-    .partial();
-}
+    .partial(),
+);

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {companyNameSchema, currencySchema, timeZoneSchema} from './account.js';
+import {memoize} from './memoize.js';
 import {RATE_DIGITS} from './money.js';
 import {workDaysSchema} from './schedule.js';
 import {
@@ -38,8 +39,8 @@ export const leaveDaysSchema = createDecimalSchema({
   requiredMessage: 'Enter a number of days.',
 });
 
-export function createSettingsChangesSchema(currencyDigits) {
-  return z
+export const createSettingsChangesSchema = memoize(currencyDigits =>
+  z
     .object({
       name: companyNameSchema,
       currency: currencySchema,
@@ -64,8 +65,8 @@ export function createSettingsChangesSchema(currencyDigits) {
       }),
       monthlyClaimCap: createMoneySchema(currencyDigits).nullable(),
     })
-    .partial();
-}
+    .partial(),
+);
 
 export const siteSchema = z.object({
   name: nameSchema,
@@ -87,13 +88,13 @@ export const leaveTypeSchema = z.object({
   isPaid: flagSchema.optional(),
 });
 
-export function createClaimCategorySchema(currencyDigits) {
-  return z.object({
+export const createClaimCategorySchema = memoize(currencyDigits =>
+  z.object({
     name: nameSchema,
     capPerClaim: createMoneySchema(currencyDigits, {
       isPositive: true,
     }).nullish(),
-  });
-}
+  }),
+);
 
 export const holidaySchema = z.object({date: dateSchema, name: nameSchema});

@@ -13,7 +13,7 @@ import {addStatusCount, createStatusCounts} from './totals.js';
  */
 export function countTodayStatuses({groups, holidayDates}, today, now) {
   const dates = [addDays(today, -1), today, addDays(today, 1)];
-  const counts = {...createStatusCounts(), headcount: 0, notClockedInCount: 0};
+  const counts = {headcount: 0, notClockedInCount: 0, ...createStatusCounts()};
   for (const group of groups) {
     const {calendar, employeeCount, openSince} = group;
     const openPunch =

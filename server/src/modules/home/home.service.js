@@ -75,9 +75,9 @@ export async function getHome(context) {
       getTeamSummary(context),
     ]);
   return {
+    leaveBalances,
     ...attendance,
     ...summary,
-    leaveBalances,
     pendingApprovalCount: queue.totalCount,
     oldestPendingApprovalAt: zone.formatInstant(queue.oldestSubmittedAt),
     supervisor,

@@ -7,15 +7,15 @@ import {buildInsert, buildNameCursorCondition} from '../../lib/sqlFragments.js';
 export const LEAVE_DAY_LENGTH = sql`CASE leave_day.part WHEN 'full' THEN 1 ELSE 0.5 END`;
 
 /** Holds unless the date of the `leave_day` row in scope has become a holiday. */
-export const IS_LEAVE_DAY_CHARGED = sql`NOT EXISTS (
-  SELECT FROM holiday WHERE holiday.company_id = leave_day.company_id AND holiday.date = leave_day.date
-)`;
+export function buildChargedCondition(companyId) {
+  return sql`leave_day.date NOT IN (SELECT date FROM holiday WHERE company_id = ${companyId})`;
+}
 
 /**
  * Builds a FROM item with each `leave_type` and its `balance`. `employeeId` and
  * `year` are values or SQL expressions.
  */
-function buildBalanceSource(employeeId, year) {
+function buildBalanceSource(companyId, employeeId, year) {
   return sql`leave_type, LATERAL (
     SELECT *, entitled - taken - pending AS available FROM (
       SELECT
@@ -28,17 +28,19 @@ function buildBalanceSource(employeeId, year) {
       FROM leave_day
       WHERE employee_id = ${employeeId} AND leave_type_id = leave_type.id
         AND date BETWEEN make_date(${year}, 1, 1) AND make_date(${year}, 12, 31)
-        AND ${IS_LEAVE_DAY_CHARGED}
+        AND ${buildChargedCondition(companyId)}
     ) usage
   ) balance`;
 }
 
 /** `available` for the leave `request` row in scope, in the year of its first date. */
-export const LEAVE_DAYS_LEFT = sql`(
-  SELECT balance.available
-  FROM ${buildBalanceSource(sql`request.employee_id`, sql`date_part('year', request.date)::integer`)}
-  WHERE leave_type.id = request.leave_type_id
-)`;
+export function selectLeaveDaysLeft(companyId) {
+  return sql`(
+    SELECT balance.available
+    FROM ${buildBalanceSource(companyId, sql`request.employee_id`, sql`date_part('year', request.date)::integer`)}
+    WHERE leave_type.id = request.leave_type_id
+  )`;
+}
 
 /** Returns the balance of each leave type by name; without a `limit`, of all. */
 export function findLeaveBalances(
@@ -50,7 +52,7 @@ export function findLeaveBalances(
 ) {
   return database.queryRows(sql`
     SELECT leave_type.id AS "leaveTypeId", leave_type.name, ${year}::integer AS year, balance.*
-    FROM ${buildBalanceSource(employeeId, year)}
+    FROM ${buildBalanceSource(companyId, employeeId, year)}
     WHERE leave_type.company_id = ${companyId} AND NOT leave_type.is_archived
       ${leaveTypeId ? sql`AND leave_type.id = ${leaveTypeId}` : empty}
       ${buildNameCursorCondition('leave_type', cursor)}

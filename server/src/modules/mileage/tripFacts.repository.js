@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import {
-  IS_LEAVE_DAY_CHARGED,
+  buildChargedCondition,
   LEAVE_DAY_LENGTH,
 } from '../leave/leaveBalances.repository.js';
 import {IS_PENDING_OR_APPROVED} from '../requests/requestFragments.repository.js';
@@ -36,7 +36,7 @@ export function findTripFacts(transaction, companyId, employeeId, trip) {
       ${buildOdometerOverlap(employeeId, trip)} AS "hasOdometerOverlap",
       (
         SELECT coalesce(sum(${LEAVE_DAY_LENGTH}), 0) = 1 FROM leave_day
-        WHERE employee_id = ${employeeId} AND date = ${date} AND is_approved AND ${IS_LEAVE_DAY_CHARGED}
+        WHERE employee_id = ${employeeId} AND date = ${date} AND is_approved AND ${buildChargedCondition(companyId)}
       ) AS "isOnLeave"
     FROM company, (
       SELECT count(*) AS "routeTripCount",

@@ -35,8 +35,8 @@ export async function insertNotifications(
   now,
 ) {
   const rows = notifications.map(notification => ({
-    ...notification,
     id: createId(),
+    ...notification,
   }));
   await transaction.queryRows(sql`${INSERT_NOTIFICATION}
     SELECT id, ${companyId}, "employeeId", kind, "refId", "refDate", title, body, ${now}

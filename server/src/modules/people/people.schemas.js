@@ -23,5 +23,5 @@ export const personSchema = z.object({
 /** Adds the current schedule override to a row of `findPerson`. */
 export function presentPerson(person) {
   const {workStart, workEnd, workDays} = person.scheduleOverrides.at(-1);
-  return {...person, workStart, workEnd, workDays};
+  return {workStart, workEnd, workDays, ...person};
 }

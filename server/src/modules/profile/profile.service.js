@@ -16,8 +16,8 @@ export async function getProfile(context) {
   return {
     employee,
     company: {
-      ...settings,
       utcOffsetMinutes: zone.getOffsetMinutes(now),
+      ...settings,
       createdAt: zone.formatInstant(settings.createdAt),
     },
     settings,

@@ -1,7 +1,7 @@
 import {REQUEST_TYPES} from '@tallyday/domain/requests';
 import sql, {empty, join, raw} from 'sql-template-tag';
 import {isAdministrator} from '../access/visibility.js';
-import {LEAVE_DAYS_LEFT} from '../leave/leaveBalances.repository.js';
+import {selectLeaveDaysLeft} from '../leave/leaveBalances.repository.js';
 import {
   buildLimitClause,
   REQUEST_COLUMNS,
@@ -57,7 +57,7 @@ export function findApprovalQueue(
       ${orderClause} LIMIT ${limit + 1}`,
   );
   return database.queryJsonRows(sql`
-    SELECT ${REQUEST_COLUMNS}, CASE request.type WHEN 'leave' THEN ${LEAVE_DAYS_LEFT} END AS "leaveDaysLeft"
+    SELECT ${REQUEST_COLUMNS}, CASE request.type WHEN 'leave' THEN ${selectLeaveDaysLeft(actor.companyId)} END AS "leaveDaysLeft"
     FROM ${source} ${orderClause} ${buildLimitClause(limit)}`);
 }
 

@@ -33,5 +33,5 @@ export const settingsSchema = z.object({
 
 /** Adds the current schedule to a row of `findCompany`. */
 export function presentSettings(company) {
-  return {...company, ...company.schedules.at(-1), companyId: company.id};
+  return {companyId: company.id, ...company, ...company.schedules.at(-1)};
 }
