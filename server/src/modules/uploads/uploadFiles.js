@@ -1,4 +1,4 @@
-import {access, constants, mkdir, open} from 'node:fs/promises';
+import {access, constants, mkdir, open, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {ConfigError} from '../../config.js';
 
@@ -22,6 +22,16 @@ export async function prepareUploadPath(config, companyId, uploadId) {
   const filePath = getFilePath(config, companyId, uploadId);
   await mkdir(path.dirname(filePath), {recursive: true, mode: 0o700});
   return filePath;
+}
+
+/** Returns `callback()`, which runs while the content of `stream` is at `filePath`. */
+export async function runWithTemporaryFile(filePath, stream, callback) {
+  try {
+    await writeFile(filePath, stream, {mode: 0o600});
+    return await callback();
+  } finally {
+    await rm(filePath, {force: true});
+  }
 }
 
 export async function openUploadFile(config, companyId, uploadId) {

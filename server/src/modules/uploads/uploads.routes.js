@@ -8,24 +8,24 @@ import {openUpload, storeUpload} from './uploads.service.js';
 
 const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 
-/** Returns the path of a temporary file, which is deleted after the response. */
-async function receiveUploadedFile(request) {
-  const {files} = await request.saveRequestFiles().catch(error => {
-    if (error.statusCode === 413) {
-      throw new PayloadTooLargeError('Use one photo of 10 MB or less.');
-    }
-    // A failed system call is the server's fault; any other error is the body's.
-    if (error.syscall) {
-      throw error;
-    }
-    return {files: []};
-  });
-  if (files[0]?.fieldname !== 'file') {
+/** Yields the chunks of the multipart field `file`, or throws the matching 4xx. */
+async function* readUploadedFile(request) {
+  let part;
+  try {
+    part = await request.file();
+    // A misnamed file is read too: unread bytes would block the connection.
+    yield* part?.file ?? [];
+  } catch {
+    part = null;
+  }
+  if (part?.fieldname !== 'file') {
     throw new ValidationError({
-      file: 'Attach a photo as the multipart field "file".',
+      file: 'Attach one photo as the multipart field "file".',
     });
   }
-  return files[0].filepath;
+  if (part.file.truncated) {
+    throw new PayloadTooLargeError('Use a photo of 10 MB or less.');
+  }
 }
 
 export default async function registerUploadRoutes(server, {config}) {
@@ -42,12 +42,8 @@ export default async function registerUploadRoutes(server, {config}) {
       consumes: ['multipart/form-data'],
       response: {201: z.object({url: z.string()})},
     },
-    handler: async request =>
-      storeUpload(
-        request.context,
-        imagePool,
-        await receiveUploadedFile(request),
-      ),
+    handler: request =>
+      storeUpload(request.context, imagePool, readUploadedFile(request)),
   });
 
   server.get('/uploads/:id', {

@@ -2,17 +2,24 @@ import {getUploadUrl} from '@tallyday/domain/uploads';
 import {NotFoundError, ValidationError} from '../../lib/errors.js';
 import {createId} from '../../lib/ids.js';
 import {canViewUpload} from '../access/visibility.js';
-import {openUploadFile, prepareUploadPath} from './uploadFiles.js';
+import {
+  openUploadFile,
+  prepareUploadPath,
+  runWithTemporaryFile,
+} from './uploadFiles.js';
 import {findUploadReferences, insertUpload} from './uploads.repository.js';
 
 export async function storeUpload(
   {database, config, actor, now},
   imagePool,
-  inputPath,
+  stream,
 ) {
   const id = createId();
   const outputPath = await prepareUploadPath(config, actor.companyId, id);
-  const error = await imagePool.run({inputPath, outputPath});
+  const inputPath = `${outputPath}.partial`;
+  const error = await runWithTemporaryFile(inputPath, stream, () =>
+    imagePool.run({inputPath, outputPath}),
+  );
   if (error) {
     throw new ValidationError({file: error});
   }

@@ -1,3 +1,5 @@
+import {readdir} from 'node:fs/promises';
+import path from 'node:path';
 import {createUploadForm} from '@tallyday/dev/apiClient.js';
 import {
   expectError,
@@ -69,4 +71,22 @@ test('refuses a body without a file, and a file over 10 MB', async () => {
     413,
     'payload_too_large',
   );
+});
+
+test('a refused upload leaves no file behind', async () => {
+  const {staff} = await createTeam(backend);
+  const truncatedBody =
+    '--x\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\nabc';
+  const headers = {'content-type': 'multipart/form-data; boundary=x'};
+  expectFieldError(
+    await staff.send('POST', '/uploads', truncatedBody, {headers}),
+    'file',
+  );
+  expectFieldError(
+    await staff.send('POST', '/uploads', createUploadForm('text')),
+    'file',
+  );
+  expect(
+    await readdir(path.join(backend.config.uploadDirectory, staff.companyId)),
+  ).toEqual([]);
 });
