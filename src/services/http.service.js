@@ -26,6 +26,8 @@ const UNEXPECTED_RESPONSE = {
 };
 const SESSION_ENDED = {code: 'session_ended', message: 'Sign in to continue.'};
 
+const EMPTY_BODY_STATUS_CODES = [204, 304];
+
 function describeFailure({code, response}) {
   if (!response) {
     return code === 'ETIMEDOUT' ? TIMEOUT : NETWORK_FAILURE;
@@ -68,7 +70,7 @@ export function createHttpClient({apiUrl, tokenStorage, onSessionChange}) {
     // axios leaves text that is not JSON unparsed: a Wi-Fi sign-in page, say.
     if (
       typeof response.data === 'string' &&
-      response.status !== 204 &&
+      !EMPTY_BODY_STATUS_CODES.includes(response.status) &&
       !config.responseType
     ) {
       throw new HttpError(UNEXPECTED_RESPONSE);
