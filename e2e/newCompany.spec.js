@@ -47,6 +47,7 @@ test('an empty company reaches one approved request of each type through the scr
     });
     await hrPhone.pickOption('Currency', 'Malaysian Ringgit', 'myr');
     await hrPhone.pickOption('Time zone', 'Kuala Lumpur', 'kuala');
+    await hrPhone.auditScreen('register');
     await hrPhone.tapControl('Register');
     await hrPhone.expectText('Set up your company · 0 of 5');
     await hrPhone.auditScreen('home-checklist');

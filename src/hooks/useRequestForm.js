@@ -90,6 +90,8 @@ export function useRequestForm({type, getValues, parseValues}) {
       openList(entry.body, describeStoredRequest(entry.record));
     } else if (status === 'refused') {
       form.showFieldErrors(entry.error.fields ?? {});
+      // The "Not sent" banner already has this message.
+      form.clearErrors('root');
     }
   });
 

@@ -2,7 +2,7 @@ import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {persistReducer, persistStore} from 'redux-persist';
 import {api} from '../services/api';
 import {createHttpClient} from '../services/http.service';
-import {showErrorToast} from '../utils/toast';
+import {hideToast, showErrorToast} from '../utils/toast';
 import {authSlice, setEmployeeId} from './authSlice';
 import {networkSlice} from './networkSlice';
 import {createOutbox} from './outbox/createOutbox';
@@ -29,6 +29,7 @@ export function createStore({platform, apiUrl}) {
       outbox.setEmployeeId(employeeId);
       if (!employeeId) {
         store.dispatch(api.util.resetApiState());
+        hideToast();
       }
     },
   });

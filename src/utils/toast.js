@@ -28,3 +28,8 @@ export function showSuccessToast(message) {
 export function showErrorToast({message}) {
   showToast('error', message, ERROR_VISIBILITY_MS);
 }
+
+export function hideToast() {
+  latestToast = {expiresAt: 0};
+  Toast.hide();
+}
