@@ -104,7 +104,13 @@ export async function createTemporaryDatabase() {
   return {
     name,
     url: replaceDatabaseName(serverUrl, name),
-    drop: () =>
-      runMaintenanceStatement(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`),
+    // WITH (FORCE) fails for a role that may not terminate an autovacuum worker.
+    async drop() {
+      await runMaintenanceStatement(
+        serverUrl,
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${name}' AND usename = current_user`,
+      );
+      await runMaintenanceStatement(serverUrl, `DROP DATABASE ${name}`);
+    },
   };
 }

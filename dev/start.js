@@ -39,9 +39,11 @@ async function startBackend() {
   });
   const clock = createAdjustableClock();
   const server = await buildServer({config, clock});
-  if (
-    !(await server.database.queryRow({text: 'SELECT id FROM company LIMIT 1'}))
-  ) {
+  const demoAdministrator = await server.database.queryRow({
+    text: 'SELECT id FROM employee WHERE email = $1',
+    values: [DEMO_LOGINS.HR],
+  });
+  if (!demoAdministrator) {
     console.log('Creating the demo company…');
     await createDemoCompany({server, clock, mailbox});
     clock.reset();
