@@ -115,6 +115,9 @@ test("an entry waits through another person's sign-in", async ({
   await phone.tapButtons('Back', 'Account', 'Sign out');
   await phone.expectText('1 item not sent yet');
   await phone.tapControl('Sign out');
+  await phone.getControl('Sign in').hover();
+  // No retry here: the toast would also expire by itself.
+  expect(await phone.page.getByTestId('toast').count()).toBe(0);
   await phone.setOffline(false);
 
   await phone.signIn(supervisor);

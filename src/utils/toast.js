@@ -6,12 +6,14 @@ const SUCCESS_VISIBILITY_MS = 3000;
 
 let latestToast = {expiresAt: 0};
 
-/** Shows the latest toast for its remaining time, in the host that is now on top. */
+/** Makes the host that is now on top show the latest toast for its remaining time, or none. */
 export function restoreLatestToast() {
   const {type, message, expiresAt} = latestToast;
   const visibilityTime = expiresAt - performance.now();
   if (visibilityTime > 0) {
     Toast.show({type, text1: message, visibilityTime});
+  } else {
+    Toast.hide();
   }
 }
 
