@@ -1,15 +1,12 @@
 import {useState} from 'react';
-import {SEARCH_DEBOUNCE_MS} from '../config/constants';
 import {payEndpoints} from '../services/pay.service';
 import {useCachedList} from './useCachedQuery';
-import {useDebouncedValue} from './useDebouncedValue';
+import {useSearchText} from './useSearchText';
 
 /** Returns the `list` of the lines of `run`, if any, with its search and flag filters. */
 export function usePayLines(run) {
-  const [searchText, setSearchText] = useState('');
+  const {searchText, setSearchText, search} = useSearchText();
   const [selection, setSelection] = useState(null);
-  const search =
-    useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS) || undefined;
   // A flag applies only to the version of the draft in which it was selected.
   const draftKey = run?.status === 'draft' && `${run.id}:${run.version}`;
   const flag = selection?.draftKey === draftKey ? selection.flag : undefined;

@@ -1,16 +1,13 @@
-import {useState} from 'react';
-import {SEARCH_DEBOUNCE_MS} from '../config/constants';
 import {peopleEndpoints} from '../services/people.service';
 import {useCachedList} from './useCachedQuery';
-import {useDebouncedValue} from './useDebouncedValue';
+import {useSearchText} from './useSearchText';
 
 /** Lists the people that match `filters` and `search`, the debounced `searchText`. */
 export function usePeopleSearch(filters) {
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const {searchText, setSearchText, search} = useSearchText();
   const list = useCachedList(peopleEndpoints.listPeople, {
     ...filters,
-    search: search || undefined,
+    search,
   });
   return {list, search, searchText, setSearchText};
 }

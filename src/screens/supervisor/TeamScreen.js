@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {TeamCounts} from '../../components/attendance/TeamCounts';
 import {TeamRow} from '../../components/attendance/TeamRow';
 import {EmptyPlaceholder} from '../../components/EmptyPlaceholder';
@@ -6,9 +5,8 @@ import {PagedList} from '../../components/PagedList';
 import {ScreenLayout} from '../../components/ScreenLayout';
 import {SearchInput} from '../../components/SearchInput';
 import {TextAction} from '../../components/TextAction';
-import {SEARCH_DEBOUNCE_MS} from '../../config/constants';
 import {useCachedList, useCachedQuery} from '../../hooks/useCachedQuery';
-import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useSearchText} from '../../hooks/useSearchText';
 import {dashboardEndpoints} from '../../services/dashboard.service';
 import {STATUS_FILTERS} from '../../utils/statusCounts';
 
@@ -38,9 +36,7 @@ function describeEmptyList(search, statusLabel) {
 export function TeamScreen({navigation, route}) {
   const status = route.params?.status;
   const statusLabel = STATUS_FILTERS[status]?.label;
-  const [searchText, setSearchText] = useState('');
-  const search =
-    useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS) || undefined;
+  const {searchText, setSearchText, search} = useSearchText();
   const list = useCachedList(dashboardEndpoints.listTeam, {status, search});
   const countsQuery = useCachedQuery(dashboardEndpoints.getDashboard);
 
