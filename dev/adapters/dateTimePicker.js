@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTheme} from 'styled-components/native';
-import {ActionButton} from '../../src/components/ActionButton';
-import {BottomSheet} from '../../src/components/BottomSheet';
+import {ActionButton} from '../../src/components/ui/ActionButton';
+import {BottomSheet} from '../../src/components/ui/BottomSheet';
 
 function Picker({mode, title, value, minimum, maximum, onConfirm, onCancel}) {
   const {colors, radii, spacing} = useTheme();

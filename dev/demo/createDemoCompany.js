@@ -4,7 +4,7 @@ import {
   getIsoWeekday,
   getMonth,
   getMonthRange,
-} from '@tallyday/domain/dates';
+} from '@tallyday/domain/common/dates';
 import {getZone} from '../../server/src/lib/timeZones.js';
 import {addActivatedPerson, registerCompany} from '../apiClient.js';
 import {

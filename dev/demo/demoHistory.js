@@ -1,4 +1,4 @@
-import {addDays, getIsoWeekday, listDates} from '@tallyday/domain/dates';
+import {addDays, getIsoWeekday, listDates} from '@tallyday/domain/common/dates';
 import {millisecondsInMinute} from 'date-fns/constants';
 import {createRandom} from '../random.js';
 import {EXPENSES, ROUTES, SITES} from './demoData.js';

@@ -112,7 +112,7 @@ async function getSignedInApp(phone, person) {
 }
 
 /** Enters `entry` again only after a reported failure, or a crash that left no trace of it. */
-async function enterEntry(phone, person, entry, isOnline) {
+async function enqueueEntry(phone, person, entry, isOnline) {
   const app = await getSignedInApp(phone, person);
   app.outbox.setIsOnline(isOnline);
   const {status} = await Promise.race([
@@ -122,7 +122,7 @@ async function enterEntry(phone, person, entry, isOnline) {
   const isStored = () =>
     phone.getStoredEntries(person.id).some(({id}) => id === entry.id);
   if (status === 'failed' || (status === 'killed' && !isStored())) {
-    await enterEntry(phone, person, entry, isOnline);
+    await enqueueEntry(phone, person, entry, isOnline);
   }
 }
 
@@ -217,7 +217,12 @@ test(
       const generated = generateEntry(random, id, {categoryId, draft});
       // A form does not wait while the monitor says offline, so a backlog forms
       // and the next action overlaps a send.
-      await enterEntry(phone, model.person, generated.entry, index % 25 >= 10);
+      await enqueueEntry(
+        phone,
+        model.person,
+        generated.entry,
+        index % 25 >= 10,
+      );
       model.addEntry(generated, draft);
     }
 

@@ -15,7 +15,7 @@ import {
 import {
   payLineSchema,
   payRunSchema,
-} from '../../server/src/modules/payroll/payroll.schemas.js';
+} from '../../server/src/modules/pay/pay.schemas.js';
 import {personSchema} from '../../server/src/modules/people/people.schemas.js';
 import {requestSchema} from '../../server/src/modules/requests/requests.schemas.js';
 import {createRequestTypeSchemas} from './requestTypeSchemas.js';

@@ -1,16 +1,19 @@
 import {
   createClaimDraftSchema,
   createClaimSchema,
-} from '@tallyday/domain/claims';
-import {leaveDraftSchema, leaveFieldsSchema} from '@tallyday/domain/leave';
+} from '@tallyday/domain/claims/claim';
+import {
+  leaveDraftSchema,
+  leaveFieldsSchema,
+} from '@tallyday/domain/leave/leave';
 import {
   mileageDraftSchema,
   mileageFieldsSchema,
-} from '@tallyday/domain/mileage';
+} from '@tallyday/domain/mileage/trip';
 import {
   createOvertimeSchema,
   overtimeDraftSchema,
-} from '@tallyday/domain/overtime';
+} from '@tallyday/domain/overtime/overtime';
 
 /** Returns the object schema at the input end of a chain of transforms. */
 function getInputObject(schema) {

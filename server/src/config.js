@@ -1,4 +1,4 @@
-import {parseFields} from '@tallyday/domain/validation';
+import {parseFields} from '@tallyday/domain/common/validation';
 import {z} from 'zod';
 
 export class ConfigError extends Error {}

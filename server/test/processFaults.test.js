@@ -142,7 +142,7 @@ test('cut database connections give 503, then the API and mail recover', async (
 
   await holdInvitation(deployment, hr, 'during@example.com');
   const writes = createWrites();
-  const responses = await sendWrites(hr, writes, database.cutConnections);
+  const responses = await sendWrites(hr, writes, database.terminateConnections);
   expect(responses.filter(({status}) => ![201, 503].includes(status))).toEqual(
     [],
   );

@@ -8,8 +8,8 @@ import {parseISO} from 'date-fns/parseISO';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {Platform} from 'react-native';
 import {useTheme} from 'styled-components/native';
-import {ActionButton} from '../components/ActionButton';
-import {BottomSheet} from '../components/BottomSheet';
+import {ActionButton} from '../components/ui/ActionButton';
+import {BottomSheet} from '../components/ui/BottomSheet';
 
 // A time is parsed on a fixed date, because today may have a daylight-saving gap.
 const parseValue = (mode, value) =>

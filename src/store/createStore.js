@@ -2,7 +2,7 @@ import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {persistReducer, persistStore} from 'redux-persist';
 import {api} from '../services/api';
 import {createHttpClient} from '../services/http.service';
-import {hideToast, showErrorToast} from '../utils/toast';
+import {hideToast, showErrorToast} from '../utils/ui/toast';
 import {authSlice, setEmployeeId} from './authSlice';
 import {networkSlice} from './networkSlice';
 import {createOutbox} from './outbox/createOutbox';

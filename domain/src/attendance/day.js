@@ -1,44 +1,56 @@
-// A `timesheet` is one person's data for a range of dates: their `calendar`,
+// A `timesheet` is one person's data for a range of dates: their `attendanceCalendar`,
 // derived `punches` in time order, `holidays` as `{date, name}` and approved
 // `leaveDays` as `{date, part, leaveTypeName, endDate}`.
-import {addDays} from '../dates.js';
-import {getCutOff} from './calendar.js';
+import {addDays} from '../common/dates.js';
+import {getCutOff} from './attendanceCalendar.js';
 import {getCurrentWorkDate, summarizePunches} from './punches.js';
 import {
-  buildFacts,
+  buildStatusInput,
   classifyArrival,
   countMinutesAfterGrace,
   getStatus,
   isDue,
 } from './status.js';
 
-export function buildDay({calendar, punches, holidays, leaveDays}, date, now) {
+export function buildDay(
+  {attendanceCalendar, punches, holidays, leaveDays},
+  date,
+  now,
+) {
   const records = punches.filter(punch => punch.workDate === date);
   const holiday = holidays.find(candidate => candidate.date === date);
   const leaveDay = leaveDays.find(candidate => candidate.date === date);
   const {firstIn, lastOut, openSince, workedMinutes, nextPunchKind} =
     summarizePunches(records);
-  const facts = buildFacts(calendar, date, {
+  const statusInput = buildStatusInput(attendanceCalendar, date, {
     isHoliday: holiday !== undefined,
-    arrival: classifyArrival(calendar, date, firstIn),
+    arrival: classifyArrival(attendanceCalendar, date, firstIn),
     leavePart: leaveDay?.part,
   });
-  const status = getStatus(facts, now);
+  const status = getStatus(statusInput, now);
   const effectiveLeave =
-    facts.isHoliday || facts.scheduledEnd === null ? undefined : leaveDay;
+    statusInput.isHoliday || statusInput.scheduledEnd === null
+      ? undefined
+      : leaveDay;
   return {
     date,
     status,
-    firstIn: calendar.zone.formatInstant(firstIn),
-    lastOut: calendar.zone.formatInstant(lastOut),
+    firstIn: attendanceCalendar.zone.formatInstant(firstIn),
+    lastOut: attendanceCalendar.zone.formatInstant(lastOut),
     workedMinutes,
     lateMinutes:
       status === 'late'
-        ? countMinutesAfterGrace(calendar, date, firstIn, facts.leavePart)
+        ? countMinutesAfterGrace(
+            attendanceCalendar,
+            date,
+            firstIn,
+            statusInput.leavePart,
+          )
         : 0,
     isMissingClockOut:
-      openSince !== null && now >= getCutOff(calendar, addDays(date, 1)),
-    isDue: isDue(facts),
+      openSince !== null &&
+      now >= getCutOff(attendanceCalendar, addDays(date, 1)),
+    isDue: isDue(statusInput),
     nextPunchKind,
     holidayName: holiday?.name ?? null,
     leaveTypeName: effectiveLeave?.leaveTypeName ?? null,
@@ -55,6 +67,10 @@ export function getTodayRange(today) {
 
 /** `timesheet` must cover the dates of `getTodayRange`. */
 export function buildToday(timesheet, now) {
-  const {calendar, punches} = timesheet;
-  return buildDay(timesheet, getCurrentWorkDate(calendar, punches, now), now);
+  const {attendanceCalendar, punches} = timesheet;
+  return buildDay(
+    timesheet,
+    getCurrentWorkDate(attendanceCalendar, punches, now),
+    now,
+  );
 }

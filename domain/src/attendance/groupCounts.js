@@ -1,13 +1,13 @@
-// Status counts over groups of people with equal facts. The cost depends on the
+// Status counts over groups of people with equal status inputs. The cost depends on the
 // number of groups, not on the `employeeCount` of each.
-import {addDays} from '../dates.js';
+import {addDays} from '../common/dates.js';
 import {getWorkDate} from './punches.js';
-import {buildFacts, getStatus, isDue} from './status.js';
+import {buildStatusInput, getStatus, isDue} from './status.js';
 import {addStatusCount, createStatusCounts} from './totals.js';
 
 /**
  * Counts the people of `groups` by their status on their own work date at `now`.
- * A group is `{calendar, employeeCount, arrivals, leaveParts, openSince}`. Both
+ * A group is `{attendanceCalendar, employeeCount, arrivals, leaveParts, openSince}`. Both
  * arrays hold the previous, current and next calendar date, and `openSince` is
  * the open "in" of the previous date, or null.
  */
@@ -15,22 +15,22 @@ export function countTodayStatuses({groups, holidayDates}, today, now) {
   const dates = [addDays(today, -1), today, addDays(today, 1)];
   const counts = {headcount: 0, notClockedInCount: 0, ...createStatusCounts()};
   for (const group of groups) {
-    const {calendar, employeeCount, openSince} = group;
+    const {attendanceCalendar, employeeCount, openSince} = group;
     const openPunch =
       openSince === null
         ? null
         : {workDate: dates[0], kind: 'in', timestamp: openSince};
-    const date = getWorkDate(calendar, now, openPunch);
+    const date = getWorkDate(attendanceCalendar, now, openPunch);
     const dateIndex = dates.indexOf(date);
-    const facts = buildFacts(calendar, date, {
+    const statusInput = buildStatusInput(attendanceCalendar, date, {
       isHoliday: holidayDates.includes(date),
       arrival: group.arrivals[dateIndex],
       leavePart: group.leaveParts[dateIndex],
     });
-    const status = getStatus(facts, now);
+    const status = getStatus(statusInput, now);
     addStatusCount(counts, status, employeeCount);
     counts.headcount += employeeCount;
-    if (status === null && isDue(facts)) {
+    if (status === null && isDue(statusInput)) {
       counts.notClockedInCount += employeeCount;
     }
   }
@@ -41,7 +41,7 @@ export function countTodayStatuses({groups, holidayDates}, today, now) {
  * Returns the four status counts of `dates`, in total and as `dailyCounts`.
  * Everyone is first counted as having no punch and no leave; the days with a
  * punch, then those with leave, are moved to their status.
- *   cohorts      `{calendar, employeeCount, leaveGroups}`
+ *   cohorts      `{attendanceCalendar, employeeCount, leaveGroups}`
  *   punchGroups  `{date, scheduledEnd, arrival, employeeCount}`
  *   leaveGroups  `[date, leavePart, arrival, employeeCount]`
  */
@@ -54,33 +54,40 @@ export function countDailyStatuses(
   const countsByDate = new Map(
     dates.map(date => [date, {date, ...createStatusCounts()}]),
   );
-  function addGroup(date, facts, employeeCount) {
-    const status = getStatus(facts, now);
+  function addGroup(date, statusInput, employeeCount) {
+    const status = getStatus(statusInput, now);
     addStatusCount(countsByDate.get(date), status, employeeCount);
     addStatusCount(totals, status, employeeCount);
   }
-  function moveGroup(date, facts, changedFacts, employeeCount) {
-    addGroup(date, facts, -employeeCount);
-    addGroup(date, {...facts, ...changedFacts}, employeeCount);
+  function moveGroup(date, statusInput, changedFields, employeeCount) {
+    addGroup(date, statusInput, -employeeCount);
+    addGroup(date, {...statusInput, ...changedFields}, employeeCount);
   }
 
-  for (const {calendar, employeeCount, leaveGroups} of cohorts) {
-    const factsByDate = new Map();
+  for (const {attendanceCalendar, employeeCount, leaveGroups} of cohorts) {
+    const statusInputsByDate = new Map();
     for (const date of dates) {
       const isHoliday = holidayDates.includes(date);
-      const facts = buildFacts(calendar, date, {isHoliday});
-      factsByDate.set(date, facts);
-      addGroup(date, facts, employeeCount);
+      const statusInput = buildStatusInput(attendanceCalendar, date, {
+        isHoliday,
+      });
+      statusInputsByDate.set(date, statusInput);
+      addGroup(date, statusInput, employeeCount);
     }
     for (const [date, leavePart, arrival, leaveCount] of leaveGroups) {
-      const facts = {...factsByDate.get(date), arrival};
-      moveGroup(date, facts, {leavePart}, leaveCount);
+      const statusInput = {...statusInputsByDate.get(date), arrival};
+      moveGroup(date, statusInput, {leavePart}, leaveCount);
     }
   }
   for (const {date, scheduledEnd, arrival, employeeCount} of punchGroups) {
     const isHoliday = holidayDates.includes(date);
-    const facts = {arrival: null, scheduledEnd, leavePart: null, isHoliday};
-    moveGroup(date, facts, {arrival}, employeeCount);
+    const statusInput = {
+      arrival: null,
+      scheduledEnd,
+      leavePart: null,
+      isHoliday,
+    };
+    moveGroup(date, statusInput, {arrival}, employeeCount);
   }
   return {...totals, dailyCounts: [...countsByDate.values()]};
 }

@@ -1,8 +1,8 @@
 import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 import {z} from 'zod';
-import {findNearestSite} from '../geo.js';
-import {latitudeSchema, longitudeSchema} from '../settings.js';
-import {uploadUrlSchema} from '../uploads.js';
+import {findNearestSite} from '../common/geo.js';
+import {latitudeSchema, longitudeSchema} from '../settings/settings.js';
+import {uploadUrlSchema} from '../uploads/upload.js';
 import {
   createIdSchema,
   createOptionalTextSchema,
@@ -10,7 +10,7 @@ import {
   idempotencyKeySchema,
   instantSchema,
   MAX_NOTE_LENGTH,
-} from '../validation.js';
+} from '../common/validation.js';
 
 const MAX_PUNCH_AGE_MS = millisecondsInDay;
 const CLOCK_TOLERANCE_MS = 5 * millisecondsInMinute;

@@ -1,9 +1,9 @@
 // A punch is `{timestamp, isVoided}`; derivation adds `workDate` and `kind`.
 // Both depend only on the calendar and on the previous punch that is not voided.
 import {millisecondsInHour, millisecondsInMinute} from 'date-fns/constants';
-import {addDays} from '../dates.js';
-import {isOvernight} from '../schedule.js';
-import {getCutOff, getSchedule} from './calendar.js';
+import {addDays} from '../common/dates.js';
+import {isOvernight} from '../schedules/schedule.js';
+import {getCutOff, getSchedule} from './attendanceCalendar.js';
 
 /** The longest time for which an "in" extends its work date past midnight. */
 export const MAX_OPEN_INTERVAL_MS = 16 * millisecondsInHour;
@@ -17,27 +17,34 @@ export function excludeVoided(punches) {
 }
 
 /** Returns the work date of a punch at `timestamp`; `previousPunch` is optional. */
-export function getWorkDate(calendar, timestamp, previousPunch) {
-  const date = calendar.zone.getDate(timestamp);
-  if (timestamp >= getCutOff(calendar, date)) {
+export function getWorkDate(attendanceCalendar, timestamp, previousPunch) {
+  const date = attendanceCalendar.zone.getDate(timestamp);
+  if (timestamp >= getCutOff(attendanceCalendar, date)) {
     const nextDate = addDays(date, 1);
-    return timestamp >= getCutOff(calendar, nextDate) ? nextDate : date;
+    return timestamp >= getCutOff(attendanceCalendar, nextDate)
+      ? nextDate
+      : date;
   }
   const previousDate = addDays(date, -1);
   const isPreviousDateOpen =
     previousPunch?.workDate === previousDate &&
     previousPunch.kind === 'in' &&
     timestamp - previousPunch.timestamp <= MAX_OPEN_INTERVAL_MS;
-  return isPreviousDateOpen || isOvernight(getSchedule(calendar, previousDate))
+  return isPreviousDateOpen ||
+    isOvernight(getSchedule(attendanceCalendar, previousDate))
     ? previousDate
     : date;
 }
 
 /** Returns a person's "today" from their derived `punches`, in time order. */
-export function getCurrentWorkDate(calendar, punches, now) {
-  const date = calendar.zone.getDate(now);
+export function getCurrentWorkDate(attendanceCalendar, punches, now) {
+  const date = attendanceCalendar.zone.getDate(now);
   const earlierPunches = punches.filter(punch => punch.workDate < date);
-  return getWorkDate(calendar, +now, excludeVoided(earlierPunches).at(-1));
+  return getWorkDate(
+    attendanceCalendar,
+    +now,
+    excludeVoided(earlierPunches).at(-1),
+  );
 }
 
 /**
@@ -46,7 +53,7 @@ export function getCurrentWorkDate(calendar, punches, now) {
  * that it would have if restored, and affects no other punch.
  * `precedingPunch` is the derived punch before all of `punches`, if any.
  */
-export function derivePunches(calendar, punches, precedingPunch) {
+export function derivePunches(attendanceCalendar, punches, precedingPunch) {
   let previousPunch = precedingPunch;
   return [...punches]
     .sort(
@@ -54,7 +61,11 @@ export function derivePunches(calendar, punches, precedingPunch) {
         left.timestamp - right.timestamp || left.isVoided - right.isVoided,
     )
     .map(punch => {
-      const workDate = getWorkDate(calendar, punch.timestamp, previousPunch);
+      const workDate = getWorkDate(
+        attendanceCalendar,
+        punch.timestamp,
+        previousPunch,
+      );
       const isOpen =
         previousPunch?.workDate === workDate && previousPunch.kind === 'in';
       const derivedPunch = Object.assign({}, punch, {

@@ -22,7 +22,7 @@ export function deriveTodayState(
   zone,
   now,
 ) {
-  const calendar = {
+  const attendanceCalendar = {
     zone,
     companySchedules: scheduleHistory,
     scheduleOverrides: [{}],
@@ -44,11 +44,11 @@ export function deriveTodayState(
       isVoided: false,
       isQueued: true,
     }));
-  const allPunches = derivePunches(calendar, [
+  const allPunches = derivePunches(attendanceCalendar, [
     ...excludeVoided(storedPunches),
     ...queuedPunches,
   ]);
-  const date = getCurrentWorkDate(calendar, allPunches, now);
+  const date = getCurrentWorkDate(attendanceCalendar, allPunches, now);
   const punches = allPunches.filter(punch => punch.workDate === date);
   const {openSince, workedMinutes, nextPunchKind} = summarizePunches(punches);
   const openMinutes = getEpochMinute(now) - getEpochMinute(openSince ?? now);

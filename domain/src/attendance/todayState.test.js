@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {createZone} from '../zone.js';
+import {createZone} from '../common/zone.js';
 import {deriveTodayState} from './todayState.js';
 
 const DAY_SCHEDULE = {workStart: '09:00', workEnd: '17:00'};

@@ -1,8 +1,8 @@
 import Big from 'big.js';
-import {getMonth} from '../dates.js';
-import {sumDecimals} from '../decimal.js';
-import {isEmployedOn} from '../employment.js';
-import {formatRoute} from '../mileage.js';
+import {getMonth} from '../common/dates.js';
+import {sumDecimals} from '../common/decimal.js';
+import {isEmployedOn} from '../people/employment.js';
+import {formatRoute} from '../mileage/trip.js';
 
 const DETAIL_BUILDERS = {
   claim: ({catalogName, amount}) => ({description: catalogName, amount}),

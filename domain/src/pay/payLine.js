@@ -1,9 +1,12 @@
 import Big from 'big.js';
 import {minutesInHour} from 'date-fns/constants';
-import {sumDecimals} from '../decimal.js';
-import {isEmployedOn} from '../employment.js';
-import {MONEY_LIMIT, RATE_DIGITS, roundMoney} from '../money.js';
-import {applyScheduleOverride, getScheduledMinutes} from '../schedule.js';
+import {sumDecimals} from '../common/decimal.js';
+import {isEmployedOn} from '../people/employment.js';
+import {MONEY_LIMIT, RATE_DIGITS, roundMoney} from '../common/money.js';
+import {
+  applyScheduleOverride,
+  getScheduledMinutes,
+} from '../schedules/schedule.js';
 import {buildPayItems, filterItemsByType, sumItemField} from './payItems.js';
 import {calculateProration} from './proration.js';
 

@@ -1,11 +1,11 @@
-import {getMonth} from '../dates.js';
+import {getMonth} from '../common/dates.js';
 import {
   formatCount,
   formatDecimal,
   formatMoney,
   formatMonthName,
-} from '../format.js';
-import {formatKm} from '../mileage.js';
+} from '../common/format.js';
+import {formatKm} from '../mileage/trip.js';
 import {filterItemsByType, sumItemField} from './payItems.js';
 
 function describeCarryOver(items) {

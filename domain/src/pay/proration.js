@@ -1,6 +1,6 @@
-import {getMonthRange, listDates} from '../dates.js';
-import {isEmployedOn} from '../employment.js';
-import {isWorkDay, resolveSchedule} from '../schedule.js';
+import {getMonthRange, listDates} from '../common/dates.js';
+import {isEmployedOn} from '../people/employment.js';
+import {isWorkDay, resolveSchedule} from '../schedules/schedule.js';
 
 /** Returns `{month, dates}`, which every line of a run shares. */
 export function createPayPeriod(month) {

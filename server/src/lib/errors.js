@@ -1,4 +1,4 @@
-import {parseFields} from '@tallyday/domain/validation';
+import {parseFields} from '@tallyday/domain/common/validation';
 
 /** An error with a status and body that the HTTP contract defines. */
 export class ApiError extends Error {

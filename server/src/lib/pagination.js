@@ -1,4 +1,4 @@
-import {idSchema, instantSchema} from '@tallyday/domain/validation';
+import {idSchema, instantSchema} from '@tallyday/domain/common/validation';
 import {z} from 'zod';
 
 const DEFAULT_PAGE_SIZE = 50;

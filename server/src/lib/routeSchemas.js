@@ -2,7 +2,7 @@ import {
   createOptionalTextSchema,
   idSchema,
   MAX_NAME_LENGTH,
-} from '@tallyday/domain/validation';
+} from '@tallyday/domain/common/validation';
 import {z} from 'zod';
 
 /**

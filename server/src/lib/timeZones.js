@@ -1,6 +1,6 @@
 import {tzOffset} from '@date-fns/tz/tzOffset';
-import {memoize} from '@tallyday/domain/memoize';
-import {createZone} from '@tallyday/domain/zone';
+import {memoize} from '@tallyday/domain/common/memoize';
+import {createZone} from '@tallyday/domain/common/zone';
 import {millisecondsInDay} from 'date-fns/constants';
 
 // An Intl lookup takes microseconds and a month view needs hundreds, so the

@@ -1,4 +1,4 @@
-import {parseFields} from '@tallyday/domain/validation';
+import {parseFields} from '@tallyday/domain/common/validation';
 import createSerializer from 'fast-json-stringify';
 import fastifyPlugin from 'fastify-plugin';
 import {z} from 'zod';

@@ -1,4 +1,4 @@
-import {addMonths} from '@tallyday/domain/dates';
+import {addMonths} from '@tallyday/domain/common/dates';
 import {createEmail} from '../../../dev/testing/company.js';
 import {
   allowAnyHr,

@@ -31,7 +31,7 @@ async function connectDatabaseControl({databaseName, variables}) {
     close: () => client.end(),
     restoreConnections: () => allowConnections(true),
 
-    async cutConnections() {
+    async terminateConnections() {
       await allowConnections(false);
       await queryRows(`
         SELECT pg_terminate_backend(pid) FROM pg_stat_activity

@@ -1,6 +1,6 @@
 // Each case is a valid call about the records of the fixture's `owner`, with the
 // status that each role gets. A route without a case fails the access matrix.
-import {getUploadId} from '@tallyday/domain/uploads';
+import {getUploadId} from '@tallyday/domain/uploads/upload';
 import {createUploadForm} from '../../../dev/apiClient.js';
 import {
   createEmail,

@@ -1,4 +1,4 @@
-import {addDays} from '@tallyday/domain/dates';
+import {addDays} from '@tallyday/domain/common/dates';
 import fastifyPlugin from 'fastify-plugin';
 import {beforeAll} from 'vitest';
 import {createCompany, createTeam} from '../../../dev/testing/company.js';

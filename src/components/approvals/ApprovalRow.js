@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
-import {formatCount} from '@tallyday/domain/format';
+import {formatCount} from '@tallyday/domain/common/format';
 import {useRef} from 'react';
 import {Swipeable} from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
-import {useAction} from '../../hooks/useAction';
-import {AppText} from '../AppText';
-import {FeatherIcon} from '../FeatherIcon';
+import {useAction} from '../../hooks/common/useAction';
+import {AppText} from '../ui/AppText';
+import {FeatherIcon} from '../ui/FeatherIcon';
 import {RequestRow} from '../requests/RequestRow';
-import {Spinner} from '../Spinner';
+import {Spinner} from '../ui/Spinner';
 
 // A decision is final, so the swipe must uncover the whole panel.
 const PANEL_WIDTH = 96;

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useAction} from '../../hooks/useAction';
-import {useRequestActions} from '../../hooks/useRequestActions';
-import {ActionButton} from '../ActionButton';
-import {Stack} from '../Stack';
+import {useAction} from '../../hooks/common/useAction';
+import {useRequestActions} from '../../hooks/requests/useRequestActions';
+import {ActionButton} from '../ui/ActionButton';
+import {Stack} from '../ui/Stack';
 import {RejectSheet} from './RejectSheet';
 
 export function DecisionButtons({request}) {

@@ -1,12 +1,12 @@
-import {decisionSchema} from '@tallyday/domain/requests';
-import {getFirstName} from '@tallyday/domain/format';
+import {decisionSchema} from '@tallyday/domain/requests/lifecycle';
+import {getFirstName} from '@tallyday/domain/common/format';
 import {useWatch} from 'react-hook-form';
-import {useRequestActions} from '../../hooks/useRequestActions';
-import {useValidatedForm} from '../../hooks/useValidatedForm';
-import {parseFormValues} from '../../utils/formValues';
+import {useRequestActions} from '../../hooks/requests/useRequestActions';
+import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
+import {parseFormValues} from '../../utils/forms/formValues';
 import {FormInput} from '../forms/FormInput';
 import {FormSheet} from '../forms/FormSheet';
-import {ListSection} from '../ListSection';
+import {ListSection} from '../ui/ListSection';
 import {RequestRow} from '../requests/RequestRow';
 
 export function RejectSheet({request, onRejected, onClose}) {

@@ -1,7 +1,7 @@
-import {formatFullDate} from '@tallyday/domain/format';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
-import {AppText} from '../AppText';
-import {Stack} from '../Stack';
+import {formatFullDate} from '@tallyday/domain/common/format';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {AppText} from '../ui/AppText';
+import {Stack} from '../ui/Stack';
 
 export function CurrentTime() {
   const {now, zone, today} = useCompanyClock();

@@ -1,13 +1,16 @@
-import {formatDateNear, formatDuration} from '@tallyday/domain/format';
+import {formatDateNear, formatDuration} from '@tallyday/domain/common/format';
 import {useState} from 'react';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
-import {describeDayStatus, describeTimeOff} from '../../utils/attendanceLabels';
-import {joinDetails} from '../../utils/text';
-import {ActionButton} from '../ActionButton';
-import {Banner} from '../Banner';
-import {FactRow} from '../FactRow';
-import {ListRow} from '../ListRow';
-import {ListSection} from '../ListSection';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {
+  describeDayStatus,
+  describeTimeOff,
+} from '../../utils/attendance/attendanceLabels';
+import {joinDetails} from '../../utils/common/text';
+import {ActionButton} from '../ui/ActionButton';
+import {Banner} from '../ui/Banner';
+import {FactRow} from '../ui/FactRow';
+import {ListRow} from '../ui/ListRow';
+import {ListSection} from '../ui/ListSection';
 import {AddPunchSheet} from './AddPunchSheet';
 import {PunchRow} from './PunchRow';
 import {VoidPunchSheet} from './VoidPunchSheet';

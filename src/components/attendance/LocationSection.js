@@ -1,9 +1,9 @@
-import {findNearestSite} from '@tallyday/domain/geo';
-import {useProfile} from '../../hooks/useProfile';
-import {formatSiteDistance} from '../../utils/attendanceLabels';
-import {ListRow} from '../ListRow';
-import {ListSection} from '../ListSection';
-import {Spinner} from '../Spinner';
+import {findNearestSite} from '@tallyday/domain/common/geo';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {formatSiteDistance} from '../../utils/attendance/attendanceLabels';
+import {ListRow} from '../ui/ListRow';
+import {ListSection} from '../ui/ListSection';
+import {Spinner} from '../ui/Spinner';
 
 const ROWS_WITHOUT_LOCATION = {
   locating: {

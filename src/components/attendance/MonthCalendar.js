@@ -1,18 +1,18 @@
-import {getIsoWeekday} from '@tallyday/domain/dates';
-import {formatDate, formatFullDate} from '@tallyday/domain/format';
+import {getIsoWeekday} from '@tallyday/domain/common/dates';
+import {formatDate, formatFullDate} from '@tallyday/domain/common/format';
 import {daysInWeek} from 'date-fns/constants';
 import styled from 'styled-components/native';
 import {
   DAY_STATUSES,
   describeDayStatus,
   WAITING_BADGE,
-} from '../../utils/attendanceLabels';
-import {WEEKDAY_NAMES} from '../../utils/schedule';
-import {AppText} from '../AppText';
-import {FeatherIcon} from '../FeatherIcon';
-import {ListSection} from '../ListSection';
-import {PressTarget} from '../PressTarget';
-import {Stack} from '../Stack';
+} from '../../utils/attendance/attendanceLabels';
+import {WEEKDAY_NAMES} from '../../utils/schedules/scheduleLabels';
+import {AppText} from '../ui/AppText';
+import {FeatherIcon} from '../ui/FeatherIcon';
+import {ListSection} from '../ui/ListSection';
+import {PressTarget} from '../ui/PressTarget';
+import {Stack} from '../ui/Stack';
 import {StatusLegend} from './StatusLegend';
 
 // The border is the gap between cells, so the gap is part of the touch target.

@@ -1,9 +1,9 @@
 import {calculateMonthTotals} from '@tallyday/domain/attendance/totals';
-import {formatDecimal} from '@tallyday/domain/format';
+import {formatDecimal} from '@tallyday/domain/common/format';
 import {minutesInHour} from 'date-fns/constants';
-import {listCountMetrics} from '../../utils/statusCounts';
-import {ListSection} from '../ListSection';
-import {MetricPanel} from '../MetricPanel';
+import {listCountMetrics} from '../../utils/attendance/statusCounts';
+import {ListSection} from '../ui/ListSection';
+import {MetricPanel} from '../ui/MetricPanel';
 
 export function MonthTotals({days}) {
   const totals = calculateMonthTotals(days);

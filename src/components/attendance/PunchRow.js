@@ -3,15 +3,18 @@ import {
   formatInstantTime,
   getFirstName,
   getInstantDate,
-} from '@tallyday/domain/format';
+} from '@tallyday/domain/common/format';
 import styled from 'styled-components/native';
-import {describePunchKind, listFlagBadges} from '../../utils/attendanceLabels';
-import {isCounted} from '../../utils/outboxPunches';
-import {joinDetails} from '../../utils/text';
-import {AppText} from '../AppText';
-import {IconAction} from '../IconAction';
-import {ListRow} from '../ListRow';
-import {PhotoThumbnails} from '../photos/PhotoThumbnails';
+import {
+  describePunchKind,
+  listFlagBadges,
+} from '../../utils/attendance/attendanceLabels';
+import {isCounted} from '../../utils/attendance/outboxPunches';
+import {joinDetails} from '../../utils/common/text';
+import {AppText} from '../ui/AppText';
+import {IconAction} from '../ui/IconAction';
+import {ListRow} from '../ui/ListRow';
+import {PhotoThumbnails} from '../uploads/PhotoThumbnails';
 
 // The left padding aligns it with the title of the row above.
 const Details = styled.View`

@@ -1,20 +1,23 @@
 import {useNavigation} from '@react-navigation/native';
 import {excludeVoided} from '@tallyday/domain/attendance/punches';
-import {addDays, getMonth} from '@tallyday/domain/dates';
-import {formatDuration, formatInstantTime} from '@tallyday/domain/format';
-import {useCachedQuery} from '../../hooks/useCachedQuery';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
+import {addDays, getMonth} from '@tallyday/domain/common/dates';
+import {
+  formatDuration,
+  formatInstantTime,
+} from '@tallyday/domain/common/format';
+import {useCachedQuery} from '../../hooks/common/useCachedQuery';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {attendanceEndpoints} from '../../services/attendance.service';
 import {
   describeDayStatus,
   describeTimeOff,
   listFlagBadges,
-} from '../../utils/attendanceLabels';
-import {formatRelativeDate} from '../../utils/relativeDate';
-import {joinDetails} from '../../utils/text';
-import {ListRow} from '../ListRow';
-import {ListSection} from '../ListSection';
-import {QueryBoundary} from '../QueryBoundary';
+} from '../../utils/attendance/attendanceLabels';
+import {formatRelativeDate} from '../../utils/common/relativeDate';
+import {joinDetails} from '../../utils/common/text';
+import {ListRow} from '../ui/ListRow';
+import {ListSection} from '../ui/ListSection';
+import {QueryBoundary} from '../ui/QueryBoundary';
 
 const RECENT_DAY_COUNT = 7;
 

@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import {StatusLabel} from '../StatusLabel';
+import {StatusLabel} from '../ui/StatusLabel';
 
 const Container = styled.View`
   flex-flow: row wrap;

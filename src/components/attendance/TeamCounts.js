@@ -1,8 +1,8 @@
-import {useCompanyClock} from '../../hooks/useCompanyClock';
-import {formatRelativeDate} from '../../utils/relativeDate';
-import {listCountMetrics} from '../../utils/statusCounts';
-import {ListSection} from '../ListSection';
-import {MetricPanel} from '../MetricPanel';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {formatRelativeDate} from '../../utils/common/relativeDate';
+import {listCountMetrics} from '../../utils/attendance/statusCounts';
+import {ListSection} from '../ui/ListSection';
+import {MetricPanel} from '../ui/MetricPanel';
 
 /** Today's counts. "Absent" takes the place of "Not in yet" once everyone's hours have ended. */
 export function TeamCounts({summary, onSelectStatus}) {

@@ -1,17 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {excludeVoided} from '@tallyday/domain/attendance/punches';
-import {formatDate, formatInstantTime} from '@tallyday/domain/format';
+import {formatDate, formatInstantTime} from '@tallyday/domain/common/format';
 import {memo} from 'react';
-import {useIsNarrow} from '../../hooks/useIsNarrow';
+import {useIsNarrow} from '../../hooks/ui/useIsNarrow';
 import {
   describeDayStatus,
   describePunch,
   describeTimeOff,
   listFlagBadges,
-} from '../../utils/attendanceLabels';
-import {STATUS_FILTERS} from '../../utils/statusCounts';
-import {InitialsAvatar} from '../InitialsAvatar';
-import {ListRow} from '../ListRow';
+} from '../../utils/attendance/attendanceLabels';
+import {STATUS_FILTERS} from '../../utils/attendance/statusCounts';
+import {InitialsAvatar} from '../ui/InitialsAvatar';
+import {ListRow} from '../ui/ListRow';
 
 function describeMemberDay({today, workStart, isDueToday, leaveEndDate}) {
   const lastPunch = excludeVoided(today.records).at(-1);

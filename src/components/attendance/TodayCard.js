@@ -1,26 +1,26 @@
 import {useNavigation} from '@react-navigation/native';
-import {formatDuration} from '@tallyday/domain/format';
-import {isWorkDay} from '@tallyday/domain/schedule';
+import {formatDuration} from '@tallyday/domain/common/format';
+import {isWorkDay} from '@tallyday/domain/schedules/schedule';
 import styled from 'styled-components/native';
-import {useTodayState} from '../../hooks/useTodayState';
+import {useTodayState} from '../../hooks/attendance/useTodayState';
 import {
   describeDayStatus,
   describePunch,
   describePunchKind,
   describeTimeOff,
   WAITING_BADGE,
-} from '../../utils/attendanceLabels';
-import {isCounted} from '../../utils/outboxPunches';
-import {ActionButton} from '../ActionButton';
-import {AppText} from '../AppText';
-import {Banner} from '../Banner';
-import {Card} from '../Card';
-import {FeatherIcon} from '../FeatherIcon';
-import {PressTarget} from '../PressTarget';
-import {QueryBoundary} from '../QueryBoundary';
-import {Spinner} from '../Spinner';
-import {Stack} from '../Stack';
-import {StatusLabel} from '../StatusLabel';
+} from '../../utils/attendance/attendanceLabels';
+import {isCounted} from '../../utils/attendance/outboxPunches';
+import {ActionButton} from '../ui/ActionButton';
+import {AppText} from '../ui/AppText';
+import {Banner} from '../ui/Banner';
+import {Card} from '../ui/Card';
+import {FeatherIcon} from '../ui/FeatherIcon';
+import {PressTarget} from '../ui/PressTarget';
+import {QueryBoundary} from '../ui/QueryBoundary';
+import {Spinner} from '../ui/Spinner';
+import {Stack} from '../ui/Stack';
+import {StatusLabel} from '../ui/StatusLabel';
 
 const Summary = styled(PressTarget)`
   padding: ${({theme}) => theme.spacing.lg}px;

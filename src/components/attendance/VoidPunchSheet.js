@@ -1,10 +1,10 @@
 import {voidSchema} from '@tallyday/domain/attendance/punchInput';
-import {formatInstantTime} from '@tallyday/domain/format';
-import {parseFields} from '@tallyday/domain/validation';
-import {useValidatedForm} from '../../hooks/useValidatedForm';
+import {formatInstantTime} from '@tallyday/domain/common/format';
+import {parseFields} from '@tallyday/domain/common/validation';
+import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
 import {attendanceEndpoints} from '../../services/attendance.service';
-import {showSuccessToast} from '../../utils/toast';
-import {AppText} from '../AppText';
+import {showSuccessToast} from '../../utils/ui/toast';
+import {AppText} from '../ui/AppText';
 import {CorrectionSheet} from './CorrectionSheet';
 
 export function VoidPunchSheet({punch, onClose}) {

@@ -1,9 +1,9 @@
 import {KeyboardAvoidingView, ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled, {useTheme} from 'styled-components/native';
-import {AppText} from '../AppText';
-import {BrandMark} from '../BrandMark';
-import {Stack} from '../Stack';
+import {AppText} from '../ui/AppText';
+import {BrandMark} from '../ui/BrandMark';
+import {Stack} from '../ui/Stack';
 import {AuthLink} from './AuthLink';
 
 const Container = styled(KeyboardAvoidingView)`

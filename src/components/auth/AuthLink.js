@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {AppText} from '../AppText';
-import {Stack} from '../Stack';
-import {TextAction} from '../TextAction';
+import {AppText} from '../ui/AppText';
+import {Stack} from '../ui/Stack';
+import {TextAction} from '../ui/TextAction';
 
 const LINKS = {
   SignIn: {prompt: 'Have a password?', label: 'Sign in'},

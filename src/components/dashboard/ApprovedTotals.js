@@ -3,10 +3,10 @@ import {
   formatDecimal,
   formatMoney,
   formatMonthName,
-} from '@tallyday/domain/format';
-import {useProfile} from '../../hooks/useProfile';
-import {ListRow} from '../ListRow';
-import {ListSection} from '../ListSection';
+} from '@tallyday/domain/common/format';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {ListRow} from '../ui/ListRow';
+import {ListSection} from '../ui/ListSection';
 
 export function ApprovedTotals({month, summary}) {
   const navigation = useNavigation();

@@ -1,9 +1,9 @@
-import {formatDate} from '@tallyday/domain/format';
+import {formatDate} from '@tallyday/domain/common/format';
 import {memo, useState} from 'react';
 import {Platform, View} from 'react-native';
 import {BarChart} from 'react-native-chart-kit/v2';
 import {useTheme} from 'styled-components/native';
-import {STATUS_SERIES} from '../../utils/statusCounts';
+import {STATUS_SERIES} from '../../utils/attendance/statusCounts';
 
 const CHART_HEIGHT = 180;
 

@@ -1,18 +1,18 @@
-import {formatDate, formatDecimal} from '@tallyday/domain/format';
+import {formatDate, formatDecimal} from '@tallyday/domain/common/format';
 import {useMemo, useState} from 'react';
 import {
   addOnTimeCount,
   listCountMetrics,
   STATUS_SERIES,
-} from '../../utils/statusCounts';
-import {joinDetails} from '../../utils/text';
+} from '../../utils/attendance/statusCounts';
+import {joinDetails} from '../../utils/common/text';
 import {StatusLegend} from '../attendance/StatusLegend';
-import {BottomSheet} from '../BottomSheet';
-import {EmptyPlaceholder} from '../EmptyPlaceholder';
-import {ListRow} from '../ListRow';
-import {ListSection} from '../ListSection';
-import {MetricPanel} from '../MetricPanel';
-import {Stack} from '../Stack';
+import {BottomSheet} from '../ui/BottomSheet';
+import {EmptyPlaceholder} from '../ui/EmptyPlaceholder';
+import {ListRow} from '../ui/ListRow';
+import {ListSection} from '../ui/ListSection';
+import {MetricPanel} from '../ui/MetricPanel';
+import {Stack} from '../ui/Stack';
 import {DailyChart} from './DailyChart';
 
 const listCountedSeries = day =>

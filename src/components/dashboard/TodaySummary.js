@@ -1,17 +1,17 @@
-import {formatDecimal} from '@tallyday/domain/format';
+import {formatDecimal} from '@tallyday/domain/common/format';
 import styled from 'styled-components/native';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
-import {formatRelativeDate} from '../../utils/relativeDate';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {formatRelativeDate} from '../../utils/common/relativeDate';
 import {
   addOnTimeCount,
   listCountMetrics,
   STATUS_SERIES,
-} from '../../utils/statusCounts';
-import {AppText} from '../AppText';
-import {ListSection} from '../ListSection';
-import {MetricPanel} from '../MetricPanel';
-import {PressTarget} from '../PressTarget';
-import {Stack} from '../Stack';
+} from '../../utils/attendance/statusCounts';
+import {AppText} from '../ui/AppText';
+import {ListSection} from '../ui/ListSection';
+import {MetricPanel} from '../ui/MetricPanel';
+import {PressTarget} from '../ui/PressTarget';
+import {Stack} from '../ui/Stack';
 
 const Headline = styled(PressTarget)`
   gap: ${({theme}) => theme.spacing.sm}px;

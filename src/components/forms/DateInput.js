@@ -1,7 +1,7 @@
-import {formatDate, formatDateNear} from '@tallyday/domain/format';
-import {MAX_YEAR, MIN_YEAR} from '@tallyday/domain/validation';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
-import {useFormField} from '../../hooks/useFormField';
+import {formatDate, formatDateNear} from '@tallyday/domain/common/format';
+import {MAX_YEAR, MIN_YEAR} from '@tallyday/domain/common/validation';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {useFormField} from '../../hooks/forms/useFormField';
 import {DateTimeButton} from './DateTimeButton';
 
 function describeDate(date, today) {

@@ -1,4 +1,4 @@
-import {useServices} from '../../hooks/useServices';
+import {useServices} from '../../hooks/common/useServices';
 import {PickerButton} from './PickerButton';
 
 /** A `PickerButton` that opens the platform's picker in `mode` 'date' or 'time'. */

@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {useFormState} from 'react-hook-form';
-import {ConfirmSheet} from '../ConfirmSheet';
+import {ConfirmSheet} from '../ui/ConfirmSheet';
 
 /** Asks before the screen is left with unsaved changes in `form`. */
 export function DiscardGuard({form}) {

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import {Footnote} from '../Footnote';
-import {SectionHeading} from '../SectionHeading';
+import {Footnote} from '../ui/Footnote';
+import {SectionHeading} from '../ui/SectionHeading';
 
 /** The label above a control, and its error or hint below. */
 export function FieldFrame({

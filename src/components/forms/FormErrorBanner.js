@@ -1,6 +1,6 @@
 import {useFormState} from 'react-hook-form';
-import {AppText} from '../AppText';
-import {Banner} from '../Banner';
+import {AppText} from '../ui/AppText';
+import {Banner} from '../ui/Banner';
 
 /**
  * Goes beside the submit button. It shows the errors that belong to no field of

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import styled from 'styled-components/native';
-import {useFormField} from '../../hooks/useFormField';
-import {AppText} from '../AppText';
+import {useFormField} from '../../hooks/forms/useFormField';
+import {AppText} from '../ui/AppText';
 import {FieldFrame} from './FieldFrame';
 import {InputBox, InputText} from './InputBox';
 

@@ -1,6 +1,6 @@
-import {ActionButton} from '../ActionButton';
-import {OfflineBanner} from '../OfflineBanner';
-import {ScreenLayout} from '../ScreenLayout';
+import {ActionButton} from '../ui/ActionButton';
+import {OfflineBanner} from '../ui/OfflineBanner';
+import {ScreenLayout} from '../ui/ScreenLayout';
 import {DiscardGuard} from './DiscardGuard';
 import {FormErrorBanner} from './FormErrorBanner';
 

@@ -1,9 +1,9 @@
 import {useFormState} from 'react-hook-form';
-import {ActionButton} from '../ActionButton';
-import {BottomSheet} from '../BottomSheet';
+import {ActionButton} from '../ui/ActionButton';
+import {BottomSheet} from '../ui/BottomSheet';
 import {FormErrorBanner} from './FormErrorBanner';
-import {OfflineBanner} from '../OfflineBanner';
-import {Stack} from '../Stack';
+import {OfflineBanner} from '../ui/OfflineBanner';
+import {Stack} from '../ui/Stack';
 
 /** A `BottomSheet` for `form`. Unlike `ConfirmSheet`, it shows field errors. */
 export function FormSheet({

@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
-import {useCachedQuery} from '../../hooks/useCachedQuery';
+import {useCachedQuery} from '../../hooks/common/useCachedQuery';
 import {accountEndpoints} from '../../services/account.service';
-import {formatTimeZone} from '../../utils/text';
+import {formatTimeZone} from '../../utils/common/text';
 import {OptionPicker} from './OptionPicker';
 
 /** The `currency` and `timeZone` fields of `form`. */

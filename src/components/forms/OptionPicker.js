@@ -1,5 +1,5 @@
-import {useFormField} from '../../hooks/useFormField';
-import {OptionSheet} from '../OptionSheet';
+import {useFormField} from '../../hooks/forms/useFormField';
+import {OptionSheet} from '../ui/OptionSheet';
 import {PickerButton} from './PickerButton';
 
 /**

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {IconAction} from '../IconAction';
+import {IconAction} from '../ui/IconAction';
 import {FormInput} from './FormInput';
 
 /** The last field of its form: the keyboard's Go key submits. */

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import styled from 'styled-components/native';
-import {AppText} from '../AppText';
-import {FeatherIcon} from '../FeatherIcon';
-import {PressTarget} from '../PressTarget';
+import {AppText} from '../ui/AppText';
+import {FeatherIcon} from '../ui/FeatherIcon';
+import {PressTarget} from '../ui/PressTarget';
 import {FieldFrame} from './FieldFrame';
 import {inputBoxLayout} from './InputBox';
 

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
-import {useFormField} from '../../hooks/useFormField';
-import {ListRow} from '../ListRow';
+import {useFormField} from '../../hooks/forms/useFormField';
+import {ListRow} from '../ui/ListRow';
 
 // Drawn, not a Switch, so that the whole row is the one touch target.
 const Track = styled.View`

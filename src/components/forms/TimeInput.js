@@ -1,4 +1,4 @@
-import {useFormField} from '../../hooks/useFormField';
+import {useFormField} from '../../hooks/forms/useFormField';
 import {DateTimeButton} from './DateTimeButton';
 
 /** The `HH:mm` field `name` of `form`; while empty, the picker opens at `initialValue`. */

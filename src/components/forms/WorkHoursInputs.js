@@ -1,6 +1,6 @@
-import {isOvernight} from '@tallyday/domain/schedule';
+import {isOvernight} from '@tallyday/domain/schedules/schedule';
 import {useWatch} from 'react-hook-form';
-import {Stack} from '../Stack';
+import {Stack} from '../ui/Stack';
 import {TimeInput} from './TimeInput';
 
 /** The `workStart` and `workEnd` fields of `form`. */

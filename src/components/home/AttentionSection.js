@@ -3,12 +3,12 @@ import {
   formatCount,
   formatDateNear,
   getInstantDate,
-} from '@tallyday/domain/format';
+} from '@tallyday/domain/common/format';
 import {useSelector} from 'react-redux';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {selectOutboxEntries} from '../../store/outbox/outboxSlice';
-import {ListRow} from '../ListRow';
-import {ListSection} from '../ListSection';
+import {ListRow} from '../ui/ListRow';
+import {ListSection} from '../ui/ListSection';
 
 const OUTBOX_ROWS = [
   {

@@ -1,8 +1,8 @@
-import {formatFullDate, getFirstName} from '@tallyday/domain/format';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
-import {useProfile} from '../../hooks/useProfile';
-import {AppText} from '../AppText';
-import {Stack} from '../Stack';
+import {formatFullDate, getFirstName} from '@tallyday/domain/common/format';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {AppText} from '../ui/AppText';
+import {Stack} from '../ui/Stack';
 
 function getDayPeriod(time) {
   if (time < '12:00') {

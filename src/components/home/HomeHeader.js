@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import styled from 'styled-components/native';
 import {APP_NAME} from '../../config/constants';
-import {useProfile} from '../../hooks/useProfile';
-import {AppText} from '../AppText';
-import {BrandMark} from '../BrandMark';
-import {IconAction} from '../IconAction';
-import {InitialsAvatar} from '../InitialsAvatar';
-import {Stack} from '../Stack';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {AppText} from '../ui/AppText';
+import {BrandMark} from '../ui/BrandMark';
+import {IconAction} from '../ui/IconAction';
+import {InitialsAvatar} from '../ui/InitialsAvatar';
+import {Stack} from '../ui/Stack';
 
 const MAX_SHOWN_COUNT = 9;
 

@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {formatDate, formatMoney} from '@tallyday/domain/format';
+import {formatDate, formatMoney} from '@tallyday/domain/common/format';
 import {useState} from 'react';
 import styled from 'styled-components/native';
-import {useIsNarrow} from '../../hooks/useIsNarrow';
-import {useProfile} from '../../hooks/useProfile';
-import {hasTeam} from '../../utils/roles';
-import {AppText} from '../AppText';
-import {IconTile} from '../IconTile';
-import {PressTarget} from '../PressTarget';
+import {useIsNarrow} from '../../hooks/ui/useIsNarrow';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {hasTeam} from '../../utils/access/roles';
+import {AppText} from '../ui/AppText';
+import {IconTile} from '../ui/IconTile';
+import {PressTarget} from '../ui/PressTarget';
 import {RequestTypeSheet} from '../requests/RequestTypeSheet';
-import {Stack} from '../Stack';
+import {Stack} from '../ui/Stack';
 
 const Tile = styled(PressTarget)`
   flex: 1 1 ${({$isNarrow}) => ($isNarrow ? 40 : 28)}%;

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDispatch, useSelector} from 'react-redux';
-import {useProfile} from '../../hooks/useProfile';
+import {useProfile} from '../../hooks/profile/useProfile';
 import {
   hideChecklist,
   selectIsChecklistHidden,
 } from '../../store/preferencesSlice';
-import {ListRow} from '../ListRow';
-import {ListSection} from '../ListSection';
+import {ListRow} from '../ui/ListRow';
+import {ListSection} from '../ui/ListSection';
 
 function listSteps(profile, home) {
   const createCatalogStep = (catalog, step) => ({

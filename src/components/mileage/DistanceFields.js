@@ -1,8 +1,8 @@
 import {View} from 'react-native';
-import {formatDecimalInput} from '../../utils/formValues';
+import {formatDecimalInput} from '../../utils/forms/formValues';
 import {DecimalInput} from '../forms/DecimalInput';
-import {SectionHeading} from '../SectionHeading';
-import {Stack} from '../Stack';
+import {SectionHeading} from '../ui/SectionHeading';
+import {Stack} from '../ui/Stack';
 
 /** The distance, or two odometer readings that start from `lastOdometer`. */
 export function DistanceFields({form, values, lastOdometer}) {

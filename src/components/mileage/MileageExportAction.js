@@ -1,13 +1,13 @@
-import {getMonthRange, getYear} from '@tallyday/domain/dates';
-import {formatMonth} from '@tallyday/domain/format';
+import {getMonthRange, getYear} from '@tallyday/domain/common/dates';
+import {formatMonth} from '@tallyday/domain/common/format';
 import {useState} from 'react';
-import {useAction} from '../../hooks/useAction';
-import {useProfile} from '../../hooks/useProfile';
-import {useServices} from '../../hooks/useServices';
+import {useAction} from '../../hooks/common/useAction';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {useServices} from '../../hooks/common/useServices';
 import {shareCsvExport} from '../../services/export.service';
-import {hasTeam, isAdministrator} from '../../utils/roles';
-import {IconAction} from '../IconAction';
-import {OptionSheet} from '../OptionSheet';
+import {hasTeam, isAdministrator} from '../../utils/access/roles';
+import {IconAction} from '../ui/IconAction';
+import {OptionSheet} from '../ui/OptionSheet';
 
 function listOwners(employee, employeeId) {
   if (employeeId) {

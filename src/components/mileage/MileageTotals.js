@@ -1,9 +1,9 @@
-import {formatMoney} from '@tallyday/domain/format';
-import {formatKm} from '@tallyday/domain/mileage';
+import {formatMoney} from '@tallyday/domain/common/format';
+import {formatKm} from '@tallyday/domain/mileage/trip';
 import {REQUEST_STATUS_LABELS} from '../../config/requestLabels';
-import {useProfile} from '../../hooks/useProfile';
-import {ListSection} from '../ListSection';
-import {MetricPanel} from '../MetricPanel';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {ListSection} from '../ui/ListSection';
+import {MetricPanel} from '../ui/MetricPanel';
 
 export function MileageTotals({summary}) {
   const {company} = useProfile();

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import styled from 'styled-components/native';
-import {useFormField} from '../../hooks/useFormField';
-import {AppText} from '../AppText';
-import {FeatherIcon} from '../FeatherIcon';
+import {useFormField} from '../../hooks/forms/useFormField';
+import {AppText} from '../ui/AppText';
+import {FeatherIcon} from '../ui/FeatherIcon';
 import {InputText} from '../forms/InputBox';
-import {Stack} from '../Stack';
+import {Stack} from '../ui/Stack';
 
 // The right padding leaves room for the swap button.
 const Container = styled(Stack)`

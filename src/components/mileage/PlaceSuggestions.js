@@ -1,7 +1,7 @@
 import {ScrollView} from 'react-native';
 import styled, {useTheme} from 'styled-components/native';
-import {AppText} from '../AppText';
-import {PressTarget} from '../PressTarget';
+import {AppText} from '../ui/AppText';
+import {PressTarget} from '../ui/PressTarget';
 
 // The border in the card's colour makes the chip look smaller than its touch target.
 const Chip = styled(PressTarget)`

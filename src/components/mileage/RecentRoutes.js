@@ -1,12 +1,12 @@
-import {formatRoute} from '@tallyday/domain/mileage';
-import {useCachedQuery} from '../../hooks/useCachedQuery';
+import {formatRoute} from '@tallyday/domain/mileage/trip';
+import {useCachedQuery} from '../../hooks/common/useCachedQuery';
 import {mileageEndpoints} from '../../services/mileage.service';
-import {formatTripDistance} from '../../utils/requestSummary';
-import {joinDetails} from '../../utils/text';
-import {getRouteValues} from '../../utils/tripValues';
-import {FeatherIcon} from '../FeatherIcon';
-import {ListRow} from '../ListRow';
-import {ListSection} from '../ListSection';
+import {formatTripDistance} from '../../utils/requests/requestSummary';
+import {joinDetails} from '../../utils/common/text';
+import {getRouteValues} from '../../utils/mileage/tripValues';
+import {FeatherIcon} from '../ui/FeatherIcon';
+import {ListRow} from '../ui/ListRow';
+import {ListSection} from '../ui/ListSection';
 
 /** One tap fills `form` with a route. `values` are its current values. */
 export function RecentRoutes({form, values}) {

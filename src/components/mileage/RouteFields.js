@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
-import {filterPlaces} from '../../utils/tripValues';
+import {filterPlaces} from '../../utils/mileage/tripValues';
 import {SwitchRow} from '../forms/SwitchRow';
-import {IconAction} from '../IconAction';
-import {ListSection} from '../ListSection';
-import {Hairline} from '../Hairline';
+import {IconAction} from '../ui/IconAction';
+import {ListSection} from '../ui/ListSection';
+import {Hairline} from '../ui/Hairline';
 import {PlaceInput} from './PlaceInput';
 import {PlaceSuggestions} from './PlaceSuggestions';
 

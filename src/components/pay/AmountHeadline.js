@@ -1,5 +1,5 @@
-import {AppText} from '../AppText';
-import {Stack} from '../Stack';
+import {AppText} from '../ui/AppText';
+import {Stack} from '../ui/Stack';
 
 /** The main `amount` of a screen, as a row of a `ListSection`. `children` go below it. */
 export function AmountHeadline({label, amount, caption, children}) {

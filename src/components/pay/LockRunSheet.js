@@ -3,12 +3,12 @@ import {
   formatDecimal,
   formatMoney,
   formatMonth,
-} from '@tallyday/domain/format';
-import {useProfile} from '../../hooks/useProfile';
-import {Banner} from '../Banner';
-import {ConfirmSheet} from '../ConfirmSheet';
-import {FactRow} from '../FactRow';
-import {ListSection} from '../ListSection';
+} from '@tallyday/domain/common/format';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {Banner} from '../ui/Banner';
+import {ConfirmSheet} from '../ui/ConfirmSheet';
+import {FactRow} from '../ui/FactRow';
+import {ListSection} from '../ui/ListSection';
 
 export function LockRunSheet({run, onConfirm, onClose}) {
   const {company} = useProfile();

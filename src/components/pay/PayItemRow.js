@@ -1,7 +1,7 @@
-import {formatDateNear} from '@tallyday/domain/format';
+import {formatDateNear} from '@tallyday/domain/common/format';
 import {describePayItem, isOverCap} from '../../utils/pay/payText';
-import {joinDetails} from '../../utils/text';
-import {ListRow} from '../ListRow';
+import {joinDetails} from '../../utils/common/text';
+import {ListRow} from '../ui/ListRow';
 
 export function PayItemRow({line, item, onPress}) {
   const {value, detail} = describePayItem(line, item);

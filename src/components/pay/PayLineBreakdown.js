@@ -1,15 +1,15 @@
-import {formatMoney, formatMonth} from '@tallyday/domain/format';
+import {formatMoney, formatMonth} from '@tallyday/domain/common/format';
 import {buildPayslipSections} from '@tallyday/domain/pay/payslipSections';
 import {
   describePublication,
   formatRowAmount,
   TAX_NOTE,
 } from '../../utils/pay/payText';
-import {AppText} from '../AppText';
-import {InitialsAvatar} from '../InitialsAvatar';
-import {ListRow} from '../ListRow';
-import {ListSection} from '../ListSection';
-import {StatusLabel} from '../StatusLabel';
+import {AppText} from '../ui/AppText';
+import {InitialsAvatar} from '../ui/InitialsAvatar';
+import {ListRow} from '../ui/ListRow';
+import {ListSection} from '../ui/ListSection';
+import {StatusLabel} from '../ui/StatusLabel';
 import {AmountHeadline} from './AmountHeadline';
 
 /** A pay line's net and sections. With `onOpenPerson` it also names the employee. */

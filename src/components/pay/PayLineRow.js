@@ -1,8 +1,8 @@
-import {formatMoney} from '@tallyday/domain/format';
+import {formatMoney} from '@tallyday/domain/common/format';
 import {LINE_FLAGS} from '../../utils/pay/lineFlags';
 import {summarizePayLine} from '../../utils/pay/payText';
-import {InitialsAvatar} from '../InitialsAvatar';
-import {ListRow} from '../ListRow';
+import {InitialsAvatar} from '../ui/InitialsAvatar';
+import {ListRow} from '../ui/ListRow';
 
 export function PayLineRow({line, onPress}) {
   return (

@@ -1,5 +1,5 @@
-import {formatMonthName} from '@tallyday/domain/format';
-import {EmptyPlaceholder} from '../EmptyPlaceholder';
+import {formatMonthName} from '@tallyday/domain/common/format';
+import {EmptyPlaceholder} from '../ui/EmptyPlaceholder';
 
 /** Explains why the pay run screen lists no line. */
 export function PayLinesPlaceholder({month, run, isClosed}) {

@@ -2,8 +2,8 @@ import {
   formatDate,
   formatMonth,
   formatMonthName,
-} from '@tallyday/domain/format';
-import {Banner} from '../Banner';
+} from '@tallyday/domain/common/format';
+import {Banner} from '../ui/Banner';
 
 function describeConstraint(month, run, {isClosed, openMonth}) {
   const openMonthText = formatMonth(openMonth);

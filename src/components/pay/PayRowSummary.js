@@ -1,7 +1,7 @@
-import {formatMonth} from '@tallyday/domain/format';
+import {formatMonth} from '@tallyday/domain/common/format';
 import {describeDerivation, formatRowAmount} from '../../utils/pay/payText';
-import {ListRow} from '../ListRow';
-import {ListSection} from '../ListSection';
+import {ListRow} from '../ui/ListRow';
+import {ListSection} from '../ui/ListSection';
 import {AmountHeadline} from './AmountHeadline';
 
 /** The total of a payslip `row`, with the salary rate that it is derived from. */

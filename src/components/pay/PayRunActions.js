@@ -1,10 +1,10 @@
-import {formatMonthName} from '@tallyday/domain/format';
+import {formatMonthName} from '@tallyday/domain/common/format';
 import {useSelector} from 'react-redux';
 import {selectIsOnline} from '../../store/networkSlice';
-import {ActionButton} from '../ActionButton';
-import {AppText} from '../AppText';
-import {Banner} from '../Banner';
-import {Stack} from '../Stack';
+import {ActionButton} from '../ui/ActionButton';
+import {AppText} from '../ui/AppText';
+import {Banner} from '../ui/Banner';
+import {Stack} from '../ui/Stack';
 
 /** The footer of a month that can be run. `payRun` is the result of `usePayRun`. */
 export function PayRunActions({month, payRun, isOutOfOrder, onLock}) {

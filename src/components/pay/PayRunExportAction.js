@@ -1,7 +1,7 @@
-import {useAction} from '../../hooks/useAction';
-import {useServices} from '../../hooks/useServices';
+import {useAction} from '../../hooks/common/useAction';
+import {useServices} from '../../hooks/common/useServices';
 import {sharePayRunCsv} from '../../services/pay.service';
-import {IconAction} from '../IconAction';
+import {IconAction} from '../ui/IconAction';
 
 export function PayRunExportAction({run}) {
   const services = useServices();

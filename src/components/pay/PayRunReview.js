@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {formatDecimal} from '@tallyday/domain/format';
+import {formatDecimal} from '@tallyday/domain/common/format';
 import {LINE_FLAGS} from '../../utils/pay/lineFlags';
-import {Banner} from '../Banner';
-import {ListRow} from '../ListRow';
-import {ListSection} from '../ListSection';
+import {Banner} from '../ui/Banner';
+import {ListRow} from '../ui/ListRow';
+import {ListSection} from '../ui/ListSection';
 
 /** The counts in a draft's `review`, or the explanation of the selected `flag`. */
 export function PayRunReview({review, flag, onChangeFlag}) {

@@ -3,11 +3,11 @@ import {
   formatDateNear,
   formatMoney,
   getInstantDate,
-} from '@tallyday/domain/format';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
-import {useProfile} from '../../hooks/useProfile';
-import {ListSection} from '../ListSection';
-import {StatusLabel} from '../StatusLabel';
+} from '@tallyday/domain/common/format';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {ListSection} from '../ui/ListSection';
+import {StatusLabel} from '../ui/StatusLabel';
 import {AmountHeadline} from './AmountHeadline';
 
 export function PayRunSummary({run}) {

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {useRequestActions} from '../../hooks/useRequestActions';
-import {getFormRoute} from '../../utils/requestRoutes';
-import {buildNextLeg, buildRepeatTrip} from '../../utils/tripValues';
-import {ActionButton} from '../ActionButton';
-import {ConfirmButton} from '../ConfirmButton';
-import {Stack} from '../Stack';
+import {useRequestActions} from '../../hooks/requests/useRequestActions';
+import {getFormRoute} from '../../utils/requests/requestRoutes';
+import {buildNextLeg, buildRepeatTrip} from '../../utils/mileage/tripValues';
+import {ActionButton} from '../ui/ActionButton';
+import {ConfirmButton} from '../ui/ConfirmButton';
+import {Stack} from '../ui/Stack';
 
 export function hasOwnerActions({type, status}) {
   return type === 'mileage' || status !== 'approved';

@@ -1,6 +1,6 @@
-import {useServices} from '../../hooks/useServices';
+import {useServices} from '../../hooks/common/useServices';
 import {requestEndpoints} from '../../services/requests.service';
-import {ConfirmButton} from '../ConfirmButton';
+import {ConfirmButton} from '../ui/ConfirmButton';
 
 /** Discards the refused outbox entry of a request `form`, or deletes its draft. */
 export function RemoveRequestButton({form}) {

@@ -1,13 +1,13 @@
 import {REQUEST_STATUS_LABELS} from '../../config/requestLabels';
-import {useAction} from '../../hooks/useAction';
-import {useServices} from '../../hooks/useServices';
-import {ActionButton} from '../ActionButton';
-import {AppText} from '../AppText';
-import {Banner} from '../Banner';
+import {useAction} from '../../hooks/common/useAction';
+import {useServices} from '../../hooks/common/useServices';
+import {ActionButton} from '../ui/ActionButton';
+import {AppText} from '../ui/AppText';
+import {Banner} from '../ui/Banner';
 import {FormScreen} from '../forms/FormScreen';
-import {Stack} from '../Stack';
-import {StatusLabel} from '../StatusLabel';
-import {TextAction} from '../TextAction';
+import {Stack} from '../ui/Stack';
+import {StatusLabel} from '../ui/StatusLabel';
+import {TextAction} from '../ui/TextAction';
 import {RemoveRequestButton} from './RemoveRequestButton';
 
 /** The screen of a `useRequestForm`, with `total` and its `caption` pinned beside Submit. */

@@ -1,16 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
-import {formatCount, formatMonthName} from '@tallyday/domain/format';
-import {formatKm} from '@tallyday/domain/mileage';
-import {getDisplayStatus} from '@tallyday/domain/requests';
+import {formatCount, formatMonthName} from '@tallyday/domain/common/format';
+import {formatKm} from '@tallyday/domain/mileage/trip';
+import {getDisplayStatus} from '@tallyday/domain/requests/lifecycle';
 import {REQUEST_STATUS_LABELS} from '../../config/requestLabels';
-import {useProfile} from '../../hooks/useProfile';
-import {hasTeam} from '../../utils/roles';
-import {AppText} from '../AppText';
-import {InitialsAvatar} from '../InitialsAvatar';
-import {ListRow} from '../ListRow';
-import {ListSection} from '../ListSection';
-import {Stack} from '../Stack';
-import {StatusLabel} from '../StatusLabel';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {hasTeam} from '../../utils/access/roles';
+import {AppText} from '../ui/AppText';
+import {InitialsAvatar} from '../ui/InitialsAvatar';
+import {ListRow} from '../ui/ListRow';
+import {ListSection} from '../ui/ListSection';
+import {Stack} from '../ui/Stack';
+import {StatusLabel} from '../ui/StatusLabel';
 
 function describeMonth({month, tripCount, km}) {
   return `${formatMonthName(month)} so far: ${formatCount(tripCount, 'trip')} · ${formatKm(km)}`;

@@ -1,17 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
-import {getDisplayStatus} from '@tallyday/domain/requests';
+import {getDisplayStatus} from '@tallyday/domain/requests/lifecycle';
 import {memo} from 'react';
 import {
   REQUEST_STATUS_LABELS,
   REQUEST_TYPE_DETAILS,
 } from '../../config/requestLabels';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
-import {useIsNarrow} from '../../hooks/useIsNarrow';
-import {useProfile} from '../../hooks/useProfile';
-import {getRequestRoute} from '../../utils/requestRoutes';
-import {summarizeRequest} from '../../utils/requestSummary';
-import {joinDetails} from '../../utils/text';
-import {ListRow} from '../ListRow';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {useIsNarrow} from '../../hooks/ui/useIsNarrow';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {getRequestRoute} from '../../utils/requests/requestRoutes';
+import {summarizeRequest} from '../../utils/requests/requestSummary';
+import {joinDetails} from '../../utils/common/text';
+import {ListRow} from '../ui/ListRow';
 
 function listBadges({status, warnings, outboxEntry}) {
   if (outboxEntry?.status === 'refused') {

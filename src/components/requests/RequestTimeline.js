@@ -1,7 +1,7 @@
-import {formatDateTime, getFirstName} from '@tallyday/domain/format';
-import {useProfile} from '../../hooks/useProfile';
-import {ListRow} from '../ListRow';
-import {ListSection} from '../ListSection';
+import {formatDateTime, getFirstName} from '@tallyday/domain/common/format';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {ListRow} from '../ui/ListRow';
+import {ListSection} from '../ui/ListSection';
 
 const EVENTS = {
   pending: {icon: 'send', iconTone: 'success', getTitle: () => 'Submitted'},

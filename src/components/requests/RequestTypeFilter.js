@@ -1,5 +1,5 @@
 import {REQUEST_TYPE_DETAILS} from '../../config/requestLabels';
-import {SegmentedControl} from '../SegmentedControl';
+import {SegmentedControl} from '../ui/SegmentedControl';
 
 const TYPE_OPTIONS = Object.entries(REQUEST_TYPE_DETAILS).map(
   ([value, {label}]) => ({value, label}),

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {REQUEST_TYPE_DETAILS} from '../../config/requestLabels';
-import {OptionSheet} from '../OptionSheet';
+import {OptionSheet} from '../ui/OptionSheet';
 
 const OPTIONS = Object.values(REQUEST_TYPE_DETAILS).map(
   ({formRouteName, label, description, icon}) => ({

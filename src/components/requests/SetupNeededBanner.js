@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useProfile} from '../../hooks/useProfile';
-import {isAdministrator} from '../../utils/roles';
-import {Banner} from '../Banner';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {isAdministrator} from '../../utils/access/roles';
+import {Banner} from '../ui/Banner';
 
 /** Says who can add the `noun` that a form lacks, and takes HR to `route`. */
 export function SetupNeededBanner({noun, route}) {

@@ -1,10 +1,10 @@
-import {CATALOGS} from '../../components/admin/catalogs';
-import {ConfirmButton} from '../../components/ConfirmButton';
+import {CATALOGS} from '../../components/settings/catalogs';
+import {ConfirmButton} from '../../components/ui/ConfirmButton';
 import {FormInput} from '../../components/forms/FormInput';
 import {FormScreen} from '../../components/forms/FormScreen';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
-import {useProfile} from '../../hooks/useProfile';
-import {useRecordForm} from '../../hooks/useRecordForm';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {useRecordForm} from '../../hooks/forms/useRecordForm';
 import {settingsEndpoints} from '../../services/settings.service';
 
 export function CatalogEntryScreen({route}) {

@@ -1,11 +1,11 @@
-import {ActionButton} from '../../components/ActionButton';
-import {CATALOGS} from '../../components/admin/catalogs';
-import {EmptyPlaceholder} from '../../components/EmptyPlaceholder';
-import {ListRow} from '../../components/ListRow';
-import {PagedList} from '../../components/PagedList';
-import {ScreenLayout} from '../../components/ScreenLayout';
-import {useCachedQuery} from '../../hooks/useCachedQuery';
-import {useProfile} from '../../hooks/useProfile';
+import {ActionButton} from '../../components/ui/ActionButton';
+import {CATALOGS} from '../../components/settings/catalogs';
+import {EmptyPlaceholder} from '../../components/ui/EmptyPlaceholder';
+import {ListRow} from '../../components/ui/ListRow';
+import {PagedList} from '../../components/ui/PagedList';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
+import {useCachedQuery} from '../../hooks/common/useCachedQuery';
+import {useProfile} from '../../hooks/profile/useProfile';
 import {accountEndpoints} from '../../services/account.service';
 
 export function CatalogScreen({navigation, route}) {

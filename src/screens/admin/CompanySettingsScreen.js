@@ -1,8 +1,8 @@
 import {FormInput} from '../../components/forms/FormInput';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {LocalePickers} from '../../components/forms/LocalePickers';
-import {useProfile} from '../../hooks/useProfile';
-import {useSettingsForm} from '../../hooks/useSettingsForm';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {useSettingsForm} from '../../hooks/settings/useSettingsForm';
 
 export function CompanySettingsScreen() {
   const {name, currency, timeZone} = useProfile().settings;

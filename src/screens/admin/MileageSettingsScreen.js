@@ -1,10 +1,10 @@
-import {RATE_DIGITS} from '@tallyday/domain/money';
-import {MileageRatePreview} from '../../components/admin/MileageRatePreview';
+import {RATE_DIGITS} from '@tallyday/domain/common/money';
+import {MileageRatePreview} from '../../components/mileage/MileageRatePreview';
 import {DecimalInput} from '../../components/forms/DecimalInput';
 import {FormScreen} from '../../components/forms/FormScreen';
-import {useProfile} from '../../hooks/useProfile';
-import {useSettingsForm} from '../../hooks/useSettingsForm';
-import {formatDecimalInput} from '../../utils/formValues';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {useSettingsForm} from '../../hooks/settings/useSettingsForm';
+import {formatDecimalInput} from '../../utils/forms/formValues';
 
 // The API accepts a null `mileageRate`, which blocks every trip submission.
 function requireRate(schema) {

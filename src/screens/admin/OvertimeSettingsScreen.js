@@ -1,10 +1,10 @@
-import {RATE_DIGITS} from '@tallyday/domain/money';
-import {Banner} from '../../components/Banner';
+import {RATE_DIGITS} from '@tallyday/domain/common/money';
+import {Banner} from '../../components/ui/Banner';
 import {DecimalInput} from '../../components/forms/DecimalInput';
 import {FormScreen} from '../../components/forms/FormScreen';
-import {useProfile} from '../../hooks/useProfile';
-import {useSettingsForm} from '../../hooks/useSettingsForm';
-import {formatDecimalInput} from '../../utils/formValues';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {useSettingsForm} from '../../hooks/settings/useSettingsForm';
+import {formatDecimalInput} from '../../utils/forms/formValues';
 
 const FIELDS = [
   {name: 'otMultiplierWeekday', label: 'On a work day'},

@@ -1,8 +1,8 @@
-import {addMonths, getMonth} from '@tallyday/domain/dates';
-import {getInstantDate} from '@tallyday/domain/format';
+import {addMonths, getMonth} from '@tallyday/domain/common/dates';
+import {getInstantDate} from '@tallyday/domain/common/format';
 import {useState} from 'react';
-import {MonthStepper} from '../../components/MonthStepper';
-import {PagedList} from '../../components/PagedList';
+import {MonthStepper} from '../../components/ui/MonthStepper';
+import {PagedList} from '../../components/ui/PagedList';
 import {LockRunSheet} from '../../components/pay/LockRunSheet';
 import {PayLineRow} from '../../components/pay/PayLineRow';
 import {PayLinesPlaceholder} from '../../components/pay/PayLinesPlaceholder';
@@ -11,14 +11,14 @@ import {PayRunActions} from '../../components/pay/PayRunActions';
 import {PayRunExportAction} from '../../components/pay/PayRunExportAction';
 import {PayRunReview} from '../../components/pay/PayRunReview';
 import {PayRunSummary} from '../../components/pay/PayRunSummary';
-import {QueryBoundary} from '../../components/QueryBoundary';
-import {ScreenLayout} from '../../components/ScreenLayout';
-import {SearchInput} from '../../components/SearchInput';
-import {useCachedList} from '../../hooks/useCachedQuery';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
-import {usePayLines} from '../../hooks/usePayLines';
-import {usePayRun} from '../../hooks/usePayRun';
-import {useRefreshedProfile} from '../../hooks/useProfile';
+import {QueryBoundary} from '../../components/ui/QueryBoundary';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
+import {SearchInput} from '../../components/ui/SearchInput';
+import {useCachedList} from '../../hooks/common/useCachedQuery';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {usePayLines} from '../../hooks/pay/usePayLines';
+import {usePayRun} from '../../hooks/pay/usePayRun';
+import {useRefreshedProfile} from '../../hooks/profile/useProfile';
 import {payEndpoints} from '../../services/pay.service';
 import {
   chooseInitialMonth,

@@ -1,9 +1,9 @@
-import {MoneyInput} from '../../components/admin/MoneyInput';
+import {MoneyInput} from '../../components/forms/MoneyInput';
 import {DecimalInput} from '../../components/forms/DecimalInput';
 import {FormScreen} from '../../components/forms/FormScreen';
-import {useProfile} from '../../hooks/useProfile';
-import {useSettingsForm} from '../../hooks/useSettingsForm';
-import {formatDecimalInput} from '../../utils/formValues';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {useSettingsForm} from '../../hooks/settings/useSettingsForm';
+import {formatDecimalInput} from '../../utils/forms/formValues';
 
 export function PaySettingsScreen() {
   const {monthlyWorkDays, monthlyClaimCap, currencyDigits} =

@@ -1,15 +1,15 @@
-import {ActionButton} from '../../components/ActionButton';
-import {getPersonStatus} from '../../components/admin/personStatus';
-import {EmptyPlaceholder} from '../../components/EmptyPlaceholder';
-import {InitialsAvatar} from '../../components/InitialsAvatar';
-import {ListRow} from '../../components/ListRow';
-import {PagedList} from '../../components/PagedList';
-import {ScreenLayout} from '../../components/ScreenLayout';
-import {SearchInput} from '../../components/SearchInput';
-import {useIsNarrow} from '../../hooks/useIsNarrow';
-import {usePeopleSearch} from '../../hooks/usePeopleSearch';
-import {describeRole} from '../../utils/roles';
-import {joinDetails} from '../../utils/text';
+import {ActionButton} from '../../components/ui/ActionButton';
+import {getPersonStatus} from '../../utils/people/personStatus';
+import {EmptyPlaceholder} from '../../components/ui/EmptyPlaceholder';
+import {InitialsAvatar} from '../../components/ui/InitialsAvatar';
+import {ListRow} from '../../components/ui/ListRow';
+import {PagedList} from '../../components/ui/PagedList';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
+import {SearchInput} from '../../components/ui/SearchInput';
+import {useIsNarrow} from '../../hooks/ui/useIsNarrow';
+import {usePeopleSearch} from '../../hooks/people/usePeopleSearch';
+import {describeRole} from '../../utils/access/roles';
+import {joinDetails} from '../../utils/common/text';
 
 export function PeopleScreen({navigation}) {
   const {list, search, searchText, setSearchText} = usePeopleSearch();

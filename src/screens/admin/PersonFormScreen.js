@@ -1,7 +1,7 @@
-import {PersonEditor} from '../../components/admin/PersonEditor';
-import {QueryBoundary} from '../../components/QueryBoundary';
-import {ScreenLayout} from '../../components/ScreenLayout';
-import {useCachedQuery} from '../../hooks/useCachedQuery';
+import {PersonEditor} from '../../components/people/PersonEditor';
+import {QueryBoundary} from '../../components/ui/QueryBoundary';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
+import {useCachedQuery} from '../../hooks/common/useCachedQuery';
 import {peopleEndpoints} from '../../services/people.service';
 
 export function PersonFormScreen({route}) {

@@ -3,16 +3,16 @@ import {
   formatDecimal,
   formatDuration,
   formatMoney,
-} from '@tallyday/domain/format';
-import {CatalogRow} from '../../components/admin/CatalogRow';
-import {ListRow} from '../../components/ListRow';
-import {ListSection} from '../../components/ListSection';
-import {QueryBoundary} from '../../components/QueryBoundary';
-import {ScreenLayout} from '../../components/ScreenLayout';
-import {useCachedQuery} from '../../hooks/useCachedQuery';
+} from '@tallyday/domain/common/format';
+import {CatalogRow} from '../../components/settings/CatalogRow';
+import {ListRow} from '../../components/ui/ListRow';
+import {ListSection} from '../../components/ui/ListSection';
+import {QueryBoundary} from '../../components/ui/QueryBoundary';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
+import {useCachedQuery} from '../../hooks/common/useCachedQuery';
 import {accountEndpoints} from '../../services/account.service';
-import {formatSchedule} from '../../utils/schedule';
-import {formatTimeZone, joinDetails} from '../../utils/text';
+import {formatSchedule} from '../../utils/schedules/scheduleLabels';
+import {formatTimeZone, joinDetails} from '../../utils/common/text';
 
 function describeWorkHours(settings) {
   const minutesText = joinDetails(

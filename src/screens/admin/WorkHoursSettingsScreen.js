@@ -1,11 +1,11 @@
-import {WeekdayInput} from '../../components/admin/WeekdayInput';
-import {Banner} from '../../components/Banner';
+import {WeekdayInput} from '../../components/forms/WeekdayInput';
+import {Banner} from '../../components/ui/Banner';
 import {DecimalInput} from '../../components/forms/DecimalInput';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {WorkHoursInputs} from '../../components/forms/WorkHoursInputs';
-import {useProfile} from '../../hooks/useProfile';
-import {useSettingsForm} from '../../hooks/useSettingsForm';
-import {formatDecimalInput} from '../../utils/formValues';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {useSettingsForm} from '../../hooks/settings/useSettingsForm';
+import {formatDecimalInput} from '../../utils/forms/formValues';
 
 export function WorkHoursSettingsScreen() {
   const {workDays, workStart, workEnd, breakMinutes, graceMinutes} =

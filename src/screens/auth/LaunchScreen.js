@@ -1,8 +1,8 @@
 import {AuthLayout} from '../../components/auth/AuthLayout';
-import {QueryBoundary} from '../../components/QueryBoundary';
-import {TextAction} from '../../components/TextAction';
+import {QueryBoundary} from '../../components/ui/QueryBoundary';
+import {TextAction} from '../../components/ui/TextAction';
 import {APP_NAME, APP_TAGLINE} from '../../config/constants';
-import {useServices} from '../../hooks/useServices';
+import {useServices} from '../../hooks/common/useServices';
 
 /** Shows while the session is restored and, after a first sign-in, the profile loads. */
 export function LaunchScreen({profileQuery}) {

@@ -1,10 +1,10 @@
-import {forgotPasswordSchema} from '@tallyday/domain/account';
-import {ActionButton} from '../../components/ActionButton';
+import {forgotPasswordSchema} from '@tallyday/domain/auth/account';
+import {ActionButton} from '../../components/ui/ActionButton';
 import {AuthLayout} from '../../components/auth/AuthLayout';
 import {EmailInput} from '../../components/forms/EmailInput';
-import {useValidatedForm} from '../../hooks/useValidatedForm';
+import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
 import {accountEndpoints} from '../../services/account.service';
-import {parseFormValues} from '../../utils/formValues';
+import {parseFormValues} from '../../utils/forms/formValues';
 
 export function PasswordResetScreen({navigation, route}) {
   const [requestPasswordReset] =

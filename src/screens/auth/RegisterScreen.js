@@ -1,5 +1,5 @@
-import {registrationSchema} from '@tallyday/domain/account';
-import {ActionButton} from '../../components/ActionButton';
+import {registrationSchema} from '@tallyday/domain/auth/account';
+import {ActionButton} from '../../components/ui/ActionButton';
 import {AuthLayout} from '../../components/auth/AuthLayout';
 import {DiscardGuard} from '../../components/forms/DiscardGuard';
 import {EmailInput} from '../../components/forms/EmailInput';
@@ -7,9 +7,9 @@ import {FormInput} from '../../components/forms/FormInput';
 import {LocalePickers} from '../../components/forms/LocalePickers';
 import {PasswordInput} from '../../components/forms/PasswordInput';
 import {WorkHoursInputs} from '../../components/forms/WorkHoursInputs';
-import {useValidatedForm} from '../../hooks/useValidatedForm';
+import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
 import {accountEndpoints} from '../../services/account.service';
-import {parseFormValues} from '../../utils/formValues';
+import {parseFormValues} from '../../utils/forms/formValues';
 
 export function RegisterScreen() {
   const [registerCompany] = accountEndpoints.registerCompany.useMutation();

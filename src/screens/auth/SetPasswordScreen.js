@@ -1,12 +1,12 @@
-import {setPasswordSchema} from '@tallyday/domain/account';
-import {ActionButton} from '../../components/ActionButton';
+import {setPasswordSchema} from '@tallyday/domain/auth/account';
+import {ActionButton} from '../../components/ui/ActionButton';
 import {AuthLayout} from '../../components/auth/AuthLayout';
-import {Banner} from '../../components/Banner';
+import {Banner} from '../../components/ui/Banner';
 import {FormInput} from '../../components/forms/FormInput';
 import {PasswordInput} from '../../components/forms/PasswordInput';
-import {useValidatedForm} from '../../hooks/useValidatedForm';
+import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
 import {accountEndpoints} from '../../services/account.service';
-import {parseFormValues} from '../../utils/formValues';
+import {parseFormValues} from '../../utils/forms/formValues';
 
 export function SetPasswordScreen({route}) {
   const [setPassword] = accountEndpoints.setPassword.useMutation();

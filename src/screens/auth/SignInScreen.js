@@ -1,17 +1,17 @@
-import {loginSchema} from '@tallyday/domain/account';
-import {ActionButton} from '../../components/ActionButton';
+import {loginSchema} from '@tallyday/domain/auth/account';
+import {ActionButton} from '../../components/ui/ActionButton';
 import {AuthLayout} from '../../components/auth/AuthLayout';
-import {Banner} from '../../components/Banner';
+import {Banner} from '../../components/ui/Banner';
 import {EmailInput} from '../../components/forms/EmailInput';
 import {PasswordInput} from '../../components/forms/PasswordInput';
-import {Stack} from '../../components/Stack';
-import {TextAction} from '../../components/TextAction';
+import {Stack} from '../../components/ui/Stack';
+import {TextAction} from '../../components/ui/TextAction';
 import {APP_NAME, APP_TAGLINE} from '../../config/constants';
-import {useValidatedForm} from '../../hooks/useValidatedForm';
+import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
 import {accountEndpoints} from '../../services/account.service';
-import {parseFormValues} from '../../utils/formValues';
+import {parseFormValues} from '../../utils/forms/formValues';
 
-const isRefusal = error => error?.code === 'unauthenticated';
+const isNonRetryableError = error => error?.code === 'unauthenticated';
 
 export function SignInScreen({navigation}) {
   const [signIn, {error: signInError}] = accountEndpoints.signIn.useMutation();
@@ -21,7 +21,9 @@ export function SignInScreen({navigation}) {
     async onSubmit(credentials) {
       const {error} = await signIn(credentials);
       if (error) {
-        throw isRefusal(error) ? {fields: {password: error.message}} : error;
+        throw isNonRetryableError(error)
+          ? {fields: {password: error.message}}
+          : error;
       }
     },
   });
@@ -50,7 +52,7 @@ export function SignInScreen({navigation}) {
           onPress={form.submit}
         />
       </Stack>
-      {isRefusal(signInError) && (
+      {isNonRetryableError(signInError) && (
         <Banner
           tone="accent"
           title="First time here?"

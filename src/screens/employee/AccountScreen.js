@@ -2,23 +2,23 @@ import {
   formatCount,
   formatDateWithYear,
   formatMoney,
-} from '@tallyday/domain/format';
-import {applyScheduleOverride} from '@tallyday/domain/schedule';
+} from '@tallyday/domain/common/format';
+import {applyScheduleOverride} from '@tallyday/domain/schedules/schedule';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {ActionButton} from '../../components/ActionButton';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {FactRow} from '../../components/FactRow';
-import {ListSection} from '../../components/ListSection';
-import {PersonHeading} from '../../components/PersonHeading';
-import {ScreenLayout} from '../../components/ScreenLayout';
-import {useAction} from '../../hooks/useAction';
-import {useRefreshedProfile} from '../../hooks/useProfile';
-import {useServices} from '../../hooks/useServices';
+import {ActionButton} from '../../components/ui/ActionButton';
+import {ConfirmSheet} from '../../components/ui/ConfirmSheet';
+import {FactRow} from '../../components/ui/FactRow';
+import {ListSection} from '../../components/ui/ListSection';
+import {PersonHeading} from '../../components/people/PersonHeading';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
+import {useAction} from '../../hooks/common/useAction';
+import {useRefreshedProfile} from '../../hooks/profile/useProfile';
+import {useServices} from '../../hooks/common/useServices';
 import {selectOutboxEntries} from '../../store/outbox/outboxSlice';
-import {describeRole} from '../../utils/roles';
-import {formatSchedule} from '../../utils/schedule';
-import {formatTimeZone} from '../../utils/text';
+import {describeRole} from '../../utils/access/roles';
+import {formatSchedule} from '../../utils/schedules/scheduleLabels';
+import {formatTimeZone} from '../../utils/common/text';
 
 export function AccountScreen() {
   const {employee, company} = useRefreshedProfile();

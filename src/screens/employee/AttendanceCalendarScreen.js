@@ -1,19 +1,19 @@
-import {addDays, getMonth, getMonthRange} from '@tallyday/domain/dates';
+import {addDays, getMonth, getMonthRange} from '@tallyday/domain/common/dates';
 import {useState} from 'react';
 import {DayPunches} from '../../components/attendance/DayPunches';
 import {MonthCalendar} from '../../components/attendance/MonthCalendar';
 import {MonthTotals} from '../../components/attendance/MonthTotals';
 import {PunchRow} from '../../components/attendance/PunchRow';
-import {ListSection} from '../../components/ListSection';
-import {MonthStepper} from '../../components/MonthStepper';
-import {QueryBoundary} from '../../components/QueryBoundary';
-import {ScreenLayout} from '../../components/ScreenLayout';
-import {useCachedQuery} from '../../hooks/useCachedQuery';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
-import {useOutboxPunches} from '../../hooks/useOutboxPunches';
-import {useProfile} from '../../hooks/useProfile';
+import {ListSection} from '../../components/ui/ListSection';
+import {MonthStepper} from '../../components/ui/MonthStepper';
+import {QueryBoundary} from '../../components/ui/QueryBoundary';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
+import {useCachedQuery} from '../../hooks/common/useCachedQuery';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {useOutboxPunches} from '../../hooks/attendance/useOutboxPunches';
+import {useProfile} from '../../hooks/profile/useProfile';
 import {attendanceEndpoints} from '../../services/attendance.service';
-import {applyOutboxPunches} from '../../utils/outboxPunches';
+import {applyOutboxPunches} from '../../utils/attendance/outboxPunches';
 
 export function AttendanceCalendarScreen({route}) {
   const {employee} = useProfile();

@@ -2,25 +2,25 @@ import {
   createClaimDraftSchema,
   createClaimSchema,
   MAX_RECEIPT_COUNT,
-} from '@tallyday/domain/claims';
-import {formatCount, formatMoney} from '@tallyday/domain/format';
-import {localPhotoSchema} from '@tallyday/domain/uploads';
+} from '@tallyday/domain/claims/claim';
+import {formatCount, formatMoney} from '@tallyday/domain/common/format';
+import {localPhotoSchema} from '@tallyday/domain/uploads/upload';
 import {useWatch} from 'react-hook-form';
 import {DateInput} from '../../components/forms/DateInput';
 import {DecimalInput} from '../../components/forms/DecimalInput';
 import {FormInput} from '../../components/forms/FormInput';
 import {OptionPicker} from '../../components/forms/OptionPicker';
-import {PhotoField} from '../../components/photos/PhotoField';
+import {PhotoField} from '../../components/uploads/PhotoField';
 import {RequestFormLayout} from '../../components/requests/RequestFormLayout';
 import {SetupNeededBanner} from '../../components/requests/SetupNeededBanner';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
-import {useRefreshedProfile} from '../../hooks/useProfile';
-import {useRequestForm} from '../../hooks/useRequestForm';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {useRefreshedProfile} from '../../hooks/profile/useProfile';
+import {useRequestForm} from '../../hooks/requests/useRequestForm';
 import {
   formatDecimalInput,
   parseDecimalFields,
   parseFormValues,
-} from '../../utils/formValues';
+} from '../../utils/forms/formValues';
 
 export function ClaimFormScreen() {
   const {company, claimCategories: categories} = useRefreshedProfile();

@@ -4,15 +4,15 @@ import {Greeting} from '../../components/home/Greeting';
 import {HomeHeader} from '../../components/home/HomeHeader';
 import {HomeTiles} from '../../components/home/HomeTiles';
 import {SetupChecklist} from '../../components/home/SetupChecklist';
-import {InitialsAvatar} from '../../components/InitialsAvatar';
-import {LeaveBalancePanel} from '../../components/LeaveBalancePanel';
-import {ListRow} from '../../components/ListRow';
-import {ListSection} from '../../components/ListSection';
-import {ScreenLayout} from '../../components/ScreenLayout';
-import {useCachedQuery} from '../../hooks/useCachedQuery';
-import {useRefreshedProfile} from '../../hooks/useProfile';
+import {InitialsAvatar} from '../../components/ui/InitialsAvatar';
+import {LeaveBalancePanel} from '../../components/leave/LeaveBalancePanel';
+import {ListRow} from '../../components/ui/ListRow';
+import {ListSection} from '../../components/ui/ListSection';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
+import {useCachedQuery} from '../../hooks/common/useCachedQuery';
+import {useRefreshedProfile} from '../../hooks/profile/useProfile';
 import {accountEndpoints} from '../../services/account.service';
-import {isAdministrator} from '../../utils/roles';
+import {isAdministrator} from '../../utils/access/roles';
 
 export function HomeScreen({navigation}) {
   const {employee} = useRefreshedProfile();

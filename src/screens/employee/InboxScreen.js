@@ -1,17 +1,20 @@
-import {formatInstantTime, getInstantDate} from '@tallyday/domain/format';
-import {AppText} from '../../components/AppText';
-import {EmptyPlaceholder} from '../../components/EmptyPlaceholder';
-import {ListRow} from '../../components/ListRow';
-import {PagedList} from '../../components/PagedList';
-import {ScreenLayout} from '../../components/ScreenLayout';
-import {Stack} from '../../components/Stack';
-import {StatusLabel} from '../../components/StatusLabel';
-import {TextAction} from '../../components/TextAction';
-import {useAction} from '../../hooks/useAction';
-import {useCachedList} from '../../hooks/useCachedQuery';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
+import {
+  formatInstantTime,
+  getInstantDate,
+} from '@tallyday/domain/common/format';
+import {AppText} from '../../components/ui/AppText';
+import {EmptyPlaceholder} from '../../components/ui/EmptyPlaceholder';
+import {ListRow} from '../../components/ui/ListRow';
+import {PagedList} from '../../components/ui/PagedList';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
+import {Stack} from '../../components/ui/Stack';
+import {StatusLabel} from '../../components/ui/StatusLabel';
+import {TextAction} from '../../components/ui/TextAction';
+import {useAction} from '../../hooks/common/useAction';
+import {useCachedList} from '../../hooks/common/useCachedQuery';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {notificationEndpoints} from '../../services/notifications.service';
-import {formatRelativeDate} from '../../utils/relativeDate';
+import {formatRelativeDate} from '../../utils/common/relativeDate';
 
 const getRequestRoute = ({refId}) => ['RequestDetail', {id: refId}];
 

@@ -1,19 +1,22 @@
-import {formatCount} from '@tallyday/domain/format';
-import {createLeaveSchema, leaveDraftSchema} from '@tallyday/domain/leave';
+import {formatCount} from '@tallyday/domain/common/format';
+import {
+  createLeaveSchema,
+  leaveDraftSchema,
+} from '@tallyday/domain/leave/leave';
 import {useWatch} from 'react-hook-form';
 import {FormInput} from '../../components/forms/FormInput';
 import {OptionPicker} from '../../components/forms/OptionPicker';
-import {LeaveDateFields} from '../../components/requests/LeaveDateFields';
+import {LeaveDateFields} from '../../components/leave/LeaveDateFields';
 import {RequestFormLayout} from '../../components/requests/RequestFormLayout';
 import {SetupNeededBanner} from '../../components/requests/SetupNeededBanner';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
-import {useLeaveBalances} from '../../hooks/useLeaveBalances';
-import {useRefreshedProfile} from '../../hooks/useProfile';
-import {useRequestForm} from '../../hooks/useRequestForm';
-import {useWorkCalendar} from '../../hooks/useWorkCalendar';
-import {parseFormValues} from '../../utils/formValues';
-import {describeLeaveTotal} from '../../utils/leavePreview';
-import {joinDetails} from '../../utils/text';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {useLeaveBalances} from '../../hooks/leave/useLeaveBalances';
+import {useRefreshedProfile} from '../../hooks/profile/useProfile';
+import {useRequestForm} from '../../hooks/requests/useRequestForm';
+import {useWorkCalendar} from '../../hooks/schedules/useWorkCalendar';
+import {parseFormValues} from '../../utils/forms/formValues';
+import {describeLeaveTotal} from '../../utils/leave/leavePreview';
+import {joinDetails} from '../../utils/common/text';
 
 function buildTypeOption({id, name, isPaid}, balances) {
   const available = balances.find(
@@ -32,7 +35,7 @@ function buildTypeOption({id, name, isPaid}, balances) {
 export function LeaveFormScreen() {
   const {leaveTypes} = useRefreshedProfile();
   const {today} = useCompanyClock();
-  const calendar = useWorkCalendar();
+  const workCalendar = useWorkCalendar();
   const form = useRequestForm({
     type: 'leave',
     getValues: leave => ({
@@ -47,7 +50,7 @@ export function LeaveFormScreen() {
       parseFormValues(
         isDraft
           ? leaveDraftSchema
-          : createLeaveSchema({leaveType, calendar, balances}),
+          : createLeaveSchema({leaveType, workCalendar, balances}),
         formValues,
       ),
   });
@@ -58,7 +61,7 @@ export function LeaveFormScreen() {
     <RequestFormLayout
       form={form}
       title="Apply for leave"
-      {...describeLeaveTotal(values, calendar, balances)}>
+      {...describeLeaveTotal(values, workCalendar, balances)}>
       {leaveTypes.length === 0 ? (
         <SetupNeededBanner
           noun="leave type"

@@ -1,9 +1,9 @@
-import {formatMoney} from '@tallyday/domain/format';
+import {formatMoney} from '@tallyday/domain/common/format';
 import {
   calculateMileageAmount,
   createMileageSchema,
   mileageDraftSchema,
-} from '@tallyday/domain/mileage';
+} from '@tallyday/domain/mileage/trip';
 import {useWatch} from 'react-hook-form';
 import {DateInput} from '../../components/forms/DateInput';
 import {FormInput} from '../../components/forms/FormInput';
@@ -12,18 +12,18 @@ import {RecentRoutes} from '../../components/mileage/RecentRoutes';
 import {RouteFields} from '../../components/mileage/RouteFields';
 import {RequestFormLayout} from '../../components/requests/RequestFormLayout';
 import {SetupNeededBanner} from '../../components/requests/SetupNeededBanner';
-import {useCachedQuery} from '../../hooks/useCachedQuery';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
-import {useRefreshedProfile} from '../../hooks/useProfile';
-import {useRequestForm} from '../../hooks/useRequestForm';
+import {useCachedQuery} from '../../hooks/common/useCachedQuery';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {useRefreshedProfile} from '../../hooks/profile/useProfile';
+import {useRequestForm} from '../../hooks/requests/useRequestForm';
 import {mileageEndpoints} from '../../services/mileage.service';
-import {checkParsedValues} from '../../utils/formValues';
-import {formatTripPrice} from '../../utils/requestSummary';
+import {checkParsedValues} from '../../utils/forms/formValues';
+import {formatTripPrice} from '../../utils/requests/requestSummary';
 import {
   convertTripValues,
   getEnteredKm,
   getTripValues,
-} from '../../utils/tripValues';
+} from '../../utils/mileage/tripValues';
 
 function describeTotal(km, rate, company) {
   if (rate === null) {

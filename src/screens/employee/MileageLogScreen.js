@@ -1,19 +1,19 @@
-import {addDays, getIsoWeekday, getMonth} from '@tallyday/domain/dates';
-import {formatMonthName} from '@tallyday/domain/format';
-import {ActionButton} from '../../components/ActionButton';
-import {EmptyPlaceholder} from '../../components/EmptyPlaceholder';
+import {addDays, getIsoWeekday, getMonth} from '@tallyday/domain/common/dates';
+import {formatMonthName} from '@tallyday/domain/common/format';
+import {ActionButton} from '../../components/ui/ActionButton';
+import {EmptyPlaceholder} from '../../components/ui/EmptyPlaceholder';
 import {MileageExportAction} from '../../components/mileage/MileageExportAction';
 import {MileageTotals} from '../../components/mileage/MileageTotals';
-import {MonthStepper} from '../../components/MonthStepper';
-import {PagedList} from '../../components/PagedList';
+import {MonthStepper} from '../../components/ui/MonthStepper';
+import {PagedList} from '../../components/ui/PagedList';
 import {RequestRow} from '../../components/requests/RequestRow';
-import {ScreenLayout} from '../../components/ScreenLayout';
-import {SegmentedControl} from '../../components/SegmentedControl';
-import {useCachedQuery} from '../../hooks/useCachedQuery';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
-import {useRequestList} from '../../hooks/useRequestList';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
+import {SegmentedControl} from '../../components/ui/SegmentedControl';
+import {useCachedQuery} from '../../hooks/common/useCachedQuery';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {useRequestList} from '../../hooks/requests/useRequestList';
 import {mileageEndpoints} from '../../services/mileage.service';
-import {joinDetails} from '../../utils/text';
+import {joinDetails} from '../../utils/common/text';
 
 const FILTERS_BY_TAB = {
   All: {},

@@ -1,16 +1,16 @@
-import {REQUEST_STATUSES} from '@tallyday/domain/requests';
+import {REQUEST_STATUSES} from '@tallyday/domain/requests/lifecycle';
 import {useState} from 'react';
-import {ActionButton} from '../../components/ActionButton';
-import {EmptyPlaceholder} from '../../components/EmptyPlaceholder';
-import {OptionSheet} from '../../components/OptionSheet';
-import {PagedList} from '../../components/PagedList';
+import {ActionButton} from '../../components/ui/ActionButton';
+import {EmptyPlaceholder} from '../../components/ui/EmptyPlaceholder';
+import {OptionSheet} from '../../components/ui/OptionSheet';
+import {PagedList} from '../../components/ui/PagedList';
 import {RequestRow} from '../../components/requests/RequestRow';
 import {RequestTypeFilter} from '../../components/requests/RequestTypeFilter';
 import {RequestTypeSheet} from '../../components/requests/RequestTypeSheet';
-import {ScreenLayout} from '../../components/ScreenLayout';
-import {Stack} from '../../components/Stack';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
+import {Stack} from '../../components/ui/Stack';
 import {REQUEST_STATUS_LABELS} from '../../config/requestLabels';
-import {useRequestList} from '../../hooks/useRequestList';
+import {useRequestList} from '../../hooks/requests/useRequestList';
 
 const STATUS_OPTIONS = [
   {value: null, label: 'Any status'},

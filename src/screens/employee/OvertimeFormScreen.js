@@ -1,4 +1,4 @@
-import {formatDecimal} from '@tallyday/domain/format';
+import {formatDecimal} from '@tallyday/domain/common/format';
 import {
   calculateOvertimeHours,
   createOvertimeSchema,
@@ -6,23 +6,23 @@ import {
   getOvertimeMultiplier,
   MAX_OVERTIME_HOURS,
   overtimeDraftSchema,
-} from '@tallyday/domain/overtime';
-import {getDayKind} from '@tallyday/domain/workCalendar';
+} from '@tallyday/domain/overtime/overtime';
+import {getDayKind} from '@tallyday/domain/schedules/workCalendar';
 import {useWatch} from 'react-hook-form';
-import {Banner} from '../../components/Banner';
+import {Banner} from '../../components/ui/Banner';
 import {DateInput} from '../../components/forms/DateInput';
 import {FormInput} from '../../components/forms/FormInput';
 import {SwitchRow} from '../../components/forms/SwitchRow';
 import {TimeInput} from '../../components/forms/TimeInput';
-import {ListSection} from '../../components/ListSection';
+import {ListSection} from '../../components/ui/ListSection';
 import {RequestFormLayout} from '../../components/requests/RequestFormLayout';
-import {Stack} from '../../components/Stack';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
-import {useRefreshedProfile} from '../../hooks/useProfile';
-import {useRequestForm} from '../../hooks/useRequestForm';
-import {useWorkCalendar} from '../../hooks/useWorkCalendar';
-import {parseFormValues} from '../../utils/formValues';
-import {formatHours} from '../../utils/requestSummary';
+import {Stack} from '../../components/ui/Stack';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {useRefreshedProfile} from '../../hooks/profile/useProfile';
+import {useRequestForm} from '../../hooks/requests/useRequestForm';
+import {useWorkCalendar} from '../../hooks/schedules/useWorkCalendar';
+import {parseFormValues} from '../../utils/forms/formValues';
+import {formatHours} from '../../utils/requests/requestSummary';
 
 const DAY_KIND_LABELS = {
   weekday: 'Weekday',
@@ -33,12 +33,12 @@ const DAY_KIND_LABELS = {
 export function OvertimeFormScreen() {
   const {settings} = useRefreshedProfile();
   const {today, zone} = useCompanyClock();
-  const calendar = useWorkCalendar();
+  const workCalendar = useWorkCalendar();
   const form = useRequestForm({
     type: 'overtime',
     getValues: overtime => ({
       date: overtime.date ?? today,
-      startTime: overtime.startTime ?? calendar.getSchedule(today).workEnd,
+      startTime: overtime.startTime ?? workCalendar.getSchedule(today).workEnd,
       endTime: overtime.endTime ?? null,
       endsNextDay: overtime.endsNextDay ?? false,
       reason: overtime.reason ?? '',
@@ -53,7 +53,7 @@ export function OvertimeFormScreen() {
   const {hours, isCapped} = values.endTime
     ? calculateOvertimeHours(getOvertimeInterval(values, zone))
     : {};
-  const dayKind = getDayKind(calendar, values.date);
+  const dayKind = getDayKind(workCalendar, values.date);
 
   function updateEndsNextDay() {
     const {startTime, endTime} = form.getValues();

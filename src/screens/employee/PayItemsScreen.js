@@ -1,9 +1,9 @@
 import {buildPayslipSections} from '@tallyday/domain/pay/payslipSections';
-import {PagedList} from '../../components/PagedList';
+import {PagedList} from '../../components/ui/PagedList';
 import {PayItemRow} from '../../components/pay/PayItemRow';
 import {PayRowSummary} from '../../components/pay/PayRowSummary';
-import {ScreenLayout} from '../../components/ScreenLayout';
-import {usePayLine} from '../../hooks/usePayLine';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
+import {usePayLine} from '../../hooks/pay/usePayLine';
 
 function findRowEntry(line, rowKey) {
   return buildPayslipSections(line)

@@ -1,11 +1,11 @@
-import {ActionButton} from '../../components/ActionButton';
+import {ActionButton} from '../../components/ui/ActionButton';
 import {PayLineBreakdown} from '../../components/pay/PayLineBreakdown';
-import {QueryBoundary} from '../../components/QueryBoundary';
-import {ScreenLayout} from '../../components/ScreenLayout';
-import {useAction} from '../../hooks/useAction';
-import {usePayLine} from '../../hooks/usePayLine';
-import {useProfile} from '../../hooks/useProfile';
-import {useServices} from '../../hooks/useServices';
+import {QueryBoundary} from '../../components/ui/QueryBoundary';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
+import {useAction} from '../../hooks/common/useAction';
+import {usePayLine} from '../../hooks/pay/usePayLine';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {useServices} from '../../hooks/common/useServices';
 import {buildPayslipDocument} from '../../utils/pay/payslipDocument';
 
 /** Takes `{id}`. The pay run screen adds `payRunId`, which also opens a draft line. */

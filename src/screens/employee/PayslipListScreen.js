@@ -1,15 +1,15 @@
-import {getYear} from '@tallyday/domain/dates';
+import {getYear} from '@tallyday/domain/common/dates';
 import {
   formatDate,
   formatMoney,
   formatMonthName,
   getInstantDate,
-} from '@tallyday/domain/format';
-import {EmptyPlaceholder} from '../../components/EmptyPlaceholder';
-import {ListRow} from '../../components/ListRow';
-import {PagedList} from '../../components/PagedList';
-import {ScreenLayout} from '../../components/ScreenLayout';
-import {useCachedList} from '../../hooks/useCachedQuery';
+} from '@tallyday/domain/common/format';
+import {EmptyPlaceholder} from '../../components/ui/EmptyPlaceholder';
+import {ListRow} from '../../components/ui/ListRow';
+import {PagedList} from '../../components/ui/PagedList';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
+import {useCachedList} from '../../hooks/common/useCachedQuery';
 import {payEndpoints} from '../../services/pay.service';
 
 export function PayslipListScreen({navigation}) {

@@ -1,17 +1,17 @@
-import {ActionButton} from '../../components/ActionButton';
+import {ActionButton} from '../../components/ui/ActionButton';
 import {CurrentTime} from '../../components/attendance/CurrentTime';
 import {LocationSection} from '../../components/attendance/LocationSection';
 import {PunchRow} from '../../components/attendance/PunchRow';
 import {DiscardGuard} from '../../components/forms/DiscardGuard';
 import {FormErrorBanner} from '../../components/forms/FormErrorBanner';
 import {FormInput} from '../../components/forms/FormInput';
-import {ListSection} from '../../components/ListSection';
-import {OfflineBanner} from '../../components/OfflineBanner';
-import {PhotoField} from '../../components/photos/PhotoField';
-import {ScreenLayout} from '../../components/ScreenLayout';
-import {useDeviceLocation} from '../../hooks/useDeviceLocation';
-import {usePunchForm} from '../../hooks/usePunchForm';
-import {describePunchKind} from '../../utils/attendanceLabels';
+import {ListSection} from '../../components/ui/ListSection';
+import {OfflineBanner} from '../../components/ui/OfflineBanner';
+import {PhotoField} from '../../components/uploads/PhotoField';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
+import {useDeviceLocation} from '../../hooks/attendance/useDeviceLocation';
+import {usePunchForm} from '../../hooks/attendance/usePunchForm';
+import {describePunchKind} from '../../utils/attendance/attendanceLabels';
 
 export function PunchScreen({navigation}) {
   const {location, getCoordinates, retryLocation} = useDeviceLocation();

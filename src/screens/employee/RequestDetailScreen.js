@@ -1,14 +1,14 @@
 import {DecisionButtons} from '../../components/approvals/DecisionButtons';
-import {QueryBoundary} from '../../components/QueryBoundary';
+import {QueryBoundary} from '../../components/ui/QueryBoundary';
 import {
   hasOwnerActions,
   OwnerActions,
 } from '../../components/requests/OwnerActions';
 import {RequestDetails} from '../../components/requests/RequestDetails';
-import {ScreenLayout} from '../../components/ScreenLayout';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
 import {REQUEST_TYPE_DETAILS} from '../../config/requestLabels';
-import {useCachedQuery} from '../../hooks/useCachedQuery';
-import {useProfile} from '../../hooks/useProfile';
+import {useCachedQuery} from '../../hooks/common/useCachedQuery';
+import {useProfile} from '../../hooks/profile/useProfile';
 import {requestEndpoints} from '../../services/requests.service';
 
 export function RequestDetailScreen({route}) {

@@ -1,16 +1,16 @@
-import {getMonth} from '@tallyday/domain/dates';
-import {formatDecimal, formatMonthName} from '@tallyday/domain/format';
+import {getMonth} from '@tallyday/domain/common/dates';
+import {formatDecimal, formatMonthName} from '@tallyday/domain/common/format';
 import {ApprovedTotals} from '../../components/dashboard/ApprovedTotals';
 import {MonthAttendance} from '../../components/dashboard/MonthAttendance';
 import {TodaySummary} from '../../components/dashboard/TodaySummary';
-import {ListRow} from '../../components/ListRow';
-import {ListSection} from '../../components/ListSection';
-import {QueryBoundary} from '../../components/QueryBoundary';
-import {ScreenLayout} from '../../components/ScreenLayout';
-import {StatusLabel} from '../../components/StatusLabel';
-import {usePolledDashboard} from '../../hooks/usePolledDashboard';
-import {useProfile} from '../../hooks/useProfile';
-import {isAdministrator} from '../../utils/roles';
+import {ListRow} from '../../components/ui/ListRow';
+import {ListSection} from '../../components/ui/ListSection';
+import {QueryBoundary} from '../../components/ui/QueryBoundary';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
+import {StatusLabel} from '../../components/ui/StatusLabel';
+import {usePolledDashboard} from '../../hooks/dashboard/usePolledDashboard';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {isAdministrator} from '../../utils/access/roles';
 
 export function DashboardScreen({navigation}) {
   const {employee} = useProfile();

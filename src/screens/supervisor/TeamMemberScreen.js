@@ -1,21 +1,21 @@
 import {calculateMonthTotals} from '@tallyday/domain/attendance/totals';
-import {getMonth} from '@tallyday/domain/dates';
+import {getMonth} from '@tallyday/domain/common/dates';
 import {
   formatCount,
   formatDuration,
   formatMonthName,
   getFirstName,
-} from '@tallyday/domain/format';
+} from '@tallyday/domain/common/format';
 import {RecentDays} from '../../components/attendance/RecentDays';
-import {LeaveBalancePanel} from '../../components/LeaveBalancePanel';
-import {ListRow} from '../../components/ListRow';
-import {ListSection} from '../../components/ListSection';
-import {PersonHeading} from '../../components/PersonHeading';
-import {QueryBoundary} from '../../components/QueryBoundary';
+import {LeaveBalancePanel} from '../../components/leave/LeaveBalancePanel';
+import {ListRow} from '../../components/ui/ListRow';
+import {ListSection} from '../../components/ui/ListSection';
+import {PersonHeading} from '../../components/people/PersonHeading';
+import {QueryBoundary} from '../../components/ui/QueryBoundary';
 import {RequestRow} from '../../components/requests/RequestRow';
-import {ScreenLayout} from '../../components/ScreenLayout';
-import {useCachedList, useCachedQuery} from '../../hooks/useCachedQuery';
-import {useCompanyClock} from '../../hooks/useCompanyClock';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
+import {useCachedList, useCachedQuery} from '../../hooks/common/useCachedQuery';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {attendanceEndpoints} from '../../services/attendance.service';
 import {requestEndpoints} from '../../services/requests.service';
 

@@ -1,8 +1,8 @@
-import {EmptyPlaceholder} from '../../components/EmptyPlaceholder';
-import {PagedList} from '../../components/PagedList';
+import {EmptyPlaceholder} from '../../components/ui/EmptyPlaceholder';
+import {PagedList} from '../../components/ui/PagedList';
 import {RequestRow} from '../../components/requests/RequestRow';
-import {ScreenLayout} from '../../components/ScreenLayout';
-import {useRequestList} from '../../hooks/useRequestList';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
+import {useRequestList} from '../../hooks/requests/useRequestList';
 
 /** The requests behind a dashboard figure, or all of one team member's. */
 export function TeamRequestsScreen({route}) {

@@ -1,14 +1,14 @@
 import {TeamCounts} from '../../components/attendance/TeamCounts';
 import {TeamRow} from '../../components/attendance/TeamRow';
-import {EmptyPlaceholder} from '../../components/EmptyPlaceholder';
-import {PagedList} from '../../components/PagedList';
-import {ScreenLayout} from '../../components/ScreenLayout';
-import {SearchInput} from '../../components/SearchInput';
-import {TextAction} from '../../components/TextAction';
-import {useCachedList, useCachedQuery} from '../../hooks/useCachedQuery';
-import {useSearchText} from '../../hooks/useSearchText';
+import {EmptyPlaceholder} from '../../components/ui/EmptyPlaceholder';
+import {PagedList} from '../../components/ui/PagedList';
+import {ScreenLayout} from '../../components/ui/ScreenLayout';
+import {SearchInput} from '../../components/ui/SearchInput';
+import {TextAction} from '../../components/ui/TextAction';
+import {useCachedList, useCachedQuery} from '../../hooks/common/useCachedQuery';
+import {useSearchText} from '../../hooks/common/useSearchText';
 import {dashboardEndpoints} from '../../services/dashboard.service';
-import {STATUS_FILTERS} from '../../utils/statusCounts';
+import {STATUS_FILTERS} from '../../utils/attendance/statusCounts';
 
 function describeEmptyList(search, statusLabel) {
   if (search) {

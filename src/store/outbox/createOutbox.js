@@ -1,5 +1,5 @@
 import {createOutboxStorage} from './outboxStorage';
-import {isRefusal, sendEntry} from './sendEntry';
+import {isNonRetryableError, sendEntry} from './sendEntry';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
@@ -70,7 +70,7 @@ export function createOutbox({
       });
       outcome = {status: 'sent', record, sentAt: Date.now(), photos: []};
     } catch (error) {
-      if (!isRefusal(error)) {
+      if (!isNonRetryableError(error)) {
         throw error;
       }
       outcome = {status: 'refused', error: error.body};

@@ -14,7 +14,7 @@ const MISSING_PHOTO = {
 };
 
 /** Whether sending the same entry again would fail with `error` again. */
-export function isRefusal(error) {
+export function isNonRetryableError(error) {
   const {statusCode, code} = error.body ?? {};
   // A reverse proxy answers 413 itself, without the API's error code.
   return (
@@ -69,7 +69,7 @@ async function sendPunch(entry, transport) {
     return await postPunch(photoUrls[0]);
   } catch (error) {
     const isPhotoRefused =
-      isRefusal(error) && (!photoUrls || error.body.fields?.photoUrl);
+      isNonRetryableError(error) && (!photoUrls || error.body.fields?.photoUrl);
     if (!isPhotoRefused) {
       throw error;
     }

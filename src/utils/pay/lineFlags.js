@@ -1,4 +1,4 @@
-import {formatMoney} from '@tallyday/domain/format';
+import {formatMoney} from '@tallyday/domain/common/format';
 import {formatProration} from '@tallyday/domain/pay/payslipSections';
 
 /**

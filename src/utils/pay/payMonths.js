@@ -1,4 +1,4 @@
-import {addDays, addMonths, getMonth} from '@tallyday/domain/dates';
+import {addDays, addMonths, getMonth} from '@tallyday/domain/common/dates';
 
 // For this many days into a month, a first run defaults to the previous month.
 const PAYROLL_WINDOW_DAYS = 7;

@@ -5,9 +5,9 @@ import {
   formatDuration,
   formatMoney,
   getInstantDate,
-} from '@tallyday/domain/format';
+} from '@tallyday/domain/common/format';
 import {buildPayslipSections} from '@tallyday/domain/pay/payslipSections';
-import {joinDetails} from '../text';
+import {joinDetails} from '../common/text';
 
 export const TAX_NOTE =
   'Tax and statutory contributions are not calculated. Net pay is the amount before them.';

@@ -4,9 +4,9 @@ import {
   formatMoney,
   formatMonth,
   getInstantDate,
-} from '@tallyday/domain/format';
+} from '@tallyday/domain/common/format';
 import {buildPayslipSections} from '@tallyday/domain/pay/payslipSections';
-import {joinDetails} from '../text';
+import {joinDetails} from '../common/text';
 import {createStyleElement, html} from './markup';
 import {PAYSLIP_STYLES} from './payslipStyles';
 import {

@@ -3,7 +3,7 @@ import {
   punchSchema,
   voidSchema,
 } from '@tallyday/domain/attendance/punchInput';
-import {idSchema, monthSchema} from '@tallyday/domain/validation';
+import {idSchema, monthSchema} from '@tallyday/domain/common/validation';
 import {z} from 'zod';
 import {idParamsSchema} from '../../lib/routeSchemas.js';
 import {daySchema, recordSchema} from './attendance.schemas.js';

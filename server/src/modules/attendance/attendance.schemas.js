@@ -1,4 +1,4 @@
-import {getUploadUrl} from '@tallyday/domain/uploads';
+import {getUploadUrl} from '@tallyday/domain/uploads/upload';
 import {z} from 'zod';
 import {dateField, idField, instantField} from '../../lib/routeSchemas.js';
 

@@ -2,7 +2,7 @@ import {
   findCorrectionTimeError,
   UNKNOWN_EMPLOYEE_MESSAGE,
 } from '@tallyday/domain/attendance/punchInput';
-import {formatDateTime} from '@tallyday/domain/format';
+import {formatDateTime} from '@tallyday/domain/common/format';
 import {
   ForbiddenError,
   requireFound,

@@ -1,4 +1,4 @@
-import {getScheduledEnd} from '@tallyday/domain/attendance/calendar';
+import {getScheduledEnd} from '@tallyday/domain/attendance/attendanceCalendar';
 import {
   derivePunches,
   excludeVoided,
@@ -23,10 +23,10 @@ function groupTimesByDate(punches) {
  * the `changedDays` to store and the `emptyDays` to delete.
  */
 export function deriveChanges(log, newPunch) {
-  const {employeeId, calendar, precedingPunch, punches} = log;
+  const {employeeId, attendanceCalendar, precedingPunch, punches} = log;
   const storedPunches = new Map(punches.map(punch => [punch.id, punch]));
   const derivedPunches = derivePunches(
-    calendar,
+    attendanceCalendar,
     newPunch ? [...punches, newPunch] : punches,
     precedingPunch,
   );
@@ -51,8 +51,8 @@ export function deriveChanges(log, newPunch) {
       changedDays.push({
         employeeId,
         date,
-        arrival: classifyArrival(calendar, date, times.firstIn),
-        scheduledEnd: getScheduledEnd(calendar, date),
+        arrival: classifyArrival(attendanceCalendar, date, times.firstIn),
+        scheduledEnd: getScheduledEnd(attendanceCalendar, date),
         ...times,
       });
     } else {

@@ -1,5 +1,9 @@
 import {buildDay} from '@tallyday/domain/attendance/day';
-import {getMonth, getMonthRange, listDates} from '@tallyday/domain/dates';
+import {
+  getMonth,
+  getMonthRange,
+  listDates,
+} from '@tallyday/domain/common/dates';
 import {
   canCorrectPunches,
   requireVisibleEmployee,

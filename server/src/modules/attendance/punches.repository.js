@@ -5,7 +5,10 @@ import {
   selectJsonRows,
   selectTimestamp,
 } from '../../lib/sqlFragments.js';
-import {CALENDAR, createCalendar} from './calendar.repository.js';
+import {
+  ATTENDANCE_CALENDAR,
+  createAttendanceCalendar,
+} from './attendanceCalendar.repository.js';
 
 const PUNCH_COLUMNS = sql`
   ${selectTimestamp('device_time')} AS timestamp, work_date AS "workDate", kind`;
@@ -25,7 +28,7 @@ function listPunchLogColumns(startTime) {
   // every call anew, at several times the cost of running it.
   const boundary = sql`(SELECT ${startTime}::timestamptz)`;
   return sql`
-    employee.id AS "employeeId", ${CALENDAR} AS calendar,
+    employee.id AS "employeeId", ${ATTENDANCE_CALENDAR} AS "attendanceCalendar",
     ${selectJsonRow(sql`
       SELECT ${PUNCH_COLUMNS}, ${FIRST_IN} AS "firstIn" FROM attendance_record
       WHERE employee_id = employee.id AND device_time < ${boundary} AND voided_by_id IS NULL
@@ -54,7 +57,10 @@ export async function findPunchLog(
         ) AS "repeatedId"
       FROM employee JOIN company ON company.id = employee.company_id
       WHERE employee.company_id = ${companyId} AND employee.id = ${employeeId}`)} AS log`);
-  return {...log, calendar: createCalendar(log.calendar)};
+  return {
+    ...log,
+    attendanceCalendar: createAttendanceCalendar(log.attendanceCalendar),
+  };
 }
 
 /** Without a `startTime`, each log holds all of the employee's punches. */
@@ -68,7 +74,10 @@ export async function findPunchLogs(
     SELECT ${listPunchLogColumns(startTime)}
     FROM employee JOIN company ON company.id = employee.company_id
     WHERE employee.company_id = ${companyId} AND employee.id = ANY (${employeeIds}::uuid[])`);
-  return logs.map(log => ({...log, calendar: createCalendar(log.calendar)}));
+  return logs.map(log => ({
+    ...log,
+    attendanceCalendar: createAttendanceCalendar(log.attendanceCalendar),
+  }));
 }
 
 /**

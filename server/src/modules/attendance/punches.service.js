@@ -3,7 +3,10 @@ import {
   isPunchDelayed,
   locatePunch,
 } from '@tallyday/domain/attendance/punchInput';
-import {getUploadId, UNKNOWN_UPLOAD_MESSAGE} from '@tallyday/domain/uploads';
+import {
+  getUploadId,
+  UNKNOWN_UPLOAD_MESSAGE,
+} from '@tallyday/domain/uploads/upload';
 import {mapConstraintErrors, ValidationError} from '../../lib/errors.js';
 import {assertSameBody, hashBody} from '../../lib/idempotency.js';
 import {createId} from '../../lib/ids.js';
@@ -34,11 +37,14 @@ export async function storePunch(
     startTime: deviceTime,
     idempotencyKey,
   });
-  const {calendar, revision, repeatedId, sites} = log;
+  const {attendanceCalendar, revision, repeatedId, sites} = log;
   if (repeatedId) {
     const stored = await findRecord(database, companyId, repeatedId);
     assertSameBody(stored.bodyHash, bodyHash);
-    return {record: presentRecord(stored, calendar.zone), isRepeat: true};
+    return {
+      record: presentRecord(stored, attendanceCalendar.zone),
+      isRepeat: true,
+    };
   }
   const timeError = findTimeError(deviceTime, now);
   if (timeError) {
@@ -56,7 +62,7 @@ export async function storePunch(
     ...buildDetails(sites),
   };
   return (await insertRecord(database, companyId, {record, changes, revision}))
-    ? {record: presentRecord(record, calendar.zone), isRepeat: false}
+    ? {record: presentRecord(record, attendanceCalendar.zone), isRepeat: false}
     : null;
 }
 

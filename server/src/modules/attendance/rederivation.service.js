@@ -1,7 +1,7 @@
 import {isDeepStrictEqual} from 'node:util';
-import {addDays} from '@tallyday/domain/dates';
+import {addDays} from '@tallyday/domain/common/dates';
 import {getZone} from '../../lib/timeZones.js';
-import {EMPLOYEE_CALENDAR_FIELDS} from './calendar.repository.js';
+import {EMPLOYEE_CALENDAR_FIELDS} from './attendanceCalendar.repository.js';
 import {saveChanges} from './changes.repository.js';
 import {deriveChanges} from './deriveChanges.js';
 import {findPunchLogs, lockAttendance} from './punches.repository.js';

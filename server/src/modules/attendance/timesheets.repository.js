@@ -1,4 +1,4 @@
-import {addDays} from '@tallyday/domain/dates';
+import {addDays} from '@tallyday/domain/common/dates';
 import sql, {empty, raw} from 'sql-template-tag';
 import {
   buildNameCursorCondition,
@@ -8,7 +8,10 @@ import {
   selectTimestamp,
 } from '../../lib/sqlFragments.js';
 import {APPROVER_ID} from '../people/approver.repository.js';
-import {CALENDAR, createCalendar} from './calendar.repository.js';
+import {
+  ATTENDANCE_CALENDAR,
+  createAttendanceCalendar,
+} from './attendanceCalendar.repository.js';
 
 /** Aggregates the `leave_day` rows of one person and date: two halves are a full day. */
 export const LEAVE_PART = sql`CASE WHEN count(*) > 1 THEN 'full' ELSE min(part) END`;
@@ -51,7 +54,7 @@ function selectTimesheets(companyId, {startDate, endDate}, employeeClause) {
   const endTime = `${addDays(endDate, 3)}T00:00Z`;
   return sql`
     SELECT employee.id, employee.name, employee.supervisor_id AS "supervisorId",
-      ${APPROVER_ID} AS "approverId", ${CALENDAR} AS calendar,
+      ${APPROVER_ID} AS "approverId", ${ATTENDANCE_CALENDAR} AS "attendanceCalendar",
       ${selectJsonRows(sql`
         SELECT ${RECORD_COLUMNS} FROM attendance_record
         WHERE employee_id = employee.id AND device_time BETWEEN ${startTime} AND ${endTime}
@@ -72,7 +75,10 @@ function selectTimesheets(companyId, {startDate, endDate}, employeeClause) {
 }
 
 function parseTimesheet(row) {
-  return {...row, calendar: createCalendar(row.calendar)};
+  return {
+    ...row,
+    attendanceCalendar: createAttendanceCalendar(row.attendanceCalendar),
+  };
 }
 
 /** Returns the domain's `timesheet` with the employee's identity, or undefined. */

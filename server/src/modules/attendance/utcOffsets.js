@@ -1,4 +1,4 @@
-import {addDays, listDates} from '@tallyday/domain/dates';
+import {addDays, listDates} from '@tallyday/domain/common/dates';
 import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 
 // A punch can lie a day outside its work date, and `zone.getTimestamp` reads the

@@ -1,4 +1,4 @@
-import {getMonthRange} from '@tallyday/domain/dates';
+import {getMonthRange} from '@tallyday/domain/common/dates';
 import {expect, test} from 'vitest';
 import {getZone} from '../../lib/timeZones.js';
 import {listUtcOffsets} from './utcOffsets.js';

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {hash, verify} from '@node-rs/argon2';
 
-let decoyHash;
+let dummyHash;
 
 /** Argon2id. Keyboards differ in how they compose accents, hence NFKC. */
 export function hashPassword(password) {
@@ -10,6 +10,6 @@ export function hashPassword(password) {
 
 /** Takes as long without a `passwordHash`, so timing reveals no account. */
 export async function verifyPassword(passwordHash, password) {
-  decoyHash ??= await hashPassword(randomUUID());
-  return verify(passwordHash ?? decoyHash, password.normalize('NFKC'));
+  dummyHash ??= await hashPassword(randomUUID());
+  return verify(passwordHash ?? dummyHash, password.normalize('NFKC'));
 }

@@ -2,10 +2,10 @@ import {
   createClaimDraftSchema,
   createClaimSchema,
   listClaimWarnings,
-} from '@tallyday/domain/claims';
-import {getMonth} from '@tallyday/domain/dates';
-import {formatDate, formatMoney} from '@tallyday/domain/format';
-import {getUploadId, getUploadUrl} from '@tallyday/domain/uploads';
+} from '@tallyday/domain/claims/claim';
+import {getMonth} from '@tallyday/domain/common/dates';
+import {formatDate, formatMoney} from '@tallyday/domain/common/format';
+import {getUploadId, getUploadUrl} from '@tallyday/domain/uploads/upload';
 import {parseInput} from '../../lib/errors.js';
 import {findEntries} from '../settings/catalog.repository.js';
 import {CATALOGS} from '../settings/catalogs.js';

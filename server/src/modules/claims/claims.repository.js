@@ -1,4 +1,4 @@
-import {getMonthRange} from '@tallyday/domain/dates';
+import {getMonthRange} from '@tallyday/domain/common/dates';
 import sql from 'sql-template-tag';
 import {IS_PENDING_OR_APPROVED} from '../requests/requestFragments.repository.js';
 

@@ -2,7 +2,11 @@ import {
   countDailyStatuses,
   countTodayStatuses,
 } from '@tallyday/domain/attendance/groupCounts';
-import {getMonth, getMonthRange, listDates} from '@tallyday/domain/dates';
+import {
+  getMonth,
+  getMonthRange,
+  listDates,
+} from '@tallyday/domain/common/dates';
 import {getTeamSupervisorId} from '../access/visibility.js';
 import {findMonthGroups} from './month.repository.js';
 import {findTodayGroups} from './today.repository.js';

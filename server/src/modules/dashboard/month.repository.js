@@ -4,7 +4,7 @@ import {
   selectJsonRows,
   selectTimestamp,
 } from '../../lib/sqlFragments.js';
-import {createCalendar} from '../attendance/calendar.repository.js';
+import {createAttendanceCalendar} from '../attendance/attendanceCalendar.repository.js';
 import {
   buildEmployeeCondition,
   buildOwnerCondition,
@@ -27,7 +27,7 @@ function selectPeople(scope, {startDate}) {
 
 function selectCohorts(scope, range) {
   return sql`
-    SELECT ${COHORT_KEY}, calendar.*, termination_date AS "terminationDate", count AS "employeeCount"
+    SELECT ${COHORT_KEY}, attendance_calendar.*, termination_date AS "terminationDate", count AS "employeeCount"
     FROM (
       SELECT ${COHORT_COLUMNS}, count(*) FROM (${selectPeople(scope, range)}) person GROUP BY ${COHORT_COLUMNS}
     ) cohort ${JOIN_COHORT_CALENDAR}`;
@@ -90,7 +90,7 @@ export async function findMonthGroups(database, scope, monthRange, today) {
     month.cohortLeave.map(row => [row.cohortKey, row.leaveGroups]),
   );
   for (const cohort of month.cohorts) {
-    cohort.calendar = createCalendar(month, cohort);
+    cohort.attendanceCalendar = createAttendanceCalendar(month, cohort);
     cohort.leaveGroups = leaveGroupsByKey.get(cohort.cohortKey) ?? [];
   }
   return month;

@@ -33,7 +33,7 @@ export function listCompanyColumns({startDate, endDate}) {
     )) AS "holidayDates"`;
 }
 
-/** Joins a `cohort` row to `calendar`: the fields that its `calendar_hash` and `tracking_start` stand for. */
+/** Joins a `cohort` row to `attendanceCalendar`: the fields that its `calendar_hash` and `tracking_start` stand for. */
 export const JOIN_COHORT_CALENDAR = sql`
   CROSS JOIN LATERAL (
     SELECT schedule_overrides AS "scheduleOverrides", employment_gaps AS "employmentGaps",
@@ -41,4 +41,4 @@ export const JOIN_COHORT_CALENDAR = sql`
     FROM employee WHERE company_id = company.id AND calendar_hash >= cohort.calendar_hash
     -- Unlike an equality, the ordered range cannot be planned as a sequential scan.
     ORDER BY calendar_hash LIMIT 1
-  ) calendar`;
+  ) attendance_calendar`;

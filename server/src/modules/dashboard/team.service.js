@@ -1,4 +1,4 @@
-import {getSchedule} from '@tallyday/domain/attendance/calendar';
+import {getSchedule} from '@tallyday/domain/attendance/attendanceCalendar';
 import {buildToday, getTodayRange} from '@tallyday/domain/attendance/day';
 import {countTodayStatuses} from '@tallyday/domain/attendance/groupCounts';
 import {COUNT_FIELD_BY_FILTER} from '@tallyday/domain/attendance/totals';
@@ -31,7 +31,7 @@ function presentTeamMember(timesheet, {zone, now}) {
     id: timesheet.id,
     name: timesheet.name,
     today: presentDay(day, zone),
-    workStart: getSchedule(timesheet.calendar, day.date).workStart,
+    workStart: getSchedule(timesheet.attendanceCalendar, day.date).workStart,
     isDueToday: day.isDue,
     leaveEndDate: day.leaveEndDate,
   };

@@ -2,7 +2,7 @@ import {MAX_OPEN_INTERVAL_MS} from '@tallyday/domain/attendance/punches';
 import {getTodayRange} from '@tallyday/domain/attendance/day';
 import sql, {empty} from 'sql-template-tag';
 import {selectJsonRows, selectTimestamp} from '../../lib/sqlFragments.js';
-import {createCalendar} from '../attendance/calendar.repository.js';
+import {createAttendanceCalendar} from '../attendance/attendanceCalendar.repository.js';
 import {
   buildEmployeeCondition,
   buildOwnerCondition,
@@ -53,14 +53,14 @@ export async function findTodayGroups(
   const company = await database.queryRow(sql`
     SELECT ${listCompanyColumns(range)},
       ${selectJsonRows(sql`
-        SELECT calendar.*, NULL AS "terminationDate", employee_count AS "employeeCount",
+        SELECT attendance_calendar.*, NULL AS "terminationDate", employee_count AS "employeeCount",
           arrivals, leave_parts AS "leaveParts", ${selectTimestamp('open_since')} AS "openSince"
           ${includeIds ? sql`, employee_ids AS "employeeIds"` : empty}
         FROM (${cohorts}) cohort ${JOIN_COHORT_CALENDAR}`)} AS groups
     FROM company WHERE id = ${scope.companyId}`);
   const {groups, holidayDates} = company;
   for (const group of groups) {
-    group.calendar = createCalendar(company, group);
+    group.attendanceCalendar = createAttendanceCalendar(company, group);
   }
   return {groups, holidayDates};
 }

@@ -1,17 +1,17 @@
-import {getSchedule} from '@tallyday/domain/attendance/calendar';
+import {getSchedule} from '@tallyday/domain/attendance/attendanceCalendar';
 import {
   buildDay,
   buildToday,
   getTodayRange,
 } from '@tallyday/domain/attendance/day';
-import {addDays, getYear, listDates} from '@tallyday/domain/dates';
+import {addDays, getYear, listDates} from '@tallyday/domain/common/dates';
 import {hasReports} from '../access/access.repository.js';
 import {isAdministrator} from '../access/visibility.js';
 import {presentDay} from '../attendance/attendance.schemas.js';
 import {findTimesheet} from '../attendance/timesheets.repository.js';
 import {summarizeToday} from '../dashboard/dashboard.service.js';
 import {findLeaveBalances} from '../leave/leaveBalances.repository.js';
-import {summarizeApprovalQueue} from '../requests/approvals.repository.js';
+import {summarizeApprovalQueue} from '../approvals/approvals.repository.js';
 import {findPersonalSummary} from './home.repository.js';
 
 const RECENT_DAY_COUNT = 14;
@@ -27,10 +27,10 @@ async function getOwnAttendance({database, actor, zone, today, now}) {
   return {
     today: presentDay(day, zone),
     nextPunchKind: day.nextPunchKind,
-    schedule: getSchedule(timesheet.calendar, day.date),
+    schedule: getSchedule(timesheet.attendanceCalendar, day.date),
     scheduleHistory: [todayRange.startDate, today].map(effectiveDate => ({
       effectiveDate,
-      ...getSchedule(timesheet.calendar, effectiveDate),
+      ...getSchedule(timesheet.attendanceCalendar, effectiveDate),
     })),
     missingClockOutDates: listDates(startDate, today)
       .filter(date => buildDay(timesheet, date, +now).isMissingClockOut)

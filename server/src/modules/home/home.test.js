@@ -1,5 +1,5 @@
 import {deriveTodayState} from '@tallyday/domain/attendance/todayState';
-import {createZone} from '@tallyday/domain/zone';
+import {createZone} from '@tallyday/domain/common/zone';
 import {expect, test} from 'vitest';
 import {
   createLeaveBooker,

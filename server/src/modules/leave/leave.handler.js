@@ -2,16 +2,16 @@ import {
   formatCount,
   formatDate,
   formatDateRange,
-} from '@tallyday/domain/format';
+} from '@tallyday/domain/common/format';
 import {
   countLeaveDays,
   createLeaveSchema,
   leaveDraftSchema,
   leaveFieldsSchema,
   listLeaveDates,
-} from '@tallyday/domain/leave';
+} from '@tallyday/domain/leave/leave';
 import {parseInput, ValidationError} from '../../lib/errors.js';
-import {findWorkCalendar} from '../requests/workCalendar.repository.js';
+import {findWorkCalendar} from '../schedules/workCalendar.repository.js';
 import {findEntry} from '../settings/catalog.repository.js';
 import {CATALOGS} from '../settings/catalogs.js';
 import {findBalancesForDates} from './leaveBalances.repository.js';
@@ -55,8 +55,13 @@ export const leaveHandler = {
   async prepareSubmission(transaction, {actor}, input) {
     const {companyId, id} = actor;
     const leave = parseInput(leaveFieldsSchema, input);
-    const calendar = await findWorkCalendar(transaction, companyId, id, leave);
-    const leaveDates = listLeaveDates(leave, calendar);
+    const workCalendar = await findWorkCalendar(
+      transaction,
+      companyId,
+      id,
+      leave,
+    );
+    const leaveDates = listLeaveDates(leave, workCalendar);
     const leaveType = await findEntry(
       transaction,
       companyId,
@@ -69,12 +74,12 @@ export const leaveHandler = {
       id,
       leaveDates,
     );
-    parseInput(createLeaveSchema({leaveType, calendar, balances}), leave);
+    parseInput(createLeaveSchema({leaveType, workCalendar, balances}), leave);
     await checkOverlap(transaction, actor, {...leave, leaveDates});
     return {
       ...leave,
       date: leave.startDate,
-      days: countLeaveDays(leave, calendar),
+      days: countLeaveDays(leave, workCalendar),
       leaveDates,
       leaveTypeName: leaveType.name,
       warnings: [],

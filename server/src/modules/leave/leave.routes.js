@@ -1,5 +1,5 @@
-import {leaveEntitlementSchema} from '@tallyday/domain/leave';
-import {idSchema, yearSchema} from '@tallyday/domain/validation';
+import {leaveEntitlementSchema} from '@tallyday/domain/leave/leave';
+import {idSchema, yearSchema} from '@tallyday/domain/common/validation';
 import {z} from 'zod';
 import {
   createListQuerySchema,

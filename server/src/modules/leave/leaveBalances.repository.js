@@ -1,5 +1,5 @@
 // A balance is never stored: it is summed from `leave_day` on each read.
-import {getYear} from '@tallyday/domain/dates';
+import {getYear} from '@tallyday/domain/common/dates';
 import sql, {empty} from 'sql-template-tag';
 import {buildInsert, buildNameCursorCondition} from '../../lib/sqlFragments.js';
 

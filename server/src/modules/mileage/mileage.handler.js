@@ -1,4 +1,4 @@
-import {formatMoney} from '@tallyday/domain/format';
+import {formatMoney} from '@tallyday/domain/common/format';
 import {
   calculateMileageAmount,
   createMileageSchema,
@@ -6,8 +6,8 @@ import {
   mileageDraftSchema,
   mileageFieldsSchema,
   normalizePlace,
-} from '@tallyday/domain/mileage';
-import {listMileageWarnings} from '@tallyday/domain/mileageWarnings';
+} from '@tallyday/domain/mileage/trip';
+import {listMileageWarnings} from '@tallyday/domain/mileage/warnings';
 import {parseInput} from '../../lib/errors.js';
 import {findTripFacts} from './tripFacts.repository.js';
 

@@ -1,4 +1,4 @@
-import {getMonthRange} from '@tallyday/domain/dates';
+import {getMonthRange} from '@tallyday/domain/common/dates';
 import sql, {empty} from 'sql-template-tag';
 import {IS_PENDING_OR_APPROVED} from '../requests/requestFragments.repository.js';
 
@@ -21,7 +21,7 @@ export function findMonthTotals(database, companyId, employeeId, month) {
 }
 
 /** Returns `{month, tripCount, km}` of the pending and approved trips. */
-export function findMonthSoFar(database, companyId, employeeId, month) {
+export function findMonthToDateTotals(database, companyId, employeeId, month) {
   return database.queryRow(sql`
     SELECT ${month}::text AS month, count(*) AS "tripCount", coalesce(sum(km), 0) AS km
     FROM ${buildMonthSource(companyId, employeeId, month)} AND ${IS_PENDING_OR_APPROVED}`);

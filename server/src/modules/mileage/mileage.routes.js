@@ -1,4 +1,8 @@
-import {dateSchema, idSchema, monthSchema} from '@tallyday/domain/validation';
+import {
+  dateSchema,
+  idSchema,
+  monthSchema,
+} from '@tallyday/domain/common/validation';
 import {z} from 'zod';
 import {csvRouteSchema, sendCsv} from '../../lib/csv.js';
 import {

@@ -1,4 +1,4 @@
-import {getMonth} from '@tallyday/domain/dates';
+import {getMonth} from '@tallyday/domain/common/dates';
 import {buildPage} from '../../lib/pagination.js';
 import {getVisibleEmployee} from '../access/visibility.js';
 import {

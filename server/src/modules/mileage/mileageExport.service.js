@@ -1,5 +1,8 @@
-import {formatDecimal} from '@tallyday/domain/format';
-import {getDisplayStatus, SUBMITTED_STATUSES} from '@tallyday/domain/requests';
+import {formatDecimal} from '@tallyday/domain/common/format';
+import {
+  getDisplayStatus,
+  SUBMITTED_STATUSES,
+} from '@tallyday/domain/requests/lifecycle';
 import {EXPORT_PAGE_SIZE} from '../../lib/csv.js';
 import {resolveOwnerFilter} from '../requests/requestAccess.js';
 import {findRequests, REQUEST_ORDERS} from '../requests/requests.repository.js';

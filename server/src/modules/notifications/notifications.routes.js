@@ -1,4 +1,4 @@
-import {idSchema} from '@tallyday/domain/validation';
+import {idSchema} from '@tallyday/domain/common/validation';
 import {z} from 'zod';
 import {
   createListQuerySchema,

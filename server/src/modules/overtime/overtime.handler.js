@@ -1,4 +1,4 @@
-import {formatCount, formatDate} from '@tallyday/domain/format';
+import {formatCount, formatDate} from '@tallyday/domain/common/format';
 import {
   calculateOvertimeHours,
   createOvertimeSchema,
@@ -7,10 +7,10 @@ import {
   listAdjacentDates,
   listOvertimeWarnings,
   overtimeDraftSchema,
-} from '@tallyday/domain/overtime';
-import {getDayKind} from '@tallyday/domain/workCalendar';
+} from '@tallyday/domain/overtime/overtime';
+import {getDayKind} from '@tallyday/domain/schedules/workCalendar';
 import {parseInput, ValidationError} from '../../lib/errors.js';
-import {findWorkCalendar} from '../requests/workCalendar.repository.js';
+import {findWorkCalendar} from '../schedules/workCalendar.repository.js';
 import {findCompany} from '../settings/company.repository.js';
 import {findOverlappingOvertime} from './overtime.repository.js';
 
@@ -61,7 +61,7 @@ export const overtimeHandler = {
     };
     await checkOverlap(transaction, actor, overtime);
     const [startDate, , endDate] = listAdjacentDates(overtime.date);
-    const calendar = await findWorkCalendar(transaction, companyId, id, {
+    const workCalendar = await findWorkCalendar(transaction, companyId, id, {
       startDate,
       endDate,
     });
@@ -70,9 +70,9 @@ export const overtimeHandler = {
       hours: calculateOvertimeHours(interval).hours,
       multiplier: getOvertimeMultiplier(
         await findCompany(transaction, companyId),
-        getDayKind(calendar, overtime.date),
+        getDayKind(workCalendar, overtime.date),
       ),
-      warnings: listOvertimeWarnings(overtime, {zone, calendar}),
+      warnings: listOvertimeWarnings(overtime, {zone, workCalendar}),
     };
   },
 };

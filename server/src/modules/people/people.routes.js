@@ -1,7 +1,7 @@
 import {
   createPersonChangesSchema,
   createPersonSchema,
-} from '@tallyday/domain/people';
+} from '@tallyday/domain/people/person';
 import {z} from 'zod';
 import {
   createListQuerySchema,

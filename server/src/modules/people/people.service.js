@@ -1,9 +1,9 @@
-import {appendEmploymentGap} from '@tallyday/domain/employment';
+import {appendEmploymentGap} from '@tallyday/domain/people/employment';
 import {
   createPersonChangesSchema,
   createPersonSchema,
-} from '@tallyday/domain/people';
-import {recordScheduleChange} from '@tallyday/domain/schedule';
+} from '@tallyday/domain/people/person';
+import {recordScheduleChange} from '@tallyday/domain/schedules/schedule';
 import {
   mapConstraintErrors,
   parseInput,

@@ -1,4 +1,7 @@
-import {applyScheduleOverride, hasWorkingTime} from '@tallyday/domain/schedule';
+import {
+  applyScheduleOverride,
+  hasWorkingTime,
+} from '@tallyday/domain/schedules/schedule';
 import {ValidationError} from '../../lib/errors.js';
 import {findCompany} from '../settings/company.repository.js';
 import {

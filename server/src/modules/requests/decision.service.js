@@ -1,7 +1,7 @@
 // The lifecycle from `pending` to a final status. Each change is conditional on
 // the version that was read, so of concurrent calls exactly one succeeds. The
 // others read again and report what they find.
-import {canDecideRequest} from '@tallyday/domain/requests';
+import {canDecideRequest} from '@tallyday/domain/requests/lifecycle';
 import {ApiError, ConflictError, ForbiddenError} from '../../lib/errors.js';
 import {saveOutcome} from './lifecycle.repository.js';
 import {loadOwnRequest, loadVisibleRequest} from './requestAccess.js';
@@ -73,7 +73,7 @@ export async function withdrawRequest(context, requestId) {
   );
 }
 
-function getRefusalCode(error) {
+function getClientErrorCode(error) {
   if (error instanceof ApiError && error.statusCode < 500) {
     return error.code;
   }
@@ -88,7 +88,7 @@ export async function approveRequests(context, items) {
       version,
       decision: 'approve',
       comment: null,
-    }).then(request => request.status, getRefusalCode);
+    }).then(request => request.status, getClientErrorCode);
     results.push({id, outcome});
   }
   return {results};

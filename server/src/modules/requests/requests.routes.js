@@ -1,9 +1,12 @@
-import {decisionSchema, optionalFlagSchema} from '@tallyday/domain/requests';
+import {
+  decisionSchema,
+  optionalFlagSchema,
+} from '@tallyday/domain/requests/lifecycle';
 import {
   dateSchema,
   idempotencyKeySchema,
   monthSchema,
-} from '@tallyday/domain/validation';
+} from '@tallyday/domain/common/validation';
 import {z} from 'zod';
 import {
   createListQuerySchema,

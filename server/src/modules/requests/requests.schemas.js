@@ -1,5 +1,8 @@
-import {REQUEST_STATUSES, REQUEST_TYPES} from '@tallyday/domain/requests';
-import {idSchema} from '@tallyday/domain/validation';
+import {
+  REQUEST_STATUSES,
+  REQUEST_TYPES,
+} from '@tallyday/domain/requests/lifecycle';
+import {idSchema} from '@tallyday/domain/common/validation';
 import {z} from 'zod';
 import {dateField, idField, instantField} from '../../lib/routeSchemas.js';
 import {leaveBalanceSchema} from '../leave/leave.schemas.js';

@@ -1,14 +1,14 @@
-import {getMonth, getMonthRange} from '@tallyday/domain/dates';
+import {getMonth, getMonthRange} from '@tallyday/domain/common/dates';
 import {
   canDecideRequest,
   REQUEST_STATUSES,
   REQUEST_TYPES,
   SUBMITTED_STATUSES,
-} from '@tallyday/domain/requests';
+} from '@tallyday/domain/requests/lifecycle';
 import {buildPage} from '../../lib/pagination.js';
 import {canViewEmployee} from '../access/visibility.js';
 import {findBalancesForDates} from '../leave/leaveBalances.repository.js';
-import {findMonthSoFar} from '../mileage/mileage.repository.js';
+import {findMonthToDateTotals} from '../mileage/mileage.repository.js';
 import {loadVisibleRequest, resolveOwnerFilter} from './requestAccess.js';
 import {
   findPayslipId,
@@ -62,7 +62,7 @@ export async function getRequestDetail(context, requestId) {
   const [leaveBalances, monthSoFar, payslipId] = await Promise.all([
     canViewOwner ? listOwnerBalances(context, request) : [],
     canViewOwner && type === 'mileage' && date
-      ? findMonthSoFar(database, companyId, employeeId, getMonth(date))
+      ? findMonthToDateTotals(database, companyId, employeeId, getMonth(date))
       : null,
     request.payRunId && employeeId === actor.id
       ? findPayslipId(database, companyId, request)

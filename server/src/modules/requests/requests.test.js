@@ -1,6 +1,6 @@
 import {expectError} from '@tallyday/dev/testing/assertions.js';
 import {createCompany} from '@tallyday/dev/testing/company.js';
-import {REQUEST_TYPES} from '@tallyday/domain/requests';
+import {REQUEST_TYPES} from '@tallyday/domain/requests/lifecycle';
 import {expect, test} from 'vitest';
 import {
   buildTrip,
@@ -19,8 +19,11 @@ function listStatusCodes(clients, url) {
 
 test('a draft and its receipt are private until it is submitted', async () => {
   const {staff, supervisor, hr, receiptUrl} = team;
-  const outsiders = [await team.addPerson(), (await createCompany(backend)).hr];
-  const clients = [staff, supervisor, hr, ...outsiders];
+  const unauthorizedClients = [
+    await team.addPerson(),
+    (await createCompany(backend)).hr,
+  ];
+  const clients = [staff, supervisor, hr, ...unauthorizedClients];
   const {id} = await team.postRequest('claim', {isDraft: true});
   const requestUrl = `/requests/${id}`;
   for (const url of [requestUrl, receiptUrl]) {

@@ -1,8 +1,8 @@
 // The owner's side of the lifecycle, up to `pending`. Every write holds the
 // owner's lock, so checks against their other requests cannot race.
-import {CATEGORY_MESSAGE} from '@tallyday/domain/claims';
-import {LEAVE_TYPE_MESSAGE} from '@tallyday/domain/leave';
-import {UNKNOWN_UPLOAD_MESSAGE} from '@tallyday/domain/uploads';
+import {CATEGORY_MESSAGE} from '@tallyday/domain/claims/claim';
+import {LEAVE_TYPE_MESSAGE} from '@tallyday/domain/leave/leave';
+import {UNKNOWN_UPLOAD_MESSAGE} from '@tallyday/domain/uploads/upload';
 import {
   ConflictError,
   mapConstraintErrors,

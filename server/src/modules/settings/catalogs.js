@@ -4,7 +4,7 @@ import {
   holidaySchema,
   leaveTypeSchema,
   siteSchema,
-} from '@tallyday/domain/settings';
+} from '@tallyday/domain/settings/settings';
 import {z} from 'zod';
 
 function defineCatalog({fields, ...catalog}) {

@@ -62,7 +62,7 @@ export function findCurrencyUsage(transaction, companyId) {
     SELECT
       EXISTS (SELECT FROM pay_run WHERE company_id = ${companyId})
         OR EXISTS (SELECT FROM request WHERE company_id = ${companyId} AND type IN ('claim', 'mileage'))
-        AS "isFixed",
+        AS "isCurrencyLocked",
       greatest(
         (
           SELECT max(greatest(min_scale(base_salary), min_scale(monthly_allowances)))

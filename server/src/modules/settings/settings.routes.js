@@ -1,4 +1,4 @@
-import {createSettingsChangesSchema} from '@tallyday/domain/settings';
+import {createSettingsChangesSchema} from '@tallyday/domain/settings/settings';
 import {z} from 'zod';
 import {MAX_CURRENCY_DIGITS} from '../../lib/routeSchemas.js';
 import {listLocaleOptions} from './locale.js';

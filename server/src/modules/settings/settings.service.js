@@ -2,8 +2,8 @@ import {
   applyScheduleOverride,
   hasWorkingTime,
   recordScheduleChange,
-} from '@tallyday/domain/schedule';
-import {createSettingsChangesSchema} from '@tallyday/domain/settings';
+} from '@tallyday/domain/schedules/schedule';
+import {createSettingsChangesSchema} from '@tallyday/domain/settings/settings';
 import {parseInput, ValidationError} from '../../lib/errors.js';
 import {createId} from '../../lib/ids.js';
 import {runCompanyTransaction} from '../../lib/locks.js';
@@ -42,11 +42,11 @@ export function buildNewCompany(input, now) {
 }
 
 async function checkCurrencyChange(transaction, company) {
-  const {isFixed, fractionDigits} = await findCurrencyUsage(
+  const {isCurrencyLocked, fractionDigits} = await findCurrencyUsage(
     transaction,
     company.id,
   );
-  if (isFixed) {
+  if (isCurrencyLocked) {
     throw new ValidationError({
       currency:
         'The currency is fixed once a claim, a trip or a pay run exists.',

@@ -1,4 +1,4 @@
-import {getUploadUrl} from '@tallyday/domain/uploads';
+import {getUploadUrl} from '@tallyday/domain/uploads/upload';
 import {NotFoundError, ValidationError} from '../../lib/errors.js';
 import {createId} from '../../lib/ids.js';
 import {canViewUpload} from '../access/visibility.js';

@@ -1,0 +1,105 @@
+import {z} from 'zod';
+import {getMonth} from '../common/dates.js';
+import {sumDecimals} from '../common/decimal.js';
+import {formatMoney, formatMonthName} from '../common/format.js';
+import {
+  addRules,
+  createOptionalSchema,
+  findFutureDateError,
+  optionalNoteSchema,
+} from '../requests/lifecycle.js';
+import {uploadUrlSchema} from '../uploads/upload.js';
+import {
+  createIdSchema,
+  createMoneySchema,
+  createTextSchema,
+  dateSchema,
+  MAX_NOTE_LENGTH,
+} from '../common/validation.js';
+
+export const MAX_RECEIPT_COUNT = 5;
+export const CATEGORY_MESSAGE = 'Choose a category from the list.';
+
+const RECEIPT_MESSAGE = 'Add a photo of the receipt.';
+
+const categoryIdSchema = createIdSchema(CATEGORY_MESSAGE);
+
+function createReceiptsSchema(attachmentSchema) {
+  return z
+    .array(attachmentSchema, RECEIPT_MESSAGE)
+    .max(MAX_RECEIPT_COUNT, `Add at most ${MAX_RECEIPT_COUNT} photos.`);
+}
+
+function findCategoryErrors(amount, category, currency) {
+  if (!category) {
+    return {categoryId: CATEGORY_MESSAGE};
+  }
+  const {name, capPerClaim} = category;
+  return capPerClaim !== null && amount > capPerClaim
+    ? {
+        amount: `${name} is capped at ${formatMoney(capPerClaim, currency)} per claim.`,
+      }
+    : null;
+}
+
+export function createClaimDraftSchema({
+  currencyDigits,
+  attachmentSchema = uploadUrlSchema,
+}) {
+  return z.object({
+    categoryId: createOptionalSchema(categoryIdSchema),
+    date: createOptionalSchema(dateSchema),
+    amount: createOptionalSchema(createMoneySchema(currencyDigits)),
+    reason: optionalNoteSchema,
+    attachments: createReceiptsSchema(attachmentSchema)
+      .nullish()
+      .transform(attachments => attachments ?? []),
+  });
+}
+
+/**
+ * `currency` is `{currencySymbol, currencyDigits}` and `categories` are the
+ * company's. A form whose photos are not uploaded yet passes the
+ * `attachmentSchema` of one local photo.
+ */
+export function createClaimSchema({
+  today,
+  currency,
+  categories,
+  attachmentSchema = uploadUrlSchema,
+}) {
+  const fieldsSchema = z.object({
+    categoryId: categoryIdSchema,
+    date: dateSchema,
+    amount: createMoneySchema(currency.currencyDigits, {isPositive: true}),
+    reason: createTextSchema(MAX_NOTE_LENGTH, 'Say what you paid for.'),
+    attachments: createReceiptsSchema(attachmentSchema).min(1, RECEIPT_MESSAGE),
+  });
+  return addRules(fieldsSchema, ({categoryId, date, amount}) => ({
+    ...findCategoryErrors(
+      amount,
+      categories.find(category => category.id === categoryId),
+      currency,
+    ),
+    ...findFutureDateError(date, today),
+  }));
+}
+
+/** `monthTotal` sums the owner's other pending and approved claims of the month. */
+export function listClaimWarnings(
+  claim,
+  {monthTotal, monthlyClaimCap, currency},
+) {
+  const newTotal = sumDecimals([monthTotal, claim.amount]);
+  if (monthlyClaimCap === null || newTotal <= monthlyClaimCap) {
+    return [];
+  }
+  return [
+    {
+      code: 'over_monthly_cap',
+      title: 'Over the monthly cap',
+      label: 'Over monthly cap',
+      message: `This brings claims for ${formatMonthName(getMonth(claim.date))} to ${formatMoney(newTotal, currency)}. Anything above ${formatMoney(monthlyClaimCap, currency)} is not paid.`,
+    },
+  ];
+}

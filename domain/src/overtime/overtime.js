@@ -1,0 +1,114 @@
+import {millisecondsInHour} from 'date-fns/constants';
+import {z} from 'zod';
+import {addDays} from '../common/dates.js';
+import {formatDate} from '../common/format.js';
+import {
+  addRules,
+  createOptionalSchema,
+  optionalFlagSchema,
+  optionalNoteSchema,
+} from '../requests/lifecycle.js';
+import {getScheduledInterval} from '../schedules/schedule.js';
+import {
+  createTextSchema,
+  dateSchema,
+  MAX_NOTE_LENGTH,
+  timeSchema,
+} from '../common/validation.js';
+import {isWorkingDate} from '../schedules/workCalendar.js';
+
+export const MAX_OVERTIME_HOURS = 12;
+
+const MULTIPLIER_SETTINGS = {
+  weekday: 'otMultiplierWeekday',
+  restDay: 'otMultiplierRestDay',
+  holiday: 'otMultiplierHoliday',
+};
+
+/** Returns the `start` and `end` timestamps of the entered times. */
+export function getOvertimeInterval(
+  {date, startTime, endTime, endsNextDay},
+  zone,
+) {
+  return {
+    start: zone.getTimestamp(date, startTime),
+    end: zone.getTimestamp(endsNextDay ? addDays(date, 1) : date, endTime),
+  };
+}
+
+/** Returns `{hours, isCapped}`: the elapsed time, rounded down to half an hour. */
+export function calculateOvertimeHours({start, end}) {
+  const elapsedHours = Math.max(end - start, 0) / millisecondsInHour;
+  return {
+    hours: Math.min(Math.floor(elapsedHours * 2) / 2, MAX_OVERTIME_HOURS),
+    isCapped: elapsedHours > MAX_OVERTIME_HOURS,
+  };
+}
+
+/** `dayKind` is a result of `getDayKind`. */
+export function getOvertimeMultiplier(settings, dayKind) {
+  return settings[MULTIPLIER_SETTINGS[dayKind]];
+}
+
+/** Returns the dates whose scheduled hours can overlap overtime that starts on `date`. */
+export function listAdjacentDates(date) {
+  return [addDays(date, -1), date, addDays(date, 1)];
+}
+
+export function listOvertimeWarnings(overtime, {zone, workCalendar}) {
+  const {start, end} = getOvertimeInterval(overtime, zone);
+  const overlappingDate = listAdjacentDates(overtime.date).find(date => {
+    const shift = getScheduledInterval(
+      zone,
+      workCalendar.getSchedule(date),
+      date,
+    );
+    return (
+      isWorkingDate(workCalendar, date) &&
+      start < shift.end &&
+      end > shift.start
+    );
+  });
+  if (!overlappingDate) {
+    return [];
+  }
+  const {workStart, workEnd} = workCalendar.getSchedule(overlappingDate);
+  return [
+    {
+      code: 'within_schedule',
+      title: 'Inside working hours',
+      label: 'In working hours',
+      message: `This overlaps the normal hours of ${formatDate(overlappingDate)}, ${workStart}–${workEnd}.`,
+    },
+  ];
+}
+
+export const overtimeDraftSchema = z.object({
+  date: createOptionalSchema(dateSchema),
+  startTime: createOptionalSchema(timeSchema),
+  endTime: createOptionalSchema(timeSchema),
+  endsNextDay: optionalFlagSchema,
+  reason: optionalNoteSchema,
+});
+
+const overtimeFieldsSchema = overtimeDraftSchema.extend({
+  date: dateSchema,
+  startTime: timeSchema,
+  endTime: timeSchema,
+  reason: createTextSchema(MAX_NOTE_LENGTH, 'Say what you worked on.'),
+});
+
+export function createOvertimeSchema({zone}) {
+  return addRules(overtimeFieldsSchema, overtime => {
+    const interval = getOvertimeInterval(overtime, zone);
+    if (interval.end <= interval.start) {
+      return {
+        endTime:
+          'Choose an end after the start, or mark that it ends the next day.',
+      };
+    }
+    return calculateOvertimeHours(interval).hours === 0
+      ? {endTime: 'Overtime must be at least 30 minutes.'}
+      : null;
+  });
+}

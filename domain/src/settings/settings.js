@@ -1,0 +1,104 @@
+import {z} from 'zod';
+import {
+  companyNameSchema,
+  currencySchema,
+  timeZoneSchema,
+} from '../auth/account.js';
+import {memoize} from '../common/memoize.js';
+import {RATE_DIGITS} from '../common/money.js';
+import {workDaysSchema} from '../schedules/schedule.js';
+import {
+  createDecimalSchema,
+  createMoneySchema,
+  dateSchema,
+  flagSchema,
+  nameSchema,
+  timeSchema,
+} from '../common/validation.js';
+
+export const LEAVE_DAY_DIGITS = 2;
+
+// The longest trip, 1,000 km, stays below the money limit at this rate.
+const MAX_MILEAGE_RATE = 999_999_999;
+
+const multiplierSchema = createDecimalSchema({
+  fractionDigits: RATE_DIGITS,
+  isPositive: true,
+  max: 100,
+});
+
+const minutesSchema = createDecimalSchema({fractionDigits: 0, max: 720});
+
+function createCoordinateSchema(name, limit) {
+  const message = `Enter a ${name} from −${limit} to ${limit}.`;
+  return z.number(message).min(-limit, message).max(limit, message);
+}
+
+export const latitudeSchema = createCoordinateSchema('latitude', 90);
+export const longitudeSchema = createCoordinateSchema('longitude', 180);
+
+export const leaveDaysSchema = createDecimalSchema({
+  fractionDigits: LEAVE_DAY_DIGITS,
+  max: 366,
+  requiredMessage: 'Enter a number of days.',
+});
+
+export const createSettingsChangesSchema = memoize(currencyDigits =>
+  z
+    .object({
+      name: companyNameSchema,
+      currency: currencySchema,
+      timeZone: timeZoneSchema,
+      workStart: timeSchema,
+      workEnd: timeSchema,
+      workDays: workDaysSchema,
+      breakMinutes: minutesSchema,
+      graceMinutes: minutesSchema,
+      otMultiplierWeekday: multiplierSchema,
+      otMultiplierRestDay: multiplierSchema,
+      otMultiplierHoliday: multiplierSchema,
+      mileageRate: createDecimalSchema({
+        fractionDigits: RATE_DIGITS,
+        isPositive: true,
+        max: MAX_MILEAGE_RATE,
+      }).nullable(),
+      monthlyWorkDays: createDecimalSchema({
+        fractionDigits: 0,
+        min: 1,
+        max: 31,
+      }),
+      monthlyClaimCap: createMoneySchema(currencyDigits).nullable(),
+    })
+    .partial(),
+);
+
+export const siteSchema = z.object({
+  name: nameSchema,
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  radiusM: createDecimalSchema({
+    fractionDigits: 0,
+    isPositive: true,
+    max: 100_000,
+    requiredMessage: 'Enter a radius.',
+  }),
+});
+
+/** `yearlyDays` null means no limit. */
+export const leaveTypeSchema = z.object({
+  name: nameSchema,
+  yearlyDays: leaveDaysSchema.nullable(),
+  allowHalfDay: flagSchema.optional(),
+  isPaid: flagSchema.optional(),
+});
+
+export const createClaimCategorySchema = memoize(currencyDigits =>
+  z.object({
+    name: nameSchema,
+    capPerClaim: createMoneySchema(currencyDigits, {
+      isPositive: true,
+    }).nullish(),
+  }),
+);
+
+export const holidaySchema = z.object({date: dateSchema, name: nameSchema});

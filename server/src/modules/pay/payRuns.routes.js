@@ -1,0 +1,106 @@
+import {idSchema, monthSchema} from '@tallyday/domain/common/validation';
+import {z} from 'zod';
+import {csvRouteSchema, sendCsv} from '../../lib/csv.js';
+import {
+  createListQuerySchema,
+  createListSchema,
+  NAME_CURSOR,
+} from '../../lib/pagination.js';
+import {idParamsSchema, searchSchema} from '../../lib/routeSchemas.js';
+import {preparePayExport} from './payExport.service.js';
+import {getPayLine, listPayLines} from './payLines.service.js';
+import {
+  MONTH_CURSOR,
+  payLineSchema,
+  payRunDetailSchema,
+  payRunSchema,
+} from './pay.schemas.js';
+import {
+  getPayRun,
+  listPayRuns,
+  lockPayRun,
+  runPayMonth,
+} from './payRuns.service.js';
+
+export default async function registerPayRunRoutes(server) {
+  server.post('/admin/pay-runs/run', {
+    schema: {
+      summary: "Create a month's draft run, or replace its lines",
+      body: z.object({month: monthSchema}),
+      response: {200: payRunSchema},
+    },
+    handler: ({context, body}) => runPayMonth(context, body.month),
+  });
+
+  server.get('/admin/pay-runs', {
+    schema: {
+      summary: 'List pay runs, latest month first',
+      querystring: createListQuerySchema(MONTH_CURSOR, {
+        month: monthSchema.optional(),
+      }),
+      response: {200: createListSchema(payRunSchema)},
+    },
+    handler: ({context, query}) => listPayRuns(context, query),
+  });
+
+  server.get('/admin/pay-runs/:id', {
+    schema: {
+      summary: 'Get a pay run with the counts to review before locking',
+      params: idParamsSchema,
+      response: {200: payRunDetailSchema},
+    },
+    handler: ({context, params}) => getPayRun(context, params.id),
+  });
+
+  server.get('/admin/pay-runs/:id/lines', {
+    schema: {
+      summary: "List a run's lines by name",
+      params: idParamsSchema,
+      querystring: createListQuerySchema(NAME_CURSOR, {
+        search: searchSchema,
+        flag: z
+          .enum(
+            ['noSalary', 'prorated', 'overCap'],
+            'Use noSalary, prorated or overCap.',
+          )
+          .optional(),
+      }),
+      response: {200: createListSchema(payLineSchema)},
+    },
+    handler: ({context, params, query}) =>
+      listPayLines(context, params.id, query),
+  });
+
+  server.get('/admin/pay-runs/:id/lines/:lineId', {
+    schema: {
+      summary: 'Get one line of a run',
+      params: idParamsSchema.extend({lineId: idSchema}),
+      response: {200: payLineSchema},
+    },
+    handler: ({context, params}) =>
+      getPayLine(context, params.id, params.lineId),
+  });
+
+  server.get('/admin/pay-runs/:id/export', {
+    schema: {
+      summary: "Export a run's lines as CSV",
+      params: idParamsSchema,
+      ...csvRouteSchema,
+    },
+    handler: async ({context, params}, reply) =>
+      sendCsv(reply, await preparePayExport(context, params.id)),
+  });
+
+  server.post('/admin/pay-runs/:id/lock', {
+    schema: {
+      summary: 'Lock a reviewed draft and publish its payslips',
+      params: idParamsSchema,
+      body: z.object({
+        version: z.int('Send the version of the run that you reviewed.'),
+      }),
+      response: {200: payRunSchema},
+    },
+    handler: ({context, params, body}) =>
+      lockPayRun(context, params.id, body.version),
+  });
+}

@@ -1,0 +1,108 @@
+import {useNavigation} from '@react-navigation/native';
+import {getYear} from '@tallyday/domain/common/dates';
+import {formatCount, formatDecimal} from '@tallyday/domain/common/format';
+import {useState} from 'react';
+import {useCachedList} from '../../hooks/common/useCachedQuery';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {peopleEndpoints} from '../../services/people.service';
+import {joinDetails} from '../../utils/common/text';
+import {ListRow} from '../ui/ListRow';
+import {ListSection} from '../ui/ListSection';
+import {QueryBoundary} from '../ui/QueryBoundary';
+import {SectionHeading} from '../ui/SectionHeading';
+import {SegmentedControl} from '../ui/SegmentedControl';
+import {Stack} from '../ui/Stack';
+import {TextAction} from '../ui/TextAction';
+import {EntitlementSheet} from './EntitlementSheet';
+
+function listYearOptions(currentYear) {
+  return [currentYear - 1, currentYear, currentYear + 1].map(year => ({
+    value: year,
+    label: String(year),
+  }));
+}
+
+function describeBalance({
+  name,
+  entitled,
+  taken,
+  pending,
+  available,
+  yearlyDays,
+}) {
+  return {
+    title: name,
+    subtitle: joinDetails(
+      `${formatDecimal(taken)} taken`,
+      pending > 0 && `${formatDecimal(pending)} pending`,
+      available !== null && `${formatDecimal(available)} left`,
+    ),
+    badges:
+      entitled === yearlyDays ? [] : [{label: 'Personal', tone: 'accent'}],
+    value: entitled === null ? 'No limit' : formatCount(entitled, 'day'),
+  };
+}
+
+export function EntitlementSection({employeeId}) {
+  const navigation = useNavigation();
+  const {leaveTypes} = useProfile();
+  const currentYear = getYear(useCompanyClock().today);
+  const [year, setYear] = useState(currentYear);
+  const [editedBalance, setEditedBalance] = useState(null);
+  const list = useCachedList(peopleEndpoints.listPersonEntitlements, {
+    employeeId,
+    year,
+  });
+  const balances = list.items.map(balance => ({
+    ...balance,
+    yearlyDays: leaveTypes.find(({id}) => id === balance.leaveTypeId)
+      ?.yearlyDays,
+  }));
+  return (
+    <Stack>
+      <SectionHeading title="Leave entitlements" />
+      <Stack gap="sm">
+        <SegmentedControl
+          label="Year"
+          options={listYearOptions(currentYear)}
+          value={year}
+          onChange={setYear}
+        />
+        <QueryBoundary query={list} hasBanner={false}>
+          {() => (
+            <ListSection>
+              {balances.map(balance => (
+                <ListRow
+                  key={balance.leaveTypeId}
+                  {...describeBalance(balance)}
+                  onPress={() => setEditedBalance(balance)}
+                />
+              ))}
+              {list.hasNextPage && (
+                <TextAction label="Show more" onPress={list.loadNextPage} />
+              )}
+              {balances.length === 0 && (
+                <ListRow
+                  icon="sun"
+                  title="No leave types yet"
+                  subtitle="Add one for the whole company"
+                  onPress={() =>
+                    navigation.navigate('CatalogEntry', {catalog: 'leaveTypes'})
+                  }
+                />
+              )}
+            </ListSection>
+          )}
+        </QueryBoundary>
+      </Stack>
+      {editedBalance && (
+        <EntitlementSheet
+          employeeId={employeeId}
+          balance={editedBalance}
+          onClose={() => setEditedBalance(null)}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,30 @@
+import {formatDecimal} from '@tallyday/domain/common/format';
+import {ListSection} from '../ui/ListSection';
+import {MetricPanel} from '../ui/MetricPanel';
+
+const FIGURES = {
+  entitled: 'Entitled',
+  taken: 'Taken',
+  pending: 'Pending',
+  available: 'Left',
+};
+
+/** The owner's balance of a leave request's type, for each year that it covers. */
+export function RequestBalances({request}) {
+  return request.leaveBalances
+    .filter(balance => balance.leaveTypeId === request.leaveTypeId)
+    .map(balance => (
+      <ListSection
+        key={balance.year}
+        title={`${balance.name} balance, ${balance.year}`}>
+        <MetricPanel
+          metrics={Object.entries(FIGURES)
+            .filter(([field]) => balance[field] !== null)
+            .map(([field, label]) => ({
+              label,
+              value: formatDecimal(balance[field]),
+            }))}
+        />
+      </ListSection>
+    ));
+}

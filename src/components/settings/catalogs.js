@@ -1,0 +1,162 @@
+import {getYear} from '@tallyday/domain/common/dates';
+import {
+  formatCount,
+  formatDecimal,
+  formatFullDate,
+  formatMoney,
+} from '@tallyday/domain/common/format';
+import {
+  createClaimCategorySchema,
+  holidaySchema,
+  LEAVE_DAY_DIGITS,
+  leaveTypeSchema,
+  siteSchema,
+} from '@tallyday/domain/settings/settings';
+import {
+  formatDecimalInput,
+  parseFormValues,
+} from '../../utils/forms/formValues';
+import {joinDetails} from '../../utils/common/text';
+import {DateInput} from '../forms/DateInput';
+import {DecimalInput} from '../forms/DecimalInput';
+import {SwitchRow} from '../forms/SwitchRow';
+import {ListSection} from '../ui/ListSection';
+import {MoneyInput} from '../forms/MoneyInput';
+import {SiteFields} from './SiteFields';
+
+// Covers a building plus the error of an indoor location fix.
+const DEFAULT_RADIUS_M = 150;
+
+const sites = {
+  path: '/admin/sites',
+  title: 'Work sites',
+  noun: 'work site',
+  icon: 'map-pin',
+  exampleName: 'Head office',
+  emptyMessage:
+    'Add the places where people clock in. Until then, punches save without a site.',
+  deleteMessage:
+    'New punches no longer match this site. Earlier punches keep its name.',
+  describeEntry: ({radiusM}) => `Within ${formatDecimal(radiusM)} m`,
+  getDefaultValues: ({lat, lng, radiusM = DEFAULT_RADIUS_M}) => ({
+    lat: formatDecimalInput(lat),
+    lng: formatDecimalInput(lng),
+    radiusM: formatDecimalInput(radiusM),
+  }),
+  parseValues: values =>
+    parseFormValues(siteSchema, values, {
+      lat: Infinity,
+      lng: Infinity,
+      radiusM: 0,
+    }),
+  Fields: SiteFields,
+};
+
+const leaveTypes = {
+  path: '/admin/leave-types',
+  title: 'Leave types',
+  noun: 'leave type',
+  icon: 'sun',
+  exampleName: 'Annual leave',
+  emptyMessage: 'People can apply for leave once you add a type.',
+  deleteMessage:
+    'Nobody can apply for it any more. Existing requests stay as they are.',
+  describeEntry: ({yearlyDays, isPaid, allowHalfDay}) =>
+    joinDetails(
+      yearlyDays === null
+        ? 'No limit'
+        : `${formatCount(yearlyDays, 'day')} a year`,
+      isPaid ? 'Paid' : 'Unpaid',
+      !allowHalfDay && 'Full days only',
+    ),
+  getDefaultValues: ({yearlyDays, isPaid = true, allowHalfDay = true}) => ({
+    yearlyDays: formatDecimalInput(yearlyDays),
+    isPaid,
+    allowHalfDay,
+  }),
+  parseValues: values =>
+    parseFormValues(leaveTypeSchema, values, {yearlyDays: LEAVE_DAY_DIGITS}),
+  Fields: ({form}) => (
+    <>
+      <DecimalInput
+        form={form}
+        name="yearlyDays"
+        label="Days a year"
+        unit="days"
+        placeholder="No limit"
+        hint="Leave empty for no limit. You can give someone a different number on their page."
+      />
+      <ListSection>
+        <SwitchRow
+          form={form}
+          name="isPaid"
+          label="Paid leave"
+          hint="Unpaid days are deducted from pay"
+        />
+        <SwitchRow form={form} name="allowHalfDay" label="Allow half days" />
+      </ListSection>
+    </>
+  ),
+};
+
+const claimCategories = {
+  path: '/admin/claim-categories',
+  title: 'Claim categories',
+  noun: 'claim category',
+  icon: 'file-text',
+  exampleName: 'Meals',
+  emptyMessage: 'People can claim expenses once you add a category.',
+  deleteMessage:
+    'Nobody can claim under it any more. Existing claims stay as they are.',
+  describeEntry: ({capPerClaim}, company) =>
+    capPerClaim === null
+      ? 'No cap'
+      : `Up to ${formatMoney(capPerClaim, company)} a claim`,
+  getDefaultValues: ({capPerClaim}, {currencyDigits}) => ({
+    capPerClaim: formatDecimalInput(capPerClaim, currencyDigits),
+  }),
+  parseValues: (values, {currencyDigits}) =>
+    parseFormValues(createClaimCategorySchema(currencyDigits), values, {
+      capPerClaim: currencyDigits,
+    }),
+  Fields: ({form}) => (
+    <MoneyInput
+      form={form}
+      name="capPerClaim"
+      label="Cap per claim"
+      placeholder="No cap"
+      hint="A larger claim cannot be submitted. Leave empty for no cap."
+    />
+  ),
+};
+
+const holidays = {
+  path: '/admin/holidays',
+  title: 'Holidays',
+  noun: 'holiday',
+  icon: 'flag',
+  exampleName: 'New Year’s Day',
+  emptyMessage:
+    'Nobody is absent or uses leave on a holiday, and overtime earns the holiday rate.',
+  deleteMessage:
+    'The date counts as an ordinary day again, for attendance and for leave.',
+  describeEntry: ({date}) => formatFullDate(date),
+  getGroupTitle: ({date}) => String(getYear(date)),
+  getDefaultValues: ({date}, {today}) => ({date: date ?? today}),
+  parseValues: values => parseFormValues(holidaySchema, values),
+  Fields: ({form}) => (
+    <DateInput
+      form={form}
+      name="date"
+      label="Date"
+      hint="A holiday does not repeat. Add it again for each year."
+    />
+  ),
+};
+
+/**
+ * The lists that HR maintains, by their key in the profile. Every entry has a
+ * `name`; `getDefaultValues(entry, context)` and `Fields` cover its other fields.
+ * `context`, which `parseValues` also takes, is `{currencyDigits, today}`.
+ */
+export const CATALOGS = {sites, leaveTypes, claimCategories, holidays};

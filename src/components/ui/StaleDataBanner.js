@@ -1,0 +1,23 @@
+import {formatDateTime} from '@tallyday/domain/common/format';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {Banner} from './Banner';
+
+/** Says when the cached data of `query` was loaded. */
+export function StaleDataBanner({query, isOnline}) {
+  const {zone, today} = useCompanyClock();
+  const {requestedAt, isFetching, refetch} = query;
+  const timeText =
+    zone.getDate(requestedAt) === today
+      ? zone.getTime(requestedAt)
+      : formatDateTime(zone.formatInstant(requestedAt));
+  return (
+    <Banner
+      icon={isOnline ? 'cloud-off' : 'wifi-off'}
+      title={isOnline ? 'Could not refresh' : 'You are offline'}
+      message={`Last updated ${timeText}`}
+      action={
+        isOnline && {label: 'Retry', isDisabled: isFetching, onPress: refetch}
+      }
+    />
+  );
+}

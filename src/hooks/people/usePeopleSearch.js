@@ -1,0 +1,13 @@
+import {peopleEndpoints} from '../../services/people.service';
+import {useCachedList} from '../common/useCachedQuery';
+import {useSearchText} from '../common/useSearchText';
+
+/** Lists the people that match `filters` and `search`, the debounced `searchText`. */
+export function usePeopleSearch(filters) {
+  const {searchText, setSearchText, search} = useSearchText();
+  const list = useCachedList(peopleEndpoints.listPeople, {
+    ...filters,
+    search,
+  });
+  return {list, search, searchText, setSearchText};
+}
