@@ -16,6 +16,11 @@ export function excludeVoided(punches) {
   return punches.filter(punch => !punch.isVoided);
 }
 
+/** Kinds alternate within a work date. `previousKind` is undefined for its first punch. */
+export function getNextPunchKind(previousKind) {
+  return previousKind === 'in' ? 'out' : 'in';
+}
+
 /** Returns the work date of a punch at `timestamp`; `previousPunch` is optional. */
 export function getWorkDate(attendanceCalendar, timestamp, previousPunch) {
   const date = attendanceCalendar.zone.getDate(timestamp);
@@ -66,12 +71,10 @@ export function derivePunches(attendanceCalendar, punches, precedingPunch) {
         punch.timestamp,
         previousPunch,
       );
-      const isOpen =
-        previousPunch?.workDate === workDate && previousPunch.kind === 'in';
-      const derivedPunch = Object.assign({}, punch, {
-        workDate,
-        kind: isOpen ? 'out' : 'in',
-      });
+      const kind = getNextPunchKind(
+        previousPunch?.workDate === workDate ? previousPunch.kind : undefined,
+      );
+      const derivedPunch = {...punch, workDate, kind};
       if (!punch.isVoided) {
         previousPunch = derivedPunch;
       }
@@ -88,7 +91,8 @@ export function summarizePunches(punches) {
   let lastOut = null;
   let openSince = null;
   let workedMinutes = 0;
-  for (const {kind, timestamp} of excludeVoided(punches)) {
+  const countedPunches = excludeVoided(punches);
+  for (const {kind, timestamp} of countedPunches) {
     if (kind === 'in') {
       firstIn ??= timestamp;
       openSince = timestamp;
@@ -98,6 +102,6 @@ export function summarizePunches(punches) {
       openSince = null;
     }
   }
-  const nextPunchKind = openSince === null ? 'in' : 'out';
+  const nextPunchKind = getNextPunchKind(countedPunches.at(-1)?.kind);
   return {firstIn, lastOut, openSince, workedMinutes, nextPunchKind};
 }

@@ -1,4 +1,5 @@
 import {formatMoney} from '@tallyday/domain/common/format';
+import {listReviewFlags} from '@tallyday/domain/pay/reviewFlags';
 import {LINE_FLAGS} from '../../utils/pay/lineFlags';
 import {summarizePayLine} from '../../utils/pay/payText';
 import {InitialsAvatar} from '../ui/InitialsAvatar';
@@ -10,9 +11,9 @@ export function PayLineRow({line, onPress}) {
       leading={<InitialsAvatar name={line.employeeName} />}
       title={line.employeeName}
       subtitle={summarizePayLine(line)}
-      badges={Object.values(LINE_FLAGS)
-        .map(({getBadgeLabel, tone}) => ({label: getBadgeLabel(line), tone}))
-        .filter(badge => badge.label)}
+      badges={listReviewFlags(line)
+        .map(flag => LINE_FLAGS[flag])
+        .map(({getBadgeLabel, tone}) => ({label: getBadgeLabel(line), tone}))}
       value={formatMoney(line.net, line)}
       hasChevron={false}
       onPress={onPress}

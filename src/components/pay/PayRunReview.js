@@ -1,5 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {formatDecimal} from '@tallyday/domain/common/format';
+import {
+  getFlagCountField,
+  REVIEW_FLAGS,
+} from '@tallyday/domain/pay/reviewFlags';
 import {LINE_FLAGS} from '../../utils/pay/lineFlags';
 import {Banner} from '../ui/Banner';
 import {ListRow} from '../ui/ListRow';
@@ -33,19 +37,22 @@ export function PayRunReview({review, flag, onChangeFlag}) {
           onPress={() => navigation.navigate('Approvals', {scope: 'company'})}
         />
       )}
-      {Object.entries(LINE_FLAGS).map(
-        ([key, {title, icon, tone, countField}]) =>
-          review[countField] > 0 && (
+      {REVIEW_FLAGS.map(name => {
+        const {title, icon, tone} = LINE_FLAGS[name];
+        const lineCount = review[getFlagCountField(name)];
+        return (
+          lineCount > 0 && (
             <ListRow
-              key={key}
+              key={name}
               icon={icon}
               iconTone={tone}
               title={title}
-              value={formatDecimal(review[countField])}
-              onPress={() => onChangeFlag(key)}
+              value={formatDecimal(lineCount)}
+              onPress={() => onChangeFlag(name)}
             />
-          ),
-      )}
+          )
+        );
+      })}
     </ListSection>
   );
 }

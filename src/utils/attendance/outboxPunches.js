@@ -1,6 +1,9 @@
 // An outbox punch has the fields of an API record that screens show, plus
 // `isWaiting` or `refusalReason`, and its stored `photos`.
-import {summarizePunches} from '@tallyday/domain/attendance/punches';
+import {
+  getNextPunchKind,
+  summarizePunches,
+} from '@tallyday/domain/attendance/punches';
 import {locatePunch} from '@tallyday/domain/attendance/punchInput';
 import {deriveTodayState} from '@tallyday/domain/attendance/todayState';
 
@@ -50,12 +53,14 @@ export function mergeDayPunches(date, records, outboxPunches) {
   ].sort(
     (left, right) => Date.parse(left.deviceTime) - Date.parse(right.deviceTime),
   );
-  const countedPunches = punches.filter(isCounted);
-  return punches.map(punch =>
-    isCounted(punch)
-      ? {...punch, kind: countedPunches.indexOf(punch) % 2 ? 'out' : 'in'}
-      : punch,
-  );
+  let kind;
+  return punches.map(punch => {
+    if (!isCounted(punch)) {
+      return punch;
+    }
+    kind = getNextPunchKind(kind);
+    return {...punch, kind};
+  });
 }
 
 /**

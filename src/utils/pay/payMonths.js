@@ -1,4 +1,5 @@
-import {addDays, addMonths, getMonth} from '@tallyday/domain/common/dates';
+import {addDays, getMonth} from '@tallyday/domain/common/dates';
+import {getLockConstraints} from '@tallyday/domain/pay/lockOrder';
 
 // For this many days into a month, a first run defaults to the previous month.
 const PAYROLL_WINDOW_DAYS = 7;
@@ -12,10 +13,13 @@ function findLatestLockedMonth(runs) {
 export function chooseInitialMonth({runs, today, registrationDate}) {
   const lockedMonth = findLatestLockedMonth(runs);
   if (lockedMonth) {
-    const nextMonth = addMonths(lockedMonth, 1);
-    const isNextMonthDue =
-      nextMonth <= getMonth(today) || runs.some(run => run.month === nextMonth);
-    return isNextMonthDue ? nextMonth : lockedMonth;
+    const {openMonth, isClosed} = getLockConstraints(
+      getMonth(today),
+      lockedMonth,
+    );
+    const isOpenMonthDue =
+      !isClosed || runs.some(run => run.month === openMonth);
+    return isOpenMonthDue ? openMonth : lockedMonth;
   }
   const windowStartDate = addDays(today, -PAYROLL_WINDOW_DAYS);
   return (
@@ -26,19 +30,7 @@ export function chooseInitialMonth({runs, today, registrationDate}) {
   );
 }
 
-/**
- * `isClosed`: `month` can no longer be run. `isOutOfOrder`: an earlier month must
- * be locked first. `openMonth`: the next month to lock, or null.
- */
+/** `getLockConstraints` for `runs`, which is ordered latest month first. */
 export function getMonthConstraints(month, runs) {
-  const latestLockedMonth = findLatestLockedMonth(runs);
-  if (!latestLockedMonth) {
-    return {isClosed: false, isOutOfOrder: false, openMonth: null};
-  }
-  const openMonth = addMonths(latestLockedMonth, 1);
-  return {
-    isClosed: month < openMonth,
-    isOutOfOrder: month > openMonth,
-    openMonth,
-  };
+  return getLockConstraints(month, findLatestLockedMonth(runs));
 }

@@ -1,4 +1,8 @@
 import {PAY_AMOUNT_FIELDS} from '@tallyday/domain/pay/payLine';
+import {
+  getFlagCountField,
+  REVIEW_FLAGS,
+} from '@tallyday/domain/pay/reviewFlags';
 import {monthSchema} from '@tallyday/domain/common/validation';
 import {z} from 'zod';
 
@@ -20,9 +24,9 @@ export const payRunSchema = z.object({
 export const payRunDetailSchema = payRunSchema.extend({
   review: z.object({
     pendingRequestCount: z.int(),
-    noSalaryCount: z.int(),
-    proratedCount: z.int(),
-    overCapCount: z.int(),
+    ...Object.fromEntries(
+      REVIEW_FLAGS.map(flag => [getFlagCountField(flag), z.int()]),
+    ),
   }),
 });
 
