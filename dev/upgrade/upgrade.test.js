@@ -1,0 +1,145 @@
+import {readdir, readFile} from 'node:fs/promises';
+import path from 'node:path';
+import {
+  afterAll,
+  beforeAll,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+} from 'vitest';
+import {
+  getFixturePath,
+  hashMigration,
+  maskGeneratedIds,
+  readFixtureJson,
+  readFixtureLines,
+  RELEASES,
+} from './fixtureFiles.js';
+import {listDifferences} from './recordedFields.js';
+import {runNextPayRuns} from './scenarios.js';
+import {startUpgradedServer} from './upgradedServer.js';
+
+describe.each(RELEASES)('data written by %s', release => {
+  const index = readFixtureJson(release, 'index.json');
+  const reads = readFixtureLines(release, 'reads.jsonl');
+
+  async function startIsolatedServer() {
+    const backend = await startUpgradedServer(release);
+    onTestFinished(backend.close);
+    return backend;
+  }
+
+  test.each(Object.entries(index.migrationHashes))(
+    '%s has its released hash',
+    (fileName, hash) => {
+      expect(hashMigration(fileName)).toBe(hash);
+    },
+  );
+
+  describe('reads', () => {
+    let backend;
+    beforeAll(async () => {
+      backend = await startUpgradedServer(release);
+    });
+    afterAll(() => backend?.close());
+
+    test.each([...new Set(reads.map(read => read.caller))])(
+      '%s receives the recorded responses',
+      async caller => {
+        const differences = [];
+        for (const {url, response} of reads.filter(
+          read => read.caller === caller,
+        )) {
+          const actual = await backend.clients[caller].send('GET', url);
+          differences.push(...listDifferences(actual, response, `GET ${url} `));
+        }
+        expect(differences).toEqual([]);
+      },
+    );
+
+    test('every photo downloads unchanged', async () => {
+      const directory = getFixturePath(
+        release,
+        'uploads',
+        index.people.hr.companyId,
+      );
+      expect(await readdir(directory)).toHaveLength(index.uploads.length);
+      for (const {caller, id} of index.uploads) {
+        const {rawBody} = await backend.clients[caller].send(
+          'GET',
+          `/uploads/${id}`,
+        );
+        expect(rawBody).toEqual(
+          await readFile(path.join(directory, `${id}.jpg`)),
+        );
+      }
+    });
+  });
+
+  test('the next pay runs have the recorded lines', async () => {
+    const payRuns = await runNextPayRuns(await startIsolatedServer());
+    const recorded = Object.fromEntries(
+      readFixtureLines(release, 'payRuns.jsonl'),
+    );
+    expect(
+      listDifferences(maskGeneratedIds(release, payRuns), recorded),
+    ).toEqual([]);
+  });
+
+  test('the stored draft pay run locks with its recorded total', async () => {
+    const {clients} = await startIsolatedServer();
+    const url = `/admin/pay-runs/${index.ids.juneRun}`;
+    const {version, netTotal} = reads.find(
+      read => read.caller === 'hr' && read.url === url,
+    ).response.body;
+    expect(await clients.hr.post(`${url}/lock`, {version})).toMatchObject({
+      status: 'locked',
+      netTotal,
+    });
+  });
+
+  test('a retry of every stored idempotency key returns its record', async () => {
+    const {clients} = await startIsolatedServer();
+    // An inactive person cannot sign in to retry.
+    await clients.hr.patch(`/admin/people/${clients.leaver.id}`, {
+      active: true,
+    });
+    for (const {caller, url, body, id} of readFixtureLines(
+      release,
+      'idempotentWrites.jsonl',
+    )) {
+      const response = await clients[caller].send('POST', url, body);
+      expect
+        .soft(
+          [response.status, response.body.id],
+          `POST ${url} ${JSON.stringify(body)}`,
+        )
+        .toEqual([200, id]);
+    }
+  });
+
+  test('the session, the password and the invitation authenticate, and a leaver does not', async () => {
+    const {anonymous} = await startIsolatedServer();
+    const {people, ids, password, invitationCode} = index;
+    const {id, email, refreshToken} = people.staff;
+    expect(await anonymous.post('/auth/refresh', {refreshToken})).toMatchObject(
+      {employee: {id}},
+    );
+    expect(
+      await anonymous.post('/auth/login', {email, password}),
+    ).toMatchObject({employee: {id}});
+    expect(
+      await anonymous.post('/auth/set-password', {
+        token: invitationCode,
+        password,
+      }),
+    ).toMatchObject({employee: {id: ids.invitee}});
+    expect(
+      await anonymous.send('POST', '/auth/login', {
+        email: people.leaver.email,
+        password,
+      }),
+    ).toMatchObject({status: 401});
+  });
+});

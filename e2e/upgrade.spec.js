@@ -1,0 +1,117 @@
+import {serveBrowserApp} from '@tallyday/dev/testing/browserApp.js';
+import {
+  maskGeneratedIds,
+  readFixtureLines,
+  RELEASES,
+} from '@tallyday/dev/upgrade/fixtureFiles.js';
+import {listDifferences} from '@tallyday/dev/upgrade/recordedFields.js';
+import {
+  collectSubmissions,
+  readStoredEntries,
+} from '@tallyday/dev/upgrade/scenarios.js';
+import {startUpgradedServer} from '@tallyday/dev/upgrade/upgradedServer.js';
+import {test as baseTest, expect} from './support/fixtures.js';
+
+function createReleaseTest(release) {
+  return baseTest.extend({
+    backend: [
+      // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+      async ({}, use) => {
+        const backend = await startUpgradedServer(release);
+        const browserApp = await serveBrowserApp(
+          await backend.server.listen({host: '127.0.0.1', port: 0}),
+        );
+        await use({...backend, appUrl: browserApp.url});
+        await browserApp.close();
+        await backend.close();
+      },
+      {scope: 'worker'},
+    ],
+  });
+}
+
+function restoreStorage({page}, storage) {
+  return page.evaluate(async ({items, files}) => {
+    const cache = await caches.open('outbox-files');
+    for (const [filePath, base64] of Object.entries(files)) {
+      await cache.put(
+        filePath,
+        await fetch(`data:image/jpeg;base64,${base64}`),
+      );
+    }
+    localStorage.clear();
+    Object.assign(localStorage, items);
+  }, storage);
+}
+
+for (const release of RELEASES) {
+  const test = createReleaseTest(release);
+
+  test(`storage written by ${release} opens offline, and each waiting entry is sent once`, async ({
+    backend,
+    openPhone,
+    setTime,
+  }) => {
+    const recorded = Object.fromEntries(
+      readFixtureLines(release, 'phone.jsonl'),
+    );
+    const {staff} = backend.clients;
+    await setTime(backend.index.instant);
+    const phone = await openPhone();
+    await expect(phone.getControl('Sign in')).toBeVisible();
+    await restoreStorage(phone, recorded.storage);
+    await phone.setOffline(true);
+    await phone.restartApp();
+
+    await phone.expectHome();
+    await phone.expectText(
+      /^In since 10:0\d/,
+      'Clock out',
+      'RM 0.70 / km',
+      /^Last updated 10:0/,
+    );
+    await phone.auditScreen('upgrade-home');
+    for (const [buttonName, text] of Object.entries(recorded.cachedLists)) {
+      await phone.tapControl(buttonName);
+      await phone.expectText(text);
+      await phone.tapControl('Back');
+    }
+    await phone.tapControl('2 items not sent');
+    await expect(phone.getAllByText('Waiting to send')).toHaveCount(7);
+    await expect(phone.getAllByText('Not sent')).toHaveCount(2);
+    await phone.expectText(
+      /^Your phone's clock is ahead/,
+      'Head office → Seremban',
+    );
+    await phone.auditScreen('upgrade-outbox');
+
+    const submissions = collectSubmissions(phone.page);
+    await phone.setOffline(false);
+    await expect
+      .poll(async () =>
+        listDifferences(
+          maskGeneratedIds(release, await readStoredEntries(staff)),
+          recorded.storedEntries,
+        ),
+      )
+      .toEqual([]);
+    await phone.expectNoText('Waiting to send');
+    await phone.restartApp();
+    await phone.expectText('2 items not sent');
+    expect(
+      listDifferences(
+        maskGeneratedIds(release, submissions),
+        recorded.submissions,
+      ),
+    ).toEqual([]);
+
+    const {requests, punches} = await readStoredEntries(staff);
+    const photoUrls = [
+      ...requests.flatMap(request => request.attachments ?? []),
+      ...punches.flatMap(punch => punch.photoUrl ?? []),
+    ];
+    for (const url of photoUrls) {
+      expect((await staff.send('GET', url)).status).toBe(200);
+    }
+  });
+}
