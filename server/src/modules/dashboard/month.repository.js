@@ -29,7 +29,8 @@ function selectCohorts(scope, range) {
   return sql`
     SELECT ${COHORT_KEY}, attendance_calendar.*, termination_date AS "terminationDate", count AS "employeeCount"
     FROM (
-      SELECT ${COHORT_COLUMNS}, count(*) FROM (${selectPeople(scope, range)}) person GROUP BY ${COHORT_COLUMNS}
+      SELECT ${COHORT_COLUMNS}, count(*), (array_agg(employee_id))[1] AS sample_employee_id
+      FROM (${selectPeople(scope, range)}) person GROUP BY ${COHORT_COLUMNS}
     ) cohort ${JOIN_COHORT_CALENDAR}`;
 }
 

@@ -29,7 +29,7 @@ export async function findTodayGroups(
   // planned as a quadratic nested loop. A FULL JOIN is always hashed or merged;
   // its rows with no active employee match no calendar.
   const cohorts = sql`
-    SELECT calendar_hash, tracking_start, count(*) AS employee_count,
+    SELECT calendar_hash, tracking_start, count(*) AS employee_count, (array_agg(employee_id))[1] AS sample_employee_id,
       ARRAY[previous_day.arrival, current_day.arrival, next_day.arrival] AS arrivals,
       coalesce(leave_parts, '{}') AS leave_parts, max(previous_day.open_since) AS open_since
       ${includeIds ? sql`, array_agg(employee_id) AS employee_ids` : empty}
