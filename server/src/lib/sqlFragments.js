@@ -2,13 +2,8 @@
 // never from a request; values are always parameters.
 import sql, {empty, join, raw} from 'sql-template-tag';
 
-const columnNames = new Map();
-
-function getColumnName(field) {
-  if (!columnNames.has(field)) {
-    columnNames.set(field, field.replace(/[A-Z]/g, '_$&').toLowerCase());
-  }
-  return columnNames.get(field);
+export function getColumnName(field) {
+  return field.replace(/[A-Z]/g, '_$&').toLowerCase();
 }
 
 /** `table.from_place AS "fromPlace", …` */

@@ -1,4 +1,5 @@
 import {idSchema, monthSchema} from '@tallyday/domain/common/validation';
+import {REVIEW_FLAGS} from '@tallyday/domain/pay/reviewFlags';
 import {z} from 'zod';
 import {csvRouteSchema, sendCsv} from '../../lib/csv.js';
 import {
@@ -59,10 +60,7 @@ export default async function registerPayRunRoutes(server) {
       querystring: createListQuerySchema(NAME_CURSOR, {
         search: searchSchema,
         flag: z
-          .enum(
-            ['noSalary', 'prorated', 'overCap'],
-            'Use noSalary, prorated or overCap.',
-          )
+          .enum(REVIEW_FLAGS, `Use one of ${REVIEW_FLAGS.join(', ')}.`)
           .optional(),
       }),
       response: {200: createListSchema(payLineSchema)},

@@ -4,6 +4,7 @@ import {
   getMonthRange,
 } from '@tallyday/domain/common/dates';
 import {formatMonth} from '@tallyday/domain/common/format';
+import {getLockConstraints} from '@tallyday/domain/pay/lockOrder';
 import {
   ConflictError,
   requireFound,
@@ -30,7 +31,7 @@ import {
 import {settleLeaveDays, assignItemsToPayRun} from './paySources.repository.js';
 
 function checkMonthIsOpen(month, latestLockedMonth) {
-  if (latestLockedMonth && month <= latestLockedMonth) {
+  if (getLockConstraints(month, latestLockedMonth).isClosed) {
     throw new ConflictError(
       'pay_run_locked',
       `Pay is locked up to ${formatMonth(latestLockedMonth)}. Anything approved since then goes into the next run.`,
@@ -39,11 +40,14 @@ function checkMonthIsOpen(month, latestLockedMonth) {
 }
 
 function checkLockOrder(month, latestLockedMonth) {
-  const expectedMonth = latestLockedMonth && addMonths(latestLockedMonth, 1);
-  if (expectedMonth && month !== expectedMonth) {
+  const {isOutOfOrder, openMonth} = getLockConstraints(
+    month,
+    latestLockedMonth,
+  );
+  if (isOutOfOrder) {
     throw new ConflictError(
       'pay_run_out_of_order',
-      `Lock ${formatMonth(expectedMonth)} first.`,
+      `Lock ${formatMonth(openMonth)} first.`,
     );
   }
 }
