@@ -1,6 +1,6 @@
 import Svg, {Path, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
-import mark from '../assets/brandMark.json';
+import mark from '../../assets/brandMark.json';
 
 export function BrandMark({size}) {
   const {colors} = useTheme();
