@@ -1,12 +1,15 @@
 import {PAY_AMOUNT_FIELDS} from '@tallyday/domain/pay/payLine';
-import sql, {empty} from 'sql-template-tag';
-import {buildSearchCondition, listColumns} from '../../lib/sqlFragments.js';
-
-const FLAG_CONDITIONS = {
-  noSalary: sql`base_salary = 0`,
-  prorated: sql`proration IS NOT NULL`,
-  overCap: sql`claims_over_cap > 0`,
-};
+import {
+  getFlagCountField,
+  REVIEW_FLAG_CONDITIONS,
+  REVIEW_FLAGS,
+} from '@tallyday/domain/pay/reviewFlags';
+import sql, {empty, join, raw} from 'sql-template-tag';
+import {
+  buildSearchCondition,
+  getColumnName,
+  listColumns,
+} from '../../lib/sqlFragments.js';
 
 const LINE_COLUMNS = listColumns('pay_line', [
   'id',
@@ -31,6 +34,14 @@ const RUN_COLUMNS = listColumns('pay_run', [
   'currencyDigits',
 ]);
 
+function buildFlagCondition(flag) {
+  const {field, isEqual, value} = REVIEW_FLAG_CONDITIONS[flag];
+  const column = raw(getColumnName(field));
+  const equality =
+    value === null ? sql`${column} IS NULL` : sql`${column} = ${value}`;
+  return isEqual ? equality : sql`NOT (${equality})`;
+}
+
 function buildLineSelect(companyId, includeItems = true) {
   return sql`
     SELECT ${LINE_COLUMNS}, ${RUN_COLUMNS}, locked_at AS "publishedAt" ${includeItems ? sql`, items` : empty}
@@ -53,7 +64,7 @@ export function findPayLines(
 ) {
   return database.queryRows(sql`
     ${buildLineSelect(companyId, includeItems)} AND pay_run_id = ${payRunId}
-      ${flag ? sql`AND ${FLAG_CONDITIONS[flag]}` : empty}
+      ${flag ? sql`AND ${buildFlagCondition(flag)}` : empty}
       ${buildSearchCondition(sql`employee_name`, search)}
       ${cursor ? sql`AND (lower(employee_name), pay_line.id) > (lower(${cursor[0]}), ${cursor[1]})` : empty}
     ORDER BY lower(employee_name), pay_line.id LIMIT ${rowCount}`);
@@ -73,10 +84,12 @@ export function findLineOwners(transaction, companyId, payRunId) {
 }
 
 export function countFlaggedLines(database, companyId, payRunId) {
+  const counts = REVIEW_FLAGS.map(
+    flag =>
+      sql`count(*) FILTER (WHERE ${buildFlagCondition(flag)}) AS "${raw(getFlagCountField(flag))}"`,
+  );
   return database.queryRow(sql`
-    SELECT count(*) FILTER (WHERE ${FLAG_CONDITIONS.noSalary}) AS "noSalaryCount",
-      count(*) FILTER (WHERE ${FLAG_CONDITIONS.prorated}) AS "proratedCount",
-      count(*) FILTER (WHERE ${FLAG_CONDITIONS.overCap}) AS "overCapCount"
+    SELECT ${join(counts)}
     FROM pay_line WHERE company_id = ${companyId} AND pay_run_id = ${payRunId}`);
 }
 
