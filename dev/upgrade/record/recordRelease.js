@@ -36,7 +36,7 @@ import {recordReads} from './reads.js';
 const PHONE_INSTANT = '2026-06-17T10:00:00+08:00';
 const UPGRADE_INSTANT = '2026-06-17T12:00:00+08:00';
 const CACHED_LISTS = {
-  Requests: 'Head office → Warehouse 06-02',
+  Requests: 'Head office → Warehouse 06-05',
   'Mileage log': 'Head office → Warehouse 06-04',
   Payslips: 'RM 3,249.45',
 };
