@@ -53,7 +53,13 @@ function saveSnapshot(state, {payload, meta}) {
 export const snapshotsSlice = createSlice({
   name: 'snapshots',
   initialState: {employeeId: null, entries: {}},
-  reducers: {},
+  reducers: {
+    dropUnpinnedSnapshots(state) {
+      state.entries = Object.fromEntries(
+        Object.entries(state.entries).filter(([, {isPinned}]) => isPinned),
+      );
+    },
+  },
   extraReducers: builder =>
     builder
       .addCase(setEmployeeId, (state, {payload}) =>
@@ -68,6 +74,8 @@ export const snapshotsSlice = createSlice({
         }
       }),
 });
+
+export const {dropUnpinnedSnapshots} = snapshotsSlice.actions;
 
 export function selectSnapshot(state, endpointName, queryArgs) {
   return state.snapshots.entries[
