@@ -1,19 +1,4 @@
-import {
-  createClaimDraftSchema,
-  createClaimSchema,
-} from '@tallyday/domain/claims/claim';
-import {
-  leaveDraftSchema,
-  leaveFieldsSchema,
-} from '@tallyday/domain/leave/leave';
-import {
-  mileageDraftSchema,
-  mileageFieldsSchema,
-} from '@tallyday/domain/mileage/trip';
-import {
-  createOvertimeSchema,
-  overtimeDraftSchema,
-} from '@tallyday/domain/overtime/overtime';
+import {REQUEST_TYPE_DESCRIPTORS} from '@tallyday/domain/requests/requestTypes';
 
 /** Returns the object schema at the input end of a chain of transforms. */
 function getInputObject(schema) {
@@ -25,17 +10,10 @@ function getInputObject(schema) {
  * routes of /requests pass these fields through, so their own schemas lack them.
  */
 export function createRequestTypeSchemas(currencyDigits) {
-  const pairSchemas = (draft, submission) => ({
-    draft,
-    submission: getInputObject(submission),
-  });
-  return {
-    mileage: pairSchemas(mileageDraftSchema, mileageFieldsSchema),
-    leave: pairSchemas(leaveDraftSchema, leaveFieldsSchema),
-    claim: pairSchemas(
-      createClaimDraftSchema({currencyDigits}),
-      createClaimSchema({currency: {currencyDigits}}),
-    ),
-    overtime: pairSchemas(overtimeDraftSchema, createOvertimeSchema({})),
-  };
+  return Object.fromEntries(
+    REQUEST_TYPE_DESCRIPTORS.map(({type, getSchemas}) => {
+      const {draft, submission} = getSchemas(currencyDigits);
+      return [type, {draft, submission: getInputObject(submission)}];
+    }),
+  );
 }

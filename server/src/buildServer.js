@@ -1,6 +1,7 @@
 import path from 'node:path';
 import autoload from '@fastify/autoload';
 import Fastify from 'fastify';
+import {composition} from './composition/index.js';
 import {authenticationPlugin} from './plugins/authentication.js';
 import {databasePlugin} from './plugins/database.js';
 import {errorsPlugin, sendError} from './plugins/errors.js';
@@ -50,13 +51,13 @@ export async function buildServer({
   server.register(headersPlugin);
   server.register(databasePlugin, {config});
   server.register(jobsPlugin, {config, clock, mailer});
-  server.register(authenticationPlugin, {config, clock});
+  server.register(authenticationPlugin, {config, clock, composition});
   plugins.forEach(plugin => server.register(plugin));
   server.register(autoload, {
     dir: path.join(import.meta.dirname, 'modules'),
     dirNameRoutePrefix: false,
     matchFilter: /\.routes\.js$/,
-    options: {config},
+    options: {config, ...composition},
   });
   await server.ready();
   return server;

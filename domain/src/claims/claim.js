@@ -2,14 +2,12 @@ import {z} from 'zod';
 import {getMonth} from '../common/dates.js';
 import {sumDecimals} from '../common/decimal.js';
 import {formatMoney, formatMonthName} from '../common/format.js';
+import {uploadUrlSchema} from '../uploads/upload.js';
 import {
   addRules,
   createOptionalSchema,
   findFutureDateError,
   optionalNoteSchema,
-} from '../requests/lifecycle.js';
-import {uploadUrlSchema} from '../uploads/upload.js';
-import {
   createIdSchema,
   createMoneySchema,
   createTextSchema,
@@ -57,32 +55,39 @@ export function createClaimDraftSchema({
   });
 }
 
-/**
- * `currency` is `{currencySymbol, currencyDigits}` and `categories` are the
- * company's. A form whose photos are not uploaded yet passes the
- * `attachmentSchema` of one local photo.
- */
-export function createClaimSchema({
-  today,
-  currency,
-  categories,
+/** The checks of a submission that depend on nothing else. */
+export function createClaimFieldsSchema({
+  currencyDigits,
   attachmentSchema = uploadUrlSchema,
 }) {
-  const fieldsSchema = z.object({
+  return z.object({
     categoryId: categoryIdSchema,
     date: dateSchema,
-    amount: createMoneySchema(currency.currencyDigits, {isPositive: true}),
+    amount: createMoneySchema(currencyDigits, {isPositive: true}),
     reason: createTextSchema(MAX_NOTE_LENGTH, 'Say what you paid for.'),
     attachments: createReceiptsSchema(attachmentSchema).min(1, RECEIPT_MESSAGE),
   });
-  return addRules(fieldsSchema, ({categoryId, date, amount}) => ({
-    ...findCategoryErrors(
-      amount,
-      categories.find(category => category.id === categoryId),
-      currency,
-    ),
+}
+
+/** `currency` is `{currencySymbol, currencyDigits}` and `categories` are the company's. */
+export function findClaimErrors(
+  {categoryId, date, amount},
+  {today, currency, categories},
+) {
+  const category = categories.find(({id}) => id === categoryId);
+  return {
+    ...findCategoryErrors(amount, category, currency),
     ...findFutureDateError(date, today),
-  }));
+  };
+}
+
+/** A form whose photos are not uploaded yet passes the `attachmentSchema` of one local photo. */
+export function createClaimSchema({attachmentSchema, ...options}) {
+  const {currencyDigits} = options.currency;
+  return addRules(
+    createClaimFieldsSchema({currencyDigits, attachmentSchema}),
+    claim => findClaimErrors(claim, options),
+  );
 }
 
 /** `monthTotal` sums the owner's other pending and approved claims of the month. */

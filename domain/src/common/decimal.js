@@ -59,3 +59,7 @@ export function parseDecimalInput(text, fractionDigits) {
   }
   return {value: Number(`${integerPart.replace(/[.,]/g, '')}.${fractionPart}`)};
 }
+
+export function sumField(records, field) {
+  return sumDecimals(records.map(record => record[field]));
+}

@@ -10,3 +10,13 @@ export const RATE_DIGITS = 4;
 export function roundMoney(amount, currencyDigits) {
   return Big(amount).round(currencyDigits, Big.roundHalfUp).toNumber();
 }
+
+// By default big.js rounds a quotient, so rounding it to money would round
+// twice. Truncating past the last kept digit never moves a value across a half.
+const TruncatingBig = Big();
+TruncatingBig.RM = Big.roundDown;
+TruncatingBig.DP = RATE_DIGITS + 1;
+
+export function roundQuotient(dividend, divisor, fractionDigits) {
+  return roundMoney(TruncatingBig(dividend).div(divisor), fractionDigits);
+}

@@ -132,3 +132,34 @@ export function parseFields(schema, input) {
   }
   return {fields};
 }
+
+/** Like `schema`, but a missing value parses to null. */
+export function createOptionalSchema(schema) {
+  return schema.nullable().default(null);
+}
+
+export const optionalFlagSchema = flagSchema.nullish().transform(Boolean);
+
+export const optionalNoteSchema = createOptionalTextSchema(MAX_NOTE_LENGTH);
+
+/** Adds `errors`, a map of field names to messages, to a zod `context`. */
+export function addFieldIssues(context, errors) {
+  for (const [field, message] of Object.entries(errors ?? {})) {
+    context.addIssue({code: 'custom', path: [field], message});
+  }
+}
+
+/**
+ * Runs `findErrors(value)` on each value that `schema` accepts. A transform
+ * reuses the compiled parser of `schema`, which a refinement would rebuild.
+ */
+export function addRules(schema, findErrors) {
+  return schema.transform((value, context) => {
+    addFieldIssues(context, findErrors(value));
+    return value;
+  });
+}
+
+export function findFutureDateError(date, today) {
+  return date > today ? {date: 'Choose today or an earlier date.'} : null;
+}

@@ -2,17 +2,21 @@ import Big from 'big.js';
 import {z} from 'zod';
 import {countDaysBetween, getYear, listDates} from '../common/dates.js';
 import {formatCount} from '../common/format.js';
+import {leaveDaysSchema} from '../settings/settings.js';
 import {
   addRules,
   createOptionalSchema,
   optionalFlagSchema,
   optionalNoteSchema,
-} from '../requests/lifecycle.js';
-import {leaveDaysSchema} from '../settings/settings.js';
-import {createIdSchema, dateSchema, yearSchema} from '../common/validation.js';
+  createIdSchema,
+  dateSchema,
+  yearSchema,
+} from '../common/validation.js';
 import {isWorkingDate} from '../schedules/workCalendar.js';
 
 export const MAX_LEAVE_RANGE_DAYS = 366;
+/** The days that one half of a date takes from a balance. */
+export const HALF_DAY_LENGTH = 0.5;
 export const LEAVE_TYPE_MESSAGE = 'Choose a leave type from the list.';
 
 const HALF_DAY_PART_MESSAGE = 'Choose the first or the second half of the day.';
@@ -30,7 +34,7 @@ export function countLeaveDaysByYear(leave, workCalendar) {
   for (const year of listLeaveDates(leave, workCalendar).map(getYear)) {
     daysByYear.set(
       year,
-      (daysByYear.get(year) ?? 0) + (leave.halfDay ? 0.5 : 1),
+      (daysByYear.get(year) ?? 0) + (leave.halfDay ? HALF_DAY_LENGTH : 1),
     );
   }
   return Array.from(daysByYear, ([year, days]) => ({year, days}));
@@ -101,30 +105,32 @@ export const leaveFieldsSchema = addRules(
  * `leaveType` is the chosen one, if it exists. `balances` are the person's, of
  * any types and years; a year that has none is not checked.
  */
-export function createLeaveSchema({leaveType, workCalendar, balances}) {
-  return addRules(leaveFieldsSchema, leave => {
-    if (!leaveType) {
-      return {leaveTypeId: LEAVE_TYPE_MESSAGE};
-    }
-    if (leave.halfDay && !leaveType.allowHalfDay) {
-      return {halfDay: `${leaveType.name} is taken in full days only.`};
-    }
-    const charges = countLeaveDaysByYear(leave, workCalendar);
-    if (charges.length === 0) {
-      return {
-        startDate:
-          'Choose at least one working day. Rest days and holidays need no leave.',
-      };
-    }
-    return charges
-      .flatMap(({year, days}) =>
-        balances
-          .filter(item => item.leaveTypeId === leaveType.id)
-          .filter(item => item.year === year)
-          .map(balance => findBalanceErrors(balance, days)),
-      )
-      .find(Boolean);
-  });
+export function findLeaveErrors(leave, {leaveType, workCalendar, balances}) {
+  if (!leaveType) {
+    return {leaveTypeId: LEAVE_TYPE_MESSAGE};
+  }
+  if (leave.halfDay && !leaveType.allowHalfDay) {
+    return {halfDay: `${leaveType.name} is taken in full days only.`};
+  }
+  const charges = countLeaveDaysByYear(leave, workCalendar);
+  if (charges.length === 0) {
+    return {
+      startDate:
+        'Choose at least one working day. Rest days and holidays need no leave.',
+    };
+  }
+  return charges
+    .flatMap(({year, days}) =>
+      balances
+        .filter(item => item.leaveTypeId === leaveType.id)
+        .filter(item => item.year === year)
+        .map(balance => findBalanceErrors(balance, days)),
+    )
+    .find(Boolean);
+}
+
+export function createLeaveSchema(options) {
+  return addRules(leaveFieldsSchema, leave => findLeaveErrors(leave, options));
 }
 
 /** An `entitled` of null restores the leave type's `yearlyDays`. */

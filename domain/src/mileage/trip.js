@@ -9,8 +9,6 @@ import {
   findFutureDateError,
   optionalFlagSchema,
   optionalNoteSchema,
-} from '../requests/lifecycle.js';
-import {
   createDecimalSchema,
   createOptionalTextSchema,
   createTextSchema,
@@ -148,9 +146,13 @@ export const mileageFieldsSchema = mileageDraftSchema
   }));
 
 /** `rate` is the company's mileage rate, or null. */
-export function createMileageSchema({today, rate}) {
-  return addRules(mileageFieldsSchema, trip => ({
+export function findTripErrors(trip, {today, rate}) {
+  return {
     ...(rate === null && {mileageRate: MISSING_RATE_MESSAGE}),
     ...findFutureDateError(trip.date, today),
-  }));
+  };
+}
+
+export function createMileageSchema(options) {
+  return addRules(mileageFieldsSchema, trip => findTripErrors(trip, options));
 }

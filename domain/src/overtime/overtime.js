@@ -2,14 +2,12 @@ import {millisecondsInHour} from 'date-fns/constants';
 import {z} from 'zod';
 import {addDays} from '../common/dates.js';
 import {formatDate} from '../common/format.js';
+import {getScheduledInterval} from '../schedules/schedule.js';
 import {
   addRules,
   createOptionalSchema,
   optionalFlagSchema,
   optionalNoteSchema,
-} from '../requests/lifecycle.js';
-import {getScheduledInterval} from '../schedules/schedule.js';
-import {
   createTextSchema,
   dateSchema,
   MAX_NOTE_LENGTH,
@@ -91,24 +89,33 @@ export const overtimeDraftSchema = z.object({
   reason: optionalNoteSchema,
 });
 
-const overtimeFieldsSchema = overtimeDraftSchema.extend({
+export const overtimeFieldsSchema = overtimeDraftSchema.extend({
   date: dateSchema,
   startTime: timeSchema,
   endTime: timeSchema,
   reason: createTextSchema(MAX_NOTE_LENGTH, 'Say what you worked on.'),
 });
 
-export function createOvertimeSchema({zone}) {
-  return addRules(overtimeFieldsSchema, overtime => {
-    const interval = getOvertimeInterval(overtime, zone);
-    if (interval.end <= interval.start) {
-      return {
-        endTime:
-          'Choose an end after the start, or mark that it ends the next day.',
-      };
-    }
-    return calculateOvertimeHours(interval).hours === 0
-      ? {endTime: 'Overtime must be at least 30 minutes.'}
-      : null;
-  });
+export function findOvertimeErrors(overtime, {zone}) {
+  const interval = getOvertimeInterval(overtime, zone);
+  if (interval.end <= interval.start) {
+    return {
+      endTime:
+        'Choose an end after the start, or mark that it ends the next day.',
+    };
+  }
+  return calculateOvertimeHours(interval).hours === 0
+    ? {endTime: 'Overtime must be at least 30 minutes.'}
+    : null;
+}
+
+export function createOvertimeSchema(options) {
+  return addRules(overtimeFieldsSchema, overtime =>
+    findOvertimeErrors(overtime, options),
+  );
+}
+
+/** "Tue, 2 Jun, 18:00–20:00". */
+export function formatOvertimePeriod({date, startTime, endTime}) {
+  return `${formatDate(date)}, ${startTime}–${endTime}`;
 }

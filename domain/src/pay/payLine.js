@@ -2,12 +2,12 @@ import Big from 'big.js';
 import {minutesInHour} from 'date-fns/constants';
 import {sumDecimals} from '../common/decimal.js';
 import {isEmployedOn} from '../people/employment.js';
-import {MONEY_LIMIT, RATE_DIGITS, roundMoney} from '../common/money.js';
+import {MONEY_LIMIT, RATE_DIGITS, roundQuotient} from '../common/money.js';
 import {
   applyScheduleOverride,
   getScheduledMinutes,
 } from '../schedules/schedule.js';
-import {buildPayItems, filterItemsByType, sumItemField} from './payItems.js';
+import {buildPayItems, filterItemsByType, PAYABLE_TYPES} from './payItems.js';
 import {calculateProration} from './proration.js';
 
 /** The calculated amounts of a pay line. */
@@ -21,16 +21,6 @@ export const PAY_AMOUNT_FIELDS = [
   'unpaidLeaveDeduction',
   'net',
 ];
-
-// By default big.js rounds a quotient, so rounding it to money would round
-// twice. Truncating past the last kept digit never moves a value across a half.
-const TruncatingBig = Big();
-TruncatingBig.RM = Big.roundDown;
-TruncatingBig.DP = RATE_DIGITS + 1;
-
-function roundQuotient(dividend, divisor, fractionDigits) {
-  return roundMoney(TruncatingBig(dividend).div(divisor), fractionDigits);
-}
 
 function calculatePayBasis(company, employee) {
   const schedule = applyScheduleOverride(
@@ -55,43 +45,26 @@ function calculatePayBasis(company, employee) {
   };
 }
 
-function calculateSalaryAmounts(basis, proration, items, currencyDigits) {
-  const scaleAmount = (amount, numerator, denominator) =>
-    roundQuotient(Big(amount).times(numerator), denominator, currencyDigits);
+function calculateAmounts(basis, proration, items, currencyDigits) {
   const prorateAmount = amount =>
     proration
-      ? scaleAmount(amount, proration.employedDays, proration.totalDays)
+      ? roundQuotient(
+          Big(amount).times(proration.employedDays),
+          proration.totalDays,
+          currencyDigits,
+        )
       : amount;
-  const weightedHours = filterItemsByType(items, 'overtime').reduce(
-    (total, {hours, multiplier}) => total.plus(Big(hours).times(multiplier)),
-    Big(0),
-  );
-  const leaveDays = sumItemField(filterItemsByType(items, 'leave'), 'days');
   const base = prorateAmount(basis.baseSalary);
-  return {
-    base,
-    allowances: prorateAmount(basis.monthlyAllowances),
-    overtimePay: scaleAmount(
-      basis.baseSalary,
-      weightedHours.times(minutesInHour),
-      basis.monthlyWorkDays * basis.dailyWorkMinutes,
+  return Object.assign(
+    {base, allowances: prorateAmount(basis.monthlyAllowances)},
+    ...PAYABLE_TYPES.map(({type, pay}) =>
+      pay.calculateAmounts(filterItemsByType(items, type), {
+        basis,
+        base,
+        currencyDigits,
+      }),
     ),
-    unpaidLeaveDeduction: Math.min(
-      base,
-      scaleAmount(basis.baseSalary, leaveDays, basis.monthlyWorkDays),
-    ),
-  };
-}
-
-function calculateReimbursements(items) {
-  const claimItems = filterItemsByType(items, 'claim');
-  return {
-    claims: sumItemField(claimItems, 'paidAmount'),
-    claimsOverCap: sumDecimals(
-      claimItems.flatMap(item => [item.amount, -item.paidAmount]),
-    ),
-    mileage: sumItemField(filterItemsByType(items, 'mileage'), 'amount'),
-  };
+  );
 }
 
 /**
@@ -117,17 +90,18 @@ export function calculatePayLine(input) {
   }
   const basis = calculatePayBasis(company, employee);
   const proration = calculateProration(period, company, employee);
-  const amounts = {
-    ...calculateSalaryAmounts(basis, proration, items, company.currencyDigits),
-    ...calculateReimbursements(items),
-  };
+  const amounts = calculateAmounts(
+    basis,
+    proration,
+    items,
+    company.currencyDigits,
+  );
   const net = sumDecimals([
     amounts.base,
     amounts.allowances,
-    amounts.overtimePay,
-    amounts.claims,
-    amounts.mileage,
-    -amounts.unpaidLeaveDeduction,
+    ...PAYABLE_TYPES.map(
+      ({pay}) => (pay.isDeduction ? -1 : 1) * amounts[pay.lineField],
+    ),
   ]);
   return {net, proration, items, ...basis, ...amounts};
 }

@@ -1,12 +1,6 @@
 import {getMonth} from '../common/dates.js';
-import {
-  formatCount,
-  formatDecimal,
-  formatMoney,
-  formatMonthName,
-} from '../common/format.js';
-import {formatKm} from '../mileage/trip.js';
-import {filterItemsByType, sumItemField} from './payItems.js';
+import {formatCount, formatMonthName} from '../common/format.js';
+import {filterItemsByType, PAYABLE_TYPES} from './payItems.js';
 
 function describeCarryOver(items) {
   const carriedItems = items.filter(item => item.isCarriedOver);
@@ -20,43 +14,6 @@ function describeCarryOver(items) {
   return `, ${qualifier}carried over from ${origin}`;
 }
 
-function describeOvertime(items) {
-  return [...new Set(items.map(item => item.multiplier))]
-    .sort((left, right) => left - right)
-    .map(multiplier => {
-      const hours = sumItemField(
-        items.filter(item => item.multiplier === multiplier),
-        'hours',
-      );
-      return `${formatDecimal(hours)} h at ${formatDecimal(multiplier)}×`;
-    })
-    .join(' · ');
-}
-
-const ITEM_ROWS = {
-  overtimePay: {
-    label: 'Overtime',
-    type: 'overtime',
-    describeItems: describeOvertime,
-  },
-  mileage: {
-    label: 'Mileage',
-    type: 'mileage',
-    describeItems: items =>
-      `${formatCount(items.length, 'trip')} · ${formatKm(sumItemField(items, 'km'))}`,
-  },
-  claims: {
-    label: 'Claims',
-    type: 'claim',
-    describeItems: items => formatCount(items.length, 'claim'),
-  },
-  unpaidLeaveDeduction: {
-    label: 'Unpaid leave',
-    type: 'leave',
-    describeItems: items => formatCount(sumItemField(items, 'days'), 'day'),
-  },
-};
-
 /** "11 of 22 days". */
 export function formatProration({employedDays, totalDays}) {
   return `${employedDays} of ${formatCount(totalDays, 'day')}`;
@@ -67,18 +24,23 @@ function buildMonthlyRow(line, key, label) {
   return {key, label, detail, amount: line[key], items: []};
 }
 
-function buildItemRow(line, key) {
-  const {label, type, describeItems} = ITEM_ROWS[key];
-  const items = filterItemsByType(line.items, type);
-  if (items.length === 0) {
-    return null;
-  }
-  const capNote =
-    type === 'claim' && line.claimsOverCap > 0
-      ? ` · ${formatMoney(line.claimsOverCap, line)} over the monthly cap, not paid`
-      : '';
-  const detail = describeItems(items) + describeCarryOver(items) + capNote;
-  return {key, label, detail, amount: line[key], items};
+function buildItemRows(line, isInSection) {
+  return PAYABLE_TYPES.filter(({pay}) => isInSection(pay)).map(
+    ({type, pay}) => {
+      const items = filterItemsByType(line.items, type);
+      if (items.length === 0) {
+        return null;
+      }
+      const detail = [
+        pay.describeItems(items) + describeCarryOver(items),
+        pay.getNote?.(line),
+      ]
+        .filter(Boolean)
+        .join(' · ');
+      const {lineField: key, label} = pay;
+      return {key, label, detail, amount: line[key], items};
+    },
+  );
 }
 
 /**
@@ -95,18 +57,18 @@ export function buildPayslipSections(line) {
         buildMonthlyRow(line, 'base', 'Base pay'),
         line.allowances > 0 &&
           buildMonthlyRow(line, 'allowances', 'Allowances'),
-        buildItemRow(line, 'overtimePay'),
+        ...buildItemRows(line, pay => !pay.isReimbursement && !pay.isDeduction),
       ],
     },
     {
       title: 'Paid back to you',
       isDeduction: false,
-      rows: [buildItemRow(line, 'mileage'), buildItemRow(line, 'claims')],
+      rows: buildItemRows(line, pay => pay.isReimbursement),
     },
     {
       title: 'Deductions',
       isDeduction: true,
-      rows: [buildItemRow(line, 'unpaidLeaveDeduction')],
+      rows: buildItemRows(line, pay => pay.isDeduction),
     },
   ]
     .map(section => ({...section, rows: section.rows.filter(Boolean)}))

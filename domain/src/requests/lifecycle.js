@@ -1,11 +1,7 @@
 import {z} from 'zod';
-import {
-  createOptionalTextSchema,
-  flagSchema,
-  MAX_NOTE_LENGTH,
-} from '../common/validation.js';
+import {optionalNoteSchema} from '../common/validation.js';
+import {getRequestType} from './requestTypes.js';
 
-export const REQUEST_TYPES = ['mileage', 'leave', 'claim', 'overtime'];
 export const SUBMITTED_STATUSES = [
   'pending',
   'approved',
@@ -15,49 +11,51 @@ export const SUBMITTED_STATUSES = [
 export const REQUEST_STATUSES = ['draft', ...SUBMITTED_STATUSES];
 export const MAX_BULK_APPROVAL_COUNT = 100;
 
-/** Returns `status`, or `paid` once a locked pay run pays it. Leave is deducted, not paid. */
-export function getDisplayStatus({type, status, payRunId}) {
-  return payRunId && type !== 'leave' ? 'paid' : status;
+/**
+ * Each action on a request: the `role` that may take it, the statuses that it
+ * starts `from`, the status that it leads `to`, if it changes the request, and
+ * the kind of timeline `event` that it appends, if any.
+ */
+export const TRANSITIONS = {
+  edit: {role: 'owner', from: ['draft'], to: 'draft'},
+  delete: {role: 'owner', from: ['draft']},
+  submit: {role: 'owner', from: ['draft'], to: 'pending', event: 'submitted'},
+  withdraw: {
+    role: 'owner',
+    from: ['pending'],
+    to: 'withdrawn',
+    event: 'withdrawn',
+  },
+  resubmit: {role: 'owner', from: ['rejected', 'withdrawn']},
+  approve: {
+    role: 'decider',
+    from: ['pending'],
+    to: 'approved',
+    event: 'approved',
+  },
+  reject: {
+    role: 'decider',
+    from: ['pending'],
+    to: 'rejected',
+    event: 'rejected',
+  },
+};
+
+export function isActionAvailable(action, status) {
+  return TRANSITIONS[action].from.includes(status);
 }
 
-/** The approver decides a pending request; so may HR, unless it is their own. */
-export function canDecideRequest(actor, {status, employeeId, approverId}) {
-  return (
-    status === 'pending' &&
-    (approverId === actor.id ||
-      (actor.role === 'hr' && employeeId !== actor.id))
+/** `roles` maps each role of `TRANSITIONS` to whether the caller has it. */
+export function listActions(status, roles) {
+  return Object.keys(TRANSITIONS).filter(
+    action =>
+      roles[TRANSITIONS[action].role] && isActionAvailable(action, status),
   );
 }
 
-/** Like `schema`, but a missing value parses to null. */
-export function createOptionalSchema(schema) {
-  return schema.nullable().default(null);
-}
-
-export const optionalFlagSchema = flagSchema.nullish().transform(Boolean);
-
-export const optionalNoteSchema = createOptionalTextSchema(MAX_NOTE_LENGTH);
-
-/** Adds `errors`, a map of field names to messages, to a zod `context`. */
-export function addFieldIssues(context, errors) {
-  for (const [field, message] of Object.entries(errors ?? {})) {
-    context.addIssue({code: 'custom', path: [field], message});
-  }
-}
-
-/**
- * Runs `findErrors(value)` on each value that `schema` accepts. A transform
- * reuses the compiled parser of `schema`, which a refinement would rebuild.
- */
-export function addRules(schema, findErrors) {
-  return schema.transform((value, context) => {
-    addFieldIssues(context, findErrors(value));
-    return value;
-  });
-}
-
-export function findFutureDateError(date, today) {
-  return date > today ? {date: 'Choose today or an earlier date.'} : null;
+/** Returns `status`, or `paid` once a locked pay run pays the request. A deduction is not a payment. */
+export function getDisplayStatus({type, status, payRunId}) {
+  return payRunId && !getRequestType(type)?.pay?.isDeduction ? 'paid' : status;
 }
 
 const VERSION_MESSAGE = 'Send the version of the request that you reviewed.';

@@ -53,6 +53,19 @@ export function resolveSchedule(companySchedules, scheduleOverrides, date) {
   );
 }
 
+/** Merges the two histories into one of an employee's resolved schedules. */
+export function resolveScheduleHistory(companySchedules, scheduleOverrides) {
+  const effectiveDates = new Set(
+    [...companySchedules, ...scheduleOverrides].map(
+      entry => entry.effectiveDate,
+    ),
+  );
+  return [...effectiveDates].sort().map(effectiveDate => ({
+    effectiveDate,
+    ...resolveSchedule(companySchedules, scheduleOverrides, effectiveDate),
+  }));
+}
+
 export function isOvernight(schedule) {
   return schedule.workEnd < schedule.workStart;
 }

@@ -1,6 +1,14 @@
 // A `workCalendar` is `{getSchedule(date), holidayDates}`: one person's schedule on
 // any date, and an array of the company's holidays.
-import {isWorkDay} from './schedule.js';
+import {findEffectiveEntry, isWorkDay} from './schedule.js';
+
+/** `scheduleHistory` is a result of `resolveScheduleHistory`. */
+export function createWorkCalendar({scheduleHistory, holidayDates}) {
+  return {
+    holidayDates,
+    getSchedule: date => findEffectiveEntry(scheduleHistory, date),
+  };
+}
 
 /** Returns `holiday`, `restDay` or `weekday`. */
 export function getDayKind({getSchedule, holidayDates}, date) {

@@ -26,3 +26,11 @@ export function getUploadId(uploadUrl) {
 export const localPhotoSchema = z
   .object({uri: z.string(), fileName: z.string(), url: uploadUrlSchema})
   .partial();
+
+const MAX_ATTACHMENT_COUNT = 20;
+
+/** The photos of a request of any type. A type may allow fewer. */
+export const attachmentsSchema = z
+  .array(uploadUrlSchema, UNKNOWN_UPLOAD_MESSAGE)
+  .max(MAX_ATTACHMENT_COUNT, `Add at most ${MAX_ATTACHMENT_COUNT} photos.`)
+  .nullish();

@@ -73,23 +73,27 @@ class QueryRunner {
 
 export class Database extends QueryRunner {
   constructor(databaseUrl, logger) {
-    super(createPool(databaseUrl, logger, {max: POOL_SIZE, types}));
+    super(
+      createPool(databaseUrl, logger, {max: POOL_SIZE, types, pipeline: true}),
+    );
   }
 
   /**
    * Runs `callback(transaction)` and commits, or rolls back if it throws.
    * `callback` queries through `transaction` only: waiting for a second
-   * connection can exhaust the pool. `lockStatement`, which has no parameters, is
-   * sent in the same round trip as BEGIN.
+   * connection can exhaust the pool. Statements that it starts together share one
+   * round trip, and run in order.
    */
-  async runTransaction(callback, lockStatement = '') {
+  async runTransaction(callback) {
     const client = await this.client.connect().catch(error => {
       throw new ServiceUnavailableError(error);
     });
     let rollbackError;
     try {
-      await runQuery(client, `BEGIN;${lockStatement}`);
-      const result = await callback(new QueryRunner(client));
+      const [, result] = await Promise.all([
+        runQuery(client, 'BEGIN'),
+        callback(new QueryRunner(client)),
+      ]);
       await runQuery(client, 'COMMIT');
       return result;
     } catch (error) {

@@ -82,6 +82,13 @@ export function parseInput(schema, input) {
   return value;
 }
 
+/** Throws a 422 if `fields`, the result of a domain rule, has an error. */
+export function assertNoFieldErrors(fields) {
+  if (fields && Object.keys(fields).length > 0) {
+    throw new ValidationError(fields);
+  }
+}
+
 /**
  * Creates a `catch` handler that turns the violation of a constraint named in
  * `fieldsByConstraint` into a 422 with those fields.

@@ -1,34 +1,26 @@
 // Transaction-scoped advisory locks. Statements that run after the lock see
 // everything that its previous holder committed.
+import sql from 'sql-template-tag';
 
-/** Returns the random last 48 bits of the UUID `id` as an integer. */
-export function getLockKey(id) {
-  return Number.parseInt(id.slice(-12), 16);
+// An employee's key is seeded with the company's, so that a call with another
+// company's id blocks nobody there.
+function buildLockKey(id, seed = sql`0`) {
+  return sql`uuid_hash_extended(${id}, ${seed})`;
 }
 
-/**
- * Runs `callback(transaction)` after, and never beside, any other locked
- * transaction of the company. For changes to people, settings and pay runs.
- */
-export function runCompanyTransaction(database, companyId, callback) {
-  return database.runTransaction(
-    callback,
-    `SELECT pg_advisory_xact_lock(${getLockKey(companyId)})`,
+/** Excludes every other locking transaction of the company. For changes to people, settings and pay runs. */
+export async function lockCompany(transaction, companyId) {
+  await transaction.queryRows(
+    sql`SELECT pg_advisory_xact_lock(${buildLockKey(companyId)})`,
   );
 }
 
 /**
- * Runs `callback(transaction)` serially for one employee, beside other
- * employees' transactions but never beside a company transaction.
+ * Excludes `lockCompany`, and `lockEmployee` of the same `employeeId`, which is
+ * a value or an SQL expression.
  */
-export function runEmployeeTransaction(
-  database,
-  companyId,
-  employeeId,
-  callback,
-) {
-  return database.runTransaction(
-    callback,
-    `SELECT pg_advisory_xact_lock_shared(${getLockKey(companyId)}), pg_advisory_xact_lock(${getLockKey(employeeId)})`,
-  );
+export async function lockEmployee(transaction, companyId, employeeId) {
+  await transaction.queryRows(sql`
+    SELECT pg_advisory_xact_lock_shared(${buildLockKey(companyId)}), 
+      pg_advisory_xact_lock(${buildLockKey(employeeId, buildLockKey(companyId))})`);
 }

@@ -1,19 +1,17 @@
 import fastifyJwt from '@fastify/jwt';
 import DataLoader from 'dataloader';
 import fastifyPlugin from 'fastify-plugin';
-import {UnauthenticatedError} from '../lib/errors.js';
-import {getZone} from '../lib/timeZones.js';
-import {assertAdministrator} from '../modules/access/visibility.js';
-import {verifyAccessToken} from '../modules/auth/accessToken.js';
-import {findSessionActors} from '../modules/auth/session.repository.js';
+import {findSessionActors} from '../modules/access/actor.repository.js';
+import {authorizeCaller} from '../modules/access/caller.js';
+import {verifyAccessToken} from '../modules/credentials/accessToken.js';
 
 /**
  * Gives each request the `context` that services take: `{database, config, jwt,
- * now}` and, unless the route has `config.isPublic`, `actor` (the caller, read
- * from the database on every call), the company's `zone`, and `today` in it.
+ * now}`, the fields of `composition` and, unless the route has `config.isPublic`,
+ * those of `authorizeCaller`. A route under /admin/ is for HR only.
  */
 export const authenticationPlugin = fastifyPlugin(
-  async (server, {config, clock}) => {
+  async (server, {config, clock, composition}) => {
     await server.register(fastifyJwt, {
       secret: config.jwtSecret,
       verify: {
@@ -36,21 +34,16 @@ export const authenticationPlugin = fastifyPlugin(
     server.addHook('onRequest', async request => {
       const now = clock.now();
       const route = request.routeOptions.config;
+      const context = {database, config, jwt, now, ...composition};
       if (route.isPublic) {
-        request.context = {database, config, jwt, now};
+        request.context = context;
         return;
       }
-      const sessionId = verifyAccessToken(jwt, request, now);
-      const actor = await actorLoader.load(sessionId);
-      if (!actor) {
-        throw new UnauthenticatedError();
-      }
-      if (route.url.startsWith('/admin/')) {
-        assertAdministrator(actor);
-      }
-      const zone = getZone(actor.timeZone);
-      const today = zone.getDate(now);
-      request.context = {database, config, jwt, now, actor, zone, today};
+      request.context = authorizeCaller(
+        context,
+        await actorLoader.load(verifyAccessToken(jwt, request, now)),
+        {isAdminRoute: route.url.startsWith('/admin/')},
+      );
     });
   },
 );

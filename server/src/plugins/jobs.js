@@ -4,7 +4,7 @@ import fastifyPlugin from 'fastify-plugin';
 import {Logger, run as startWorker} from 'graphile-worker';
 import sql from 'sql-template-tag';
 import {createPool} from '../lib/database.js';
-import {deleteExpiredCredentials} from '../modules/auth/session.repository.js';
+import {deleteExpiredCredentials} from '../modules/credentials/session.repository.js';
 
 const JOB_CONCURRENCY = 2;
 const WORKER_RESTART_DELAY_MS = 1000;

@@ -3,19 +3,17 @@ import {
   versionSchema,
 } from '@tallyday/domain/requests/lifecycle';
 import {idSchema} from '@tallyday/domain/common/validation';
+import {REQUEST_TYPES} from '@tallyday/domain/requests/requestTypes';
 import {z} from 'zod';
+import {instantField} from '../../lib/routeSchemas.js';
 import {
   createListQuerySchema,
   createListSchema,
   INSTANT_CURSOR,
 } from '../../lib/pagination.js';
 import {getApprovalSummary, listApprovals} from './approvals.service.js';
-import {approveRequests} from '../requests/decision.service.js';
-import {
-  approvalSchema,
-  approvalSummarySchema,
-  requestTypeSchema,
-} from '../requests/requests.schemas.js';
+import {approveRequests} from './bulkApproval.js';
+import {requestTypeSchema} from '../requests/requests.schemas.js';
 
 const ITEMS_MESSAGE = `Choose up to ${MAX_BULK_APPROVAL_COUNT} requests.`;
 
@@ -32,7 +30,18 @@ const bulkApprovalSchema = z.object({
     .max(MAX_BULK_APPROVAL_COUNT, ITEMS_MESSAGE),
 });
 
-export default async function registerApprovalRoutes(server) {
+const approvalSummarySchema = z.object({
+  totalCount: z.int(),
+  oldestSubmittedAt: instantField.nullable(),
+  countsByType: z.object(
+    Object.fromEntries(REQUEST_TYPES.map(type => [type, z.int()])),
+  ),
+});
+
+export default async function registerApprovalRoutes(
+  server,
+  {requestRegistry},
+) {
   server.get('/approvals', {
     schema: {
       summary: 'List the pending requests for the caller, oldest first',
@@ -40,7 +49,7 @@ export default async function registerApprovalRoutes(server) {
         type: requestTypeSchema.optional(),
         scope: scopeSchema,
       }),
-      response: {200: createListSchema(approvalSchema)},
+      response: {200: createListSchema(requestRegistry.schemas.approval)},
     },
     handler: ({context, query}) => listApprovals(context, query),
   });

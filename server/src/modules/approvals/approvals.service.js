@@ -1,5 +1,5 @@
 import {buildPage} from '../../lib/pagination.js';
-import {assertAdministrator} from '../access/visibility.js';
+import {assertAdministrator} from '../access/policy.js';
 import {
   findApprovalQueue,
   summarizeApprovalQueue,
@@ -12,21 +12,21 @@ function assertScopeAllowed(actor, scope) {
   }
 }
 
-export async function listApprovals({database, actor, zone}, query) {
-  assertScopeAllowed(actor, query.scope);
+export async function listApprovals(context, query) {
+  assertScopeAllowed(context.actor, query.scope);
   return buildPage(
-    await findApprovalQueue(database, actor, query),
+    await findApprovalQueue(context, query),
     query.limit,
     row => [new Date(row.submittedAt), row.id],
-    row => presentRequest(row, zone),
+    row => ({...row, ...presentRequest(context, row)}),
   );
 }
 
-export async function getApprovalSummary({database, actor, zone}, scope) {
-  assertScopeAllowed(actor, scope);
-  const summary = await summarizeApprovalQueue(database, actor, scope);
+export async function getApprovalSummary(context, scope) {
+  assertScopeAllowed(context.actor, scope);
+  const summary = await summarizeApprovalQueue(context, scope);
   return {
     ...summary,
-    oldestSubmittedAt: zone.formatInstant(summary.oldestSubmittedAt),
+    oldestSubmittedAt: context.zone.formatInstant(summary.oldestSubmittedAt),
   };
 }

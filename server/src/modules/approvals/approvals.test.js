@@ -4,8 +4,9 @@ import {
 } from '@tallyday/dev/testing/assertions.js';
 import sql from 'sql-template-tag';
 import {expect, test, vi} from 'vitest';
-import {runCompanyTransaction} from '../../lib/locks.js';
-import {reassignPendingRequests} from '../people/approver.repository.js';
+import {composition} from '../../composition/index.js';
+import {lockCompany} from '../../lib/locks.js';
+import {updateApprovers} from '../requests/lifecycle.repository.js';
 import {clearSupervisorLinks} from '../people/people.repository.js';
 import {
   buildTrip,
@@ -99,11 +100,12 @@ test('a decision waits for a reassignment in progress and then obeys it', async 
     database.queryRow(sql`
       SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`);
   let decision;
-  await runCompanyTransaction(database, companyId, async transaction => {
+  await database.runTransaction(async transaction => {
+    await lockCompany(transaction, companyId);
     decision = sendDecision(team.supervisor, trip);
     await vi.waitUntil(findLockWaiter, {timeout: 60_000});
     await clearSupervisorLinks(transaction, companyId, team.supervisor.id);
-    await reassignPendingRequests(transaction, companyId);
+    await updateApprovers(transaction, composition.requestRegistry, companyId);
   });
   expectError(await decision, 404, 'not_found');
   expect(await readAllIds(team.hr, '/approvals')).toEqual([trip.id]);

@@ -6,8 +6,13 @@ import {
 import {idSchema, monthSchema} from '@tallyday/domain/common/validation';
 import {z} from 'zod';
 import {idParamsSchema} from '../../lib/routeSchemas.js';
+import {runEmployeeCommand} from '../access/commands.js';
 import {daySchema, recordSchema} from './attendance.schemas.js';
-import {addMissedPunch, voidPunch} from './corrections.service.js';
+import {
+  addMissedPunch,
+  getPunchOwnerId,
+  voidPunch,
+} from './corrections.service.js';
 import {getAttendanceMonth} from './history.service.js';
 import {recordPunch} from './punches.service.js';
 
@@ -56,7 +61,9 @@ export default async function registerAttendanceRoutes(server) {
       body: correctionSchema,
       response: {200: recordSchema, 201: recordSchema},
     },
-    handler: createPunchHandler(addMissedPunch),
+    handler: createPunchHandler((context, body) =>
+      runEmployeeCommand(context, body.employeeId, addMissedPunch, body),
+    ),
   });
 
   server.post('/attendance/:id/void', {
@@ -66,7 +73,15 @@ export default async function registerAttendanceRoutes(server) {
       body: voidSchema,
       response: {200: recordSchema},
     },
-    handler: ({context, params, body}) =>
-      voidPunch(context, params.id, body.reason),
+    async handler({context, params, body}) {
+      const employeeId = await getPunchOwnerId(context, params.id);
+      return runEmployeeCommand(
+        context,
+        employeeId,
+        voidPunch,
+        params.id,
+        body.reason,
+      );
+    },
   });
 }

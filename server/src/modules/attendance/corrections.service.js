@@ -8,11 +8,7 @@ import {
   requireFound,
   ValidationError,
 } from '../../lib/errors.js';
-import {runEmployeeTransaction} from '../../lib/locks.js';
-import {
-  canCorrectPunches,
-  requireVisibleEmployee,
-} from '../access/visibility.js';
+import {canCorrectPunches, requireVisibleEmployee} from '../access/policy.js';
 import {insertNotifications} from '../notifications/notifications.repository.js';
 import {presentRecord} from './attendance.schemas.js';
 import {lockAttendance, markRecordVoided} from './punches.repository.js';
@@ -20,30 +16,21 @@ import {storePunch} from './punches.service.js';
 import {rederiveAttendance} from './rederivation.service.js';
 import {findEmployeeApprover, findRecord} from './timesheets.repository.js';
 
-function runCorrection({database, actor}, employeeId, callback) {
-  const {companyId} = actor;
-  return runEmployeeTransaction(
-    database,
-    companyId,
+async function beginCorrection(transaction, {actor}, employeeId) {
+  const employee = await findEmployeeApprover(
+    transaction,
+    actor.companyId,
     employeeId,
-    async transaction => {
-      const employee = await findEmployeeApprover(
-        transaction,
-        companyId,
-        employeeId,
-      );
-      if (!employee) {
-        throw new ValidationError({employeeId: UNKNOWN_EMPLOYEE_MESSAGE});
-      }
-      if (!canCorrectPunches(actor, requireVisibleEmployee(actor, employee))) {
-        throw new ForbiddenError(
-          'You cannot correct your own punches. Ask your supervisor or HR.',
-        );
-      }
-      await lockAttendance(transaction, companyId, employeeId);
-      return callback(transaction);
-    },
   );
+  if (!employee) {
+    throw new ValidationError({employeeId: UNKNOWN_EMPLOYEE_MESSAGE});
+  }
+  if (!canCorrectPunches(actor, requireVisibleEmployee(actor, employee))) {
+    throw new ForbiddenError(
+      'You cannot correct your own punches. Ask your supervisor or HR.',
+    );
+  }
+  await lockAttendance(transaction, actor.companyId, employeeId);
 }
 
 function notifyEmployee(transaction, {actor, now}, record) {
@@ -59,52 +46,55 @@ function notifyEmployee(transaction, {actor, now}, record) {
 }
 
 /** Returns `{record, isRepeat}`. */
-export function addMissedPunch(context, body) {
+export async function addMissedPunch(transaction, context, body) {
   const {actor} = context;
   const {employeeId, reason} = body;
-  return runCorrection(context, employeeId, async transaction => {
-    const result = await storePunch(transaction, context, {
-      employeeId,
-      body,
-      findTimeError: findCorrectionTimeError,
-      buildDetails: () => ({
-        noLocation: false,
-        outsideSite: false,
-        isDelayed: false,
-        addition: {actorId: actor.id, actorName: actor.name, reason},
-      }),
-    });
-    if (!result.isRepeat) {
-      await notifyEmployee(transaction, context, result.record);
-    }
-    return result;
+  await beginCorrection(transaction, context, employeeId);
+  const result = await storePunch(transaction, context, {
+    employeeId,
+    body,
+    findTimeError: findCorrectionTimeError,
+    buildDetails: () => ({
+      noLocation: false,
+      outsideSite: false,
+      isDelayed: false,
+      addition: {actorId: actor.id, actorName: actor.name, reason},
+    }),
   });
+  if (!result.isRepeat) {
+    await notifyEmployee(transaction, context, result.record);
+  }
+  return result;
+}
+
+export async function getPunchOwnerId({database, actor}, recordId) {
+  return requireFound(await findRecord(database, actor.companyId, recordId))
+    .employeeId;
 }
 
 /** Voiding a voided punch changes nothing, so a retry is safe. */
-export async function voidPunch(context, recordId, reason) {
-  const {database, actor, zone} = context;
+export async function voidPunch(transaction, context, recordId, reason) {
+  const {actor, zone} = context;
   const {companyId} = actor;
   const {employeeId, timestamp} = requireFound(
-    await findRecord(database, companyId, recordId),
+    await findRecord(transaction, companyId, recordId),
   );
-  return runCorrection(context, employeeId, async transaction => {
-    const isChanged = await markRecordVoided(transaction, companyId, {
-      id: recordId,
-      voidedById: actor.id,
-      voidedReason: reason,
-    });
-    await rederiveAttendance(transaction, companyId, {
-      employeeId,
-      startTime: new Date(timestamp),
-    });
-    const record = presentRecord(
-      await findRecord(transaction, companyId, recordId),
-      zone,
-    );
-    if (isChanged) {
-      await notifyEmployee(transaction, context, record);
-    }
-    return record;
+  await beginCorrection(transaction, context, employeeId);
+  const isChanged = await markRecordVoided(transaction, companyId, {
+    id: recordId,
+    voidedById: actor.id,
+    voidedReason: reason,
   });
+  await rederiveAttendance(transaction, companyId, {
+    employeeId,
+    startTime: new Date(timestamp),
+  });
+  const record = presentRecord(
+    await findRecord(transaction, companyId, recordId),
+    zone,
+  );
+  if (isChanged) {
+    await notifyEmployee(transaction, context, record);
+  }
+  return record;
 }

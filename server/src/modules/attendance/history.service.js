@@ -4,10 +4,7 @@ import {
   getMonthRange,
   listDates,
 } from '@tallyday/domain/common/dates';
-import {
-  canCorrectPunches,
-  requireVisibleEmployee,
-} from '../access/visibility.js';
+import {canCorrectPunches, requireVisibleEmployee} from '../access/policy.js';
 import {presentDay} from './attendance.schemas.js';
 import {findTimesheet} from './timesheets.repository.js';
 import {listUtcOffsets} from './utcOffsets.js';

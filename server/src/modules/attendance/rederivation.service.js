@@ -31,8 +31,16 @@ export async function rederiveAttendance(
   }
 }
 
-/** Call after `person` is stored in place of `previous`. */
-export async function rederiveAfterPersonChange(transaction, previous, person) {
+/** A punch locks attendance, then the employee row; the same order avoids a deadlock. */
+export function lockBeforePersonChange(transaction, context, {previous}) {
+  return lockAttendance(transaction, previous.companyId, previous.id);
+}
+
+export async function rederiveAfterPersonChange(
+  transaction,
+  context,
+  {previous, person},
+) {
   const isCalendarChanged = EMPLOYEE_CALENDAR_FIELDS.some(
     field => !isDeepStrictEqual(previous[field], person[field]),
   );
@@ -43,12 +51,10 @@ export async function rederiveAfterPersonChange(transaction, previous, person) {
   }
 }
 
-/** Call after `company` is stored in place of `previous`. */
 export async function rederiveAfterSettingsChange(
   transaction,
-  previous,
-  company,
-  now,
+  {now},
+  {previous, company},
 ) {
   // The time zone and the first schedule apply to every earlier date.
   if (

@@ -7,7 +7,7 @@ import {
   selectJsonRows,
   selectTimestamp,
 } from '../../lib/sqlFragments.js';
-import {APPROVER_ID} from '../people/approver.repository.js';
+import {APPROVER_ID} from '../access/requestPolicy.repository.js';
 import {
   ATTENDANCE_CALENDAR,
   createAttendanceCalendar,

@@ -1,14 +1,13 @@
+import {publishChange} from '../../lib/changes.js';
 import {
   mapConstraintErrors,
   UnauthenticatedError,
   ValidationError,
 } from '../../lib/errors.js';
-import {
-  runCompanyTransaction,
-  runEmployeeTransaction,
-} from '../../lib/locks.js';
+import {lockCompany, lockEmployee} from '../../lib/locks.js';
 import {getZone} from '../../lib/timeZones.js';
-import {reassignPendingRequests} from '../people/approver.repository.js';
+import {findSessionActors} from '../access/actor.repository.js';
+import {authorizeCaller} from '../access/caller.js';
 import {buildNewPerson} from '../people/people.service.js';
 import {findPerson, insertPerson} from '../people/people.repository.js';
 import {insertCompany} from '../settings/company.repository.js';
@@ -20,11 +19,11 @@ import {
   findRecoverableAccount,
   lockUnchangedAccount,
   updatePasswordHash,
-} from './account.repository.js';
-import {hashCode, sendAccountCode} from './accountCode.js';
-import {hashPassword, verifyPassword} from './password.js';
-import {createRateLimit} from './rateLimit.js';
-import {deleteEmployeeSessions} from './session.repository.js';
+} from '../credentials/account.repository.js';
+import {hashCode, sendAccountCode} from '../credentials/accountCode.js';
+import {hashPassword, verifyPassword} from '../credentials/password.js';
+import {createRateLimit} from '../credentials/rateLimit.js';
+import {deleteEmployeeSessions} from '../credentials/session.repository.js';
 import {startSession} from './session.service.js';
 
 const WRONG_CREDENTIALS_MESSAGE = 'The e-mail or password is wrong.';
@@ -92,6 +91,15 @@ export async function logIn(context, {email, password}, ipAddress) {
   });
 }
 
+async function publishActivation(transaction, context, sessionId) {
+  const [actor] = await findSessionActors(transaction, [sessionId]);
+  await publishChange(
+    transaction,
+    authorizeCaller(context, actor, {isAdminRoute: true}),
+    'administratorActivation',
+  );
+}
+
 export async function setPassword(context, {token, password}, ipAddress) {
   const {database, now} = context;
   const failureLimit = createRateLimit(context, {
@@ -108,26 +116,34 @@ export async function setPassword(context, {token, password}, ipAddress) {
   }
   const {companyId, employeeId} = account;
   const passwordHash = await hashPassword(password);
-  return runCompanyTransaction(database, companyId, async transaction => {
-    if (!(await findAccountByCode(transaction, codeHash, now))) {
-      throw new ValidationError(INVALID_CODE_FIELDS);
-    }
-    await deleteAccountCode(transaction, companyId, employeeId);
-    await updatePasswordHash(transaction, companyId, employeeId, passwordHash);
-    await deleteEmployeeSessions(transaction, companyId, employeeId);
-    const tokens = await startSession(transaction, context, account);
-    if (tokens.employee.role === 'hr') {
-      await reassignPendingRequests(transaction, companyId);
-    }
-    return tokens;
-  }).catch(
-    mapConstraintErrors({
-      employee_account_email_key: {
-        token:
-          'Your e-mail already has an account with another company. Ask HR to invite a different address.',
-      },
-    }),
-  );
+  return database
+    .runTransaction(async transaction => {
+      await lockCompany(transaction, companyId);
+      if (!(await findAccountByCode(transaction, codeHash, now))) {
+        throw new ValidationError(INVALID_CODE_FIELDS);
+      }
+      await deleteAccountCode(transaction, companyId, employeeId);
+      await updatePasswordHash(
+        transaction,
+        companyId,
+        employeeId,
+        passwordHash,
+      );
+      await deleteEmployeeSessions(transaction, companyId, employeeId);
+      const tokens = await startSession(transaction, context, account);
+      if (tokens.employee.role === 'hr') {
+        await publishActivation(transaction, context, tokens.sessionId);
+      }
+      return tokens;
+    })
+    .catch(
+      mapConstraintErrors({
+        employee_account_email_key: {
+          token:
+            'Your e-mail already has an account with another company. Ask HR to invite a different address.',
+        },
+      }),
+    );
 }
 
 export async function requestPasswordReset(context, {email}) {
@@ -142,15 +158,11 @@ export async function requestPasswordReset(context, {email}) {
     return;
   }
   const {companyId, employeeId} = account;
-  await runEmployeeTransaction(
-    database,
-    companyId,
-    employeeId,
-    async transaction => {
-      const person = await findPerson(transaction, companyId, employeeId);
-      if (person.active) {
-        await sendAccountCode(transaction, person, now);
-      }
-    },
-  );
+  await database.runTransaction(async transaction => {
+    await lockEmployee(transaction, companyId, employeeId);
+    const person = await findPerson(transaction, companyId, employeeId);
+    if (person.active) {
+      await sendAccountCode(transaction, person, now);
+    }
+  });
 }

@@ -5,14 +5,14 @@ import {hashText} from '../../lib/hash.js';
 import {createId} from '../../lib/ids.js';
 import {findPerson} from '../people/people.repository.js';
 import {presentPerson} from '../people/people.schemas.js';
-import {signAccessToken} from './accessToken.js';
+import {signAccessToken} from '../credentials/accessToken.js';
 import {
   deleteEarlierRefreshTokens,
   deleteSessionByToken,
   insertRefreshToken,
   insertSession,
   lockRefreshToken,
-} from './session.repository.js';
+} from '../credentials/session.repository.js';
 
 const REFRESH_TOKEN_LIFETIME_HOURS = 30 * 24;
 
@@ -26,6 +26,7 @@ async function issueTokens(transaction, {jwt, now}, session) {
     expiresAt: addHours(now, REFRESH_TOKEN_LIFETIME_HOURS),
   });
   return {
+    sessionId,
     accessToken: signAccessToken(jwt, session, now),
     refreshToken,
     employee: presentPerson(

@@ -1,60 +1,51 @@
 import {
-  createClaimDraftSchema,
-  createClaimSchema,
+  CATEGORY_MESSAGE,
+  findClaimErrors,
   listClaimWarnings,
 } from '@tallyday/domain/claims/claim';
 import {getMonth} from '@tallyday/domain/common/dates';
-import {formatDate, formatMoney} from '@tallyday/domain/common/format';
-import {getUploadId, getUploadUrl} from '@tallyday/domain/uploads/upload';
-import {parseInput} from '../../lib/errors.js';
+import {z} from 'zod';
+import {assertNoFieldErrors} from '../../lib/errors.js';
+import {idField} from '../../lib/routeSchemas.js';
 import {findEntries} from '../settings/catalog.repository.js';
 import {CATALOGS} from '../settings/catalogs.js';
 import {findCompany} from '../settings/company.repository.js';
-import {replaceAttachments, sumMonthClaims} from './claims.repository.js';
-
-function mapToStoredFields({attachments, ...claim}) {
-  return {...claim, uploadIds: attachments.map(getUploadId)};
-}
+import {CLAIM_STORAGE, sumMonthClaims} from './claims.repository.js';
 
 export const claimHandler = {
-  label: 'Claim',
+  type: 'claim',
+  ...CLAIM_STORAGE,
+  constraintErrors: {request_category_fkey: {categoryId: CATEGORY_MESSAGE}},
 
-  describeRequest: ({categoryName, date, amount}, currency) =>
-    `${categoryName} on ${formatDate(date, 'd MMM')}, ${formatMoney(amount, currency)}`,
+  responseFields: {
+    categoryId: idField.nullable(),
+    categoryName: z.string().nullable(),
+    amount: z.number().nullable(),
+  },
 
-  presentFields: claim => ({
-    categoryId: claim.categoryId,
-    categoryName: claim.categoryName,
-    amount: claim.amount,
-    attachments: claim.uploadIds?.map(getUploadUrl) ?? [],
+  presentFields: ({categoryId, categoryName, amount}) => ({
+    categoryId,
+    categoryName,
+    amount,
   }),
 
-  prepareDraft: ({actor}, input) =>
-    mapToStoredFields(parseInput(createClaimDraftSchema(actor), input)),
-
-  async prepareSubmission(transaction, {actor, today}, input) {
-    const {companyId, id} = actor;
-    const company = await findCompany(transaction, companyId);
-    const categories = await findEntries(
-      transaction,
-      companyId,
-      CATALOGS.claimCategories,
+  async prepareSubmission(transaction, {today}, claim) {
+    const {companyId, employeeId, categoryId, date} = claim;
+    const [company, categories, monthTotal] = await Promise.all([
+      findCompany(transaction, companyId),
+      findEntries(transaction, companyId, CATALOGS.claimCategories),
+      sumMonthClaims(transaction, companyId, employeeId, getMonth(date)),
+    ]);
+    assertNoFieldErrors(
+      findClaimErrors(claim, {today, currency: company, categories}),
     );
-    const claim = parseInput(
-      createClaimSchema({today, currency: company, categories}),
-      input,
-    );
-    const month = getMonth(claim.date);
     return {
-      ...mapToStoredFields(claim),
-      categoryName: categories.find(item => item.id === claim.categoryId).name,
+      categoryName: categories.find(({id}) => id === categoryId).name,
       warnings: listClaimWarnings(claim, {
-        monthTotal: await sumMonthClaims(transaction, companyId, id, month),
+        monthTotal,
         monthlyClaimCap: company.monthlyClaimCap,
         currency: company,
       }),
     };
   },
-
-  saveDetails: replaceAttachments,
 };

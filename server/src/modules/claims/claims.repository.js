@@ -1,6 +1,23 @@
 import {getMonthRange} from '@tallyday/domain/common/dates';
 import sql from 'sql-template-tag';
-import {IS_PENDING_OR_APPROVED} from '../requests/requestFragments.repository.js';
+import {
+  buildNameLookup,
+  buildUnpaidRequestSource,
+  IS_PENDING_OR_APPROVED,
+  selectPaySources,
+} from '../requests/requestFragments.repository.js';
+
+const CATEGORY_NAME = buildNameLookup('claim_category', 'request.category_id');
+
+export const CLAIM_STORAGE = {
+  storedFields: ['categoryId', 'amount'],
+  derivedColumns: sql`${CATEGORY_NAME} AS "categoryName"`,
+  monthTotal: {field: 'claimsTotal', column: 'amount'},
+  paySources: selectPaySources(
+    'claim',
+    sql`${CATEGORY_NAME} AS "catalogName", amount`,
+  ),
+};
 
 /** Sums an employee's pending and approved claims that are dated in `month`. */
 export async function sumMonthClaims(
@@ -17,16 +34,13 @@ export async function sumMonthClaims(
   return total;
 }
 
-/** A foreign key refuses an upload that is not the employee's own. */
-export async function replaceAttachments(
-  transaction,
-  companyId,
-  {id, employeeId, uploadIds},
-) {
-  await transaction.queryRows(sql`
-    DELETE FROM request_attachment WHERE company_id = ${companyId} AND request_id = ${id}`);
-  await transaction.queryRows(sql`
-    INSERT INTO request_attachment (company_id, request_id, employee_id, upload_id, position)
-    SELECT ${companyId}, ${id}, ${employeeId}, attachment.*
-    FROM unnest(${uploadIds}::uuid[]) WITH ORDINALITY attachment`);
-}
+/** What locked runs paid the `employee` row in scope, for each month that has an unpaid claim. */
+export const SELECT_PAID_CLAIMS = sql`
+  SELECT to_char(month_start, 'YYYY-MM') AS month, (
+    SELECT coalesce(sum(paid_amount), 0) FROM request
+    WHERE employee_id = employee.id AND paid_amount IS NOT NULL
+      AND date >= month_start AND date < month_start + interval '1 month'
+  ) AS total
+  FROM (
+    SELECT DISTINCT date_trunc('month', date::timestamp) AS month_start FROM ${buildUnpaidRequestSource('claim')}
+  ) claim_month`;

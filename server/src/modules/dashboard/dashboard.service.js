@@ -7,7 +7,7 @@ import {
   getMonthRange,
   listDates,
 } from '@tallyday/domain/common/dates';
-import {getTeamSupervisorId} from '../access/visibility.js';
+import {getTeamSupervisorId} from '../access/policy.js';
 import {findMonthGroups} from './month.repository.js';
 import {findTodayGroups} from './today.repository.js';
 
@@ -25,13 +25,13 @@ export async function summarizeToday({database, today, now}, scope) {
 }
 
 export async function getDashboard(context) {
-  const {database, today, now} = context;
+  const {today, now} = context;
   const scope = await getTeamScope(context);
   const monthRange = getMonthRange(getMonth(today));
   const dates = listDates(monthRange.startDate, today);
   const [todaySummary, month] = await Promise.all([
     summarizeToday(context, scope),
-    findMonthGroups(database, scope, monthRange, today),
+    findMonthGroups(context, scope, monthRange),
   ]);
   return {
     todaySummary,

@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, {join, raw} from 'sql-template-tag';
 import {
   selectJsonRow,
   selectJsonRows,
@@ -56,35 +56,39 @@ function selectCohortLeave(scope, range) {
     ) leave_group GROUP BY ${COHORT_COLUMNS}`;
 }
 
-function selectRequestTotals(scope, {startDate, endDate}) {
-  return sql`
-    SELECT coalesce(sum(amount) FILTER (WHERE type = 'claim'), 0) AS "claimsTotal",
-      coalesce(sum(amount) FILTER (WHERE type = 'mileage'), 0) AS "mileageTotal",
-      coalesce(sum(hours) FILTER (WHERE type = 'overtime'), 0) AS "overtimeHours"
-    FROM request
-    WHERE ${buildOwnerCondition(scope)} AND status = 'approved' AND type IN ('claim', 'mileage', 'overtime')
-      AND date BETWEEN ${startDate} AND ${endDate}`;
+function selectRequestTotals(handlers, scope, {startDate, endDate}) {
+  const totals = handlers
+    .filter(({monthTotal}) => monthTotal)
+    .map(
+      ({type, monthTotal: {field, column}}) => sql`(
+      SELECT coalesce(sum(${raw(column)}), 0) FROM request
+      WHERE ${buildOwnerCondition(scope)} AND status = 'approved' AND type = ${type}
+        AND date BETWEEN ${startDate} AND ${endDate}
+    ) AS "${raw(field)}"`,
+    );
+  return sql`SELECT ${join(totals)}`;
 }
 
-// A supervisor outside HR is the approver of exactly their reports' requests.
-function selectPendingCount({companyId, supervisorId}) {
-  return sql`
-    SELECT count(*) FROM request
-    WHERE status = 'pending' AND ${supervisorId ? sql`approver_id = ${supervisorId}` : sql`company_id = ${companyId}`}`;
+function selectPendingCount(scope) {
+  return sql`SELECT count(*) FROM request WHERE ${buildOwnerCondition(scope)} AND status = 'pending'`;
 }
 
 /**
  * Returns the first argument of `countDailyStatuses` for `monthRange` up to
  * `today`, the whole month's `requestTotals`, and `pendingApprovalCount`.
  */
-export async function findMonthGroups(database, scope, monthRange, today) {
+export async function findMonthGroups(
+  {database, requestRegistry, today},
+  scope,
+  monthRange,
+) {
   const range = {startDate: monthRange.startDate, endDate: today};
   const month = await database.queryRow(sql`
     SELECT ${listCompanyColumns(range)},
       ${selectJsonRows(selectCohorts(scope, range))} AS cohorts,
       ${selectJsonRows(selectPunchGroups(scope, range))} AS "punchGroups",
       ${selectJsonRows(selectCohortLeave(scope, range))} AS "cohortLeave",
-      ${selectJsonRow(selectRequestTotals(scope, monthRange))} AS "requestTotals",
+      ${selectJsonRow(selectRequestTotals(requestRegistry.handlers, scope, monthRange))} AS "requestTotals",
       (${selectPendingCount(scope)}) AS "pendingApprovalCount"
     FROM company WHERE id = ${scope.companyId}`);
   const leaveGroupsByKey = new Map(

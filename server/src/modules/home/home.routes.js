@@ -1,20 +1,17 @@
 import {z} from 'zod';
 import {daySchema, punchKindSchema} from '../attendance/attendance.schemas.js';
 import {leaveBalanceSchema} from '../leave/leave.schemas.js';
+import {
+  scheduleHistorySchema,
+  scheduleSchema,
+} from '../schedules/schedules.schemas.js';
 import {getHome} from './home.service.js';
-
-const scheduleSchema = z.object({
-  workStart: z.string(),
-  workEnd: z.string(),
-  workDays: z.array(z.int()),
-  graceMinutes: z.int(),
-});
 
 const homeSchema = z.object({
   today: daySchema,
   nextPunchKind: punchKindSchema,
   schedule: scheduleSchema,
-  scheduleHistory: z.array(scheduleSchema.extend({effectiveDate: z.string()})),
+  scheduleHistory: scheduleHistorySchema,
   missingClockOutDates: z.array(z.string()),
   leaveBalances: z.array(leaveBalanceSchema),
   pendingRequestCount: z.int(),

@@ -6,7 +6,7 @@ import {
 } from '@tallyday/domain/attendance/day';
 import {addDays, getYear, listDates} from '@tallyday/domain/common/dates';
 import {hasReports} from '../access/access.repository.js';
-import {isAdministrator} from '../access/visibility.js';
+import {isAdministrator} from '../access/policy.js';
 import {presentDay} from '../attendance/attendance.schemas.js';
 import {findTimesheet} from '../attendance/timesheets.repository.js';
 import {summarizeToday} from '../dashboard/dashboard.service.js';
@@ -70,7 +70,7 @@ export async function getHome(context) {
       getOwnAttendance(context),
       findPersonalSummary(database, actor.companyId, actor.id),
       findLeaveBalances(database, actor.companyId, actor.id, getYear(today)),
-      summarizeApprovalQueue(database, actor, 'assigned'),
+      summarizeApprovalQueue(context, 'assigned'),
       getSupervisorPresence(context),
       getTeamSummary(context),
     ]);

@@ -1,19 +1,17 @@
-import {
-  formatCount,
-  formatDate,
-  formatDateRange,
-} from '@tallyday/domain/common/format';
+import {formatDate} from '@tallyday/domain/common/format';
 import {
   countLeaveDays,
-  createLeaveSchema,
-  leaveDraftSchema,
-  leaveFieldsSchema,
+  findLeaveErrors,
+  LEAVE_TYPE_MESSAGE,
   listLeaveDates,
 } from '@tallyday/domain/leave/leave';
-import {parseInput, ValidationError} from '../../lib/errors.js';
+import {z} from 'zod';
+import {assertNoFieldErrors, ValidationError} from '../../lib/errors.js';
+import {dateField, idField} from '../../lib/routeSchemas.js';
 import {findWorkCalendar} from '../schedules/workCalendar.repository.js';
 import {findEntry} from '../settings/catalog.repository.js';
 import {CATALOGS} from '../settings/catalogs.js';
+import {leaveBalanceSchema} from './leave.schemas.js';
 import {findBalancesForDates} from './leaveBalances.repository.js';
 import {
   approveLeaveDays,
@@ -21,21 +19,31 @@ import {
   findOverlappingDate,
   insertLeaveDays,
 } from './leaveDays.repository.js';
+import {LEAVE_STORAGE} from './leaveRequests.repository.js';
 
-async function checkOverlap(transaction, {companyId, id}, leave) {
-  const date = await findOverlappingDate(transaction, companyId, id, leave);
-  if (date) {
-    throw new ValidationError({
-      startDate: `This overlaps leave that you already have on ${formatDate(date)}.`,
-    });
-  }
-}
+const LEAVE_DAY_WRITERS_BY_STATUS = {
+  pending: insertLeaveDays,
+  approved: approveLeaveDays,
+  rejected: deleteLeaveDays,
+  withdrawn: deleteLeaveDays,
+};
 
 export const leaveHandler = {
-  label: 'Leave',
+  type: 'leave',
+  ...LEAVE_STORAGE,
+  constraintErrors: {
+    request_leave_type_fkey: {leaveTypeId: LEAVE_TYPE_MESSAGE},
+  },
 
-  describeRequest: ({leaveTypeName, date, endDate, halfDay, days}) =>
-    `${leaveTypeName}, ${formatDateRange(date, endDate)} (${halfDay ? 'half a day' : formatCount(days, 'day')})`,
+  responseFields: {
+    startDate: dateField.nullable(),
+    endDate: dateField.nullable(),
+    leaveTypeId: idField.nullable(),
+    leaveTypeName: z.string().nullable(),
+    halfDay: z.boolean().nullable(),
+    halfDayPart: z.string().nullable(),
+    days: z.number().nullable(),
+  },
 
   presentFields: leave => ({
     startDate: leave.date,
@@ -47,53 +55,55 @@ export const leaveHandler = {
     days: leave.days,
   }),
 
-  prepareDraft(context, input) {
-    const leave = parseInput(leaveDraftSchema, input);
-    return {...leave, date: leave.startDate};
-  },
+  mapToStoredFields: leave => ({...leave, date: leave.startDate}),
 
-  async prepareSubmission(transaction, {actor}, input) {
-    const {companyId, id} = actor;
-    const leave = parseInput(leaveFieldsSchema, input);
+  async prepareSubmission(transaction, context, leave) {
+    const {companyId, employeeId, leaveTypeId, halfDayPart} = leave;
     const workCalendar = await findWorkCalendar(
       transaction,
       companyId,
-      id,
+      employeeId,
       leave,
     );
     const leaveDates = listLeaveDates(leave, workCalendar);
-    const leaveType = await findEntry(
-      transaction,
-      companyId,
-      CATALOGS.leaveTypes,
-      leave.leaveTypeId,
+    const [leaveType, balances, overlappingDate] = await Promise.all([
+      findEntry(transaction, companyId, CATALOGS.leaveTypes, leaveTypeId),
+      findBalancesForDates(transaction, companyId, employeeId, leaveDates),
+      findOverlappingDate(transaction, companyId, employeeId, {
+        leaveDates,
+        halfDayPart,
+      }),
+    ]);
+    assertNoFieldErrors(
+      findLeaveErrors(leave, {leaveType, workCalendar, balances}),
     );
-    const balances = await findBalancesForDates(
-      transaction,
-      companyId,
-      id,
-      leaveDates,
-    );
-    parseInput(createLeaveSchema({leaveType, workCalendar, balances}), leave);
-    await checkOverlap(transaction, actor, {...leave, leaveDates});
+    if (overlappingDate) {
+      throw new ValidationError({
+        startDate: `This overlaps leave that you already have on ${formatDate(overlappingDate)}.`,
+      });
+    }
     return {
-      ...leave,
-      date: leave.startDate,
       days: countLeaveDays(leave, workCalendar),
       leaveDates,
       leaveTypeName: leaveType.name,
-      warnings: [],
     };
   },
 
-  async saveDetails(transaction, companyId, request) {
-    if (request.status === 'pending') {
-      await insertLeaveDays(transaction, companyId, request);
-    }
-  },
+  applyTransition: (transaction, context, leave) =>
+    LEAVE_DAY_WRITERS_BY_STATUS[leave.status]?.(transaction, leave),
 
-  applyDecision: (transaction, companyId, {id, status}) =>
-    status === 'approved'
-      ? approveLeaveDays(transaction, companyId, id)
-      : deleteLeaveDays(transaction, companyId, id),
+  queueFields: {leaveDaysLeft: z.number().nullable()},
+
+  detailFields: {leaveBalances: z.array(leaveBalanceSchema)},
+
+  // For leave, the balances of the years that it covers; else of this year.
+  async loadDetail({database, today}, request, {canViewOwner}) {
+    const {companyId, employeeId, type, date, endDate} = request;
+    const dates = type === 'leave' && date ? [date, endDate ?? date] : [today];
+    return {
+      leaveBalances: canViewOwner
+        ? await findBalancesForDates(database, companyId, employeeId, dates)
+        : [],
+    };
+  },
 };

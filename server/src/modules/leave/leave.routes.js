@@ -7,6 +7,7 @@ import {
   NAME_CURSOR,
 } from '../../lib/pagination.js';
 import {idParamsSchema} from '../../lib/routeSchemas.js';
+import {runEmployeeCommand} from '../access/commands.js';
 import {leaveBalanceSchema} from './leave.schemas.js';
 import {listLeaveBalances, setEntitlement} from './leave.service.js';
 
@@ -31,6 +32,6 @@ export default async function registerLeaveRoutes(server) {
       response: {200: leaveBalanceSchema},
     },
     handler: ({context, params, body}) =>
-      setEntitlement(context, params.id, body),
+      runEmployeeCommand(context, params.id, setEntitlement, params.id, body),
   });
 }

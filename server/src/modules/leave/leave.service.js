@@ -2,9 +2,8 @@ import {getYear} from '@tallyday/domain/common/dates';
 import {formatCount} from '@tallyday/domain/common/format';
 import {LEAVE_TYPE_MESSAGE} from '@tallyday/domain/leave/leave';
 import {ValidationError} from '../../lib/errors.js';
-import {runEmployeeTransaction} from '../../lib/locks.js';
 import {buildPage} from '../../lib/pagination.js';
-import {getVisibleEmployee} from '../access/visibility.js';
+import {getVisibleEmployee} from '../access/policy.js';
 import {findEntry} from '../settings/catalog.repository.js';
 import {CATALOGS} from '../settings/catalogs.js';
 import {
@@ -24,36 +23,31 @@ export async function listLeaveBalances(context, query) {
 }
 
 /** Returns the new balance, or throws a 422 if it would be overdrawn. */
-export async function setEntitlement(context, employeeId, entitlement) {
-  const {database} = context;
+export async function setEntitlement(
+  transaction,
+  context,
+  employeeId,
+  entitlement,
+) {
   const {companyId} = context.actor;
   const {leaveTypeId, year} = entitlement;
   const employee = await getVisibleEmployee(context, employeeId);
-
-  async function applyEntitlement(transaction) {
-    const {leaveTypes} = CATALOGS;
-    if (!(await findEntry(transaction, companyId, leaveTypes, leaveTypeId))) {
-      throw new ValidationError({leaveTypeId: LEAVE_TYPE_MESSAGE});
-    }
-    await saveEntitlement(transaction, companyId, {...entitlement, employeeId});
-    const [balance] = await findLeaveBalances(
-      transaction,
-      companyId,
-      employeeId,
-      year,
-      {leaveTypeId},
-    );
-    if (balance.available < 0) {
-      throw new ValidationError({
-        entitled: `${employee.name} already has ${formatCount(balance.taken + balance.pending, 'day')} taken or pending in ${year}. Enter at least that.`,
-      });
-    }
-    return balance;
+  const {leaveTypes} = CATALOGS;
+  if (!(await findEntry(transaction, companyId, leaveTypes, leaveTypeId))) {
+    throw new ValidationError({leaveTypeId: LEAVE_TYPE_MESSAGE});
   }
-  return runEmployeeTransaction(
-    database,
+  await saveEntitlement(transaction, companyId, {...entitlement, employeeId});
+  const [balance] = await findLeaveBalances(
+    transaction,
     companyId,
     employeeId,
-    applyEntitlement,
+    year,
+    {leaveTypeId},
   );
+  if (balance.available < 0) {
+    throw new ValidationError({
+      entitled: `${employee.name} already has ${formatCount(balance.taken + balance.pending, 'day')} taken or pending in ${year}. Enter at least that.`,
+    });
+  }
+  return balance;
 }

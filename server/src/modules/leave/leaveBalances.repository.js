@@ -1,10 +1,13 @@
 // A balance is never stored: it is summed from `leave_day` on each read.
 import {getYear} from '@tallyday/domain/common/dates';
-import sql, {empty} from 'sql-template-tag';
+import {HALF_DAY_LENGTH} from '@tallyday/domain/leave/leave';
+import sql, {empty, raw} from 'sql-template-tag';
 import {buildInsert, buildNameCursorCondition} from '../../lib/sqlFragments.js';
 
 /** The days that the `leave_day` row in scope takes. */
-export const LEAVE_DAY_LENGTH = sql`CASE leave_day.part WHEN 'full' THEN 1 ELSE 0.5 END`;
+export const LEAVE_DAY_LENGTH = raw(
+  `CASE leave_day.part WHEN 'full' THEN 1 ELSE ${HALF_DAY_LENGTH} END`,
+);
 
 /** Holds unless the date of the `leave_day` row in scope has become a holiday. */
 export function buildChargedCondition(companyId) {

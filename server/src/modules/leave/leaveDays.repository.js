@@ -14,19 +14,20 @@ export async function findOverlappingDate(
   return date;
 }
 
-export async function insertLeaveDays(transaction, companyId, request) {
-  const {id, employeeId, leaveTypeId, leaveDates, halfDayPart} = request;
+export async function insertLeaveDays(transaction, request) {
+  const {id, companyId, employeeId, leaveTypeId, leaveDates, halfDayPart} =
+    request;
   await transaction.queryRows(sql`
     INSERT INTO leave_day (company_id, request_id, employee_id, leave_type_id, part, date)
     SELECT ${companyId}, ${id}, ${employeeId}, ${leaveTypeId}, ${halfDayPart ?? 'full'}, unnest(${leaveDates}::date[])`);
 }
 
-export async function approveLeaveDays(transaction, companyId, requestId) {
+export async function approveLeaveDays(transaction, {id, companyId}) {
   await transaction.queryRows(sql`
-    UPDATE leave_day SET is_approved = true WHERE company_id = ${companyId} AND request_id = ${requestId}`);
+    UPDATE leave_day SET is_approved = true WHERE company_id = ${companyId} AND request_id = ${id}`);
 }
 
-export async function deleteLeaveDays(transaction, companyId, requestId) {
+export async function deleteLeaveDays(transaction, {id, companyId}) {
   await transaction.queryRows(sql`
-    DELETE FROM leave_day WHERE company_id = ${companyId} AND request_id = ${requestId}`);
+    DELETE FROM leave_day WHERE company_id = ${companyId} AND request_id = ${id}`);
 }

@@ -1,25 +1,30 @@
-import {formatMoney} from '@tallyday/domain/common/format';
+import {getMonth} from '@tallyday/domain/common/dates';
 import {
   calculateMileageAmount,
-  createMileageSchema,
-  formatRoute,
-  mileageDraftSchema,
-  mileageFieldsSchema,
+  findTripErrors,
   normalizePlace,
 } from '@tallyday/domain/mileage/trip';
 import {listMileageWarnings} from '@tallyday/domain/mileage/warnings';
-import {parseInput} from '../../lib/errors.js';
-import {findTripFacts} from './tripFacts.repository.js';
-
-function mapToStoredFields({purpose, ...trip}) {
-  return {reason: purpose, ...trip};
-}
+import {z} from 'zod';
+import {assertNoFieldErrors} from '../../lib/errors.js';
+import {findMonthToDateTotals, TRIP_STORAGE} from './mileage.repository.js';
+import {findTripHistory} from './tripHistory.repository.js';
 
 export const mileageHandler = {
-  label: 'Trip',
+  type: 'mileage',
+  ...TRIP_STORAGE,
 
-  describeRequest: (trip, currency) =>
-    `${formatRoute(trip)}, ${formatMoney(trip.amount, currency)}`,
+  responseFields: {
+    fromPlace: z.string().nullable(),
+    toPlace: z.string().nullable(),
+    km: z.number().nullable(),
+    isRoundTrip: z.boolean().nullable(),
+    odometerStart: z.number().nullable(),
+    odometerEnd: z.number().nullable(),
+    rate: z.number().nullable(),
+    amount: z.number().nullable(),
+    purpose: z.string().nullable(),
+  },
 
   presentFields: trip => ({
     fromPlace: trip.fromPlace,
@@ -33,29 +38,45 @@ export const mileageHandler = {
     purpose: trip.reason,
   }),
 
-  prepareDraft: (context, input) =>
-    mapToStoredFields(parseInput(mileageDraftSchema, input)),
+  mapToStoredFields: ({purpose, ...trip}) => ({...trip, reason: purpose}),
 
-  async prepareSubmission(transaction, {actor, today}, input) {
-    const fields = parseInput(mileageFieldsSchema, input);
-    const trip = {
-      fromKey: normalizePlace(fields.fromPlace),
-      toKey: normalizePlace(fields.toPlace),
-      ...mapToStoredFields(fields),
+  async prepareSubmission(transaction, {today}, trip) {
+    const placeKeys = {
+      fromKey: normalizePlace(trip.fromPlace),
+      toKey: normalizePlace(trip.toPlace),
     };
-    const facts = await findTripFacts(
-      transaction,
-      actor.companyId,
-      actor.id,
-      trip,
-    );
-    const {rate, currencyDigits} = facts;
-    parseInput(createMileageSchema({today, rate}), fields);
+    const history = await findTripHistory(transaction, trip, placeKeys);
+    const {rate, currencyDigits} = history;
+    assertNoFieldErrors(findTripErrors(trip, {today, rate}));
     return {
+      ...placeKeys,
       rate,
       amount: calculateMileageAmount(trip.km, rate, currencyDigits),
-      warnings: listMileageWarnings(trip, facts),
-      ...trip,
+      warnings: listMileageWarnings(trip, history),
+    };
+  },
+
+  detailFields: {
+    monthSoFar: z
+      .object({month: z.string(), tripCount: z.int(), km: z.number()})
+      .nullable(),
+  },
+
+  async loadDetail(
+    {database},
+    {companyId, employeeId, type, date},
+    {canViewOwner},
+  ) {
+    const hasTotals = canViewOwner && type === 'mileage' && date;
+    return {
+      monthSoFar: hasTotals
+        ? await findMonthToDateTotals(
+            database,
+            companyId,
+            employeeId,
+            getMonth(date),
+          )
+        : null,
     };
   },
 };

@@ -1,6 +1,19 @@
 import {getMonthRange} from '@tallyday/domain/common/dates';
 import sql, {empty} from 'sql-template-tag';
-import {IS_PENDING_OR_APPROVED} from '../requests/requestFragments.repository.js';
+import {listColumns} from '../../lib/sqlFragments.js';
+import {
+  IS_PENDING_OR_APPROVED,
+  selectPaySources,
+} from '../requests/requestFragments.repository.js';
+
+const PAY_FIELDS = ['fromPlace', 'toPlace', 'km', 'rate', 'amount'];
+
+export const TRIP_STORAGE = {
+  storedFields: [...PAY_FIELDS, 'isRoundTrip', 'odometerStart', 'odometerEnd'],
+  writeOnlyFields: ['fromKey', 'toKey'],
+  monthTotal: {field: 'mileageTotal', column: 'amount'},
+  paySources: selectPaySources('mileage', listColumns('request', PAY_FIELDS)),
+};
 
 const MAX_SUGGESTED_PLACE_COUNT = 100;
 

@@ -1,6 +1,6 @@
 import {getMonth} from '@tallyday/domain/common/dates';
 import {buildPage} from '../../lib/pagination.js';
-import {getVisibleEmployee} from '../access/visibility.js';
+import {getVisibleEmployee} from '../access/policy.js';
 import {
   findLastOdometer,
   findMonthTotals,

@@ -37,14 +37,14 @@ const COLUMNS = {
 
 /** Returns the options of `sendCsv`. A missing date leaves that end open. */
 export async function prepareMileageExport(context, query) {
-  const {database, actor} = context;
+  const {actor} = context;
   const {startDate, endDate} = query;
   const owner = await resolveOwnerFilter(context, query);
   return {
     fileName: `${['mileage', startDate, endDate].filter(Boolean).join('_')}.csv`,
     headers: Object.keys(COLUMNS),
     loadPage: lastRow =>
-      findRequests(database, actor.companyId, {
+      findRequests(context, {
         ...owner,
         statuses: SUBMITTED_STATUSES,
         types: ['mileage'],

@@ -1,42 +1,36 @@
-import {formatCount, formatDate} from '@tallyday/domain/common/format';
 import {
   calculateOvertimeHours,
-  createOvertimeSchema,
+  findOvertimeErrors,
+  formatOvertimePeriod,
   getOvertimeInterval,
   getOvertimeMultiplier,
   listAdjacentDates,
   listOvertimeWarnings,
-  overtimeDraftSchema,
 } from '@tallyday/domain/overtime/overtime';
 import {getDayKind} from '@tallyday/domain/schedules/workCalendar';
-import {parseInput, ValidationError} from '../../lib/errors.js';
+import {z} from 'zod';
+import {assertNoFieldErrors, ValidationError} from '../../lib/errors.js';
+import {instantField} from '../../lib/routeSchemas.js';
 import {findWorkCalendar} from '../schedules/workCalendar.repository.js';
 import {findCompany} from '../settings/company.repository.js';
-import {findOverlappingOvertime} from './overtime.repository.js';
-
-function describePeriod({date, startTime, endTime}) {
-  return `${formatDate(date)}, ${startTime}–${endTime}`;
-}
-
-async function checkOverlap(transaction, {companyId, id}, overtime) {
-  const other = await findOverlappingOvertime(
-    transaction,
-    companyId,
-    id,
-    overtime,
-  );
-  if (other) {
-    throw new ValidationError({
-      startTime: `This overlaps your overtime on ${describePeriod(other)}.`,
-    });
-  }
-}
+import {
+  findOverlappingOvertime,
+  OVERTIME_STORAGE,
+} from './overtime.repository.js';
 
 export const overtimeHandler = {
-  label: 'Overtime',
+  type: 'overtime',
+  ...OVERTIME_STORAGE,
 
-  describeRequest: overtime =>
-    `${formatCount(overtime.hours, 'hour')} on ${describePeriod(overtime)}`,
+  responseFields: {
+    startTime: z.string().nullable(),
+    endTime: z.string().nullable(),
+    endsNextDay: z.boolean().nullable(),
+    hours: z.number().nullable(),
+    multiplier: z.number().nullable(),
+    start: instantField.nullable(),
+    end: instantField.nullable(),
+  },
 
   presentFields: (overtime, zone) => ({
     startTime: overtime.startTime,
@@ -48,29 +42,37 @@ export const overtimeHandler = {
     end: zone.formatInstant(overtime.endAt),
   }),
 
-  prepareDraft: (context, input) => parseInput(overtimeDraftSchema, input),
-
-  async prepareSubmission(transaction, {actor, zone}, input) {
-    const {companyId, id} = actor;
-    const fields = parseInput(createOvertimeSchema({zone}), input);
-    const interval = getOvertimeInterval(fields, zone);
-    const overtime = {
-      ...fields,
+  async prepareSubmission(transaction, {zone}, overtime) {
+    assertNoFieldErrors(findOvertimeErrors(overtime, {zone}));
+    const {companyId, employeeId, date} = overtime;
+    const interval = getOvertimeInterval(overtime, zone);
+    const instants = {
       startAt: new Date(interval.start),
       endAt: new Date(interval.end),
     };
-    await checkOverlap(transaction, actor, overtime);
-    const [startDate, , endDate] = listAdjacentDates(overtime.date);
-    const workCalendar = await findWorkCalendar(transaction, companyId, id, {
-      startDate,
-      endDate,
-    });
+    const [startDate, , endDate] = listAdjacentDates(date);
+    const [overlapping, workCalendar, company] = await Promise.all([
+      findOverlappingOvertime(transaction, companyId, employeeId, {
+        date,
+        ...instants,
+      }),
+      findWorkCalendar(transaction, companyId, employeeId, {
+        startDate,
+        endDate,
+      }),
+      findCompany(transaction, companyId),
+    ]);
+    if (overlapping) {
+      throw new ValidationError({
+        startTime: `This overlaps your overtime on ${formatOvertimePeriod(overlapping)}.`,
+      });
+    }
     return {
-      ...overtime,
+      ...instants,
       hours: calculateOvertimeHours(interval).hours,
       multiplier: getOvertimeMultiplier(
-        await findCompany(transaction, companyId),
-        getDayKind(workCalendar, overtime.date),
+        company,
+        getDayKind(workCalendar, date),
       ),
       warnings: listOvertimeWarnings(overtime, {zone, workCalendar}),
     };

@@ -1,5 +1,18 @@
 import sql from 'sql-template-tag';
-import {IS_PENDING_OR_APPROVED} from '../requests/requestFragments.repository.js';
+import {listColumns} from '../../lib/sqlFragments.js';
+import {
+  IS_PENDING_OR_APPROVED,
+  selectPaySources,
+} from '../requests/requestFragments.repository.js';
+
+const PAY_FIELDS = ['startTime', 'endTime', 'hours', 'multiplier'];
+
+export const OVERTIME_STORAGE = {
+  storedFields: [...PAY_FIELDS, 'endsNextDay'],
+  instantFields: ['startAt', 'endAt'],
+  monthTotal: {field: 'overtimeHours', column: 'hours'},
+  paySources: selectPaySources('overtime', listColumns('request', PAY_FIELDS)),
+};
 
 /** Overtime ends by the next day, so only adjacent dates can overlap. */
 export function findOverlappingOvertime(

@@ -22,12 +22,12 @@ function createLimitError(subject) {
  * JSON text of each line. Returns the run's `summary` and the `leaveRequestIds`
  * that it read, whether or not it deducted them.
  */
-export async function calculatePayRun(transaction, companyId, month, onLine) {
+export async function calculatePayRun(transaction, context, month, onLine) {
   const period = createPayPeriod(month);
-  const company = await findCompany(transaction, companyId);
+  const company = await findCompany(transaction, context.actor.companyId);
   const employees = await findPayInputs(
     transaction,
-    companyId,
+    context,
     period.dates.at(-1),
   );
   const companyFields = {

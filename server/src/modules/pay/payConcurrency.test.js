@@ -37,7 +37,7 @@ test('approvals that commit during a lock wait for the next run', async () => {
   const leave = await payroll.submitRequest(payroll.buildLeave('2026-06-08'));
   const june = await payroll.runMonth(JUNE);
 
-  // The row lock blocks the stamping, which follows the recalculation.
+  // The row lock blocks the assignment of items, which follows the recalculation.
   let lockPromise;
   let approvalPromise;
   await backend.database.runTransaction(async transaction => {

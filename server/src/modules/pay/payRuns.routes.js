@@ -8,6 +8,7 @@ import {
   NAME_CURSOR,
 } from '../../lib/pagination.js';
 import {idParamsSchema, searchSchema} from '../../lib/routeSchemas.js';
+import {runCompanyCommand} from '../access/commands.js';
 import {preparePayExport} from './payExport.service.js';
 import {getPayLine, listPayLines} from './payLines.service.js';
 import {
@@ -30,7 +31,8 @@ export default async function registerPayRunRoutes(server) {
       body: z.object({month: monthSchema}),
       response: {200: payRunSchema},
     },
-    handler: ({context, body}) => runPayMonth(context, body.month),
+    handler: ({context, body}) =>
+      runCompanyCommand(context, runPayMonth, body.month),
   });
 
   server.get('/admin/pay-runs', {
@@ -99,6 +101,6 @@ export default async function registerPayRunRoutes(server) {
       response: {200: payRunSchema},
     },
     handler: ({context, params, body}) =>
-      lockPayRun(context, params.id, body.version),
+      runCompanyCommand(context, lockPayRun, params.id, body.version),
   });
 }

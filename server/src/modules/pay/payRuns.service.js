@@ -10,7 +10,6 @@ import {
   requireFound,
   ValidationError,
 } from '../../lib/errors.js';
-import {runCompanyTransaction} from '../../lib/locks.js';
 import {buildPage} from '../../lib/pagination.js';
 import {insertNotifications} from '../notifications/notifications.repository.js';
 import {calculatePayRun} from './payCalculation.js';
@@ -78,7 +77,8 @@ export async function requirePayRun(database, companyId, payRunId) {
   return requireFound(await findPayRun(database, companyId, payRunId));
 }
 
-export function runPayMonth({database, actor, zone, now, today}, month) {
+export async function runPayMonth(transaction, context, month) {
+  const {actor, zone, now, today} = context;
   const {companyId} = actor;
   const maxMonth = addMonths(getMonth(today), 1);
   if (month > maxMonth) {
@@ -86,58 +86,44 @@ export function runPayMonth({database, actor, zone, now, today}, month) {
       month: `Choose a month up to ${formatMonth(maxMonth)}.`,
     });
   }
-  return runCompanyTransaction(database, companyId, async transaction => {
-    checkMonthIsOpen(
-      month,
-      await findLatestLockedMonth(transaction, companyId),
-    );
-    // Buffers keep the lines outside the JavaScript heap, at half the size.
-    const encodedLines = [];
-    const {summary} = await calculatePayRun(
-      transaction,
-      companyId,
-      month,
-      lineJson => encodedLines.push(Buffer.from(lineJson)),
-    );
-    const run = await upsertDraftRun(
-      transaction,
-      companyId,
-      month,
-      summary,
-      now,
-    );
-    await replacePayLines(transaction, companyId, run.id, encodedLines);
-    return presentPayRun(run, zone);
-  });
+
+  checkMonthIsOpen(month, await findLatestLockedMonth(transaction, companyId));
+  // Buffers keep the lines outside the JavaScript heap, at half the size.
+  const encodedLines = [];
+  const {summary} = await calculatePayRun(
+    transaction,
+    context,
+    month,
+    lineJson => encodedLines.push(Buffer.from(lineJson)),
+  );
+  const run = await upsertDraftRun(transaction, companyId, month, summary, now);
+  await replacePayLines(transaction, companyId, run.id, encodedLines);
+  return presentPayRun(run, zone);
 }
 
 /** `version` is that of the draft which HR reviewed. */
-export function lockPayRun({database, actor, zone, now}, payRunId, version) {
+export async function lockPayRun(transaction, context, payRunId, version) {
+  const {actor, zone, now} = context;
   const {companyId} = actor;
-  return runCompanyTransaction(database, companyId, async transaction => {
-    const run = await requirePayRun(transaction, companyId, payRunId);
-    const latestLockedMonth = await findLatestLockedMonth(
-      transaction,
-      companyId,
-    );
-    checkMonthIsOpen(run.month, latestLockedMonth);
-    checkLockOrder(run.month, latestLockedMonth);
-    const {summary, leaveRequestIds} = await calculatePayRun(
-      transaction,
-      companyId,
-      run.month,
-    );
-    checkDraftIsCurrent(run, version, summary.contentHash);
+  const run = await requirePayRun(transaction, companyId, payRunId);
+  const latestLockedMonth = await findLatestLockedMonth(transaction, companyId);
+  checkMonthIsOpen(run.month, latestLockedMonth);
+  checkLockOrder(run.month, latestLockedMonth);
+  const {summary, leaveRequestIds} = await calculatePayRun(
+    transaction,
+    context,
+    run.month,
+  );
+  checkDraftIsCurrent(run, version, summary.contentHash);
 
-    const {endDate} = getMonthRange(run.month);
-    await assignItemsToPayRun(transaction, companyId, payRunId);
-    await settleLeaveDays(transaction, companyId, leaveRequestIds, endDate);
-    await notifyLineOwners(transaction, run, now);
-    return presentPayRun(
-      await markRunLocked(transaction, companyId, payRunId, now),
-      zone,
-    );
-  });
+  const {endDate} = getMonthRange(run.month);
+  await assignItemsToPayRun(transaction, companyId, payRunId);
+  await settleLeaveDays(transaction, companyId, leaveRequestIds, endDate);
+  await notifyLineOwners(transaction, run, now);
+  return presentPayRun(
+    await markRunLocked(transaction, companyId, payRunId, now),
+    zone,
+  );
 }
 
 export async function listPayRuns({database, actor, zone}, query) {

@@ -1,5 +1,6 @@
-import sql from 'sql-template-tag';
+import sql, {join} from 'sql-template-tag';
 import {listColumns} from '../../lib/sqlFragments.js';
+import {SELECT_PAID_CLAIMS} from '../claims/claims.repository.js';
 
 const EMPLOYEE_COLUMNS = listColumns('employee', [
   'id',
@@ -13,46 +14,35 @@ const EMPLOYEE_COLUMNS = listColumns('employee', [
   'scheduleOverrides',
 ]);
 
-const FROM_PAYABLE_REQUESTS = sql`
-  FROM request
-  WHERE employee_id = employee.id AND status = 'approved' AND type <> 'leave' AND pay_run_id IS NULL`;
-
-const SELECT_SOURCES = sql`
-  SELECT id AS "requestId", type, date,
-    (SELECT name FROM claim_category WHERE id = category_id) AS "catalogName",
-    from_place AS "fromPlace", to_place AS "toPlace", start_time AS "startTime", end_time AS "endTime",
-    amount, km, rate, hours, multiplier, NULL AS days, NULL AS "isPaid", NULL AS "isHoliday"
-  ${FROM_PAYABLE_REQUESTS}
-  UNION ALL
-  SELECT request_id, 'leave', date, leave_type.name, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL,
-    CASE part WHEN 'full' THEN 1 ELSE 0.5 END, is_paid,
-    EXISTS (SELECT FROM holiday WHERE company_id = leave_day.company_id AND date = leave_day.date)
-  FROM leave_day JOIN leave_type ON leave_type.id = leave_type_id
-  WHERE employee_id = employee.id AND is_approved AND NOT is_settled`;
-
-const SELECT_PAID_CLAIMS = sql`
-  SELECT to_char(month_start, 'YYYY-MM') AS month, (
-    SELECT coalesce(sum(paid_amount), 0) FROM request
-    WHERE employee_id = employee.id AND paid_amount IS NOT NULL
-      AND date >= month_start AND date < month_start + interval '1 month'
-  ) AS total
-  FROM (
-    SELECT DISTINCT date_trunc('month', date::timestamp) AS month_start ${FROM_PAYABLE_REQUESTS} AND type = 'claim'
-  ) claim_month`;
+function selectSources(requestRegistry) {
+  return join(
+    requestRegistry
+      .listValues('paySources')
+      .map(
+        query =>
+          sql`SELECT date, "requestId", to_json(item) AS source FROM (${query}) item`,
+      ),
+    ' UNION ALL ',
+  );
+}
 
 /**
  * Returns every employee with their sources up to `endDate`, from one snapshot.
  * `sourcesJson` stays text, so that only one employee's sources are in memory as
  * objects at a time.
  */
-export async function findPayInputs(transaction, companyId, endDate) {
+export async function findPayInputs(
+  transaction,
+  {requestRegistry, actor: {companyId}},
+  endDate,
+) {
   // At thousands of employees, JIT compilation takes longer than the query.
   await transaction.queryRows(sql`SET LOCAL jit = off`);
   return transaction.queryRows(sql`
     SELECT ${EMPLOYEE_COLUMNS},
       (
         SELECT coalesce(json_strip_nulls(json_agg(source ORDER BY date, "requestId")), '[]')::text
-        FROM (${SELECT_SOURCES}) source WHERE date <= ${endDate}
+        FROM (${selectSources(requestRegistry)}) sources WHERE date <= ${endDate}
       ) AS "sourcesJson",
       (
         SELECT coalesce(json_object_agg(month, total), '{}') FROM (${SELECT_PAID_CLAIMS}) paid
@@ -61,7 +51,7 @@ export async function findPayInputs(transaction, companyId, endDate) {
 }
 
 /**
- * Stamps the items of a run's stored lines, so that a request approved since
+ * Assigns the items of a run's stored lines to it, so that a request approved since
  * the calculation is left for the next run. A leave request that spans months
  * keeps the first run that deducted one of its dates.
  */

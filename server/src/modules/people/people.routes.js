@@ -14,6 +14,7 @@ import {
   noContentResponse,
   searchSchema,
 } from '../../lib/routeSchemas.js';
+import {runCompanyCommand} from '../access/commands.js';
 import {personSchema} from './people.schemas.js';
 import {
   addPerson,
@@ -42,7 +43,7 @@ export default async function registerPeopleRoutes(server) {
       body: createPersonSchema(MAX_CURRENCY_DIGITS),
       response: {201: personSchema},
     },
-    handler: ({context, body}) => addPerson(context, body),
+    handler: ({context, body}) => runCompanyCommand(context, addPerson, body),
   });
 
   server.get('/admin/people/:id', {
@@ -61,7 +62,8 @@ export default async function registerPeopleRoutes(server) {
       body: createPersonChangesSchema(MAX_CURRENCY_DIGITS),
       response: {200: personSchema},
     },
-    handler: ({context, params, body}) => editPerson(context, params.id, body),
+    handler: ({context, params, body}) =>
+      runCompanyCommand(context, editPerson, params.id, body),
   });
 
   server.post('/admin/people/:id/invitation', {
@@ -70,6 +72,7 @@ export default async function registerPeopleRoutes(server) {
       params: idParamsSchema,
       response: noContentResponse,
     },
-    handler: ({context, params}) => resendInvitation(context, params.id),
+    handler: ({context, params}) =>
+      runCompanyCommand(context, resendInvitation, params.id),
   });
 }

@@ -4,6 +4,7 @@ import {
   createPersonSchema,
 } from '@tallyday/domain/people/person';
 import {recordScheduleChange} from '@tallyday/domain/schedules/schedule';
+import {publishChange} from '../../lib/changes.js';
 import {
   mapConstraintErrors,
   parseInput,
@@ -11,18 +12,14 @@ import {
   ValidationError,
 } from '../../lib/errors.js';
 import {createId} from '../../lib/ids.js';
-import {runCompanyTransaction} from '../../lib/locks.js';
 import {buildPage} from '../../lib/pagination.js';
-import {lockAttendance} from '../attendance/punches.repository.js';
-import {rederiveAfterPersonChange} from '../attendance/rederivation.service.js';
 import {
   deleteAccountCode,
   findActivatedAccount,
   updatePasswordHash,
-} from '../auth/account.repository.js';
-import {sendAccountCode} from '../auth/accountCode.js';
-import {deleteEmployeeSessions} from '../auth/session.repository.js';
-import {reassignPendingRequests} from './approver.repository.js';
+} from '../credentials/account.repository.js';
+import {sendAccountCode} from '../credentials/accountCode.js';
+import {deleteEmployeeSessions} from '../credentials/session.repository.js';
 import {
   clearSupervisorLinks,
   findPeople,
@@ -126,67 +123,55 @@ export async function listPeople({database, actor}, query) {
   return buildPage(rows, query.limit, row => [row.name, row.id], presentPerson);
 }
 
-export function addPerson(context, input) {
+export async function addPerson(transaction, context, input) {
   const {companyId, currencyDigits} = context.actor;
   const person = buildNewPerson(
     parseInput(createPersonSchema(currencyDigits), input),
     context,
   );
-  return runCompanyTransaction(
-    context.database,
-    companyId,
-    async transaction => {
-      await checkSupervisor(transaction, companyId, person);
-      await checkSchedule(transaction, companyId, person);
-      await insertPerson(transaction, companyId, person);
-      const storedPerson = await loadPerson(transaction, companyId, person.id);
-      await sendAccountCode(transaction, storedPerson, context.now);
-      return storedPerson;
-    },
-  ).catch(rethrowEmailConflict);
+  await checkSupervisor(transaction, companyId, person);
+  await checkSchedule(transaction, companyId, person);
+  await insertPerson(transaction, companyId, person).catch(
+    rethrowEmailConflict,
+  );
+  const storedPerson = await loadPerson(transaction, companyId, person.id);
+  await sendAccountCode(transaction, storedPerson, context.now);
+  return storedPerson;
 }
 
-export function editPerson(context, employeeId, input) {
+export async function editPerson(transaction, context, employeeId, input) {
   const {companyId, currencyDigits} = context.actor;
   const changes = parseInput(createPersonChangesSchema(currencyDigits), input);
-  return runCompanyTransaction(
-    context.database,
-    companyId,
-    async transaction => {
-      const previous = await loadPerson(transaction, companyId, employeeId);
-      const person = applyPersonChanges(previous, changes, context.today);
-      checkEmploymentDates(person, changes);
-      await checkSupervisor(transaction, companyId, person);
-      await checkSchedule(transaction, companyId, person);
-      await checkAdministratorRemains(transaction, previous, person);
-      if (!person.active) {
-        await clearSupervisorLinks(transaction, companyId, employeeId);
-      } else if (!previous.active) {
-        await resetConflictingAccount(transaction, person);
-      }
-      // A punch locks attendance, then the employee row; the same order avoids a deadlock.
-      await lockAttendance(transaction, companyId, employeeId);
-      await updatePerson(transaction, companyId, person);
-      await rederiveAfterPersonChange(transaction, previous, person);
-      await reassignPendingRequests(transaction, companyId);
-      const storedPerson = await loadPerson(transaction, companyId, employeeId);
-      await updateAccess(transaction, previous, storedPerson, context.now);
-      return storedPerson;
-    },
-  ).catch(rethrowEmailConflict);
+  const previous = await loadPerson(transaction, companyId, employeeId);
+  const person = applyPersonChanges(previous, changes, context.today);
+  checkEmploymentDates(person, changes);
+  await checkSupervisor(transaction, companyId, person);
+  await checkSchedule(transaction, companyId, person);
+  await checkAdministratorRemains(transaction, previous, person);
+  await publishChange(transaction, context, 'beforePerson', {previous});
+  if (!person.active) {
+    await clearSupervisorLinks(transaction, companyId, employeeId);
+  } else if (!previous.active) {
+    await resetConflictingAccount(transaction, person);
+  }
+  await updatePerson(transaction, companyId, person).catch(
+    rethrowEmailConflict,
+  );
+  await publishChange(transaction, context, 'person', {previous, person});
+  const storedPerson = await loadPerson(transaction, companyId, employeeId);
+  await updateAccess(transaction, previous, storedPerson, context.now);
+  return storedPerson;
 }
 
-export function resendInvitation({database, actor, now}, employeeId) {
-  return runCompanyTransaction(database, actor.companyId, async transaction => {
-    const person = await loadPerson(transaction, actor.companyId, employeeId);
-    if (!person.active) {
-      throw new ValidationError({active: 'Reactivate this person first.'});
-    }
-    if (person.isActivated) {
-      throw new ValidationError({
-        email: 'This person has set a password. They can use Forgot password.',
-      });
-    }
-    await sendAccountCode(transaction, person, now);
-  });
+export async function resendInvitation(transaction, {actor, now}, employeeId) {
+  const person = await loadPerson(transaction, actor.companyId, employeeId);
+  if (!person.active) {
+    throw new ValidationError({active: 'Reactivate this person first.'});
+  }
+  if (person.isActivated) {
+    throw new ValidationError({
+      email: 'This person has set a password. They can use Forgot password.',
+    });
+  }
+  await sendAccountCode(transaction, person, now);
 }

@@ -1,11 +1,14 @@
 import {z} from 'zod';
 import {personSchema} from '../people/people.schemas.js';
+import {scheduleHistorySchema} from '../schedules/schedules.schemas.js';
 import {CATALOGS} from '../settings/catalogs.js';
 import {companySchema, settingsSchema} from '../settings/settings.schemas.js';
 import {getProfile} from './profile.service.js';
 
 const profileSchema = z.object({
   employee: personSchema,
+  permissions: z.array(z.string()),
+  scheduleHistory: scheduleHistorySchema,
   company: companySchema,
   settings: settingsSchema,
   ...Object.fromEntries(

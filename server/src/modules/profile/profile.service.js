@@ -1,3 +1,5 @@
+import {resolveScheduleHistory} from '@tallyday/domain/schedules/schedule';
+import {listPermissions} from '../access/policy.js';
 import {getPerson} from '../people/people.service.js';
 import {findEntries} from '../settings/catalog.repository.js';
 import {CATALOGS} from '../settings/catalogs.js';
@@ -15,6 +17,11 @@ export async function getProfile(context) {
   ]);
   return {
     employee,
+    permissions: listPermissions(employee),
+    scheduleHistory: resolveScheduleHistory(
+      settings.schedules,
+      employee.scheduleOverrides,
+    ),
     company: {
       utcOffsetMinutes: zone.getOffsetMinutes(now),
       ...settings,

@@ -1,18 +1,18 @@
-// The lifecycle from `pending` to a final status. Each change is conditional on
-// the version that was read, so of concurrent calls exactly one succeeds. The
-// others read again and report what they find.
-import {canDecideRequest} from '@tallyday/domain/requests/lifecycle';
-import {ApiError, ConflictError, ForbiddenError} from '../../lib/errors.js';
-import {saveOutcome} from './lifecycle.repository.js';
-import {loadOwnRequest, loadVisibleRequest} from './requestAccess.js';
-import {REQUEST_HANDLERS} from './requestHandlers.js';
-import {buildDecisionNotification} from './requestNotifications.js';
+// The commands from `pending` to a final status. Each needs the owner's lock, so
+// of concurrent calls exactly one succeeds.
+import {isActionAvailable} from '@tallyday/domain/requests/lifecycle';
+import {ConflictError, ForbiddenError} from '../../lib/errors.js';
+import {getRequestRoles} from '../access/policy.js';
 import {presentRequest} from './presentRequest.js';
+import {loadOwnRequest, loadVisibleRequest} from './requestAccess.js';
+import {applyAction} from './transition.service.js';
 
-const STATUS_BY_DECISION = {approve: 'approved', reject: 'rejected'};
-
-function assertPending({status, version, decidedByName}, expectedVersion) {
-  if (status !== 'pending' || version !== expectedVersion) {
+function assertUndecided(
+  {status, version, decidedByName},
+  action,
+  expectedVersion = version,
+) {
+  if (!isActionAvailable(action, status) || version !== expectedVersion) {
     throw new ConflictError('already_decided', 'already decided', {
       status,
       decidedByName,
@@ -20,76 +20,41 @@ function assertPending({status, version, decidedByName}, expectedVersion) {
   }
 }
 
-/** Applies `outcome` to `request`. Returns the response, or null if the row changed since its read. */
-async function closeRequest(context, request, outcome) {
-  const {database, actor, zone, now} = context;
-  Object.assign(request, outcome, {version: request.version + 1});
-  const {applyDecision} = REQUEST_HANDLERS[request.type];
-  const transition = {
-    now,
-    notification:
-      request.decidedById && buildDecisionNotification(request, actor),
-  };
-  async function storeOutcome(connection) {
-    if (
-      !(await saveOutcome(connection, actor.companyId, request, transition))
-    ) {
-      return null;
-    }
-    await applyDecision?.(connection, actor.companyId, request);
-    return presentRequest(request, zone);
-  }
-  return applyDecision
-    ? database.runTransaction(storeOutcome)
-    : storeOutcome(database);
-}
-
-export async function decideRequest(context, requestId, input) {
-  const {database, actor, now} = context;
-  const request = await loadVisibleRequest(database, actor, requestId);
-  if (request.status === 'pending' && !canDecideRequest(actor, request)) {
+export async function decideRequest(
+  transaction,
+  context,
+  requestId,
+  {decision, version, comment},
+) {
+  const {actor, now} = context;
+  const request = await loadVisibleRequest(transaction, context, requestId);
+  if (
+    isActionAvailable(decision, request.status) &&
+    !getRequestRoles(actor, request).decider
+  ) {
     throw new ForbiddenError(`This is for ${request.approverName} to decide.`);
   }
-  assertPending(request, input.version);
-  const decidedRequest = await closeRequest(context, request, {
-    status: STATUS_BY_DECISION[input.decision],
-    comment: input.comment,
-    decidedById: actor.id,
-    decidedByName: actor.name,
-    decidedAt: now,
-  });
-  return decidedRequest ?? decideRequest(context, requestId, input);
-}
-
-export async function withdrawRequest(context, requestId) {
-  const {database, actor} = context;
-  const request = await loadOwnRequest(database, actor, requestId);
-  assertPending(request, request.version);
-  return (
-    (await closeRequest(context, request, {
-      status: 'withdrawn',
-      withdrawnAt: context.now,
-    })) ?? withdrawRequest(context, requestId)
+  assertUndecided(request, decision, version);
+  const decidedRequest = await applyAction(
+    transaction,
+    context,
+    request,
+    decision,
+    {
+      comment,
+      decidedById: actor.id,
+      decidedByName: actor.name,
+      decidedAt: now,
+    },
   );
+  return presentRequest(context, decidedRequest);
 }
 
-function getClientErrorCode(error) {
-  if (error instanceof ApiError && error.statusCode < 500) {
-    return error.code;
-  }
-  throw error;
-}
-
-/** Each item commits alone, so one refusal does not undo the others. */
-export async function approveRequests(context, items) {
-  const results = [];
-  for (const {id, version} of items) {
-    const outcome = await decideRequest(context, id, {
-      version,
-      decision: 'approve',
-      comment: null,
-    }).then(request => request.status, getClientErrorCode);
-    results.push({id, outcome});
-  }
-  return {results};
+export async function withdrawRequest(transaction, context, requestId) {
+  const request = await loadOwnRequest(transaction, context, requestId);
+  assertUndecided(request, 'withdraw');
+  return presentRequest(
+    context,
+    await applyAction(transaction, context, request, 'withdraw'),
+  );
 }

@@ -1,88 +1,75 @@
-import sql, {empty} from 'sql-template-tag';
-import {getLockKey} from '../../lib/locks.js';
+import {UNKNOWN_UPLOAD_MESSAGE} from '@tallyday/domain/uploads/upload';
+import sql from 'sql-template-tag';
+import {mapConstraintErrors} from '../../lib/errors.js';
 import {buildInsert, listAssignments} from '../../lib/sqlFragments.js';
-import {buildNotificationInsert} from '../notifications/notifications.repository.js';
-import {APPROVER_ID} from '../people/approver.repository.js';
-import {
-  buildNameLookup,
-  REQUEST_FIELDS,
-} from './requestFragments.repository.js';
+import {APPROVER_ID} from '../access/requestPolicy.repository.js';
 
-const WRITABLE_FIELDS = [...REQUEST_FIELDS, 'fromKey', 'toKey', 'bodyHash'];
+const rethrowUnknownUpload = mapConstraintErrors({
+  request_attachment_upload_fkey: {attachments: UNKNOWN_UPLOAD_MESSAGE},
+});
 
-/** Inserts version 1 of a request, and updates the row for a later version. */
-function buildRequestWrite(companyId, fields) {
-  const record = {companyId};
-  for (const field of WRITABLE_FIELDS) {
-    if (fields[field] !== undefined) {
-      record[field] = fields[field];
-    }
-  }
-  return fields.version === 1
-    ? buildInsert('request', record)
-    : sql`UPDATE request SET ${listAssignments(record)} WHERE company_id = ${companyId} AND id = ${fields.id}`;
-}
-
-/**
- * Builds the CTEs of a status change: `saved`, the row of `requestWrite`, then
- * its notification, if any, for `recipientId`, an expression over `saved`. A null
- * recipient gets none.
- */
-function buildTransition(
-  companyId,
-  requestWrite,
-  {now, notification},
-  recipientId,
+/** Inserts version 1 of `request`, or writes `changes` to its row for a later version. */
+export async function saveRequest(
+  transaction,
+  {writableFields, rethrowConstraintError},
+  request,
+  changes,
 ) {
-  const notificationInsert =
-    notification &&
-    buildNotificationInsert(
-      companyId,
-      {employeeId: recipientId, refId: sql`id`, ...notification},
-      now,
+  const pickWritableFields = fields =>
+    Object.fromEntries(
+      writableFields
+        .filter(name => fields[name] !== undefined)
+        .map(name => [name, encodeValue(fields[name])]),
     );
-  return sql`
-    WITH saved AS (
-      ${requestWrite} RETURNING id, employee_id, approver_id
-    ) ${notification ? sql`, notified AS (${notificationInsert} FROM saved WHERE ${recipientId} IS NOT NULL)` : empty}`;
+  await transaction
+    .queryRows(
+      request.version === 1
+        ? buildInsert('request', pickWritableFields(request))
+        : sql`
+          UPDATE request SET ${listAssignments(pickWritableFields(changes))}
+          WHERE company_id = ${request.companyId} AND id = ${request.id}`,
+    )
+    .catch(rethrowConstraintError);
 }
 
-export async function saveDraft(transaction, companyId, fields) {
-  await transaction.queryRows(buildRequestWrite(companyId, fields));
+// A list is stored as jsonb. pg would encode it as a PostgreSQL array.
+function encodeValue(value) {
+  return Array.isArray(value) ? JSON.stringify(value) : value;
 }
 
-export async function removeDraft(transaction, companyId, requestId) {
+/** A foreign key refuses an upload that is not the owner's. */
+export async function replaceAttachments(
+  transaction,
+  {id, companyId, employeeId, uploadIds},
+) {
+  await Promise.all([
+    transaction.queryRows(sql`
+      DELETE FROM request_attachment WHERE company_id = ${companyId} AND request_id = ${id}`),
+    transaction.queryRows(sql`
+      INSERT INTO request_attachment (company_id, request_id, employee_id, upload_id, position)
+      SELECT ${companyId}, ${id}, ${employeeId}, attachment.*
+      FROM unnest(${uploadIds}::uuid[]) WITH ORDINALITY attachment`),
+  ]).catch(rethrowUnknownUpload);
+}
+
+export async function removeDraft(transaction, {id, companyId}) {
   await transaction.queryRows(sql`
-    DELETE FROM request WHERE company_id = ${companyId} AND id = ${requestId}`);
+    DELETE FROM request WHERE company_id = ${companyId} AND id = ${id}`);
 }
 
-/** Assigns and notifies the approver. Returns `{approverId, approverName}`. */
-export function saveSubmission(transaction, companyId, fields, transition) {
-  const requestWrite = buildRequestWrite(companyId, {
-    approverId: sql`(SELECT ${APPROVER_ID} FROM employee WHERE id = ${fields.employeeId})`,
-    ...fields,
-    warnings: JSON.stringify(fields.warnings),
-  });
+/** Returns `{approverId, approverName}` for a new submission of `employeeId`. */
+export function findApprover(transaction, {companyId, employeeId}) {
   return transaction.queryRow(sql`
-    ${buildTransition(companyId, requestWrite, transition, sql`nullif(approver_id, employee_id)`)}
-    SELECT approver_id AS "approverId", ${buildNameLookup('employee', 'saved.approver_id')} AS "approverName"
-    FROM saved`);
+    SELECT id AS "approverId", name AS "approverName" FROM employee
+    WHERE id = (SELECT ${APPROVER_ID} FROM employee WHERE company_id = ${companyId} AND id = ${employeeId})`);
 }
 
-/**
- * Stores the final status of `request` and notifies its owner. Returns false,
- * with nothing written, if the version or the approver changed since the read.
- * The shared company lock is that of `runEmployeeTransaction`: it keeps the
- * statement from committing during a change to people or the lock of a pay run.
- */
-export async function saveOutcome(database, companyId, request, transition) {
-  const requestWrite = sql`
-    UPDATE request SET ${listAssignments(request, ['status', 'version', 'comment', 'decidedById', 'decidedAt', 'withdrawnAt'])}
-    FROM pg_advisory_xact_lock_shared(${getLockKey(companyId)})
-    WHERE company_id = ${companyId} AND id = ${request.id}
-      AND version = ${request.version - 1} AND approver_id = ${request.approverId}`;
-  const saved = await database.queryRow(sql`
-    ${buildTransition(companyId, requestWrite, transition, sql`employee_id`)}
-    SELECT id FROM saved`);
-  return saved !== undefined;
+/** Gives each pending request its owner's current approver, and returns those that changed. */
+export function updateApprovers(transaction, {columns}, companyId) {
+  return transaction.queryRows(sql`
+    UPDATE request SET approver_id = ${APPROVER_ID}
+    FROM employee
+    WHERE request.company_id = ${companyId} AND request.status = 'pending'
+      AND employee.id = request.employee_id AND request.approver_id <> ${APPROVER_ID}
+    RETURNING ${columns}`);
 }

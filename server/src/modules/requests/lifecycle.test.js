@@ -2,7 +2,7 @@ import {
   expectError,
   expectFieldError,
 } from '@tallyday/dev/testing/assertions.js';
-import {REQUEST_TYPES} from '@tallyday/domain/requests/lifecycle';
+import {REQUEST_TYPES} from '@tallyday/domain/requests/requestTypes';
 import {describe, expect, test} from 'vitest';
 import {
   createRequestTeam,

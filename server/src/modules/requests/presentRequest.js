@@ -1,11 +1,8 @@
-import {REQUEST_HANDLERS} from './requestHandlers.js';
+import {getUploadUrl} from '@tallyday/domain/uploads/upload';
 
-/**
- * Converts a stored request to its response, which is also valid form input.
- * The fields are listed because spreading a row this wide is many times slower.
- */
-export function presentRequest(request, zone) {
-  const response = {
+/** Converts a stored request to its response, which is also valid form input. */
+export function presentRequest({requestRegistry, zone}, request) {
+  return {
     id: request.id,
     companyId: request.companyId,
     employeeId: request.employeeId,
@@ -19,7 +16,7 @@ export function presentRequest(request, zone) {
     reason: request.reason,
     warnings: request.warnings,
     idempotencyKey: request.idempotencyKey,
-    leaveDaysLeft: request.leaveDaysLeft,
+    attachments: request.uploadIds.map(getUploadUrl),
     decidedById: request.decidedById ?? null,
     decidedByName: request.decidedByName ?? null,
     comment: request.comment ?? null,
@@ -28,36 +25,6 @@ export function presentRequest(request, zone) {
     createdAt: zone.formatInstant(request.createdAt),
     submittedAt: zone.formatInstant(request.submittedAt),
     decidedAt: zone.formatInstant(request.decidedAt),
+    ...requestRegistry.getHandler(request.type).presentFields(request, zone),
   };
-  return Object.assign(
-    response,
-    REQUEST_HANDLERS[request.type].presentFields(request, zone),
-  );
-}
-
-/** A request is submitted once and closed at most once, so its row holds its whole timeline. */
-export function presentEvents(request, zone) {
-  const {
-    status,
-    employeeName,
-    decidedByName,
-    comment,
-    submittedAt,
-    decidedAt,
-    withdrawnAt,
-  } = request;
-  return [
-    {
-      status: 'pending',
-      actorName: employeeName,
-      comment: null,
-      createdAt: zone.formatInstant(submittedAt),
-    },
-    {
-      status,
-      actorName: decidedByName ?? employeeName,
-      comment,
-      createdAt: zone.formatInstant(decidedAt ?? withdrawnAt),
-    },
-  ].filter(event => event.createdAt);
 }

@@ -1,22 +1,39 @@
-import {ForbiddenError, NotFoundError} from '../../lib/errors.js';
+import {ForbiddenError, requireFound} from '../../lib/errors.js';
+import {runEmployeeCommand} from '../access/commands.js';
 import {
-  canViewRequest,
+  getRequestRoles,
   getTeamSupervisorId,
   getVisibleEmployee,
-} from '../access/visibility.js';
-import {findRequest} from './requests.repository.js';
+} from '../access/policy.js';
+import {
+  findVisibleRequest,
+  selectRequestOwnerId,
+} from './requests.repository.js';
 
-export async function loadVisibleRequest(database, actor, requestId) {
-  const request = await findRequest(database, actor.companyId, requestId);
-  if (!request || !canViewRequest(actor, request)) {
-    throw new NotFoundError();
-  }
-  return request;
+/** Runs `command(transaction, context, requestId, ...commandArguments)` under the lock of the request's owner. */
+export function runRequestCommand(
+  context,
+  requestId,
+  command,
+  ...commandArguments
+) {
+  const ownerId = selectRequestOwnerId(context.actor.companyId, requestId);
+  return runEmployeeCommand(
+    context,
+    ownerId,
+    command,
+    requestId,
+    ...commandArguments,
+  );
 }
 
-export async function loadOwnRequest(database, actor, requestId) {
-  const request = await loadVisibleRequest(database, actor, requestId);
-  if (request.employeeId !== actor.id) {
+export async function loadVisibleRequest(database, context, requestId) {
+  return requireFound(await findVisibleRequest(database, context, requestId));
+}
+
+export async function loadOwnRequest(database, context, requestId) {
+  const request = await loadVisibleRequest(database, context, requestId);
+  if (!getRequestRoles(context.actor, request).owner) {
     throw new ForbiddenError('Only the person who sent this can change it.');
   }
   return request;

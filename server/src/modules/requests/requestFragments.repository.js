@@ -1,16 +1,7 @@
-import sql, {raw} from 'sql-template-tag';
+import sql, {join, raw} from 'sql-template-tag';
 import {listColumns, listTimestampColumns} from '../../lib/sqlFragments.js';
 
-const INSTANT_FIELDS = [
-  'startAt',
-  'endAt',
-  'createdAt',
-  'submittedAt',
-  'decidedAt',
-  'withdrawnAt',
-];
-
-const PLAIN_FIELDS = [
+const COMMON_FIELDS = [
   'id',
   'companyId',
   'employeeId',
@@ -23,31 +14,30 @@ const PLAIN_FIELDS = [
   'reason',
   'comment',
   'warnings',
-  'amount',
-  'fromPlace',
-  'toPlace',
-  'km',
-  'isRoundTrip',
-  'odometerStart',
-  'odometerEnd',
-  'rate',
-  'leaveTypeId',
-  'endDate',
-  'halfDay',
-  'halfDayPart',
-  'days',
-  'categoryId',
-  'startTime',
-  'endTime',
-  'endsNextDay',
-  'hours',
-  'multiplier',
   'payRunId',
   'idempotencyKey',
 ];
+const COMMON_INSTANT_FIELDS = ['createdAt', 'submittedAt', 'decidedAt'];
 
-/** The stored fields that a response shows. */
-export const REQUEST_FIELDS = [...PLAIN_FIELDS, ...INSTANT_FIELDS];
+// Two types can share a column.
+function mergeFields(...fieldLists) {
+  return [...new Set(fieldLists.flat())];
+}
+
+export function listWritableFields({
+  storedFields,
+  instantFields,
+  writeOnlyFields,
+}) {
+  return mergeFields(
+    COMMON_FIELDS,
+    COMMON_INSTANT_FIELDS,
+    ['bodyHash'],
+    storedFields,
+    instantFields,
+    writeOnlyFields,
+  );
+}
 
 /** The name of the row of `table` that `column` refers to. */
 export function buildNameLookup(table, column) {
@@ -56,17 +46,39 @@ export function buildNameLookup(table, column) {
   );
 }
 
-/** The argument of `presentRequest`, for the `request` row in scope. */
-export const REQUEST_COLUMNS = sql`${listColumns('request', PLAIN_FIELDS)},
-  ${listTimestampColumns('request', INSTANT_FIELDS)},
-  ${buildNameLookup('employee', 'request.employee_id')} AS "employeeName",
-  ${buildNameLookup('employee', 'request.approver_id')} AS "approverName",
-  ${buildNameLookup('employee', 'request.decided_by_id')} AS "decidedByName",
-  ${buildNameLookup('leave_type', 'request.leave_type_id')} AS "leaveTypeName",
-  ${buildNameLookup('claim_category', 'request.category_id')} AS "categoryName",
-  CASE request.type WHEN 'claim' THEN (
-    SELECT json_agg(upload_id ORDER BY position) FROM request_attachment WHERE request_id = request.id
-  ) END AS "uploadIds"`;
+/** Builds the columns that `presentRequest` takes, for the `request` row in scope. */
+export function buildRequestColumns({
+  storedFields,
+  instantFields,
+  derivedColumns,
+}) {
+  return join([
+    listColumns('request', mergeFields(COMMON_FIELDS, storedFields)),
+    listTimestampColumns(
+      'request',
+      mergeFields(COMMON_INSTANT_FIELDS, instantFields),
+    ),
+    sql`${buildNameLookup('employee', 'request.employee_id')} AS "employeeName",
+      ${buildNameLookup('employee', 'request.approver_id')} AS "approverName",
+      ${buildNameLookup('employee', 'request.decided_by_id')} AS "decidedByName",
+      ARRAY(SELECT upload_id FROM request_attachment WHERE request_id = request.id ORDER BY position) AS "uploadIds"`,
+    ...derivedColumns,
+  ]);
+}
+
+/** A FROM item with the approved requests of `type`, for the `employee` row in scope, that no locked run has taken. */
+export function buildUnpaidRequestSource(type) {
+  return raw(`request
+    WHERE employee_id = employee.id AND type = '${type}' AND status = 'approved' AND pay_run_id IS NULL`);
+}
+
+/**
+ * Builds a handler's `paySources`: the query of its `sources` of `calculatePayLine`
+ * for the `employee` row in scope. Each has `requestId`, `type`, `date` and `columns`.
+ */
+export function selectPaySources(type, columns) {
+  return sql`SELECT id AS "requestId", type, date, ${columns} FROM ${buildUnpaidRequestSource(type)}`;
+}
 
 /** Holds for the requests that count in totals, overlaps and warnings. */
 export const IS_PENDING_OR_APPROVED = sql`status IN ('pending', 'approved')`;

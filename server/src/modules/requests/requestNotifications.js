@@ -1,21 +1,40 @@
-import {REQUEST_HANDLERS} from './requestHandlers.js';
+import {getRequestType} from '@tallyday/domain/requests/requestTypes';
 
-export function buildSubmissionNotification(request, currency) {
-  const {label, describeRequest} = REQUEST_HANDLERS[request.type];
+function buildSubmissionNotification(request, currency) {
+  const {id, type, employeeId, employeeName, approverId} = request;
+  if (approverId === employeeId) {
+    return undefined;
+  }
+  const {label, describeRequest} = getRequestType(type);
   return {
+    employeeId: approverId,
+    refId: id,
     kind: 'request_submitted',
     title: `${label} to approve`,
-    body: `${describeRequest(request, currency)}. Sent by ${request.employeeName}.`,
+    body: `${describeRequest(request, currency)}. Sent by ${employeeName}.`,
   };
 }
 
-export function buildDecisionNotification(request, currency) {
-  const {type, status, decidedByName, comment} = request;
-  const {label, describeRequest} = REQUEST_HANDLERS[type];
+function buildDecisionNotification(request, currency) {
+  const {id, type, employeeId, status, decidedByName, comment} = request;
+  const {label, describeRequest} = getRequestType(type);
   const outcome = status === 'approved' ? 'Approved' : 'Rejected';
   return {
+    employeeId,
+    refId: id,
     kind: `request_${status}`,
     title: `${label} ${status}`,
     body: `${describeRequest(request, currency)}. ${outcome} by ${decidedByName}${comment ? `: “${comment}”` : '.'}`,
   };
+}
+
+const BUILDERS_BY_EVENT_KIND = {
+  submitted: buildSubmissionNotification,
+  approved: buildDecisionNotification,
+  rejected: buildDecisionNotification,
+};
+
+/** Returns the notification of an event of `kind`, or undefined if nobody is told. */
+export function buildEventNotification(kind, request, currency) {
+  return BUILDERS_BY_EVENT_KIND[kind]?.(request, currency);
 }

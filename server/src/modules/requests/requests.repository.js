@@ -1,8 +1,10 @@
 import sql, {empty, raw} from 'sql-template-tag';
 import {
-  buildLimitClause,
-  REQUEST_COLUMNS,
-} from './requestFragments.repository.js';
+  buildDeciderCondition,
+  buildViewerCondition,
+  OWNER_SUPERVISOR_ID,
+} from '../access/requestPolicy.repository.js';
+import {buildLimitClause} from './requestFragments.repository.js';
 
 /** The orders of `findRequests`; `field` and `id` are a row's sort keys. */
 export const REQUEST_ORDERS = {
@@ -11,22 +13,28 @@ export const REQUEST_ORDERS = {
   earliestDateFirst: {field: 'date', column: 'date', isDescending: false},
 };
 
-/** Adds the owner's current `supervisorId`, which visibility depends on. */
-export async function findRequest(database, companyId, requestId) {
+export function selectRequestOwnerId(companyId, requestId) {
+  return sql`(SELECT employee_id FROM request WHERE company_id = ${companyId} AND id = ${requestId})`;
+}
+
+/** Adds the owner's current `supervisorId` and whether the caller `isDecider`, for the access policy. */
+export async function findVisibleRequest(database, context, requestId) {
+  const {requestRegistry, actor} = context;
   const [request] = await database.queryJsonRows(sql`
-    SELECT ${REQUEST_COLUMNS},
-      (SELECT supervisor_id FROM employee WHERE id = request.employee_id) AS "supervisorId"
-    FROM request WHERE company_id = ${companyId} AND id = ${requestId}`);
+    SELECT ${requestRegistry.columns}, ${OWNER_SUPERVISOR_ID} AS "supervisorId",
+      ${buildDeciderCondition(context)} AS "isDecider"
+    FROM request
+    WHERE company_id = ${actor.companyId} AND id = ${requestId} AND ${buildViewerCondition(context)}`);
   return request;
 }
 
 export function findRequestByKey(
   database,
-  companyId,
-  {employeeId, idempotencyKey},
+  {columns},
+  {companyId, employeeId, idempotencyKey},
 ) {
   return database.queryRow(sql`
-    SELECT ${REQUEST_COLUMNS}, body_hash AS "bodyHash" FROM request
+    SELECT ${columns}, body_hash AS "bodyHash" FROM request
     WHERE company_id = ${companyId} AND employee_id = ${employeeId} AND idempotency_key = ${idempotencyKey}`);
 }
 
@@ -50,15 +58,15 @@ function buildOwnerScope(companyId, {employeeId, supervisorId}) {
  * of the company: more than `limit` if another page follows. It merges one index
  * range for each owner, status and type, so the history's size does not matter.
  */
-export function findRequests(database, companyId, filter) {
+export function findRequests({database, requestRegistry, actor}, filter) {
   const {statuses, types, startDate, endDate, isPaid, order, cursor} = filter;
-  const scope = buildOwnerScope(companyId, filter);
+  const scope = buildOwnerScope(actor.companyId, filter);
   const sortColumn = raw(order.column);
   const direction = raw(order.isDescending ? 'DESC' : 'ASC');
   const comparison = raw(order.isDescending ? '<' : '>');
   const orderClause = sql`ORDER BY sort_key ${direction}, request_id ${direction}`;
   return database.queryJsonRows(sql`
-    SELECT ${REQUEST_COLUMNS}
+    SELECT ${requestRegistry.columns}
     FROM (
       SELECT candidate.*
       FROM (${scope.ids}) scope (id),

@@ -1,12 +1,11 @@
-import {
-  decisionSchema,
-  optionalFlagSchema,
-} from '@tallyday/domain/requests/lifecycle';
+import {decisionSchema} from '@tallyday/domain/requests/lifecycle';
 import {
   dateSchema,
   idempotencyKeySchema,
   monthSchema,
+  optionalFlagSchema,
 } from '@tallyday/domain/common/validation';
+import {attachmentsSchema} from '@tallyday/domain/uploads/upload';
 import {z} from 'zod';
 import {
   createListQuerySchema,
@@ -14,11 +13,11 @@ import {
   INSTANT_CURSOR,
 } from '../../lib/pagination.js';
 import {idParamsSchema, noContentResponse} from '../../lib/routeSchemas.js';
+import {runEmployeeCommand} from '../access/commands.js';
 import {decideRequest, withdrawRequest} from './decision.service.js';
+import {runRequestCommand} from './requestAccess.js';
 import {
   ownerFilterFields,
-  requestDetailSchema,
-  requestSchema,
   requestStatusSchema,
   requestTypeSchema,
 } from './requests.schemas.js';
@@ -46,10 +45,17 @@ const newRequestSchema = z.looseObject({
   type: requestTypeSchema,
   isDraft: optionalFlagSchema,
   idempotencyKey: idempotencyKeySchema,
+  attachments: attachmentsSchema,
 });
-const draftChangesSchema = z.looseObject({type: requestTypeSchema.optional()});
+const draftChangesSchema = z.looseObject({
+  type: requestTypeSchema.optional(),
+  attachments: attachmentsSchema,
+});
 
-export default async function registerRequestRoutes(server) {
+export default async function registerRequestRoutes(server, {requestRegistry}) {
+  const {request: requestSchema, detail: requestDetailSchema} =
+    requestRegistry.schemas;
+
   server.post('/requests', {
     schema: {
       summary: 'Submit a request or save a draft, with the fields of its type',
@@ -57,7 +63,12 @@ export default async function registerRequestRoutes(server) {
       response: {200: requestSchema, 201: requestSchema},
     },
     async handler({context, body}, reply) {
-      const {request, isRepeat} = await createRequest(context, body);
+      const {request, isRepeat} = await runEmployeeCommand(
+        context,
+        context.actor.id,
+        createRequest,
+        body,
+      );
       reply.code(isRepeat ? 200 : 201);
       return request;
     },
@@ -89,7 +100,8 @@ export default async function registerRequestRoutes(server) {
       body: draftChangesSchema,
       response: {200: requestSchema},
     },
-    handler: ({context, params, body}) => editDraft(context, params.id, body),
+    handler: ({context, params, body}) =>
+      runRequestCommand(context, params.id, editDraft, body),
   });
 
   server.delete('/requests/:id', {
@@ -98,7 +110,8 @@ export default async function registerRequestRoutes(server) {
       params: idParamsSchema,
       response: noContentResponse,
     },
-    handler: ({context, params}) => deleteDraft(context, params.id),
+    handler: ({context, params}) =>
+      runRequestCommand(context, params.id, deleteDraft),
   });
 
   server.post('/requests/:id/submit', {
@@ -107,7 +120,8 @@ export default async function registerRequestRoutes(server) {
       params: idParamsSchema,
       response: {200: requestSchema},
     },
-    handler: ({context, params}) => submitDraft(context, params.id),
+    handler: ({context, params}) =>
+      runRequestCommand(context, params.id, submitDraft),
   });
 
   server.post('/requests/:id/withdraw', {
@@ -116,7 +130,8 @@ export default async function registerRequestRoutes(server) {
       params: idParamsSchema,
       response: {200: requestSchema},
     },
-    handler: ({context, params}) => withdrawRequest(context, params.id),
+    handler: ({context, params}) =>
+      runRequestCommand(context, params.id, withdrawRequest),
   });
 
   server.post('/requests/:id/decide', {
@@ -127,6 +142,6 @@ export default async function registerRequestRoutes(server) {
       response: {200: requestSchema},
     },
     handler: ({context, params, body}) =>
-      decideRequest(context, params.id, body),
+      runRequestCommand(context, params.id, decideRequest, body),
   });
 }

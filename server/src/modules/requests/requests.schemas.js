@@ -1,19 +1,14 @@
-import {
-  REQUEST_STATUSES,
-  REQUEST_TYPES,
-} from '@tallyday/domain/requests/lifecycle';
+import {REQUEST_STATUSES} from '@tallyday/domain/requests/lifecycle';
+import {REQUEST_TYPES} from '@tallyday/domain/requests/requestTypes';
 import {idSchema} from '@tallyday/domain/common/validation';
 import {z} from 'zod';
 import {dateField, idField, instantField} from '../../lib/routeSchemas.js';
-import {leaveBalanceSchema} from '../leave/leave.schemas.js';
 
 const nullableString = z.string().nullable();
-const nullableNumber = z.number().nullable();
-const nullableBoolean = z.boolean().nullable();
 
 export const requestTypeSchema = z.enum(
   REQUEST_TYPES,
-  'Choose mileage, leave, claim or overtime.',
+  `Choose one of ${REQUEST_TYPES.join(', ')}.`,
 );
 
 export const requestStatusSchema = z.enum(REQUEST_STATUSES, 'Choose a status.');
@@ -24,40 +19,7 @@ export const ownerFilterFields = {
   scope: z.enum(['own', 'team'], 'Use own or team.').default('own'),
 };
 
-// A request has only those of its own type.
-const typeFieldsSchema = z.object({
-  amount: nullableNumber,
-  fromPlace: nullableString,
-  toPlace: nullableString,
-  purpose: nullableString,
-  km: nullableNumber,
-  isRoundTrip: nullableBoolean,
-  odometerStart: nullableNumber,
-  odometerEnd: nullableNumber,
-  rate: nullableNumber,
-
-  leaveTypeId: idField.nullable(),
-  leaveTypeName: nullableString,
-  startDate: dateField.nullable(),
-  endDate: dateField.nullable(),
-  halfDay: nullableBoolean,
-  halfDayPart: nullableString,
-  days: nullableNumber,
-
-  categoryId: idField.nullable(),
-  categoryName: nullableString,
-  attachments: z.array(z.string()),
-
-  startTime: nullableString,
-  endTime: nullableString,
-  endsNextDay: nullableBoolean,
-  start: instantField.nullable(),
-  end: instantField.nullable(),
-  hours: nullableNumber,
-  multiplier: nullableNumber,
-});
-
-export const requestSchema = z.object({
+const commonFieldsSchema = z.object({
   id: idField,
   companyId: idField,
   employeeId: idField,
@@ -86,35 +48,38 @@ export const requestSchema = z.object({
   createdAt: instantField,
   submittedAt: instantField.nullable(),
   decidedAt: instantField.nullable(),
-
-  ...typeFieldsSchema.partial().shape,
+  attachments: z.array(z.string()),
 });
 
-export const requestDetailSchema = requestSchema.extend({
-  events: z.array(
-    z.object({
-      status: requestStatusSchema,
-      actorName: z.string(),
-      comment: nullableString,
-      createdAt: instantField,
+const eventSchema = z.object({
+  id: idField,
+  kind: z.string(),
+  status: requestStatusSchema,
+  actorId: idField,
+  actorName: z.string(),
+  comment: nullableString,
+  details: z.record(z.string(), z.unknown()),
+  createdAt: instantField,
+});
+
+/** Each argument is the merged zod shape of all types. A request has only the `responseFields` of its own. */
+export function createResponseSchemas({
+  responseFields,
+  detailFields,
+  queueFields,
+}) {
+  const request = commonFieldsSchema.extend(
+    z.object(responseFields).partial().shape,
+  );
+  return {
+    request,
+    approval: request.extend(queueFields),
+    detail: request.extend({
+      events: z.array(eventSchema),
+      actions: z.array(z.string()),
+      canDecide: z.boolean(),
+      payslipId: idField.nullable(),
+      ...detailFields,
     }),
-  ),
-  leaveBalances: z.array(leaveBalanceSchema),
-  monthSoFar: z
-    .object({month: z.string(), tripCount: z.int(), km: z.number()})
-    .nullable(),
-  canDecide: z.boolean(),
-  payslipId: idField.nullable(),
-});
-
-export const approvalSchema = requestSchema.extend({
-  leaveDaysLeft: nullableNumber,
-});
-
-export const approvalSummarySchema = z.object({
-  totalCount: z.int(),
-  oldestSubmittedAt: instantField.nullable(),
-  countsByType: z.object(
-    Object.fromEntries(REQUEST_TYPES.map(type => [type, z.int()])),
-  ),
-});
+  };
+}

@@ -1,31 +1,29 @@
-import {getMonth, getMonthRange} from '@tallyday/domain/common/dates';
+import {getMonthRange} from '@tallyday/domain/common/dates';
 import {
-  canDecideRequest,
   REQUEST_STATUSES,
-  REQUEST_TYPES,
   SUBMITTED_STATUSES,
 } from '@tallyday/domain/requests/lifecycle';
+import {REQUEST_TYPES} from '@tallyday/domain/requests/requestTypes';
 import {buildPage} from '../../lib/pagination.js';
-import {canViewEmployee} from '../access/visibility.js';
-import {findBalancesForDates} from '../leave/leaveBalances.repository.js';
-import {findMonthToDateTotals} from '../mileage/mileage.repository.js';
+import {canViewRequestOwner, listRequestActions} from '../access/policy.js';
+import {findRequestEvents} from './events.repository.js';
+import {presentRequest} from './presentRequest.js';
 import {loadVisibleRequest, resolveOwnerFilter} from './requestAccess.js';
 import {
   findPayslipId,
   findRequests,
   REQUEST_ORDERS,
 } from './requests.repository.js';
-import {presentEvents, presentRequest} from './presentRequest.js';
 
 export async function listRequests(context, query) {
-  const {database, actor, zone} = context;
+  const {actor} = context;
   const {scope, type, status, month, isPaid, cursor, limit} = query;
   const owner = await resolveOwnerFilter(context, query);
   const visibleStatuses =
     scope === 'own' && owner.employeeId === actor.id
       ? REQUEST_STATUSES
       : SUBMITTED_STATUSES;
-  const rows = await findRequests(database, actor.companyId, {
+  const rows = await findRequests(context, {
     ...owner,
     ...(month && getMonthRange(month)),
     statuses: visibleStatuses.filter(item => !status || item === status),
@@ -42,38 +40,31 @@ export async function listRequests(context, query) {
     rows,
     limit,
     row => [new Date(row.createdAt), row.id, row.date],
-    row => presentRequest(row, zone),
+    row => presentRequest(context, row),
   );
 }
 
-/** For leave, the balances of the years that it covers; else of this year. */
-function listOwnerBalances({database, today}, request) {
-  const {companyId, employeeId, type, date, endDate} = request;
-  const dates = type === 'leave' && date ? [date, endDate ?? date] : [today];
-  return findBalancesForDates(database, companyId, employeeId, dates);
-}
-
 export async function getRequestDetail(context, requestId) {
-  const {database, actor, zone} = context;
-  const request = await loadVisibleRequest(database, actor, requestId);
-  const {companyId, employeeId, supervisorId, type, date} = request;
-  // Having decided a request gives no access to its owner's other records.
-  const canViewOwner = canViewEmployee(actor, {id: employeeId, supervisorId});
-  const [leaveBalances, monthSoFar, payslipId] = await Promise.all([
-    canViewOwner ? listOwnerBalances(context, request) : [],
-    canViewOwner && type === 'mileage' && date
-      ? findMonthToDateTotals(database, companyId, employeeId, getMonth(date))
+  const {database, requestRegistry, actor, zone} = context;
+  const request = await loadVisibleRequest(database, context, requestId);
+  const canViewOwner = canViewRequestOwner(actor, request);
+  const [events, payslipId, ...typeDetails] = await Promise.all([
+    findRequestEvents(database, actor.companyId, requestId),
+    request.payRunId && request.employeeId === actor.id
+      ? findPayslipId(database, actor.companyId, request)
       : null,
-    request.payRunId && employeeId === actor.id
-      ? findPayslipId(database, companyId, request)
-      : null,
+    ...requestRegistry
+      .listValues('loadDetail')
+      .map(loadDetail => loadDetail(context, request, {canViewOwner})),
   ]);
-  return {
-    ...presentRequest(request, zone),
-    events: presentEvents(request, zone),
-    leaveBalances,
-    monthSoFar,
+  const actions = listRequestActions(actor, request);
+  return Object.assign(presentRequest(context, request), ...typeDetails, {
+    events: events.map(event => ({
+      ...event,
+      createdAt: zone.formatInstant(event.createdAt),
+    })),
     payslipId,
-    canDecide: canDecideRequest(actor, request),
-  };
+    actions,
+    canDecide: actions.includes('approve'),
+  });
 }

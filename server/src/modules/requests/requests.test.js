@@ -1,6 +1,6 @@
 import {expectError} from '@tallyday/dev/testing/assertions.js';
 import {createCompany} from '@tallyday/dev/testing/company.js';
-import {REQUEST_TYPES} from '@tallyday/domain/requests/lifecycle';
+import {REQUEST_TYPES} from '@tallyday/domain/requests/requestTypes';
 import {expect, test} from 'vitest';
 import {
   buildTrip,

@@ -1,4 +1,5 @@
-import {resolveSchedule} from '@tallyday/domain/schedules/schedule';
+import {resolveScheduleHistory} from '@tallyday/domain/schedules/schedule';
+import {createWorkCalendar} from '@tallyday/domain/schedules/workCalendar';
 import sql from 'sql-template-tag';
 
 /** Returns an employee's `workCalendar`, with the holidays of an inclusive range. */
@@ -15,8 +16,8 @@ export async function findWorkCalendar(
       )) AS "holidayDates"
     FROM employee JOIN company ON company.id = employee.company_id
     WHERE company.id = ${companyId} AND employee.id = ${employeeId}`);
-  return {
+  return createWorkCalendar({
     holidayDates,
-    getSchedule: date => resolveSchedule(schedules, overrides, date),
-  };
+    scheduleHistory: resolveScheduleHistory(schedules, overrides),
+  });
 }

@@ -8,6 +8,7 @@ import {
   MAX_CURRENCY_DIGITS,
   noContentResponse,
 } from '../../lib/routeSchemas.js';
+import {runCompanyCommand} from '../access/commands.js';
 import {
   addEntry,
   deleteEntry,
@@ -36,7 +37,8 @@ export default async function registerCatalogRoutes(server) {
         body: inputSchema,
         response: {201: entrySchema},
       },
-      handler: ({context, body}) => addEntry(context, catalog, body),
+      handler: ({context, body}) =>
+        runCompanyCommand(context, addEntry, catalog, body),
     });
 
     server.patch(`${path}/:id`, {
@@ -47,7 +49,7 @@ export default async function registerCatalogRoutes(server) {
         response: {200: entrySchema},
       },
       handler: ({context, params, body}) =>
-        editEntry(context, catalog, params.id, body),
+        runCompanyCommand(context, editEntry, catalog, params.id, body),
     });
 
     server.delete(`${path}/:id`, {
@@ -56,7 +58,8 @@ export default async function registerCatalogRoutes(server) {
         params: idParamsSchema,
         response: noContentResponse,
       },
-      handler: ({context, params}) => deleteEntry(context, catalog, params.id),
+      handler: ({context, params}) =>
+        runCompanyCommand(context, deleteEntry, catalog, params.id),
     });
   }
 }

@@ -4,7 +4,6 @@ import {
   requireFound,
 } from '../../lib/errors.js';
 import {createId} from '../../lib/ids.js';
-import {runCompanyTransaction} from '../../lib/locks.js';
 import {buildPage} from '../../lib/pagination.js';
 import {
   findEntries,
@@ -14,15 +13,9 @@ import {
   updateEntry,
 } from './catalog.repository.js';
 
-function runCatalogChange({database, actor}, callback) {
-  return runCompanyTransaction(database, actor.companyId, transaction =>
-    callback(transaction, actor.companyId),
-  ).catch(
-    mapConstraintErrors({
-      holiday_date_key: {date: 'This date is already a holiday.'},
-    }),
-  );
-}
+const rethrowDuplicate = mapConstraintErrors({
+  holiday_date_key: {date: 'This date is already a holiday.'},
+});
 
 function parseEntry({actor}, catalog, input) {
   return parseInput(catalog.createInputSchema(actor.currencyDigits), input);
@@ -33,28 +26,38 @@ export async function listEntries({database, actor}, catalog, query) {
   return buildPage(rows, query.limit, row => [row[catalog.sortField], row.id]);
 }
 
-export function addEntry(context, catalog, input) {
+export function addEntry(transaction, context, catalog, input) {
   const entry = {...parseEntry(context, catalog, input), id: createId()};
-  return runCatalogChange(context, (transaction, companyId) =>
-    insertEntry(transaction, companyId, catalog, entry),
+  return insertEntry(
+    transaction,
+    context.actor.companyId,
+    catalog,
+    entry,
+  ).catch(rethrowDuplicate);
+}
+
+export async function editEntry(
+  transaction,
+  context,
+  catalog,
+  entryId,
+  changes,
+) {
+  const {companyId} = context.actor;
+  const previous = requireFound(
+    await findEntry(transaction, companyId, catalog, entryId),
+  );
+  const entry = {
+    ...parseEntry(context, catalog, {...previous, ...changes}),
+    id: entryId,
+  };
+  return updateEntry(transaction, companyId, catalog, entry).catch(
+    rethrowDuplicate,
   );
 }
 
-export function editEntry(context, catalog, entryId, changes) {
-  return runCatalogChange(context, async (transaction, companyId) => {
-    const previous = requireFound(
-      await findEntry(transaction, companyId, catalog, entryId),
-    );
-    const entry = parseEntry(context, catalog, {...previous, ...changes});
-    return updateEntry(transaction, companyId, catalog, {
-      ...entry,
-      id: entryId,
-    });
-  });
-}
-
-export function deleteEntry(context, catalog, entryId) {
-  return runCatalogChange(context, async (transaction, companyId) => {
-    requireFound(await removeEntry(transaction, companyId, catalog, entryId));
-  });
+export async function deleteEntry(transaction, {actor}, catalog, entryId) {
+  requireFound(
+    await removeEntry(transaction, actor.companyId, catalog, entryId),
+  );
 }

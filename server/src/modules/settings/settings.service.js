@@ -4,11 +4,10 @@ import {
   recordScheduleChange,
 } from '@tallyday/domain/schedules/schedule';
 import {createSettingsChangesSchema} from '@tallyday/domain/settings/settings';
+import {publishChange} from '../../lib/changes.js';
 import {parseInput, ValidationError} from '../../lib/errors.js';
 import {createId} from '../../lib/ids.js';
-import {runCompanyTransaction} from '../../lib/locks.js';
 import {getZone} from '../../lib/timeZones.js';
-import {rederiveAfterSettingsChange} from '../attendance/rederivation.service.js';
 import {
   findCompany,
   findCurrencyUsage,
@@ -84,29 +83,28 @@ export async function getSettings({database, actor}) {
   return presentSettings(await findCompany(database, actor.companyId));
 }
 
-export function editSettings({database, actor, now}, changes) {
-  return runCompanyTransaction(database, actor.companyId, async transaction => {
-    const previous = presentSettings(
-      await findCompany(transaction, actor.companyId),
-    );
-    const company = {...previous, ...changes};
-    company.timeZone = resolveTimeZone(company.timeZone);
-    if (company.currency !== previous.currency) {
-      Object.assign(company, resolveCurrency(company.currency));
-      await checkCurrencyChange(transaction, company);
-    }
-    parseInput(createSettingsChangesSchema(company.currencyDigits), company);
-    await checkWorkingTime(transaction, company, changes);
-    const {workStart, workEnd, workDays, graceMinutes} = company;
-    company.schedules = recordScheduleChange(previous.schedules, {
-      effectiveDate: getZone(company.timeZone).getDate(now),
-      workStart,
-      workEnd,
-      workDays,
-      graceMinutes,
-    });
-    await updateCompany(transaction, actor.companyId, company);
-    await rederiveAfterSettingsChange(transaction, previous, company, now);
-    return company;
+export async function editSettings(transaction, context, changes) {
+  const {actor, now} = context;
+  const previous = presentSettings(
+    await findCompany(transaction, actor.companyId),
+  );
+  const company = {...previous, ...changes};
+  company.timeZone = resolveTimeZone(company.timeZone);
+  if (company.currency !== previous.currency) {
+    Object.assign(company, resolveCurrency(company.currency));
+    await checkCurrencyChange(transaction, company);
+  }
+  parseInput(createSettingsChangesSchema(company.currencyDigits), company);
+  await checkWorkingTime(transaction, company, changes);
+  const {workStart, workEnd, workDays, graceMinutes} = company;
+  company.schedules = recordScheduleChange(previous.schedules, {
+    effectiveDate: getZone(company.timeZone).getDate(now),
+    workStart,
+    workEnd,
+    workDays,
+    graceMinutes,
   });
+  await updateCompany(transaction, actor.companyId, company);
+  await publishChange(transaction, context, 'settings', {previous, company});
+  return company;
 }

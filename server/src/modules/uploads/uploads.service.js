@@ -1,7 +1,7 @@
 import {getUploadUrl} from '@tallyday/domain/uploads/upload';
 import {NotFoundError, ValidationError} from '../../lib/errors.js';
 import {createId} from '../../lib/ids.js';
-import {canViewUpload} from '../access/visibility.js';
+import {canViewUpload} from '../access/policy.js';
 import {
   openUploadFile,
   prepareUploadPath,
@@ -31,12 +31,9 @@ export async function storeUpload(
   return {url: getUploadUrl(id)};
 }
 
-export async function openUpload({database, config, actor}, uploadId) {
-  const references = await findUploadReferences(
-    database,
-    actor.companyId,
-    uploadId,
-  );
+export async function openUpload(context, uploadId) {
+  const {config, actor} = context;
+  const references = await findUploadReferences(context, uploadId);
   if (!references || !canViewUpload(actor, references)) {
     throw new NotFoundError();
   }

@@ -20,8 +20,8 @@ function buildOdometerOverlap(employeeId, {odometerStart, odometerEnd}) {
  * `listMileageWarnings`. A median of one-way distances has at most 4 decimals,
  * so rounding to them removes the floating-point error of `percentile_cont`.
  */
-export function findTripFacts(transaction, companyId, employeeId, trip) {
-  const {date, fromKey, toKey} = trip;
+export function findTripHistory(transaction, trip, {fromKey, toKey}) {
+  const {companyId, employeeId, date} = trip;
   const selectApprovedTrips = (originKey, destinationKey) => sql`
     SELECT km, is_round_trip FROM request
     WHERE employee_id = ${employeeId} AND from_key = ${originKey} AND to_key = ${destinationKey}

@@ -1,5 +1,6 @@
-// The only module that decides who may see what. Repositories filter by company;
-// these rules apply within one.
+// Who may see and do what within one company; repositories filter by company.
+// The rules for requests, which queries need, are in requestPolicy.repository.js.
+import {listActions} from '@tallyday/domain/requests/lifecycle';
 import {ForbiddenError, NotFoundError} from '../../lib/errors.js';
 import {findEmployeeIdentity, hasReports} from './access.repository.js';
 
@@ -11,6 +12,17 @@ export function assertAdministrator(actor) {
   if (!isAdministrator(actor)) {
     throw new ForbiddenError('Only HR administrators can do this.');
   }
+}
+
+/** Returns the areas of the app that `person`, a row of `findPerson`, may open. */
+export function listPermissions(person) {
+  const hasTeam = person.isSupervisor || isAdministrator(person);
+  const permissions = {
+    decideRequests: hasTeam,
+    viewTeam: hasTeam,
+    administer: isAdministrator(person),
+  };
+  return Object.keys(permissions).filter(name => permissions[name]);
 }
 
 /** Attendance and leave balances: the employee, their supervisor and HR. */
@@ -30,31 +42,33 @@ export function canViewPayslip(actor, {employeeId, publishedAt}) {
   );
 }
 
-/** `supervisorId` is the current supervisor of the request's owner. */
-export function canViewRequest(
-  actor,
-  {status, employeeId, supervisorId, decidedById},
-) {
-  if (status === 'draft') {
-    return employeeId === actor.id;
-  }
-  return (
-    canViewEmployee(actor, {id: employeeId, supervisorId}) ||
-    decidedById === actor.id
-  );
+/** Having decided a request gives no access to its owner's other records. */
+export function canViewRequestOwner(actor, {employeeId, supervisorId}) {
+  return canViewEmployee(actor, {id: employeeId, supervisorId});
+}
+
+/** Returns the roles of `TRANSITIONS` that `actor` has on a row of `findVisibleRequest`. */
+export function getRequestRoles(actor, {employeeId, isDecider}) {
+  return {owner: employeeId === actor.id, decider: isDecider};
+}
+
+export function listRequestActions(actor, request) {
+  const roles = getRequestRoles(actor, request);
+  const actions = listActions(request.status, roles);
+  return !roles.owner && canViewRequestOwner(actor, request)
+    ? [...actions, 'viewOwner']
+    : actions;
 }
 
 /** The uploader, and whoever may see a punch or a request that has the upload. */
 export function canViewUpload(
   actor,
-  {employeeId, supervisorId, isOnPunch, requests},
+  {employeeId, supervisorId, isOnPunch, isOnVisibleRequest},
 ) {
   return (
     employeeId === actor.id ||
-    (isOnPunch && canViewEmployee(actor, {id: employeeId, supervisorId})) ||
-    requests.some(request =>
-      canViewRequest(actor, {...request, employeeId, supervisorId}),
-    )
+    isOnVisibleRequest ||
+    (isOnPunch && canViewEmployee(actor, {id: employeeId, supervisorId}))
   );
 }
 

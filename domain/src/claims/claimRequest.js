@@ -1,0 +1,17 @@
+import {formatDate, formatMoney} from '../common/format.js';
+import {memoize} from '../common/memoize.js';
+import {createClaimDraftSchema, createClaimFieldsSchema} from './claim.js';
+import {claimPay} from './claimPay.js';
+
+export const claimRequest = {
+  type: 'claim',
+  sortOrder: 30,
+  label: 'Claim',
+  describeRequest: ({categoryName, date, amount}, currency) =>
+    `${categoryName} on ${formatDate(date, 'd MMM')}, ${formatMoney(amount, currency)}`,
+  getSchemas: memoize(currencyDigits => ({
+    draft: createClaimDraftSchema({currencyDigits}),
+    submission: createClaimFieldsSchema({currencyDigits}),
+  })),
+  pay: claimPay,
+};

@@ -1,0 +1,13 @@
+import {formatCount, formatDateRange} from '../common/format.js';
+import {leaveDraftSchema, leaveFieldsSchema} from './leave.js';
+import {leavePay} from './leavePay.js';
+
+export const leaveRequest = {
+  type: 'leave',
+  sortOrder: 20,
+  label: 'Leave',
+  describeRequest: ({leaveTypeName, date, endDate, halfDay, days}) =>
+    `${leaveTypeName}, ${formatDateRange(date, endDate)} (${halfDay ? 'half a day' : formatCount(days, 'day')})`,
+  getSchemas: () => ({draft: leaveDraftSchema, submission: leaveFieldsSchema}),
+  pay: leavePay,
+};

@@ -1,0 +1,5 @@
+// One line per request type. requestTypes.js documents a descriptor.
+export {claimRequest} from '../claims/claimRequest.js';
+export {leaveRequest} from '../leave/leaveRequest.js';
+export {mileageRequest} from '../mileage/mileageRequest.js';
+export {overtimeRequest} from '../overtime/overtimeRequest.js';

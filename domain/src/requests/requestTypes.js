@@ -1,0 +1,20 @@
+import * as registry from './registry.js';
+
+/**
+ * The descriptor of each request type:
+ * - `type`, its name in the API, and `sortOrder`.
+ * - `label` and `describeRequest(request, currency)`: notification text.
+ * - `getSchemas(currencyDigits)`: returns the zod schemas of the fields of a
+ *   `draft` and of a `submission`, without the rules that need stored data.
+ * - `pay`, if the type affects pay; pay/payItems.js documents it.
+ */
+export const REQUEST_TYPE_DESCRIPTORS = Object.values(registry).sort(
+  (left, right) => left.sortOrder - right.sortOrder,
+);
+
+export const REQUEST_TYPES = REQUEST_TYPE_DESCRIPTORS.map(({type}) => type);
+
+/** Returns undefined for a `type` that this release does not know. */
+export function getRequestType(type) {
+  return REQUEST_TYPE_DESCRIPTORS.find(descriptor => descriptor.type === type);
+}

@@ -1,0 +1,21 @@
+import sql from 'sql-template-tag';
+import {listColumns} from '../../lib/sqlFragments.js';
+
+const ACTOR_COLUMNS = sql`
+  ${listColumns('employee', ['id', 'companyId', 'name', 'role', 'supervisorId'])},
+  ${listColumns('company', ['timeZone', 'currencyDigits', 'currencySymbol'])}`;
+
+/** Returns the actor of each of `sessionIds`, or null for a revoked session. */
+export async function findSessionActors(database, sessionIds) {
+  // The subquery and LIMIT keep this on one cached plan of index lookups.
+  const rows = await database.queryRows(sql`
+    SELECT actor.* FROM unnest((SELECT ${sessionIds}::uuid[])) session_id, LATERAL (
+      SELECT session_id AS "sessionId", ${ACTOR_COLUMNS}
+      FROM session
+      JOIN employee ON employee.id = session.employee_id
+      JOIN company ON company.id = session.company_id
+      WHERE session.id = session_id AND employee.active LIMIT 1
+    ) actor`);
+  const actorsBySessionId = new Map(rows.map(row => [row.sessionId, row]));
+  return sessionIds.map(sessionId => actorsBySessionId.get(sessionId) ?? null);
+}

@@ -1,0 +1,24 @@
+import {UnauthenticatedError} from '../../lib/errors.js';
+import {getZone} from '../../lib/timeZones.js';
+import {assertAdministrator} from './policy.js';
+
+/**
+ * Returns `context` with `actor`, the company's `zone`, and `today` in it.
+ * Throws a 401 if `actor` is null, and a 403 if the route is not theirs to call.
+ */
+export function authorizeCaller(context, actor, {isAdminRoute}) {
+  if (!actor) {
+    throw new UnauthenticatedError();
+  }
+  if (isAdminRoute) {
+    assertAdministrator(actor);
+  }
+  const zone = getZone(actor.timeZone);
+  return {
+    ...context,
+    isAdminRoute,
+    actor,
+    zone,
+    today: zone.getDate(context.now),
+  };
+}

@@ -1,0 +1,69 @@
+import {REQUEST_TYPE_DESCRIPTORS} from '@tallyday/domain/requests/requestTypes';
+import {mapConstraintErrors} from '../../lib/errors.js';
+import {
+  buildRequestColumns,
+  listWritableFields,
+} from './requestFragments.repository.js';
+import {createResponseSchemas} from './requests.schemas.js';
+
+/**
+ * Joins each domain descriptor with the one of `serverHandlers` of its `type`.
+ *
+ * Storage and responses:
+ * - `storedFields`, `instantFields`, `writeOnlyFields`: its columns of `request`.
+ * - `derivedColumns`: further SQL columns for the `request` row in scope.
+ * - `constraintErrors`: the 422 `fields` for each constraint that input can violate.
+ * - `responseFields`, a zod shape, and `presentFields(request, zone)`, its values.
+ *
+ * Lifecycle, under the owner's lock:
+ * - `mapToStoredFields(fields)`: renames entered fields.
+ * - `prepareSubmission(transaction, context, request)`: applies the rules that
+ *   need stored data, and returns the computed fields and any `warnings`.
+ * - `applyTransition(transaction, context, request)`: writes other tables after
+ *   the request is stored, with any status.
+ *
+ * Other views:
+ * - `detailFields` and `loadDetail(context, request, {canViewOwner})`: what the
+ *   type adds to the detail of every request, whatever that request's type.
+ * - `queueFields` and `buildQueueColumns(context)`: the same for approval rows.
+ * - `monthTotal`, `{field, column}`: its sum on the dashboard.
+ * - `paySources`, if it affects pay: see `selectPaySources`.
+ *
+ * `type`, `responseFields`, `presentFields` and `prepareSubmission` are required.
+ */
+export function createRequestRegistry(serverHandlers) {
+  const handlers = REQUEST_TYPE_DESCRIPTORS.map(descriptor => {
+    const handler = serverHandlers.find(({type}) => type === descriptor.type);
+    if (!handler) {
+      throw new Error(
+        `serverHandlers has no handler of type "${descriptor.type}".`,
+      );
+    }
+    return {...descriptor, mapToStoredFields: fields => fields, ...handler};
+  });
+  /** Returns the `property` of each handler that has it; arrays are concatenated. */
+  const listValues = property =>
+    handlers.flatMap(handler => handler[property] ?? []);
+  const mergeValues = property => Object.assign({}, ...listValues(property));
+  const storage = {
+    storedFields: listValues('storedFields'),
+    instantFields: listValues('instantFields'),
+    writeOnlyFields: listValues('writeOnlyFields'),
+    derivedColumns: listValues('derivedColumns'),
+  };
+  return {
+    handlers,
+    getHandler: type => handlers.find(handler => handler.type === type),
+    listValues,
+    columns: buildRequestColumns(storage),
+    writableFields: listWritableFields(storage),
+    rethrowConstraintError: mapConstraintErrors(
+      mergeValues('constraintErrors'),
+    ),
+    schemas: createResponseSchemas({
+      responseFields: mergeValues('responseFields'),
+      detailFields: mergeValues('detailFields'),
+      queueFields: mergeValues('queueFields'),
+    }),
+  };
+}
