@@ -1,10 +1,11 @@
 // Fragments for the `sql` tag. Table and field names come from source code,
 // never from a request; values are always parameters.
+import {memoize} from '@tallyday/domain/common/memoize';
 import sql, {empty, join, raw} from 'sql-template-tag';
 
-export function getColumnName(field) {
-  return field.replace(/[A-Z]/g, '_$&').toLowerCase();
-}
+export const getColumnName = memoize(field =>
+  field.replace(/[A-Z]/g, '_$&').toLowerCase(),
+);
 
 /** `table.from_place AS "fromPlace", …` */
 export function listColumns(table, fields) {

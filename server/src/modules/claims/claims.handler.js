@@ -23,12 +23,6 @@ export const claimHandler = {
     amount: z.number().nullable(),
   },
 
-  presentFields: ({categoryId, categoryName, amount}) => ({
-    categoryId,
-    categoryName,
-    amount,
-  }),
-
   async prepareSubmission(transaction, {today}, claim) {
     const {companyId, employeeId, categoryId, date} = claim;
     const [company, categories, monthTotal] = await Promise.all([

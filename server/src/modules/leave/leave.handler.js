@@ -45,15 +45,7 @@ export const leaveHandler = {
     days: z.number().nullable(),
   },
 
-  presentFields: leave => ({
-    startDate: leave.date,
-    endDate: leave.endDate,
-    leaveTypeId: leave.leaveTypeId,
-    leaveTypeName: leave.leaveTypeName,
-    halfDay: leave.halfDay,
-    halfDayPart: leave.halfDayPart,
-    days: leave.days,
-  }),
+  presentFields: leave => ({startDate: leave.date}),
 
   mapToStoredFields: leave => ({...leave, date: leave.startDate}),
 

@@ -26,17 +26,7 @@ export const mileageHandler = {
     purpose: z.string().nullable(),
   },
 
-  presentFields: trip => ({
-    fromPlace: trip.fromPlace,
-    toPlace: trip.toPlace,
-    km: trip.km,
-    isRoundTrip: trip.isRoundTrip,
-    odometerStart: trip.odometerStart,
-    odometerEnd: trip.odometerEnd,
-    rate: trip.rate,
-    amount: trip.amount,
-    purpose: trip.reason,
-  }),
+  presentFields: trip => ({purpose: trip.reason}),
 
   mapToStoredFields: ({purpose, ...trip}) => ({...trip, reason: purpose}),
 

@@ -33,11 +33,6 @@ export const overtimeHandler = {
   },
 
   presentFields: (overtime, zone) => ({
-    startTime: overtime.startTime,
-    endTime: overtime.endTime,
-    endsNextDay: overtime.endsNextDay,
-    hours: overtime.hours,
-    multiplier: overtime.multiplier,
     start: zone.formatInstant(overtime.startAt),
     end: zone.formatInstant(overtime.endAt),
   }),

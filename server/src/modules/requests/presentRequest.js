@@ -2,7 +2,10 @@ import {getUploadUrl} from '@tallyday/domain/uploads/upload';
 
 /** Converts a stored request to its response, which is also valid form input. */
 export function presentRequest({requestRegistry, zone}, request) {
-  return {
+  const {responseFields, presentFields} = requestRegistry.getHandler(
+    request.type,
+  );
+  const response = {
     id: request.id,
     companyId: request.companyId,
     employeeId: request.employeeId,
@@ -25,6 +28,9 @@ export function presentRequest({requestRegistry, zone}, request) {
     createdAt: zone.formatInstant(request.createdAt),
     submittedAt: zone.formatInstant(request.submittedAt),
     decidedAt: zone.formatInstant(request.decidedAt),
-    ...requestRegistry.getHandler(request.type).presentFields(request, zone),
   };
+  for (const name of Object.keys(responseFields)) {
+    response[name] = request[name] ?? null;
+  }
+  return Object.assign(response, presentFields?.(request, zone));
 }

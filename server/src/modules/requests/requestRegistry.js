@@ -13,7 +13,8 @@ import {createResponseSchemas} from './requests.schemas.js';
  * - `storedFields`, `instantFields`, `writeOnlyFields`: its columns of `request`.
  * - `derivedColumns`: further SQL columns for the `request` row in scope.
  * - `constraintErrors`: the 422 `fields` for each constraint that input can violate.
- * - `responseFields`, a zod shape, and `presentFields(request, zone)`, its values.
+ * - `responseFields`: the zod shape of its part of a response.
+ * - `presentFields(request, zone)`: returns those of them that differ from the stored value.
  *
  * Lifecycle, under the owner's lock:
  * - `mapToStoredFields(fields)`: renames entered fields.
@@ -29,7 +30,7 @@ import {createResponseSchemas} from './requests.schemas.js';
  * - `monthTotal`, `{field, column}`: its sum on the dashboard.
  * - `paySources`, if it affects pay: see `selectPaySources`.
  *
- * `type`, `responseFields`, `presentFields` and `prepareSubmission` are required.
+ * `type`, `responseFields` and `prepareSubmission` are required.
  */
 export function createRequestRegistry(serverHandlers) {
   const handlers = REQUEST_TYPE_DESCRIPTORS.map(descriptor => {
