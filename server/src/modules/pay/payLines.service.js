@@ -1,6 +1,6 @@
 import {NotFoundError} from '../../lib/errors.js';
 import {buildPage} from '../../lib/pagination.js';
-import {canViewPayslip} from '../access/visibility.js';
+import {canViewPayslip} from '../access/policy.js';
 import {
   findPayLine,
   findPayLines,
