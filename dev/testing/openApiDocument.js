@@ -7,6 +7,7 @@ import {
   jsonSchemaTransformObject,
 } from 'fastify-type-provider-zod';
 import {z} from 'zod';
+import {composition} from '../../server/src/composition/index.js';
 import {MAX_CURRENCY_DIGITS} from '../../server/src/lib/routeSchemas.js';
 import {
   daySchema,
@@ -17,7 +18,6 @@ import {
   payRunSchema,
 } from '../../server/src/modules/pay/pay.schemas.js';
 import {personSchema} from '../../server/src/modules/people/people.schemas.js';
-import {requestSchema} from '../../server/src/modules/requests/requests.schemas.js';
 import {createRequestTypeSchemas} from './requestTypeSchemas.js';
 import {startTestServer} from './testServer.js';
 
@@ -44,7 +44,7 @@ for (const [id, schema] of Object.entries({
   PayLine: payLineSchema,
   PayRun: payRunSchema,
   Person: personSchema,
-  Request: requestSchema,
+  Request: composition.requestRegistry.schemas.request,
 })) {
   z.globalRegistry.add(schema, {id});
 }

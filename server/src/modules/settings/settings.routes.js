@@ -1,6 +1,7 @@
 import {createSettingsChangesSchema} from '@tallyday/domain/settings/settings';
 import {z} from 'zod';
 import {MAX_CURRENCY_DIGITS} from '../../lib/routeSchemas.js';
+import {runCompanyCommand} from '../access/commands.js';
 import {listLocaleOptions} from './locale.js';
 import {settingsSchema} from './settings.schemas.js';
 import {editSettings, getSettings} from './settings.service.js';
@@ -34,6 +35,7 @@ export default async function registerSettingsRoutes(server) {
       body: createSettingsChangesSchema(MAX_CURRENCY_DIGITS),
       response: {200: settingsSchema},
     },
-    handler: ({context, body}) => editSettings(context, body),
+    handler: ({context, body}) =>
+      runCompanyCommand(context, editSettings, body),
   });
 }
