@@ -1,6 +1,9 @@
+import path from 'node:path';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import {HERMES_RULES} from './dev/eslint/hermesRules.js';
+import {noModuleCycle} from './dev/eslint/noModuleCycle.js';
 
 const TEST_FILES = ['**/*.test.js', '**/test/**'];
 
@@ -104,6 +107,22 @@ export default [
   {
     files: ['*.test.js', 'src/**/*.test.js', 'src/test/**/*.js'],
     languageOptions: {globals: {...globals.jest, ...globals.node}},
+  },
+  {
+    files: ['index.js', '{src,domain}/**/*.js'],
+    ignores: TEST_FILES,
+    rules: HERMES_RULES,
+  },
+  {
+    files: ['server/src/modules/**/*.js'],
+    ignores: TEST_FILES,
+    plugins: {tallyday: {rules: {'no-module-cycle': noModuleCycle}}},
+    rules: {
+      'tallyday/no-module-cycle': [
+        'error',
+        {root: path.join(import.meta.dirname, 'server/src/modules')},
+      ],
+    },
   },
   restrictImports(['index.js', 'src/platform/**/*.js'], [SERVER_CODE]),
   restrictImports(

@@ -5,7 +5,9 @@ const UNCOMPILED_PACKAGES = [
   '@react-navigation',
   '@reduxjs',
   'immer',
+  'p-limit',
   'react-redux',
+  'yocto-queue',
 ];
 
 const createProject = platform => ({

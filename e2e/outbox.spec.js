@@ -149,3 +149,22 @@ test('a failed load offers Retry and never looks empty', async ({
   await phone.tapControl('Retry');
   await phone.expectText('Head office → Port Klang');
 });
+
+test('unreadable storage is shown until it is discarded', async ({
+  backend,
+  openPhone,
+}) => {
+  const {staff} = await createTeam(backend);
+  const phone = await openPhone(staff);
+  await phone.page.evaluate(
+    key => localStorage.setItem(key, '[{"id":"a","ki'),
+    `outbox.v1.${staff.id}`,
+  );
+  await phone.restartApp();
+  await phone.tapControl('1 item not sent');
+  await phone.expectText('Unreadable item');
+  await phone.auditScreen('outbox-unreadable');
+  await phone.tapControl('Unreadable item');
+  await phone.tapControl('Discard');
+  await phone.expectText('Everything is sent');
+});

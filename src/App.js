@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -7,7 +7,7 @@ import styled, {ThemeProvider} from 'styled-components/native';
 import {ToastHost} from './components/ui/ToastHost';
 import {ServicesContext} from './hooks/common/useServices';
 import {RootNavigator} from './navigation/RootNavigator';
-import {createStore} from './store/createStore';
+import {getServices} from './store/getServices';
 import {subscribeToPlatform} from './store/subscribeToPlatform';
 import {darkTheme, lightTheme} from './theme/tokens';
 
@@ -25,10 +25,7 @@ const Column = styled.View`
 
 /** `platform` holds the device services that docs/architecture.md lists. */
 export function App({platform, apiUrl}) {
-  const [services] = useState(() => ({
-    platform,
-    ...createStore({platform, apiUrl}),
-  }));
+  const services = getServices(platform, apiUrl);
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
 
   useEffect(() => subscribeToPlatform(services), [services]);

@@ -133,7 +133,7 @@ test.each([
     status: 'sent',
     record: {kind: 'in', photoUrl: null},
   });
-  expect(app.listener.onPhotoDropped).toHaveBeenCalledOnce();
+  expect(app.listener.onWarning).toHaveBeenCalledOnce();
 });
 
 test('after two days, a stored punch counts as sent and an unsent one is refused', async () => {

@@ -1,6 +1,7 @@
 import {onTestFinished, vi} from 'vitest';
 import {createHttpClient} from '../../src/services/http.service.js';
 import {createOutbox} from '../../src/store/outbox/createOutbox.js';
+import {parseOutbox} from '../../src/store/outbox/outboxFormat.js';
 
 /** Returns `methods`, each awaiting `passCheckpoint` before and after its effect. */
 function addCheckpoints(methods, passCheckpoint) {
@@ -27,7 +28,12 @@ function createPlatform(phone, passCheckpoint) {
     clearTokens: () => (phone.tokens = null),
   };
   const keyValueStorage = {
-    getItem: key => items.get(key) ?? null,
+    getItem(key) {
+      if (phone.shouldFailRead()) {
+        throw new Error('The storage read failed.');
+      }
+      return items.get(key) ?? null;
+    },
     setItem(key, text) {
       if (phone.isStorageFull()) {
         throw new Error('Storage is full.');
@@ -87,7 +93,7 @@ function createApp(phone) {
     onEntriesChange: entries => (app.shownEntries = entries),
     onUploadProgress() {},
     onEntrySent() {},
-    onPhotoDropped: vi.fn(),
+    onWarning: vi.fn(),
   };
   const outbox = createOutbox({
     ...platform,
@@ -118,7 +124,7 @@ function createApp(phone) {
 /**
  * Creates the durable state of a phone for the current test. `gallery` maps the
  * uri of a photo to its bytes. A test injects faults by replacing
- * `isStorageFull` or `shouldKillApp`.
+ * `isStorageFull`, `shouldFailRead` or `shouldKillApp`.
  */
 export function createPhone(apiUrl, gallery) {
   const phone = {
@@ -129,9 +135,10 @@ export function createPhone(apiUrl, gallery) {
     files: new Map(),
     fileCount: 0,
     isStorageFull: () => false,
+    shouldFailRead: () => false,
     shouldKillApp: () => false,
     getStoredEntries: employeeId =>
-      JSON.parse(phone.items.get(`outbox.v1.${employeeId}`) ?? '[]'),
+      parseOutbox(phone.items.get(`outbox.v1.${employeeId}`) ?? '[]'),
 
     /** Kills the running app, if any, and starts it again. */
     async launchApp() {

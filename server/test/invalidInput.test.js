@@ -2,46 +2,30 @@ import {expect, test} from 'vitest';
 import {createRandom} from '../../dev/random.js';
 import {createRequestTypeSchemas} from '../../dev/testing/requestTypeSchemas.js';
 import {listBodyValues, listUrlValues} from './support/candidateValues.js';
+import {ID} from './support/fieldRules.js';
 import {ROUTE_CASES} from './support/routeCases.js';
 import {sendCall, useRouteFixture} from './support/routeFixture.js';
 
 const SEED = 20260601;
-const INVALID_VALUES_PER_FIELD = 10;
 const TYPE_SCHEMAS = createRequestTypeSchemas(2);
 
 const {fixture, routeSchemas} = useRouteFixture();
 
-function listFields({route, requestType}, {body: validBody}) {
-  const {params, querystring, body} = routeSchemas.get(route);
-  const isSubmission = route === 'POST /requests' && !validBody.isDraft;
-  const typeSchema =
-    TYPE_SCHEMAS[requestType]?.[isSubmission ? 'submission' : 'draft'];
+/** A path parameter is an id unless `fields` has a rule of its name. */
+function listFields({route, fields}) {
+  const parameterNames = route.match(/(?<=:)\w+/g) ?? [];
+  const inputPart = route.startsWith('GET') ? 'query' : 'body';
   return Object.entries({
-    params: {...params?.shape},
-    query: {...querystring?.shape},
-    body: {...body?.shape, ...typeSchema?.shape},
-  }).flatMap(([part, shape]) =>
-    Object.entries(shape).map(([name, schema]) => ({part, name, schema})),
-  );
+    ...Object.fromEntries(parameterNames.map(name => [name, ID])),
+    ...fields,
+  }).map(([name, rule]) => ({
+    part: parameterNames.includes(name) ? 'params' : inputPart,
+    name,
+    rule,
+  }));
 }
 
-/** Returns a sample of the candidates that `schema` refuses, and all that it accepts. */
-function selectValues({part, schema}, random) {
-  const listValues = part === 'body' ? listBodyValues : listUrlValues;
-  const values = listValues(schema, random.getInteger(0, 2 ** 30));
-  const acceptedValues = values.filter(
-    value => schema.safeParse(value).success,
-  );
-  const refusedValues = values.filter(value => !acceptedValues.includes(value));
-  return {
-    acceptedValues,
-    invalidValues: Array.from({length: INVALID_VALUES_PER_FIELD}, () =>
-      random.pickItem(refusedValues),
-    ),
-  };
-}
-
-function getExpectedRefusal({part, name}) {
+function getExpectedError({part, name}) {
   return part === 'params'
     ? {status: 404, body: {code: 'not_found'}}
     : {
@@ -52,11 +36,38 @@ function getExpectedRefusal({part, name}) {
 
 // Other variants of a route have the same fields.
 const CASES = ROUTE_CASES.filter(
-  ({title, route, requestType}) => title === route || requestType,
+  ({title, route, fields}) => title === route || fields,
 );
 
 test('every route of the route table is covered', () => {
-  expect(new Set(CASES.map(({route}) => route)).size).toBe(routeSchemas.size);
+  expect(new Set(CASES.map(({route}) => route))).toEqual(
+    new Set(routeSchemas.keys()),
+  );
+});
+
+// The server's schemas supply field names only, never an expected result.
+test('every input field has a rule in server/test/cases/', () => {
+  const declaredFields = CASES.flatMap(({title, route, fields = {}}) =>
+    Object.keys(fields).flatMap(name => [
+      `${route}: ${name}`,
+      `${title}: ${name}`,
+    ]),
+  );
+  const serverFields = [
+    ...[...routeSchemas].map(([route, {querystring, body}]) => [
+      route,
+      querystring ?? body,
+    ]),
+    ...Object.entries(TYPE_SCHEMAS).map(([type, {submission}]) => [
+      `POST /requests ${type}`,
+      submission,
+    ]),
+  ].flatMap(([title, schema]) =>
+    Object.keys(schema?.shape ?? {}).map(name => `${title}: ${name}`),
+  );
+  expect(serverFields.filter(field => !declaredFields.includes(field))).toEqual(
+    [],
+  );
 });
 
 for (const routeCase of CASES) {
@@ -77,18 +88,21 @@ for (const routeCase of CASES) {
       return {status, body};
     }
 
-    for (const field of listFields(routeCase, call)) {
-      const {invalidValues, acceptedValues} = selectValues(field, random);
-      const describeValue = value => `${field.name}=${JSON.stringify(value)}`;
-      for (const value of invalidValues) {
-        expect
-          .soft(await sendValue(field, value), describeValue(value))
-          .toMatchObject(getExpectedRefusal(field));
-      }
-      // These reach the service and the database, where a rule may refuse them.
-      for (const value of acceptedValues) {
-        const {status} = await sendValue(field, value);
-        expect.soft(status, describeValue(value)).toBeLessThan(500);
+    for (const field of listFields(routeCase)) {
+      const listValues = field.part === 'body' ? listBodyValues : listUrlValues;
+      for (const value of listValues(
+        field.rule,
+        random.getInteger(0, 2 ** 30),
+      )) {
+        const response = await sendValue(field, value);
+        const description = `${field.name}=${JSON.stringify(value)}`;
+        if (field.rule.isWellFormed(value)) {
+          expect.soft(response.status, description).toBeLessThan(500);
+        } else {
+          expect
+            .soft(response, description)
+            .toMatchObject(getExpectedError(field));
+        }
       }
     }
 

@@ -1,4 +1,5 @@
 import axios from 'axios';
+import pLimit from 'p-limit';
 import {REQUEST_TIMEOUT_MS} from '../config/constants';
 
 /**
@@ -48,14 +49,13 @@ export function createHttpClient({apiUrl, tokenStorage, onSessionChange}) {
   });
   // Replaced on every sign-in and sign-out, so identity tells sessions apart.
   let session = null;
-  let lastTokenWrite = Promise.resolve();
+  const runSerially = pLimit(1);
 
   /** Saves `tokens`, or clears them if null. A slow save cannot undo a later clear. */
   function writeTokens(tokens) {
-    const runWrite = () =>
-      tokens ? tokenStorage.saveTokens(tokens) : tokenStorage.clearTokens();
-    lastTokenWrite = lastTokenWrite.then(runWrite, runWrite);
-    return lastTokenWrite;
+    return runSerially(() =>
+      tokens ? tokenStorage.saveTokens(tokens) : tokenStorage.clearTokens(),
+    );
   }
 
   function setSession(tokens) {

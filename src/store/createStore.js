@@ -5,6 +5,7 @@ import {createHttpClient} from '../services/http.service';
 import {hideToast, showErrorToast} from '../utils/ui/toast';
 import {authSlice, setEmployeeId} from './authSlice';
 import {networkSlice} from './networkSlice';
+import {OUTBOX_COMMANDS} from './outbox/commands';
 import {createOutbox} from './outbox/createOutbox';
 import {
   outboxSlice,
@@ -12,10 +13,8 @@ import {
   setUploadProgress,
 } from './outbox/outboxSlice';
 import {preferencesSlice} from './preferencesSlice';
+import {migrateSnapshots, SNAPSHOT_VERSION} from './snapshotMigrations';
 import {snapshotsSlice} from './snapshotsSlice';
-
-// Raise it when a response changes shape: older snapshots are then discarded.
-const SNAPSHOT_VERSION = 1;
 
 /** Creates the Redux store, the HTTP client and the outbox, and restores the session. */
 export function createStore({platform, apiUrl}) {
@@ -43,15 +42,9 @@ export function createStore({platform, apiUrl}) {
       onUploadProgress: progress => store.dispatch(setUploadProgress(progress)),
       onEntrySent: ({kind}) =>
         store.dispatch(
-          api.util.invalidateTags([
-            kind === 'punch' ? 'Attendance' : 'Request',
-          ]),
+          api.util.invalidateTags(OUTBOX_COMMANDS[kind].invalidatedTags),
         ),
-      onPhotoDropped: () =>
-        showErrorToast({
-          message:
-            'The photo could not be used. Your punch is sent without it.',
-        }),
+      onWarning: message => showErrorToast({message}),
     },
   });
 
@@ -67,8 +60,7 @@ export function createStore({platform, apiUrl}) {
           storage: keyValueStorage,
           version: SNAPSHOT_VERSION,
           timeout: 0,
-          migrate: async state =>
-            state?._persist.version === SNAPSHOT_VERSION ? state : undefined,
+          migrate: migrateSnapshots,
         },
         snapshotsSlice.reducer,
       ),

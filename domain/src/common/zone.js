@@ -1,34 +1,11 @@
-import {
-  millisecondsInDay,
-  millisecondsInMinute,
-  millisecondsInSecond,
-  minutesInDay,
-} from 'date-fns/constants';
-import {formatEpochDay, getEpochDay, getMinuteOfDay} from './dates.js';
-import {memoize} from './memoize.js';
+import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
+import {getEpochDay, getMinuteOfDay} from './dates.js';
 
-const formatMinuteOfDay = memoize(minute =>
-  new Date(minute * millisecondsInMinute).toISOString().slice(11, 16),
-);
-
-const formatOffset = memoize(
-  minutes => (minutes < 0 ? '-' : '+') + formatMinuteOfDay(Math.abs(minutes)),
-);
-
-const formatSecond = memoize(second => `:${String(second).padStart(2, '0')}.`);
-
-const formatMillisecond = memoize(value => String(value).padStart(3, '0'));
-
-function getRemainder(value, divisor) {
-  return value - Math.floor(value / divisor) * divisor;
-}
-
-function formatLocalDate(epochMinute) {
-  return formatEpochDay(Math.floor(epochMinute / minutesInDay));
-}
-
-function formatLocalTime(epochMinute) {
-  return formatMinuteOfDay(getRemainder(epochMinute, minutesInDay));
+function formatOffset(offsetMinutes) {
+  const minutes = Math.abs(offsetMinutes);
+  const hoursText = String(Math.floor(minutes / 60)).padStart(2, '0');
+  const minutesText = String(minutes % 60).padStart(2, '0');
+  return `${offsetMinutes < 0 ? '-' : '+'}${hoursText}:${minutesText}`;
 }
 
 /**
@@ -40,35 +17,27 @@ function formatLocalTime(epochMinute) {
 export function createZone(getOffsetMinutes) {
   const getOffset = timestamp =>
     getOffsetMinutes(timestamp) * millisecondsInMinute;
-  const getLocalMinute = instant =>
-    Math.floor(instant / millisecondsInMinute) + getOffsetMinutes(+instant);
+
+  /** Returns the local `YYYY-MM-DDTHH:mm:ss.sss`. */
+  const formatLocalDateTime = instant =>
+    new Date(+instant + getOffset(+instant)).toISOString().slice(0, -1);
 
   return {
     getOffsetMinutes: instant => getOffsetMinutes(+instant),
 
     /** Returns the local `YYYY-MM-DD`. */
-    getDate: instant => formatLocalDate(getLocalMinute(instant)),
+    getDate: instant => formatLocalDateTime(instant).slice(0, 10),
 
     /** Returns the local `HH:mm`. */
-    getTime: instant => formatLocalTime(getLocalMinute(instant)),
+    getTime: instant => formatLocalDateTime(instant).slice(11, 16),
 
     /** Returns ISO 8601 with the local offset; a null `instant` stays null. */
     formatInstant(instant) {
       if (instant == null) {
         return null;
       }
-      const timestamp = +instant;
-      const offsetMinutes = getOffsetMinutes(timestamp);
-      const minute =
-        Math.floor(timestamp / millisecondsInMinute) + offsetMinutes;
-      const milliseconds = getRemainder(timestamp, millisecondsInMinute);
       return (
-        formatLocalDate(minute) +
-        'T' +
-        formatLocalTime(minute) +
-        formatSecond(Math.floor(milliseconds / millisecondsInSecond)) +
-        formatMillisecond(milliseconds % millisecondsInSecond) +
-        formatOffset(offsetMinutes)
+        formatLocalDateTime(instant) + formatOffset(getOffsetMinutes(+instant))
       );
     },
 

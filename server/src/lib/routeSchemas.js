@@ -17,7 +17,7 @@ export const searchSchema = createOptionalTextSchema(MAX_NAME_LENGTH);
 
 export const noContentResponse = {204: z.null()};
 
-// Response fields in a fixed format, which serialize without an escaping pass.
+// Response fields whose format the OpenAPI document names.
 export const idField = z.string().meta({format: 'uuid'});
 export const dateField = z.string().meta({format: 'date'});
 export const instantField = z.string().meta({format: 'date-time'});

@@ -1,50 +1,43 @@
-import {parseFields} from '@tallyday/domain/common/validation';
 import createSerializer from 'fast-json-stringify';
 import fastifyPlugin from 'fastify-plugin';
+import {validatorCompiler} from 'fastify-type-provider-zod';
 import {z} from 'zod';
 import {NotFoundError, ValidationError} from '../lib/errors.js';
 
-// `?month=` means the same as no `month` parameter.
-function omitBlankValues(query) {
-  return Object.fromEntries(
-    Object.entries(query).filter(([, value]) => value !== ''),
+// `?month=` means the same as no `month` parameter, and no body the same as `{}`.
+async function normalizeInput(request) {
+  request.query = Object.fromEntries(
+    Object.entries(request.query).filter(([, value]) => value !== ''),
   );
+  request.body ??= {};
 }
 
-function compileValidator({schema, httpPart}) {
-  return input => {
-    const {value, fields} = parseFields(
-      schema,
-      httpPart === 'querystring' ? omitBlankValues(input) : (input ?? {}),
-    );
-    if (!fields) {
-      return {value};
-    }
-    return {
-      error:
-        httpPart === 'params'
-          ? new NotFoundError()
-          : new ValidationError(fields),
-    };
-  };
-}
-
-// Ids, dates and instants hold no user text, and nothing that JSON escapes.
-function skipEscaping({jsonSchema}) {
-  if (['uuid', 'date', 'date-time'].includes(jsonSchema.format)) {
-    jsonSchema.format = 'unsafe';
+function createInputError(issues, httpPart) {
+  if (httpPart === 'params') {
+    return new NotFoundError();
   }
+  const fields = {};
+  for (const {instancePath, message} of issues) {
+    fields[instancePath.split('/')[1] || 'body'] ??= message;
+  }
+  return new ValidationError(fields);
 }
 
-// The serializer writes declared properties only, so a column that a response
-// schema omits cannot leak. The OpenAPI 3.0 target marks null with `nullable`,
-// which serializes without the validation pass that `anyOf` needs.
+// fast-json-stringify does not escape a string that has a date or time `format`.
+function removeFormat({jsonSchema}) {
+  delete jsonSchema.format;
+}
+
+// The type provider's serializer takes 2.3 times as long, and with it the month
+// and the queue reach 0.11 and 0.12 of the baseline against budgets of 0.15 and 0.17.
+// Like it, this one writes declared properties only. The OpenAPI 3.0 target marks
+// null with `nullable`, which needs no validation pass, unlike `anyOf`.
 function compileSerializer({schema}) {
   // Compiled on first use: each serializer holds its own Ajv instance.
   let serialize;
   return data =>
     (serialize ??= createSerializer(
-      z.toJSONSchema(schema, {target: 'openapi-3.0', override: skipEscaping}),
+      z.toJSONSchema(schema, {target: 'openapi-3.0', override: removeFormat}),
     ))(data);
 }
 
@@ -62,7 +55,9 @@ function applyDeclaredStatus(route) {
  * declares one response answers with that status.
  */
 export const schemasPlugin = fastifyPlugin(async server => {
-  server.setValidatorCompiler(compileValidator);
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSchemaErrorFormatter(createInputError);
   server.setSerializerCompiler(compileSerializer);
+  server.addHook('preValidation', normalizeInput);
   server.addHook('onRoute', applyDeclaredStatus);
 });

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
-import {z} from 'zod';
+import {UNKNOWN_ID} from './fieldRules.js';
 
-const UNKNOWN_ID = '01890a5d-ac96-774b-bcce-b302099a8057';
 const GENERATED_VALUE_COUNT = 4;
 
 const TEXTS = [
@@ -76,29 +75,13 @@ const FORGED_CURSORS = [
   {length: 2},
 ].map(keys => Buffer.from(JSON.stringify(keys)).toString('base64url'));
 
-/** Returns the values at, and just past, each bound of a JSON schema. */
-function listBoundaryValues({
-  anyOf = [],
-  enum: options = [],
-  minimum,
-  maximum,
-  maxLength,
-}) {
-  return [
-    ...anyOf.flatMap(listBoundaryValues),
-    ...options,
-    ...[minimum, minimum - 1, maximum, maximum + 1].filter(Number.isFinite),
-    ...(maxLength ? ['😀'.repeat(maxLength), 'x'.repeat(maxLength + 1)] : []),
-  ];
-}
-
-/** Returns fixed, boundary and generated values for a field with a zod `schema`. */
-export function listBodyValues(schema, seed) {
+/** Returns fixed, boundary and generated values for a field with a `rule` of fieldRules.js. */
+export function listBodyValues(rule, seed) {
   return [
     ...TEXTS,
     ...NUMBERS,
     ...STRUCTURES,
-    ...listBoundaryValues(z.toJSONSchema(schema, {io: 'input'})),
+    ...rule.boundaries,
     ...fc.sample(
       fc.oneof(
         fc.string({unit: 'binary'}),
@@ -111,9 +94,9 @@ export function listBodyValues(schema, seed) {
 }
 
 /** Like `listBodyValues`, as the server receives them in a URL. */
-export function listUrlValues(schema, seed) {
+export function listUrlValues(rule, seed) {
   return [
-    ...listBodyValues(schema, seed)
+    ...listBodyValues(rule, seed)
       .filter(
         value => value !== '' && ['string', 'number'].includes(typeof value),
       )

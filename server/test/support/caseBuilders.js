@@ -1,3 +1,5 @@
+import * as rules from './fieldRules.js';
+
 /** Returns the expected status by role; `signedOut` is that of a caller with no valid token. */
 export function defineAccess(
   owner,
@@ -25,16 +27,56 @@ export const allowOwnHr = status => defineAccess(403, 403, 403, status, 404);
 export const allowOwner = (status, refusal = 404) =>
   defineAccess(status, ...Array(4).fill(refusal));
 
-/** `title` is `METHOD /pattern`, then an optional variant. */
-export function defineCase(title, access, buildCall = () => ({}), requestType) {
+export const OWNER_AND_MANAGERS = defineAccess(200, 404, 200, 200, 404);
+export const MANAGERS = defineAccess(403, 403, 200, 200, 200);
+
+/**
+ * `title` is `METHOD /pattern`, then an optional variant. `buildCall(fixture)`
+ * returns a valid `{params, query, body}` about the records of `fixture.owner`.
+ * `fields` maps each query parameter of a GET, or each body field of another
+ * method, to a rule of fieldRules.js. One case per route needs them.
+ */
+export function defineCase(
+  title,
+  access,
+  {buildCall = () => ({}), fields} = {},
+) {
   const route = title.split(' ', 2).join(' ');
-  return {title, route, access, buildCall, requestType};
+  return {title, route, access, buildCall, fields};
 }
+
+const queryOwner =
+  query =>
+  ({owner}) => ({query: {employeeId: owner.id, ...query}});
+
+/** The cases of a `route` that reads the caller's records, or those of `employeeId`. */
+export const definePersonCases = (route, fields) => [
+  defineCase(route, allowSignedIn(200), {
+    fields: {...fields, employeeId: rules.ID},
+  }),
+  defineCase(`${route} with employeeId`, OWNER_AND_MANAGERS, {
+    buildCall: queryOwner(),
+  }),
+];
+
+/** `definePersonCases` for a `route` that also takes `scope=team`. */
+export const defineTeamCases = (route, fields) => [
+  ...definePersonCases(route, {
+    ...fields,
+    scope: rules.matchEnum('own', 'team'),
+  }),
+  defineCase(`${route} with scope=team`, MANAGERS, {
+    buildCall: () => ({query: {scope: 'team'}}),
+  }),
+  defineCase(`${route} with scope=team and employeeId`, OWNER_AND_MANAGERS, {
+    buildCall: queryOwner({scope: 'team'}),
+  }),
+];
 
 /** Builds a call whose `:id` is that of the record from `getRecord(fixture)`. */
 export const targetRecord = (getRecord, buildBody) => async fixture => ({
   params: {id: (await getRecord(fixture)).id},
-  body: buildBody?.(fixture),
+  body: await buildBody?.(fixture),
 });
 
 export const attachBody = buildBody => async fixture => ({

@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useCachedQuery} from '../../hooks/common/useCachedQuery';
 import {accountEndpoints} from '../../services/account.service';
-import {formatTimeZone} from '../../utils/common/text';
+import {formatTimeZone, joinDetails} from '../../utils/common/text';
 import {OptionPicker} from './OptionPicker';
 
 /** The `currency` and `timeZone` fields of `form`. */
@@ -13,16 +13,20 @@ export function LocalePickers({form, currencyHint}) {
     name: ['currency', 'timeZone'],
   });
   const {currencyOptions, timeZoneOptions} = useMemo(() => {
-    const {currencies = [], timeZones = []} = query.data ?? {};
+    const {currencies = [], timeZoneDetails = []} = query.data ?? {};
     return {
       currencyOptions: currencies.map(({code, name}) => ({
         value: code,
         label: `${name} (${code})`,
       })),
-      timeZoneOptions: timeZones.map(value => ({
-        value,
-        label: formatTimeZone(value),
-      })),
+      timeZoneOptions: timeZoneDetails.map(
+        ({name, countryName, cities, aliases}) => ({
+          value: name,
+          label: formatTimeZone(name),
+          subtitle: joinDetails(countryName, cities.join(', ')),
+          keywords: aliases.map(formatTimeZone),
+        }),
+      ),
     };
   }, [query.data]);
   return (

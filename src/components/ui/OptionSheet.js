@@ -15,18 +15,27 @@ const MAX_OPTIONS_WITHOUT_SEARCH = 10;
 // A fixed height keeps the search field still while the matches change.
 const SEARCHABLE_LIST_HEIGHT = 440;
 
+/** Lowercases `text` and removes its accents. */
+function normalizeText(text) {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+}
+
 function filterOptions(options, searchText) {
-  const words = searchText.toLowerCase().split(/\s+/);
-  return options.filter(({label, subtitle = ''}) => {
-    const text = `${label} ${subtitle}`.toLowerCase();
+  const words = normalizeText(searchText).split(/\s+/);
+  return options.filter(({label, subtitle, keywords = []}) => {
+    const text = normalizeText([label, subtitle, ...keywords].join(' '));
     return words.every(word => text.includes(word));
   });
 }
 
 /**
- * A sheet of `options`, each `{value, label, subtitle?, icon?}`; choosing one
- * closes it. `query` gives the loading and error states of options that come
- * from the server. With `onSearch` the caller filters the options.
+ * A sheet of `options`, each `{value, label, subtitle?, icon?, keywords?}`;
+ * choosing one closes it. `keywords` are searched but not shown. `query` gives
+ * the loading and error states of options that come from the server. With
+ * `onSearch` the caller filters the options.
  */
 export function OptionSheet({
   title,

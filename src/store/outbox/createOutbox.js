@@ -1,16 +1,18 @@
+import pLimit from 'p-limit';
+import {OUTBOX_COMMANDS} from './commands';
 import {createOutboxStorage} from './outboxStorage';
-import {isNonRetryableError, sendEntry} from './sendEntry';
+import {isNonRetryableError} from './retryPolicy';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 /**
- * Creates the queue that every punch and request goes through. It sends the
+ * Creates the queue that runs the commands of `OUTBOX_COMMANDS`. It sends the
  * signed-in employee's entries one at a time, in order, and retries until the
  * server stores or refuses each.
  *
  * `listener` has `onEntriesChange(entries)`, `onUploadProgress(progress)`,
- * `onEntrySent(entry)` and `onPhotoDropped()`.
+ * `onEntrySent(entry)` and `onWarning(message)`.
  */
 export function createOutbox({
   keyValueStorage,
@@ -20,10 +22,10 @@ export function createOutbox({
 }) {
   let activeEmployeeId = null;
   let isOnline = true;
-  let lastFlush = Promise.resolve();
   let retryTimer;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   const outcomeResolvers = new Map();
+  const runSerially = pLimit(1);
 
   function publishEntries(employeeId, entries) {
     if (employeeId === activeEmployeeId) {
@@ -57,7 +59,7 @@ export function createOutbox({
       );
     let outcome;
     try {
-      const record = await sendEntry(entry, {
+      const record = await OUTBOX_COMMANDS[entry.kind].sendEntry(entry, {
         fileStorage,
         saveChanges,
         sendRequest: async config =>
@@ -66,7 +68,7 @@ export function createOutbox({
           listener.onUploadProgress(
             progress && {...progress, entryId: entry.id},
           ),
-        reportDroppedPhoto: listener.onPhotoDropped,
+        reportWarning: listener.onWarning,
       });
       outcome = {status: 'sent', record, sentAt: Date.now(), photos: []};
     } catch (error) {
@@ -110,8 +112,7 @@ export function createOutbox({
 
   /** Sends the waiting entries. Resolves when none is left, or with the error that stopped it. */
   function flushEntries() {
-    lastFlush = lastFlush.then(deliverWaitingEntries);
-    return lastFlush;
+    return runSerially(deliverWaitingEntries);
   }
 
   return {
@@ -132,7 +133,8 @@ export function createOutbox({
       listener.onEntriesChange([]);
       flushEntries();
       if (employeeId) {
-        publishEntries(employeeId, await storage.readEntries(employeeId));
+        // The flush can be queued behind a slow call. It retries a failed read.
+        await storage.readEntries(employeeId).catch(() => {});
       }
     },
 

@@ -1,11 +1,15 @@
-// Format 1 is a JSON array of entries, oldest first, under one key per employee:
-//   id       the idempotency key
-//   kind     'punch' or 'request'
-//   body     the API body, without its photos
-//   photos   [{fileName?, url?}]: the durable copy, and the upload once it is made
-//   draftId  the saved draft that a request updates; `isDraftUpdated` after that
-//   status   'waiting', 'refused' (with `error`) or 'sent' (with `record`, `sentAt`)
+import pLimit from 'p-limit';
+import {
+  createUnreadableEntry,
+  parseOutbox,
+  serializeOutbox,
+} from './outboxFormat';
+
+// Every format version uses this key, so that a migration is one atomic write.
 const STORAGE_KEY_PREFIX = 'outbox.v1.';
+
+// Stands for the whole outbox while `getItem` rejects.
+const READ_FAILURE_ENTRY = createUnreadableEntry(null);
 
 // A sent entry stays on screen until its list is refetched.
 const MAX_SENT_ENTRIES = 20;
@@ -32,19 +36,26 @@ function appendEntry(entries, entry) {
   return [...entries.filter(({id}) => id !== entry.id), entry];
 }
 
-/** Stores entries and their photo files. `onChange(employeeId, entries)` follows each write. */
-export function createOutboxStorage({keyValueStorage, fileStorage, onChange}) {
-  let lastOperation = Promise.resolve();
-
-  function runSerially(operation) {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => {});
-    return result;
+// A read can fail only briefly, so nothing but a discard may overwrite the outbox.
+function assertNoReadFailure(entries) {
+  if (entries.includes(READ_FAILURE_ENTRY)) {
+    throw new Error(
+      'This phone cannot read its outbox. Try again, or open the outbox from Home.',
+    );
   }
+}
 
-  async function readEntries(employeeId) {
-    return JSON.parse(
-      (await keyValueStorage.getItem(STORAGE_KEY_PREFIX + employeeId)) ?? '[]',
+/** Stores entries and their photo files. `onChange(employeeId, entries)` follows each read and write. */
+export function createOutboxStorage({keyValueStorage, fileStorage, onChange}) {
+  const runSerially = pLimit(1);
+
+  function loadEntries(employeeId) {
+    return keyValueStorage.getItem(STORAGE_KEY_PREFIX + employeeId).then(
+      text => (text == null ? [] : parseOutbox(text)),
+      () => {
+        onChange(employeeId, [READ_FAILURE_ENTRY]);
+        return [READ_FAILURE_ENTRY];
+      },
     );
   }
 
@@ -57,11 +68,12 @@ export function createOutboxStorage({keyValueStorage, fileStorage, onChange}) {
   /** Replaces the entries with `transform(entries)`; resolves once they are stored. */
   function updateEntries(employeeId, transform) {
     return runSerially(async () => {
-      const previousEntries = await readEntries(employeeId);
+      const previousEntries = await loadEntries(employeeId);
       const entries = dropOldSentEntries(transform(previousEntries));
+      assertNoReadFailure(entries);
       await keyValueStorage.setItem(
         STORAGE_KEY_PREFIX + employeeId,
-        JSON.stringify(entries),
+        serializeOutbox(entries),
       );
       onChange(employeeId, entries);
       const usedFileNames = new Set(listFileNames(entries));
@@ -72,15 +84,26 @@ export function createOutboxStorage({keyValueStorage, fileStorage, onChange}) {
   }
 
   return {
-    readEntries: employeeId => runSerially(() => readEntries(employeeId)),
+    readEntries: employeeId =>
+      runSerially(async () => {
+        const entries = await loadEntries(employeeId);
+        assertNoReadFailure(entries);
+        onChange(employeeId, entries);
+        return entries;
+      }),
     updateEntries,
 
     /** Queues an entry, with a durable copy of each picked `{uri}`, which is temporary. */
-    async addEntry(employeeId, {photos = [], ...fields}) {
-      const entry = {...fields, photos: [...photos], status: 'waiting'};
+    async addEntry(employeeId, {photos, ...fields}) {
+      const entry = {
+        ...fields,
+        photos: [...(photos ?? [])],
+        hasPhotoField: Boolean(photos),
+        status: 'waiting',
+      };
       const copiedFileNames = [];
       try {
-        for (const [photoIndex, {uri}] of photos.entries()) {
+        for (const [photoIndex, {uri}] of entry.photos.entries()) {
           if (uri) {
             const fileName = await fileStorage.storeFile(uri);
             copiedFileNames.push(fileName);

@@ -14,6 +14,8 @@ const {setUpTeam, setTime} = useAttendanceServer();
 // Scenarios run from 2 March 2026, across Toronto's daylight-saving change on the 8th.
 const START_TIMESTAMP = Date.parse('2026-03-02T06:05:00Z');
 const PERSON_COUNT = 4;
+const STEP_COUNT = 66;
+const RUN_COUNT = 2;
 
 const formatHour = hour =>
   new Date(START_TIMESTAMP + hour * 3_600_000).toISOString();
@@ -29,11 +31,6 @@ const scheduleArbitrary = fc.constantFrom(
   NIGHT_SCHEDULE,
   MIDNIGHT_SCHEDULE,
 );
-
-// Random actions often break a rule, such as leave on a rest day or by former staff.
-function ignoreRefusal(error) {
-  expect(error.message).toMatch(/answered (401|422)/);
-}
 
 const ACTIONS = {
   punch: ({hr, employee, punchTime}) => addPunch(hr, employee, punchTime),
@@ -65,6 +62,18 @@ const stepArbitrary = fc.record({
   schedule: scheduleArbitrary,
   halfDayPart: fc.constantFrom(undefined, 'first', 'second'),
 });
+
+/** Returns whether the server accepted the action. */
+async function runAction(step) {
+  try {
+    await ACTIONS[step.action](step);
+    return true;
+  } catch (error) {
+    // Random actions often break a rule, such as leave on a rest day or by former staff.
+    expect(error.message).toMatch(/answered (401|422)/);
+    return false;
+  }
+}
 
 function countStatuses(days) {
   const countDays = (...statuses) =>
@@ -120,9 +129,11 @@ async function expectConsistentViews(viewer, employees) {
   const dashboard = await viewer.get('/dashboard');
   await expectMonthToMatchCalendars(viewer, employees, dashboard);
   await expectTodayToMatchTeam(viewer, dashboard);
+  return dashboard;
 }
 
-async function runScenario(timeZone, schedules, steps) {
+/** Appends to the `acceptedActions` and the compared `dashboards` of `coverage`. */
+async function runScenario(timeZone, schedules, steps, coverage) {
   let hour = 0;
   setTime(formatHour(hour));
   const {hr, supervisor, staff, addPerson} = await setUpTeam({
@@ -138,18 +149,35 @@ async function runScenario(timeZone, schedules, steps) {
     hour += step.elapsedHours;
     setTime(formatHour(hour));
     const employee = people[step.personIndex];
-    await ACTIONS[step.action]({
+    const isAccepted = await runAction({
       ...step,
       hr,
       employee,
       bookLeave,
       punchTime: formatHour(hour - step.ageHours),
       editPerson: changes => hr.patch(`/admin/people/${employee.id}`, changes),
-    }).catch(ignoreRefusal);
-    if (index % 6 === 5) {
-      await expectConsistentViews(hr, [hr, supervisor, staff, ...people]);
-      await expectConsistentViews(supervisor, [staff, ...people.slice(1)]);
+    });
+    if (isAccepted) {
+      coverage.acceptedActions.push(step.action);
     }
+    if (index % 6 === 5) {
+      coverage.dashboards.push(
+        await expectConsistentViews(hr, [hr, supervisor, staff, ...people]),
+        await expectConsistentViews(supervisor, [staff, ...people.slice(1)]),
+      );
+    }
+  }
+}
+
+// Views of a company in which nothing happened agree trivially.
+function expectCoverage({acceptedActions, dashboards}) {
+  expect(new Set(acceptedActions)).toEqual(new Set(Object.keys(ACTIONS)));
+  expect(acceptedActions.length).toBeGreaterThan((STEP_COUNT * RUN_COUNT) / 2);
+  for (const countName of Object.keys(countStatuses([]))) {
+    expect(
+      Math.max(...dashboards.map(({monthSummary}) => monthSummary[countName])),
+      countName,
+    ).toBeGreaterThan(0);
   }
 }
 
@@ -160,17 +188,18 @@ test.each([
 ])(
   "in %s, the dashboard's counts equal the sum of the calendars and of the team list",
   async (timeZone, seed) => {
+    const coverage = {acceptedActions: [], dashboards: []};
     await fc.assert(
       fc.asyncProperty(
-        fc.constant(timeZone),
         fc.array(fc.oneof(fc.constant({}), scheduleArbitrary), {
           minLength: PERSON_COUNT,
           maxLength: PERSON_COUNT,
         }),
-        fc.array(stepArbitrary, {minLength: 66, maxLength: 66}),
-        runScenario,
+        fc.array(stepArbitrary, {minLength: STEP_COUNT, maxLength: STEP_COUNT}),
+        (schedules, steps) => runScenario(timeZone, schedules, steps, coverage),
       ),
-      {seed, numRuns: 2, unbiased: true, endOnFailure: true},
+      {seed, numRuns: RUN_COUNT, unbiased: true, endOnFailure: true},
     );
+    expectCoverage(coverage);
   },
 );

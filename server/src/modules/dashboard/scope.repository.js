@@ -33,12 +33,15 @@ export function listCompanyColumns({startDate, endDate}) {
     )) AS "holidayDates"`;
 }
 
-/** Joins a `cohort` row to `attendanceCalendar`: the fields that its `calendar_hash` and `tracking_start` stand for. */
+/**
+ * Joins a `cohort` row to `attendance_calendar`, which its members share, by one
+ * primary key lookup of `sample_employee_id`. The LIMIT keeps the planner from
+ * making it a join with every company's employees.
+ */
 export const JOIN_COHORT_CALENDAR = sql`
   CROSS JOIN LATERAL (
     SELECT schedule_overrides AS "scheduleOverrides", employment_gaps AS "employmentGaps",
       cohort.tracking_start AS "joinDate", cohort.tracking_start AS "addedDate"
-    FROM employee WHERE company_id = company.id AND calendar_hash >= cohort.calendar_hash
-    -- Unlike an equality, the ordered range cannot be planned as a sequential scan.
-    ORDER BY calendar_hash LIMIT 1
+    FROM employee WHERE id = cohort.sample_employee_id AND cohort.calendar_hash IS NOT NULL
+    LIMIT 1
   ) attendance_calendar`;

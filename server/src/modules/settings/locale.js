@@ -1,3 +1,4 @@
+import {rawTimeZones, timeZonesNames} from '@vvo/tzdb';
 import {ValidationError} from '../../lib/errors.js';
 
 const CURRENCY_CODES = Intl.supportedValuesOf('currency');
@@ -36,6 +37,23 @@ export function resolveTimeZone(timeZone) {
     : timeZone;
 }
 
+// tzdb groups a country's zones that keep the same time, with their former
+// names. The cities and former names go to the zone that names the group.
+function describeTimeZone(name) {
+  const zoneGroup = rawTimeZones.find(({group}) => group.includes(name));
+  const isMainZone = zoneGroup?.name === name;
+  return {
+    name,
+    countryName: zoneGroup?.countryName ?? null,
+    cities: isMainZone ? zoneGroup.mainCities : [],
+    aliases: isMainZone
+      ? zoneGroup.group.filter(alias => !timeZonesNames.includes(alias))
+      : [],
+  };
+}
+
+const TIME_ZONE_DETAILS = [...timeZonesNames, 'UTC'].map(describeTimeZone);
+
 /** Hermes has no `Intl.supportedValuesOf`, so the app asks for these lists. */
 export function listLocaleOptions() {
   const currencyNames = new Intl.DisplayNames('en', {type: 'currency'});
@@ -45,5 +63,6 @@ export function listLocaleOptions() {
       name: currencyNames.of(code),
     })),
     timeZones: [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])],
+    timeZoneDetails: TIME_ZONE_DETAILS,
   };
 }

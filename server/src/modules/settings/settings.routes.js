@@ -15,6 +15,14 @@ export default async function registerSettingsRoutes(server) {
         200: z.object({
           currencies: z.array(z.object({code: z.string(), name: z.string()})),
           timeZones: z.array(z.string()),
+          timeZoneDetails: z.array(
+            z.object({
+              name: z.string(),
+              countryName: z.string().nullable(),
+              cities: z.array(z.string()),
+              aliases: z.array(z.string()),
+            }),
+          ),
         }),
       },
     },

@@ -1,0 +1,40 @@
+import {
+  allowOwnHr,
+  defineAccess,
+  defineCase,
+  definePersonCases,
+  targetRecord,
+} from '../support/caseBuilders.js';
+import * as rules from '../support/fieldRules.js';
+import {defineRequestTypeCases} from '../support/requestTypeCases.js';
+
+export default [
+  ...defineRequestTypeCases('leave', {
+    isPaid: true,
+    // A leave type belongs to one company.
+    access: defineAccess(201, 201, 201, 201, 422),
+    fields: {
+      leaveTypeId: rules.ID,
+      startDate: rules.DATE,
+      endDate: rules.DATE,
+      halfDay: rules.allowMissing(rules.FLAG),
+      halfDayPart: rules.allowMissing(rules.matchEnum('first', 'second')),
+      reason: rules.OPTIONAL_NOTE,
+    },
+  }),
+  ...definePersonCases('GET /leave-balances', {
+    ...rules.PAGE_FIELDS,
+    year: rules.matchNumericText(rules.YEAR),
+  }),
+  defineCase('PUT /admin/people/:id/leave-entitlement', allowOwnHr(200), {
+    buildCall: targetRecord(
+      ({owner}) => owner,
+      ({leaveTypeId}) => ({leaveTypeId, year: 2026, entitled: 12}),
+    ),
+    fields: {
+      leaveTypeId: rules.ID,
+      year: rules.YEAR,
+      entitled: rules.allowMissing(rules.matchNumber(0, 366)),
+    },
+  }),
+];

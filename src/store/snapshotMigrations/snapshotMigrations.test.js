@@ -1,0 +1,135 @@
+import {migrateSnapshots, SNAPSHOT_VERSION} from '.';
+
+const SCHEDULE = {
+  workStart: '09:00',
+  workEnd: '17:00',
+  workDays: [1, 2, 3, 4, 5],
+  graceMinutes: 10,
+};
+const PROFILE_KEY = 'getProfile(undefined)';
+
+/** Migrates a version 1 cache of `dataByKey` and the profile of `employee`. */
+async function migrateVersion1(employee, dataByKey) {
+  const profile = {
+    employee: {
+      id: 'caller',
+      role: 'staff',
+      joinDate: '2026-01-05',
+      ...employee,
+    },
+    settings: SCHEDULE,
+  };
+  const {entries} = await migrateSnapshots({
+    _persist: {version: 1},
+    employeeId: 'caller',
+    entries: Object.fromEntries(
+      Object.entries({[PROFILE_KEY]: profile, ...dataByKey}).map(
+        ([key, data]) => [key, {data, requestedAt: 1}],
+      ),
+    ),
+  });
+  return entries;
+}
+
+test.each([
+  [{}, []],
+  [{isSupervisor: true}, ['decideRequests', 'viewTeam']],
+  [{role: 'hr'}, ['decideRequests', 'viewTeam', 'administer']],
+])('the profile of %j gains the permissions %j', async (employee, expected) => {
+  const entries = await migrateVersion1(employee);
+  expect(entries[PROFILE_KEY].data.permissions).toEqual(expected);
+});
+
+test("the profile gains the person's resolved schedule", async () => {
+  const entries = await migrateVersion1({workStart: null, workDays: [6]});
+  expect(entries[PROFILE_KEY].data.scheduleHistory).toEqual([
+    {...SCHEDULE, effectiveDate: '2026-01-05', workDays: [6]},
+  ]);
+});
+
+test.each([
+  ['caller', 'draft', false, ['edit', 'delete', 'submit']],
+  ['caller', 'pending', false, ['withdraw']],
+  ['caller', 'pending', true, ['withdraw', 'approve', 'reject']],
+  ['caller', 'approved', false, []],
+  ['caller', 'rejected', false, ['resubmit']],
+  ['caller', 'withdrawn', false, ['resubmit']],
+  ['other', 'pending', true, ['approve', 'reject', 'viewOwner']],
+  ['other', 'rejected', false, ['viewOwner']],
+])(
+  "%s's %s request with canDecide=%s gains the actions %j",
+  async (employeeId, status, canDecide, expected) => {
+    const entries = await migrateVersion1(
+      {role: 'hr'},
+      {'getRequest("a")': {employeeId, status, canDecide, events: []}},
+    );
+    expect(entries['getRequest("a")'].data.actions).toEqual(expected);
+  },
+);
+
+test('each event gains its id, kind, actor and details', async () => {
+  const entries = await migrateVersion1(
+    {},
+    {
+      'getRequest("a")': {
+        id: 'a',
+        employeeId: 'caller',
+        decidedById: 'other',
+        status: 'rejected',
+        events: [{status: 'pending'}, {status: 'rejected', comment: 'No'}],
+      },
+    },
+  );
+  expect(entries['getRequest("a")'].data).toMatchObject({
+    attachments: [],
+    events: [
+      {id: 'a:0', kind: 'submitted', actorId: 'caller', details: {}},
+      {id: 'a:1', kind: 'rejected', actorId: 'other', comment: 'No'},
+    ],
+  });
+});
+
+test.each(['listRequests({"type":"claim"})', 'listApprovals({})'])(
+  'each item of %s has attachments',
+  async key => {
+    const entries = await migrateVersion1(
+      {},
+      {
+        [key]: {
+          pages: [
+            {items: [{}, {attachments: ['/uploads/a']}], nextCursor: 'b'},
+          ],
+        },
+      },
+    );
+    expect(entries[key].data.pages).toMatchObject([
+      {
+        items: [{attachments: []}, {attachments: ['/uploads/a']}],
+        nextCursor: 'b',
+      },
+    ]);
+  },
+);
+
+test('a malformed snapshot is dropped and the others are kept', async () => {
+  const entries = await migrateVersion1(
+    {},
+    {'getRequest("a")': null, 'getOther(undefined)': {count: 2}},
+  );
+  expect(Object.keys(entries)).toEqual([PROFILE_KEY, 'getOther(undefined)']);
+  expect(entries['getOther(undefined)']).toEqual({
+    data: {count: 2},
+    requestedAt: 1,
+  });
+});
+
+test('the current version is unchanged, and a later one is discarded', async () => {
+  const state = {_persist: {version: SNAPSHOT_VERSION}, entries: {}};
+  expect(await migrateSnapshots(state)).toBe(state);
+  expect(
+    await migrateSnapshots({
+      ...state,
+      _persist: {version: SNAPSHOT_VERSION + 1},
+    }),
+  ).toBeUndefined();
+});
