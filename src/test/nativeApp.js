@@ -1,4 +1,5 @@
 import {act, render, screen} from '@testing-library/react-native';
+import {cloneElement} from 'react';
 import {AppRegistry, NativeModules} from 'react-native';
 import Config from 'react-native-config';
 import {keyValueStorage} from '../platform/keyValueStorage';
@@ -92,7 +93,9 @@ export function loadNativeApp() {
         {password: JSON.stringify(tokens)},
       );
     }
-    render(<NativeApp />);
+    // A new `platform` object gets new services, as a new runtime does.
+    const app = NativeApp();
+    render(cloneElement(app, {platform: {...app.props.platform}}));
     await waitUntilIdle();
   }
 
