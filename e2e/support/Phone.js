@@ -149,7 +149,7 @@ export class Phone {
   }
 
   /**
-   * Fails on a serious or critical axe finding. With `SCREENSHOT_DIRECTORY` set,
+   * Fails on a serious or critical axe violation. With `SCREENSHOT_DIRECTORY` set,
    * it also saves the screen as `<name>-<width>.png` at each phone width.
    */
   async auditScreen(name) {
@@ -167,12 +167,12 @@ export class Phone {
       .exclude('[data-testid=toast]')
       .options({resultTypes: ['violations'], iframes: false})
       .analyze();
-    const findings = violations
+    const violationMessages = violations
       .filter(({impact}) => impact === 'serious' || impact === 'critical')
       .map(
         ({id, nodes}) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`,
       );
-    expect.soft(findings, `axe findings on ${name}`).toEqual([]);
+    expect.soft(violationMessages, `axe violations on ${name}`).toEqual([]);
     if (process.env.SCREENSHOT_DIRECTORY) {
       for (const width of SCREENSHOT_WIDTHS) {
         await this.page.setViewportSize({...this.page.viewportSize(), width});

@@ -1,34 +1,4 @@
-/** The request types in the order that the app offers them. */
-export const REQUEST_TYPE_DETAILS = {
-  mileage: {
-    label: 'Mileage',
-    noun: 'Trip',
-    icon: 'navigation',
-    description: 'A trip in your own vehicle',
-    formRouteName: 'MileageForm',
-  },
-  leave: {
-    label: 'Leave',
-    noun: 'Leave request',
-    icon: 'sun',
-    description: 'A half day or days off',
-    formRouteName: 'LeaveForm',
-  },
-  claim: {
-    label: 'Claim',
-    noun: 'Claim',
-    icon: 'file-text',
-    description: 'An expense, with its receipts',
-    formRouteName: 'ClaimForm',
-  },
-  overtime: {
-    label: 'Overtime',
-    noun: 'Overtime',
-    icon: 'clock',
-    description: 'Extra hours that you worked',
-    formRouteName: 'OvertimeForm',
-  },
-};
+import {formatIdentifier} from '../utils/common/text';
 
 /** `waiting` and `refused` describe a request that is still in the outbox. */
 export const REQUEST_STATUS_LABELS = {
@@ -41,3 +11,13 @@ export const REQUEST_STATUS_LABELS = {
   withdrawn: {label: 'Withdrawn', tone: 'neutral'},
   paid: {label: 'Paid', tone: 'info'},
 };
+
+/** Returns `{label, tone}`, also for a `status` that only a newer server knows. */
+export function describeRequestStatus(status) {
+  return (
+    REQUEST_STATUS_LABELS[status] ?? {
+      label: formatIdentifier(status),
+      tone: 'neutral',
+    }
+  );
+}

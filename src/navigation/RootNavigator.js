@@ -7,11 +7,8 @@ import {ProfileContext} from '../hooks/profile/useProfile';
 import {LaunchScreen} from '../screens/auth/LaunchScreen';
 import {accountEndpoints} from '../services/account.service';
 import {selectAuth} from '../store/authSlice';
-import {hasTeam, isAdministrator} from '../utils/access/roles';
-import {adminRoutes} from './adminRoutes';
-import {authRoutes} from './authRoutes';
-import {employeeRoutes} from './employeeRoutes';
-import {supervisorRoutes} from './supervisorRoutes';
+import {getRoutes} from './routes';
+import {ScreenErrorBoundary} from './ScreenErrorBoundary';
 
 const RootStack = createNativeStackNavigator();
 
@@ -21,14 +18,8 @@ const SCREEN_OPTIONS = {
   fullScreenGestureEnabled: false,
 };
 
-function getRoutes(employee) {
-  return employee
-    ? {
-        ...employeeRoutes,
-        ...(hasTeam(employee) && supervisorRoutes),
-        ...(isAdministrator(employee) && adminRoutes),
-      }
-    : authRoutes;
+function renderScreenLayout({children}) {
+  return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
 }
 
 export function RootNavigator() {
@@ -52,12 +43,12 @@ export function RootNavigator() {
       <NavigationContainer
         theme={navigationTheme}
         documentTitle={{enabled: false}}>
-        <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
-          {Object.entries(getRoutes(profile?.employee)).map(
-            ([name, component]) => (
-              <RootStack.Screen key={name} name={name} component={component} />
-            ),
-          )}
+        <RootStack.Navigator
+          screenOptions={SCREEN_OPTIONS}
+          screenLayout={renderScreenLayout}>
+          {Object.entries(getRoutes(profile)).map(([name, component]) => (
+            <RootStack.Screen key={name} name={name} component={component} />
+          ))}
         </RootStack.Navigator>
       </NavigationContainer>
     </ProfileContext>

@@ -1,15 +1,15 @@
 import {act, screen} from '@testing-library/react-native';
 import {demoServer, fetchAsHr, loadNativeApp} from '../test/nativeApp';
-import {adminRoutes} from './adminRoutes';
-import {authRoutes} from './authRoutes';
-import {employeeRoutes} from './employeeRoutes';
-import {supervisorRoutes} from './supervisorRoutes';
+import {REQUEST_DESCRIPTORS} from '../utils/requests/requestDescriptors';
+import {getRoutes} from './routes';
 
-const SIGNED_IN_ROUTES = {
-  ...employeeRoutes,
-  ...supervisorRoutes,
-  ...adminRoutes,
-};
+const SIGNED_IN_ROUTES = getRoutes({
+  permissions: ['decideRequests', 'viewTeam', 'administer'],
+});
+
+const FORM_TYPES = REQUEST_DESCRIPTORS.filter(({Form}) => Form).map(
+  ({type}) => type,
+);
 
 const FAILURE_TEXT =
   /Could not load|Not available|Not loaded|You are offline|undefined|NaN/;
@@ -41,34 +41,65 @@ const PARAM_LOADERS = {
 };
 
 // React Native rejects these strings, but the test renderer accepts them.
-function findStringsOutsideText() {
-  return screen.UNSAFE_root.findAll(
-    ({type}) => typeof type === 'string' && type !== 'Text',
-  )
-    .flatMap(({children}) => children)
-    .filter(child => typeof child === 'string');
+function findStringsOutsideText(node = screen.UNSAFE_root) {
+  if (typeof node === 'string') {
+    return [node];
+  }
+  return node.type === 'Text'
+    ? []
+    : node.children.flatMap(child => findStringsOutsideText(child));
 }
 
 const {launchApp, waitUntilIdle} = loadNativeApp();
 
-describe.each([
-  ['signed out', authRoutes, undefined],
-  ['signed in as HR', SIGNED_IN_ROUTES, demoServer.hrTokens],
-])('%s', (description, routes, tokens) => {
-  test.each(Object.keys(routes))('%s renders with its heading', async name => {
-    const params = await PARAM_LOADERS[name]?.();
-    await launchApp(tokens);
-    const [InitialScreen] = Object.values(routes);
-    const {navigation} = screen.UNSAFE_getByType(InitialScreen).props;
+async function expectRouteToRender({routes, tokens, name, params}) {
+  await launchApp(tokens);
+  const [InitialScreen] = Object.values(routes);
+  const {navigation} = screen.UNSAFE_getByType(InitialScreen).props;
 
-    act(() => navigation.reset({routes: [{name, params}]}));
-    await waitUntilIdle();
+  act(() => navigation.reset({routes: [{name, params}]}));
+  await waitUntilIdle();
 
-    expect(screen.UNSAFE_getByType(routes[name]).props.route.name).toBe(name);
-    expect(screen.getAllByRole('heading')[0]).toHaveTextContent(/\w/);
-    expect(findStringsOutsideText()).toEqual([]);
-    expect(
-      screen.queryAllByText(FAILURE_TEXT).map(({props}) => props.children),
-    ).toEqual([]);
-  });
+  expect(screen.UNSAFE_getByType(routes[name]).props.route.name).toBe(name);
+  expect(screen.getAllByRole('heading')[0]).toHaveTextContent(/\w/);
+  expect(findStringsOutsideText()).toEqual([]);
+  expect(
+    screen.queryAllByText(FAILURE_TEXT).map(({props}) => props.children),
+  ).toEqual([]);
+}
+
+describe('signed out', () => {
+  const routes = getRoutes(null);
+
+  test.each(Object.keys(routes))('%s renders with its heading', name =>
+    expectRouteToRender({routes, name}),
+  );
+});
+
+describe('signed in as HR', () => {
+  const session = {routes: SIGNED_IN_ROUTES, tokens: demoServer.hrTokens};
+  const names = Object.keys(SIGNED_IN_ROUTES).filter(
+    name => name !== 'RequestForm',
+  );
+
+  test.each(names)('%s renders with its heading', async name =>
+    expectRouteToRender({
+      ...session,
+      name,
+      params: await PARAM_LOADERS[name]?.(),
+    }),
+  );
+
+  test.each(FORM_TYPES)('the %s form renders with its heading', type =>
+    expectRouteToRender({...session, name: 'RequestForm', params: {type}}),
+  );
+});
+
+test('a permission adds only its own routes, and an unknown one adds none', () => {
+  const listRouteNames = permissions => Object.keys(getRoutes({permissions}));
+
+  expect(listRouteNames(['decideRequests', 'bookRooms'])).toEqual([
+    ...listRouteNames([]),
+    'Approvals',
+  ]);
 });

@@ -4,8 +4,9 @@ import {TeamMemberScreen} from '../screens/supervisor/TeamMemberScreen';
 import {TeamRequestsScreen} from '../screens/supervisor/TeamRequestsScreen';
 import {TeamScreen} from '../screens/supervisor/TeamScreen';
 
-export const supervisorRoutes = {
-  Approvals: ApprovalsScreen,
+export const approvalRoutes = {Approvals: ApprovalsScreen};
+
+export const teamRoutes = {
   TeamRequests: TeamRequestsScreen,
   Team: TeamScreen,
   TeamMember: TeamMemberScreen,

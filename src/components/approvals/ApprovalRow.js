@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {formatCount} from '@tallyday/domain/common/format';
 import {useRef} from 'react';
 import {Swipeable} from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import {useAction} from '../../hooks/common/useAction';
+import {getRequestDescriptor} from '../../utils/requests/requestDescriptors';
 import {AppText} from '../ui/AppText';
 import {FeatherIcon} from '../ui/FeatherIcon';
 import {RequestRow} from '../requests/RequestRow';
@@ -83,10 +83,9 @@ export function ApprovalRow({request, onApprove, onReject}) {
       <RequestRow
         request={request}
         status={null}
-        extraDetail={
-          request.leaveDaysLeft !== null &&
-          `${formatCount(request.leaveDaysLeft, 'day')} left after`
-        }
+        extraDetail={getRequestDescriptor(request.type).describeApproval?.(
+          request,
+        )}
         accessibilityActions={SCREEN_READER_ACTIONS}
         onAccessibilityAction={event =>
           decideRequest(event.nativeEvent.actionName)

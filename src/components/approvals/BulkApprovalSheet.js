@@ -6,7 +6,7 @@ import {requestEndpoints} from '../../services/requests.service';
 import {describeTotals} from '../../utils/approvals/approvalQueue';
 import {ActionButton} from '../ui/ActionButton';
 import {BottomSheet} from '../ui/BottomSheet';
-import {FactRow} from '../ui/FactRow';
+import {KeyValueRow} from '../ui/KeyValueRow';
 import {Hairline} from '../ui/Hairline';
 import {RequestRow} from '../requests/RequestRow';
 
@@ -16,6 +16,8 @@ const OUTCOME_LABELS = {
   forbidden: {label: 'No longer yours', tone: 'warning'},
   not_found: {label: 'No longer yours', tone: 'warning'},
 };
+
+const UNKNOWN_OUTCOME_LABEL = {label: 'Not approved', tone: 'warning'};
 
 /** Confirms `requests` with their total, approves them, and shows each one's outcome. */
 export function BulkApprovalSheet({requests, onDecided, onClose}) {
@@ -63,14 +65,17 @@ export function BulkApprovalSheet({requests, onDecided, onClose}) {
             <RequestRow
               request={item}
               extraDetail={item.employeeName}
-              status={OUTCOME_LABELS[outcomes.get(item.id)]}
+              status={
+                data &&
+                (OUTCOME_LABELS[outcomes.get(item.id)] ?? UNKNOWN_OUTCOME_LABEL)
+              }
               onPress={null}
             />
           </>
         )}
       />
       <Hairline />
-      <FactRow
+      <KeyValueRow
         label="Total"
         value={describeTotals(includedRequests, company) || 'None'}
       />

@@ -3,7 +3,6 @@ import {getFirstName} from '@tallyday/domain/common/format';
 import {useWatch} from 'react-hook-form';
 import {useRequestActions} from '../../hooks/requests/useRequestActions';
 import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
-import {parseFormValues} from '../../utils/forms/formValues';
 import {FormInput} from '../forms/FormInput';
 import {FormSheet} from '../forms/FormSheet';
 import {ListSection} from '../ui/ListSection';
@@ -13,7 +12,7 @@ export function RejectSheet({request, onRejected, onClose}) {
   const {rejectRequest} = useRequestActions();
   const form = useValidatedForm({
     defaultValues: {comment: '', decision: 'reject', version: request.version},
-    parseValues: values => parseFormValues(decisionSchema, values),
+    schema: decisionSchema,
     onSubmit: ({comment}) => rejectRequest(request, comment),
     onSuccess() {
       onRejected?.();

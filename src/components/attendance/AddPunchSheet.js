@@ -2,9 +2,9 @@ import {nanoid} from '@reduxjs/toolkit';
 import {correctionSchema} from '@tallyday/domain/attendance/punchInput';
 import {addDays} from '@tallyday/domain/common/dates';
 import {formatDate} from '@tallyday/domain/common/format';
-import {parseFields} from '@tallyday/domain/common/validation';
 import {createZone} from '@tallyday/domain/common/zone';
 import {useState} from 'react';
+import {z} from 'zod';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
 import {attendanceEndpoints} from '../../services/attendance.service';
@@ -37,13 +37,15 @@ export function AddPunchSheet({
   const form = useValidatedForm({
     // `deviceTime` holds `HH:mm`, so that errors of that API field show beside it.
     defaultValues: {date: clampToToday(workDate), deviceTime: null, reason: ''},
-    parseValues: ({date, deviceTime, reason}) =>
-      parseFields(correctionSchema, {
+    schema: z.preprocess(
+      ({date, deviceTime, reason}) => ({
         employeeId,
         idempotencyKey,
         reason,
         deviceTime: deviceTime && buildInstant(utcOffsets, date, deviceTime),
       }),
+      correctionSchema,
+    ),
     onSubmit: correction => addMissedPunch(correction).unwrap(),
     onSuccess(record) {
       onClose();

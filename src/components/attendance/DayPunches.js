@@ -8,7 +8,7 @@ import {
 import {joinDetails} from '../../utils/common/text';
 import {ActionButton} from '../ui/ActionButton';
 import {Banner} from '../ui/Banner';
-import {FactRow} from '../ui/FactRow';
+import {KeyValueRow} from '../ui/KeyValueRow';
 import {ListRow} from '../ui/ListRow';
 import {ListSection} from '../ui/ListSection';
 import {AddPunchSheet} from './AddPunchSheet';
@@ -26,7 +26,7 @@ export function DayPunches({employeeId, attendance, day, onSelectDate}) {
   const {canCorrect, utcOffsets} = attendance;
   const status = describeDayStatus(day);
   const hasPunches = day.records.length > 0;
-  const absenceAdvice =
+  const absenceHint =
     day.status === 'absent' && !canCorrect
       ? 'If you worked, ask your supervisor or HR to add them.'
       : null;
@@ -52,11 +52,11 @@ export function DayPunches({employeeId, attendance, day, onSelectDate}) {
             icon={status?.icon ?? 'calendar'}
             iconTone={status?.tone}
             title="No punches"
-            subtitle={describeTimeOff(day) ?? absenceAdvice}
+            subtitle={describeTimeOff(day) ?? absenceHint}
           />
         )}
         {day.workedMinutes > 0 && (
-          <FactRow
+          <KeyValueRow
             label="Time worked"
             value={formatDuration(day.workedMinutes)}
           />

@@ -40,7 +40,7 @@ function splitIntoWeeks(days) {
 }
 
 function findMarker({records, isMissingClockOut}) {
-  if (records.some(punch => punch.refusalReason)) {
+  if (records.some(punch => punch.errorMessage)) {
     return {label: 'Not sent', icon: 'alert-circle'};
   }
   if (records.some(punch => punch.isWaiting)) {

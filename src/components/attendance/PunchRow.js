@@ -30,7 +30,7 @@ const Time = styled(AppText)`
 
 function listBadges(punch) {
   return [
-    punch.refusalReason && {label: 'Not sent', tone: 'danger'},
+    punch.errorMessage && {label: 'Not sent', tone: 'danger'},
     punch.isVoided && {label: 'Voided', tone: 'danger'},
     punch.addedByName && {
       label: `Added by ${getFirstName(punch.addedByName)}`,
@@ -40,9 +40,9 @@ function listBadges(punch) {
   ].filter(Boolean);
 }
 
-function listRemarks(punch) {
+function listNotes(punch) {
   return [
-    punch.refusalReason,
+    punch.errorMessage,
     punch.note && `“${punch.note}”`,
     punch.addedReason && `${punch.addedByName}: ${punch.addedReason}`,
     punch.isVoided && `${punch.correctedByName}: ${punch.correctionReason}`,
@@ -58,7 +58,7 @@ export function PunchRow({punch, hasDate, onVoid}) {
   const time = formatInstantTime(punch.deviceTime);
   const calendarDate = getInstantDate(punch.deviceTime);
   const color = isCounted(punch) ? 'text' : 'tertiary';
-  const remarks = listRemarks(punch);
+  const notes = listNotes(punch);
   const photos = punch.photoUrl
     ? [{url: punch.photoUrl}]
     : (punch.photos ?? []);
@@ -91,11 +91,11 @@ export function PunchRow({punch, hasDate, onVoid}) {
           </>
         }
       />
-      {remarks.length + photos.length > 0 && (
+      {notes.length + photos.length > 0 && (
         <Details>
-          {remarks.map(remark => (
-            <AppText key={remark} variant="detail">
-              {remark}
+          {notes.map(note => (
+            <AppText key={note} variant="detail">
+              {note}
             </AppText>
           ))}
           {photos.length > 0 && <PhotoThumbnails photos={photos} size={64} />}

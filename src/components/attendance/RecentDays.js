@@ -67,7 +67,6 @@ export function RecentDays({employeeId, attendance}) {
 
   return (
     <>
-      {' '}
       <ListSection
         title="Recent days"
         action={{label: 'Calendar', onPress: () => openCalendar(today)}}>

@@ -1,6 +1,5 @@
 import {voidSchema} from '@tallyday/domain/attendance/punchInput';
 import {formatInstantTime} from '@tallyday/domain/common/format';
-import {parseFields} from '@tallyday/domain/common/validation';
 import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
 import {attendanceEndpoints} from '../../services/attendance.service';
 import {showSuccessToast} from '../../utils/ui/toast';
@@ -11,7 +10,7 @@ export function VoidPunchSheet({punch, onClose}) {
   const [voidPunch] = attendanceEndpoints.voidPunch.useMutation();
   const form = useValidatedForm({
     defaultValues: {reason: ''},
-    parseValues: values => parseFields(voidSchema, values),
+    schema: voidSchema,
     onSubmit: ({reason}) => voidPunch({id: punch.id, reason}).unwrap(),
     onSuccess() {
       onClose();

@@ -1,41 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
-import {
-  formatDecimal,
-  formatMoney,
-  formatMonthName,
-} from '@tallyday/domain/common/format';
+import {formatMonthName} from '@tallyday/domain/common/format';
 import {useProfile} from '../../hooks/profile/useProfile';
+import {REQUEST_DESCRIPTORS} from '../../utils/requests/requestDescriptors';
 import {ListRow} from '../ui/ListRow';
 import {ListSection} from '../ui/ListSection';
+
+const TOTALS = REQUEST_DESCRIPTORS.filter(
+  ({dashboardTotal}) => dashboardTotal,
+).map(({type, dashboardTotal}) => ({type, ...dashboardTotal}));
 
 export function ApprovedTotals({month, summary}) {
   const navigation = useNavigation();
   const {company} = useProfile();
   const monthName = formatMonthName(month);
-  const totals = [
-    {
-      type: 'mileage',
-      label: 'Mileage',
-      value: formatMoney(summary.mileageTotal, company),
-    },
-    {
-      type: 'claim',
-      label: 'Claims',
-      value: formatMoney(summary.claimsTotal, company),
-    },
-    {
-      type: 'overtime',
-      label: 'Overtime',
-      value: `${formatDecimal(summary.overtimeHours)} h`,
-    },
-  ];
   return (
     <ListSection title={`Approved in ${monthName}`}>
-      {totals.map(({type, label, value}) => (
+      {TOTALS.map(({type, label, formatTotal}) => (
         <ListRow
           key={type}
           title={label}
-          value={value}
+          value={formatTotal(summary, company)}
           onPress={() =>
             navigation.navigate('TeamRequests', {
               title: `${label} in ${monthName}`,

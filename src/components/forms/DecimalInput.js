@@ -1,6 +1,6 @@
 import {FormInput} from './FormInput';
 
-/** Holds the text as typed; `parseFormValues` reads it with either separator. */
+/** Holds the text as typed; `withDecimalFields` reads it with either separator. */
 export function DecimalInput(props) {
   return (
     <FormInput

@@ -1,4 +1,3 @@
-import {useFormState} from 'react-hook-form';
 import {AppText} from '../ui/AppText';
 import {Banner} from '../ui/Banner';
 
@@ -7,12 +6,15 @@ import {Banner} from '../ui/Banner';
  * `form`, or points to those that do, which may be scrolled out of view.
  */
 export function FormErrorBanner({form}) {
-  const {errors} = useFormState({control: form.control});
-  if (errors.root) {
-    return <Banner tone="danger" message={errors.root.message} />;
+  const {errors, mountedFieldNames} = form;
+  const messages = errors
+    .filter(({name}) => !mountedFieldNames.has(name))
+    .map(({message}) => message);
+  if (messages.length > 0) {
+    return <Banner tone="danger" message={messages.join(' ')} />;
   }
   return (
-    Object.keys(errors).length > 0 && (
+    errors.length > 0 && (
       <AppText variant="detail" color="danger" align="center">
         Check the messages above.
       </AppText>

@@ -4,7 +4,6 @@ import {useState} from 'react';
 import styled from 'styled-components/native';
 import {useIsNarrow} from '../../hooks/ui/useIsNarrow';
 import {useProfile} from '../../hooks/profile/useProfile';
-import {hasTeam} from '../../utils/access/roles';
 import {AppText} from '../ui/AppText';
 import {IconTile} from '../ui/IconTile';
 import {PressTarget} from '../ui/PressTarget';
@@ -22,19 +21,21 @@ const Tile = styled(PressTarget)`
 `;
 
 /** Until `home` loads, each tile describes its screen instead of giving a count. */
-function listTiles({employee, company, settings}, home) {
-  const roleTiles = hasTeam(employee)
+function listTiles({permissions, company, settings}, home) {
+  const actionTile = permissions.includes('decideRequests')
+    ? {
+        title: 'Approvals',
+        icon: 'check-square',
+        route: ['Approvals'],
+        detail: home ? `${home.pendingApprovalCount} waiting` : 'Your queue',
+      }
+    : {title: 'New request', icon: 'plus', detail: 'Any type'};
+  const overviewTiles = permissions.includes('viewTeam')
     ? [
-        {
-          title: 'Approvals',
-          icon: 'check-square',
-          routeName: 'Approvals',
-          detail: home ? `${home.pendingApprovalCount} waiting` : 'Your queue',
-        },
         {
           title: 'Team',
           icon: 'users',
-          routeName: 'Team',
+          route: ['Team'],
           detail: home?.team
             ? `${home.team.presentCount} of ${home.team.headcount} in`
             : 'Today',
@@ -42,22 +43,21 @@ function listTiles({employee, company, settings}, home) {
         {
           title: 'Dashboard',
           icon: 'bar-chart-2',
-          routeName: 'Dashboard',
+          route: ['Dashboard'],
           detail: 'Live',
         },
       ]
     : [
-        {title: 'New request', icon: 'plus', detail: 'Any type'},
         {
           title: 'Attendance',
           icon: 'calendar',
-          routeName: 'AttendanceHistory',
+          route: ['AttendanceHistory'],
           detail: 'This month',
         },
         {
           title: 'Mileage log',
           icon: 'map',
-          routeName: 'MileageLog',
+          route: ['MileageLog'],
           detail: 'Your trips',
         },
       ];
@@ -65,7 +65,7 @@ function listTiles({employee, company, settings}, home) {
     {
       title: 'Log a trip',
       icon: 'navigation',
-      routeName: 'MileageForm',
+      route: ['RequestForm', {type: 'mileage'}],
       detail:
         settings.mileageRate === null
           ? 'No rate yet'
@@ -74,14 +74,15 @@ function listTiles({employee, company, settings}, home) {
     {
       title: 'Requests',
       icon: 'file-text',
-      routeName: 'MyRequests',
+      route: ['MyRequests'],
       detail: home ? `${home.pendingRequestCount} pending` : 'All of yours',
     },
-    ...roleTiles,
+    actionTile,
+    ...overviewTiles,
     {
       title: 'Payslips',
       icon: 'credit-card',
-      routeName: 'Payslips',
+      route: ['Payslips'],
       detail: home?.latestPayslipMonth
         ? `${formatDate(`${home.latestPayslipMonth}-01`, 'MMM')} is ready`
         : 'By month',
@@ -95,11 +96,11 @@ export function HomeTiles({home}) {
   const [isChoosingType, setIsChoosingType] = useState(false);
   return (
     <Stack isRow isWrapping gap="sm" align="stretch">
-      {listTiles(useProfile(), home).map(({title, icon, detail, routeName}) => (
+      {listTiles(useProfile(), home).map(({title, icon, detail, route}) => (
         <Tile
           key={title}
           onPress={() =>
-            routeName ? navigation.navigate(routeName) : setIsChoosingType(true)
+            route ? navigation.navigate(...route) : setIsChoosingType(true)
           }
           $isNarrow={isNarrow}>
           <IconTile icon={icon} tone="accent" />

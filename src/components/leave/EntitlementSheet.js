@@ -5,7 +5,7 @@ import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
 import {peopleEndpoints} from '../../services/people.service';
 import {
   formatDecimalInput,
-  parseFormValues,
+  withDecimalFields,
 } from '../../utils/forms/formValues';
 import {showSuccessToast} from '../../utils/ui/toast';
 import {DecimalInput} from '../forms/DecimalInput';
@@ -17,10 +17,9 @@ export function EntitlementSheet({employeeId, balance, onClose}) {
   const [setEntitlement] = peopleEndpoints.setLeaveEntitlement.useMutation();
   const form = useValidatedForm({
     defaultValues: {leaveTypeId, year, entitled: formatDecimalInput(entitled)},
-    parseValues: values =>
-      parseFormValues(leaveEntitlementSchema, values, {
-        entitled: LEAVE_DAY_DIGITS,
-      }),
+    schema: withDecimalFields(leaveEntitlementSchema, {
+      entitled: LEAVE_DAY_DIGITS,
+    }),
     async onSubmit(entitlement) {
       // Sending an unchanged value would turn the default into an override.
       if (entitlement.entitled !== entitled) {

@@ -1,4 +1,4 @@
-import {HALF_DAY_LABELS} from '../../utils/requests/requestSummary';
+import {HALF_DAY_LABELS} from '../../utils/leave/leaveLabels';
 import {DateInput} from '../forms/DateInput';
 import {SwitchRow} from '../forms/SwitchRow';
 import {ListSection} from '../ui/ListSection';

@@ -2,7 +2,7 @@ import {formatDecimal} from '@tallyday/domain/common/format';
 import {ListSection} from '../ui/ListSection';
 import {MetricPanel} from '../ui/MetricPanel';
 
-const FIGURES = {
+const BALANCE_FIELD_LABELS = {
   entitled: 'Entitled',
   taken: 'Taken',
   pending: 'Pending',
@@ -18,7 +18,7 @@ export function RequestBalances({request}) {
         key={balance.year}
         title={`${balance.name} balance, ${balance.year}`}>
         <MetricPanel
-          metrics={Object.entries(FIGURES)
+          metrics={Object.entries(BALANCE_FIELD_LABELS)
             .filter(([field]) => balance[field] !== null)
             .map(([field, label]) => ({
               label,

@@ -5,20 +5,19 @@ import {useAction} from '../../hooks/common/useAction';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {useServices} from '../../hooks/common/useServices';
 import {shareCsvExport} from '../../services/export.service';
-import {hasTeam, isAdministrator} from '../../utils/access/roles';
 import {IconAction} from '../ui/IconAction';
 import {OptionSheet} from '../ui/OptionSheet';
 
-function listOwners(employee, employeeId) {
+function listOwners(permissions, employeeId) {
   if (employeeId) {
     return [{label: 'Their trips', icon: 'user', params: {employeeId}}];
   }
-  const teamLabel = isAdministrator(employee)
+  const teamLabel = permissions.includes('administer')
     ? "The company's trips"
     : "My team's trips";
   return [
     {label: 'My trips', icon: 'user'},
-    ...(hasTeam(employee)
+    ...(permissions.includes('viewTeam')
       ? [{label: teamLabel, icon: 'users', params: {scope: 'team'}}]
       : []),
   ];
@@ -48,7 +47,7 @@ function listOptions(owners, month) {
 /** The header button that shares a month or a year of trips as CSV. */
 export function MileageExportAction({month, employeeId}) {
   const services = useServices();
-  const {employee} = useProfile();
+  const {permissions} = useProfile();
   const [isOpen, setIsOpen] = useState(false);
   const [exportTrips, isExporting] = useAction((fileName, {params}) =>
     shareCsvExport(services, {url: '/mileage/export', params, fileName}),
@@ -66,7 +65,7 @@ export function MileageExportAction({month, employeeId}) {
       {isOpen && (
         <OptionSheet
           title="Export as CSV"
-          options={listOptions(listOwners(employee, employeeId), month)}
+          options={listOptions(listOwners(permissions, employeeId), month)}
           onSelect={exportTrips}
           onClose={() => setIsOpen(false)}
         />

@@ -4,7 +4,7 @@ import {calculateMileageAmount} from '@tallyday/domain/mileage/trip';
 import {RATE_DIGITS} from '@tallyday/domain/common/money';
 import {useWatch} from 'react-hook-form';
 import {useProfile} from '../../hooks/profile/useProfile';
-import {FactRow} from '../ui/FactRow';
+import {KeyValueRow} from '../ui/KeyValueRow';
 import {ListSection} from '../ui/ListSection';
 
 const EXAMPLE_DISTANCES_KM = [25, 100];
@@ -20,7 +20,7 @@ export function MileageRatePreview({form}) {
   return (
     <ListSection title="At this rate">
       {EXAMPLE_DISTANCES_KM.map(km => (
-        <FactRow
+        <KeyValueRow
           key={km}
           label={`A ${km} km trip`}
           value={formatMoney(

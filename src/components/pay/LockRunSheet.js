@@ -7,7 +7,7 @@ import {
 import {useProfile} from '../../hooks/profile/useProfile';
 import {Banner} from '../ui/Banner';
 import {ConfirmSheet} from '../ui/ConfirmSheet';
-import {FactRow} from '../ui/FactRow';
+import {KeyValueRow} from '../ui/KeyValueRow';
 import {ListSection} from '../ui/ListSection';
 
 export function LockRunSheet({run, onConfirm, onClose}) {
@@ -21,8 +21,8 @@ export function LockRunSheet({run, onConfirm, onClose}) {
       onConfirm={() => onConfirm(run)}
       onClose={onClose}>
       <ListSection>
-        <FactRow label="People" value={formatDecimal(run.employeeCount)} />
-        <FactRow
+        <KeyValueRow label="People" value={formatDecimal(run.employeeCount)} />
+        <KeyValueRow
           label="Total net pay"
           value={formatMoney(run.netTotal, company)}
         />

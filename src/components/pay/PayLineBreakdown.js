@@ -3,6 +3,7 @@ import {buildPayslipSections} from '@tallyday/domain/pay/payslipSections';
 import {
   describePublication,
   formatRowAmount,
+  listUngroupedItems,
   TAX_NOTE,
 } from '../../utils/pay/payText';
 import {AppText} from '../ui/AppText';
@@ -11,10 +12,12 @@ import {ListRow} from '../ui/ListRow';
 import {ListSection} from '../ui/ListSection';
 import {StatusLabel} from '../ui/StatusLabel';
 import {AmountHeadline} from './AmountHeadline';
+import {PayItemRow} from './PayItemRow';
 
 /** A pay line's net and sections. With `onOpenPerson` it also names the employee. */
 export function PayLineBreakdown({line, onOpenRow, onOpenPerson}) {
   const {publishedAt, employeeName} = line;
+  const sections = buildPayslipSections(line);
   return (
     <>
       <ListSection>
@@ -39,7 +42,7 @@ export function PayLineBreakdown({line, onOpenRow, onOpenPerson}) {
           />
         )}
       </ListSection>
-      {buildPayslipSections(line).map(section => (
+      {sections.map(section => (
         <ListSection key={section.title} title={section.title}>
           {section.rows.map(row => (
             <ListRow
@@ -53,6 +56,11 @@ export function PayLineBreakdown({line, onOpenRow, onOpenPerson}) {
           ))}
         </ListSection>
       ))}
+      <ListSection title="Other items">
+        {listUngroupedItems(line, sections).map((item, index) => (
+          <PayItemRow key={index} line={line} item={item} />
+        ))}
+      </ListSection>
       <AppText variant="caption" align="center">
         {TAX_NOTE}
       </AppText>

@@ -1,3 +1,4 @@
+import {createPersonChangesSchema} from '@tallyday/domain/people/person';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
@@ -8,14 +9,14 @@ import {DateInput} from '../forms/DateInput';
 import {FormSheet} from '../forms/FormSheet';
 
 export function DeactivationSheet({person, onClose}) {
-  const {employee} = useProfile();
+  const {company, employee} = useProfile();
   const {today} = useCompanyClock();
   const [savePerson] = peopleEndpoints.savePerson.useMutation();
   // A `terminationDate` on a future `joinDate` would pay a day never worked.
   const hasJoined = person.joinDate <= today;
   const form = useValidatedForm({
     defaultValues: hasJoined ? {terminationDate: today} : {},
-    parseValues: value => ({value}),
+    schema: createPersonChangesSchema(company.currencyDigits),
     onSubmit: fields =>
       savePerson({id: person.id, active: false, ...fields}).unwrap(),
     onSuccess() {

@@ -1,11 +1,12 @@
 import {createPersonSchema} from '@tallyday/domain/people/person';
+import {z} from 'zod';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {useRecordForm} from '../../hooks/forms/useRecordForm';
 import {peopleEndpoints} from '../../services/people.service';
 import {
   formatDecimalInput,
-  parseFormValues,
+  withDecimalFields,
 } from '../../utils/forms/formValues';
 import {DateInput} from '../forms/DateInput';
 import {EmailInput} from '../forms/EmailInput';
@@ -50,15 +51,13 @@ export function PersonEditor({person}) {
   const form = useRecordForm({
     record: person,
     defaultValues: getDefaultValues(person, {currencyDigits, today}),
-    parseValues: values =>
-      parseFormValues(
-        createPersonSchema(currencyDigits),
-        fillBlankAmounts(values),
-        {
-          baseSalary: currencyDigits,
-          monthlyAllowances: currencyDigits,
-        },
-      ),
+    schema: z.preprocess(
+      fillBlankAmounts,
+      withDecimalFields(createPersonSchema(currencyDigits), {
+        baseSalary: currencyDigits,
+        monthlyAllowances: currencyDigits,
+      }),
+    ),
     onSubmit: fields => savePerson({id: person?.id, ...fields}).unwrap(),
     getSuccessMessage: ({email, active, isActivated}) =>
       active && !isActivated && email !== person?.email

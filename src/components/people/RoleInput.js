@@ -1,5 +1,5 @@
 import {useFormField} from '../../hooks/forms/useFormField';
-import {describeRole} from '../../utils/access/roles';
+import {describeRole} from '../../utils/people/roleLabel';
 import {FieldFrame} from '../forms/FieldFrame';
 import {SegmentedControl} from '../ui/SegmentedControl';
 

@@ -1,20 +1,30 @@
 import {useNavigation} from '@react-navigation/native';
 import {useRequestActions} from '../../hooks/requests/useRequestActions';
+import {getRequestDescriptor} from '../../utils/requests/requestDescriptors';
 import {getFormRoute} from '../../utils/requests/requestRoutes';
-import {buildNextLeg, buildRepeatTrip} from '../../utils/mileage/tripValues';
 import {ActionButton} from '../ui/ActionButton';
 import {ConfirmButton} from '../ui/ConfirmButton';
-import {Stack} from '../ui/Stack';
 
-export function hasOwnerActions({type, status}) {
-  return type === 'mileage' || status !== 'approved';
+function canResubmit({type, actions}) {
+  return (
+    actions.includes('resubmit') && Boolean(getRequestDescriptor(type).Form)
+  );
+}
+
+export function hasOwnerActions(request) {
+  return (
+    canResubmit(request) ||
+    request.actions.includes('withdraw') ||
+    Boolean(getRequestDescriptor(request.type).OwnerShortcuts)
+  );
 }
 
 export function OwnerActions({request}) {
   const navigation = useNavigation();
   const {withdrawRequest} = useRequestActions();
+  const {Form, OwnerShortcuts} = getRequestDescriptor(request.type);
   const openForm = fields => navigation.navigate(...getFormRoute(fields));
-  if (request.status === 'rejected' || request.status === 'withdrawn') {
+  if (canResubmit(request)) {
     return (
       <ActionButton
         icon="edit-2"
@@ -25,29 +35,14 @@ export function OwnerActions({request}) {
   }
   return (
     <>
-      {request.type === 'mileage' && (
-        <Stack isRow gap="md" align="stretch">
-          <ActionButton
-            isStretched
-            variant="secondary"
-            icon="repeat"
-            label="Repeat"
-            onPress={() => openForm(buildRepeatTrip(request))}
-          />
-          <ActionButton
-            isStretched
-            variant="secondary"
-            icon="corner-down-right"
-            label="Next leg"
-            onPress={() => openForm(buildNextLeg(request))}
-          />
-        </Stack>
+      {OwnerShortcuts && (
+        <OwnerShortcuts request={request} onOpenForm={openForm} />
       )}
-      {request.status === 'pending' && (
+      {request.actions.includes('withdraw') && (
         <ConfirmButton
           label="Withdraw"
           title="Withdraw this request?"
-          message="It leaves your approver's queue. You can edit it and send it again."
+          message={`It leaves your approver's queue.${Form ? ' You can edit it and send it again.' : ''}`}
           onConfirm={() => withdrawRequest(request)}
         />
       )}

@@ -1,47 +1,52 @@
-import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
-import {useProfile} from '../../hooks/profile/useProfile';
-import {describeRequestFacts} from '../../utils/requests/requestFacts';
-import {summarizeRequest} from '../../utils/requests/requestSummary';
+import {useRequestFormatting} from '../../hooks/requests/useRequestFormatting';
+import {getRequestDescriptor} from '../../utils/requests/requestDescriptors';
 import {Banner} from '../ui/Banner';
-import {FactRow} from '../ui/FactRow';
+import {KeyValueRow} from '../ui/KeyValueRow';
 import {ListSection} from '../ui/ListSection';
 import {PhotoThumbnails} from '../uploads/PhotoThumbnails';
 import {Stack} from '../ui/Stack';
-import {RequestBalances} from '../leave/RequestBalances';
 import {RequestHeadline} from './RequestHeadline';
 import {RequestTimeline} from './RequestTimeline';
 
 export function RequestDetails({request}) {
-  const {company} = useProfile();
-  const {today} = useCompanyClock();
-  const {quantity} = summarizeRequest(request, company, today);
-  const {caption, facts} = describeRequestFacts(request, company, today);
+  const formatting = useRequestFormatting();
+  const {
+    summarizeRequest,
+    describeFields,
+    fieldsTitle,
+    attachmentNoun,
+    DetailSections,
+  } = getRequestDescriptor(request.type);
+  const {title, quantity} = summarizeRequest(request, formatting);
+  const {caption, fields} = describeFields(request, formatting);
   return (
     <>
       <RequestHeadline
         request={request}
-        quantity={quantity}
+        title={quantity ?? title}
         caption={caption}
       />
       {request.warnings.map(({code, title, message}) => (
         <Banner key={code} tone="warning" title={title} message={message} />
       ))}
-      <ListSection title={request.type === 'mileage' ? 'Trip' : 'Details'}>
-        {facts.map(([label, value]) => (
-          <FactRow key={label} label={label} value={value} />
-        ))}
+      <ListSection title={fieldsTitle}>
+        {Object.entries(fields)
+          .filter(([, value]) => value)
+          .map(([label, value]) => (
+            <KeyValueRow key={label} label={label} value={value} />
+          ))}
       </ListSection>
-      {request.attachments && (
-        <ListSection title="Receipts">
+      {request.attachments.length > 0 && (
+        <ListSection title={`${attachmentNoun}s`}>
           <Stack padding="md">
             <PhotoThumbnails
-              noun="Receipt"
+              noun={attachmentNoun}
               photos={request.attachments.map(url => ({url}))}
             />
           </Stack>
         </ListSection>
       )}
-      <RequestBalances request={request} />
+      {DetailSections && <DetailSections request={request} />}
       <RequestTimeline request={request} />
     </>
   );

@@ -1,10 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {formatCount, formatMonthName} from '@tallyday/domain/common/format';
-import {formatKm} from '@tallyday/domain/mileage/trip';
 import {getDisplayStatus} from '@tallyday/domain/requests/lifecycle';
-import {REQUEST_STATUS_LABELS} from '../../config/requestLabels';
+import {describeRequestStatus} from '../../config/requestLabels';
 import {useProfile} from '../../hooks/profile/useProfile';
-import {hasTeam} from '../../utils/access/roles';
+import {getRequestDescriptor} from '../../utils/requests/requestDescriptors';
 import {AppText} from '../ui/AppText';
 import {InitialsAvatar} from '../ui/InitialsAvatar';
 import {ListRow} from '../ui/ListRow';
@@ -12,20 +10,17 @@ import {ListSection} from '../ui/ListSection';
 import {Stack} from '../ui/Stack';
 import {StatusLabel} from '../ui/StatusLabel';
 
-function describeMonth({month, tripCount, km}) {
-  return `${formatMonthName(month)} so far: ${formatCount(tripCount, 'trip')} · ${formatKm(km)}`;
-}
-
-export function RequestHeadline({request, quantity, caption}) {
+export function RequestHeadline({request, title, caption}) {
   const navigation = useNavigation();
   const {employee} = useProfile();
-  const {employeeId, employeeName, monthSoFar, payslipId} = request;
+  const {employeeId, employeeName, actions, payslipId} = request;
+  const {describeOwner} = getRequestDescriptor(request.type);
   return (
     <ListSection>
       <Stack padding="lg" gap="xs">
         <Stack isRow isWrapping gap="sm" justify="space-between">
-          <AppText variant="headline">{quantity}</AppText>
-          <StatusLabel {...REQUEST_STATUS_LABELS[getDisplayStatus(request)]} />
+          <AppText variant="headline">{title}</AppText>
+          <StatusLabel {...describeRequestStatus(getDisplayStatus(request))} />
         </Stack>
         <AppText variant="detail">{caption}</AppText>
       </Stack>
@@ -33,9 +28,9 @@ export function RequestHeadline({request, quantity, caption}) {
         <ListRow
           leading={<InitialsAvatar name={employeeName} />}
           title={employeeName}
-          subtitle={monthSoFar && describeMonth(monthSoFar)}
+          subtitle={describeOwner?.(request)}
           onPress={
-            hasTeam(employee) &&
+            actions.includes('viewOwner') &&
             (() => navigation.navigate('TeamMember', {employeeId}))
           }
         />

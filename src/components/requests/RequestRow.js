@@ -1,15 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {getDisplayStatus} from '@tallyday/domain/requests/lifecycle';
 import {memo} from 'react';
-import {
-  REQUEST_STATUS_LABELS,
-  REQUEST_TYPE_DETAILS,
-} from '../../config/requestLabels';
-import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {describeRequestStatus} from '../../config/requestLabels';
 import {useIsNarrow} from '../../hooks/ui/useIsNarrow';
-import {useProfile} from '../../hooks/profile/useProfile';
+import {useRequestFormatting} from '../../hooks/requests/useRequestFormatting';
 import {getRequestRoute} from '../../utils/requests/requestRoutes';
-import {summarizeRequest} from '../../utils/requests/requestSummary';
+import {getRequestDescriptor} from '../../utils/requests/requestDescriptors';
 import {joinDetails} from '../../utils/common/text';
 import {ListRow} from '../ui/ListRow';
 
@@ -29,24 +25,20 @@ export const RequestRow = memo(function RequestRow({
   ...rowProps
 }) {
   const navigation = useNavigation();
-  const {company} = useProfile();
-  const {today} = useCompanyClock();
+  const formatting = useRequestFormatting();
   const isNarrow = useIsNarrow();
-  const {title, details, quantity} = summarizeRequest(request, company, today);
-  // The server prices a trip at the rate in force when it arrives.
-  const isEstimate = request.outboxEntry && request.type === 'mileage';
+  const {icon, summarizeRequest} = getRequestDescriptor(request.type);
+  const {title, details, quantity} = summarizeRequest(request, formatting);
   return (
     <ListRow
-      icon={isNarrow ? null : REQUEST_TYPE_DETAILS[request.type].icon}
+      icon={isNarrow ? null : icon}
       title={title}
       subtitle={joinDetails(...details, extraDetail)}
       badges={listBadges(request)}
-      value={quantity && isEstimate ? `≈ ${quantity}` : quantity}
-      status={
-        REQUEST_STATUS_LABELS[
-          request.outboxEntry?.status ?? getDisplayStatus(request)
-        ]
-      }
+      value={quantity}
+      status={describeRequestStatus(
+        request.outboxEntry?.status ?? getDisplayStatus(request),
+      )}
       hasChevron={false}
       onPress={() => navigation.navigate(...getRequestRoute(request))}
       {...rowProps}

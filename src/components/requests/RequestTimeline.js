@@ -1,22 +1,8 @@
 import {formatDateTime, getFirstName} from '@tallyday/domain/common/format';
 import {useProfile} from '../../hooks/profile/useProfile';
+import {formatIdentifier, joinDetails} from '../../utils/common/text';
 import {ListRow} from '../ui/ListRow';
 import {ListSection} from '../ui/ListSection';
-
-const EVENTS = {
-  pending: {icon: 'send', iconTone: 'success', getTitle: () => 'Submitted'},
-  approved: {
-    icon: 'check',
-    iconTone: 'success',
-    getTitle: name => `Approved by ${name}`,
-  },
-  rejected: {
-    icon: 'x',
-    iconTone: 'danger',
-    getTitle: name => `Rejected by ${name}`,
-  },
-  withdrawn: {icon: 'corner-up-left', getTitle: () => 'Withdrawn'},
-};
 
 function listDecisionBadges({
   isSelfApproved,
@@ -32,19 +18,47 @@ function listDecisionBadges({
     : [];
 }
 
+/** By event kind, `(event, request)` to the props of the event's row. */
+const EVENT_DESCRIBERS = {
+  submitted: () => ({icon: 'send', iconTone: 'success', title: 'Submitted'}),
+  approved: ({actorName}, request) => ({
+    icon: 'check',
+    iconTone: 'success',
+    title: `Approved by ${actorName}`,
+    badges: listDecisionBadges(request),
+  }),
+  rejected: ({actorName}, request) => ({
+    icon: 'x',
+    iconTone: 'danger',
+    title: `Rejected by ${actorName}`,
+    badges: listDecisionBadges(request),
+  }),
+  withdrawn: () => ({icon: 'corner-up-left', title: 'Withdrawn'}),
+  reassigned: ({details}) => ({
+    icon: 'corner-up-right',
+    title: `Passed to ${details.approverName}`,
+  }),
+};
+
+function describeUnknownEvent({kind, actorName}) {
+  return {
+    icon: 'circle',
+    title: joinDetails(formatIdentifier(kind), actorName),
+  };
+}
+
 export function RequestTimeline({request}) {
   const {employee} = useProfile();
   return (
     <ListSection title="Timeline">
-      {request.events.map(({status, actorName, comment, createdAt}) => {
-        const {getTitle, ...iconProps} = EVENTS[status];
+      {request.events.map(event => {
+        const {id, kind, comment, createdAt} = event;
+        const describeEvent = EVENT_DESCRIBERS[kind] ?? describeUnknownEvent;
         return (
           <ListRow
-            key={status}
-            {...iconProps}
-            title={getTitle(actorName)}
+            key={id}
+            {...describeEvent(event, request)}
             subtitle={`${comment ? `“${comment}”\n` : ''}${formatDateTime(createdAt)}`}
-            badges={status === 'pending' ? [] : listDecisionBadges(request)}
           />
         );
       })}

@@ -1,9 +1,9 @@
-import {REQUEST_TYPE_DETAILS} from '../../config/requestLabels';
+import {REQUEST_DESCRIPTORS} from '../../utils/requests/requestDescriptors';
 import {SegmentedControl} from '../ui/SegmentedControl';
 
-const TYPE_OPTIONS = Object.entries(REQUEST_TYPE_DETAILS).map(
-  ([value, {label}]) => ({value, label}),
-);
+const TYPE_OPTIONS = REQUEST_DESCRIPTORS.filter(
+  ({filterLabel}) => filterLabel,
+).map(({type, filterLabel}) => ({value: type, label: filterLabel}));
 
 /** An undefined `type` means all. */
 export function RequestTypeFilter({type, totalCount, onChange}) {

@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {REQUEST_TYPE_DETAILS} from '../../config/requestLabels';
+import {REQUEST_DESCRIPTORS} from '../../utils/requests/requestDescriptors';
 import {OptionSheet} from '../ui/OptionSheet';
 
-const OPTIONS = Object.values(REQUEST_TYPE_DETAILS).map(
-  ({formRouteName, label, description, icon}) => ({
-    value: formRouteName,
-    label,
-    subtitle: description,
-    icon,
-  }),
-);
+const OPTIONS = REQUEST_DESCRIPTORS.filter(
+  ({newRequestHint}) => newRequestHint,
+).map(({type, label, newRequestHint, icon}) => ({
+  value: type,
+  label,
+  subtitle: newRequestHint,
+  icon,
+}));
 
 export function RequestTypeSheet({onClose}) {
   const navigation = useNavigation();
@@ -17,7 +17,7 @@ export function RequestTypeSheet({onClose}) {
     <OptionSheet
       title="New request"
       options={OPTIONS}
-      onSelect={routeName => navigation.navigate(routeName)}
+      onSelect={type => navigation.navigate('RequestForm', {type})}
       onClose={onClose}
     />
   );

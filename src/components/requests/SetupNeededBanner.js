@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useProfile} from '../../hooks/profile/useProfile';
-import {isAdministrator} from '../../utils/access/roles';
 import {Banner} from '../ui/Banner';
 
 /** Says who can add the `noun` that a form lacks, and takes HR to `route`. */
 export function SetupNeededBanner({noun, route}) {
   const navigation = useNavigation();
-  const canAdd = isAdministrator(useProfile().employee);
+  const canAdd = useProfile().permissions.includes('administer');
   return (
     <Banner
       tone="warning"

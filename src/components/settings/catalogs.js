@@ -14,7 +14,7 @@ import {
 } from '@tallyday/domain/settings/settings';
 import {
   formatDecimalInput,
-  parseFormValues,
+  withDecimalFields,
 } from '../../utils/forms/formValues';
 import {joinDetails} from '../../utils/common/text';
 import {DateInput} from '../forms/DateInput';
@@ -43,8 +43,8 @@ const sites = {
     lng: formatDecimalInput(lng),
     radiusM: formatDecimalInput(radiusM),
   }),
-  parseValues: values =>
-    parseFormValues(siteSchema, values, {
+  getSchema: () =>
+    withDecimalFields(siteSchema, {
       lat: Infinity,
       lng: Infinity,
       radiusM: 0,
@@ -74,8 +74,8 @@ const leaveTypes = {
     isPaid,
     allowHalfDay,
   }),
-  parseValues: values =>
-    parseFormValues(leaveTypeSchema, values, {yearlyDays: LEAVE_DAY_DIGITS}),
+  getSchema: () =>
+    withDecimalFields(leaveTypeSchema, {yearlyDays: LEAVE_DAY_DIGITS}),
   Fields: ({form}) => (
     <>
       <DecimalInput
@@ -115,8 +115,8 @@ const claimCategories = {
   getDefaultValues: ({capPerClaim}, {currencyDigits}) => ({
     capPerClaim: formatDecimalInput(capPerClaim, currencyDigits),
   }),
-  parseValues: (values, {currencyDigits}) =>
-    parseFormValues(createClaimCategorySchema(currencyDigits), values, {
+  getSchema: ({currencyDigits}) =>
+    withDecimalFields(createClaimCategorySchema(currencyDigits), {
       capPerClaim: currencyDigits,
     }),
   Fields: ({form}) => (
@@ -143,7 +143,7 @@ const holidays = {
   describeEntry: ({date}) => formatFullDate(date),
   getGroupTitle: ({date}) => String(getYear(date)),
   getDefaultValues: ({date}, {today}) => ({date: date ?? today}),
-  parseValues: values => parseFormValues(holidaySchema, values),
+  getSchema: () => holidaySchema,
   Fields: ({form}) => (
     <DateInput
       form={form}
@@ -157,6 +157,6 @@ const holidays = {
 /**
  * The lists that HR maintains, by their key in the profile. Every entry has a
  * `name`; `getDefaultValues(entry, context)` and `Fields` cover its other fields.
- * `context`, which `parseValues` also takes, is `{currencyDigits, today}`.
+ * `context`, which `getSchema` also takes, is `{currencyDigits, today}`.
  */
 export const CATALOGS = {sites, leaveTypes, claimCategories, holidays};

@@ -1,8 +1,8 @@
 import {nanoid} from '@reduxjs/toolkit';
 import {punchSchema} from '@tallyday/domain/attendance/punchInput';
 import {formatInstantTime} from '@tallyday/domain/common/format';
-import {parseFields} from '@tallyday/domain/common/validation';
 import {useState} from 'react';
+import {z} from 'zod';
 import {accountEndpoints} from '../../services/account.service';
 import {describePunchKind} from '../../utils/attendance/attendanceLabels';
 import {useCachedQuery} from '../common/useCachedQuery';
@@ -53,12 +53,14 @@ export function usePunchForm(getCoordinates) {
 
   const form = useValidatedForm({
     defaultValues: {note: '', photos: []},
-    parseValues: ({note}) =>
-      parseFields(punchSchema, {
+    schema: z.preprocess(
+      ({note}) => ({
         deviceTime: new Date().toISOString(),
         ...getCoordinates(),
         note,
       }),
+      punchSchema,
+    ),
     onSubmit(punch) {
       setFrozenState(currentState);
       return submitPunch(punch).catch(error => {

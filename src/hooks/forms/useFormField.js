@@ -3,7 +3,7 @@ import {useController} from 'react-hook-form';
 
 /** Binds an input to the field `name` of `form`. Editing clears the field's error. */
 export function useFormField(form, name) {
-  const {control, clearErrors, mountedFieldNames} = form;
+  const {control, handleFieldsEdited, mountedFieldNames} = form;
   const {field, fieldState} = useController({control, name});
 
   useEffect(() => {
@@ -21,7 +21,7 @@ export function useFormField(form, name) {
     isReadOnly: Boolean(form.isSubmitting || form.isReadOnly),
     setValue(value) {
       field.onChange(value);
-      clearErrors(name);
+      handleFieldsEdited([name]);
     },
   };
 }

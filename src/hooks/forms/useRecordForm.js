@@ -17,7 +17,7 @@ function pickChangedFields(record, values) {
 export function useRecordForm({
   record,
   defaultValues,
-  parseValues,
+  schema,
   onSubmit,
   getSuccessMessage,
 }) {
@@ -26,7 +26,7 @@ export function useRecordForm({
 
   const form = useValidatedForm({
     defaultValues,
-    parseValues,
+    schema,
     onSubmit: values =>
       onSubmit(
         initialRecord ? pickChangedFields(initialRecord, values) : values,

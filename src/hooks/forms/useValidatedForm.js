@@ -1,56 +1,41 @@
+import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {Keyboard} from 'react-native';
 import {showSuccessToast} from '../../utils/ui/toast';
 import {useAction} from '../common/useAction';
+import {useFormErrors} from './useFormErrors';
 
 /**
  * Creates the `form` that `FormScreen` and the inputs take.
  *
- * `parseValues(values, options)` returns `{value}` or `{fields}`, and
- * `onSubmit(value, options)` sends the value; `options` is the argument of
- * `form.submit`. An error with `fields` shows each message beside its field, or
- * in a banner if the form has no such field. Any other error shows a toast. The
- * contents are always kept. `onSuccess(result, options)` may leave the screen.
+ * `onSubmit(value, options)` sends the output of the zod `schema`; `options` is
+ * the argument of `form.submit`. `getSchema(options)` replaces a `schema` that
+ * depends on them or on the form's values. An error with `fields` shows each
+ * message beside its field, or in a banner if the form has no such field. Any
+ * other error shows a toast. The contents are always kept.
+ * `onSuccess(result, options)` may leave the screen.
  */
 export function useValidatedForm({
   defaultValues,
-  parseValues,
+  schema,
+  getSchema = () => schema,
   onSubmit,
   onSuccess,
 }) {
   const navigation = useNavigation();
-  const hookForm = useForm({defaultValues});
   const isCompleteRef = useRef(false);
-  const mountedFieldNames = useRef(new Set()).current;
+  const submitOptionsRef = useRef({});
+  const hookForm = useForm({
+    defaultValues,
+    resolver: (...resolverArguments) =>
+      zodResolver(getSchema(submitOptionsRef.current))(...resolverArguments),
+    reValidateMode: 'onSubmit',
+  });
+  const formErrors = useFormErrors(hookForm);
 
-  function showFieldErrors(fields) {
-    const names = Object.keys(fields);
-    const bannerNames = names.filter(name => !mountedFieldNames.has(name));
-    const visibleNames = [...mountedFieldNames].filter(name => name in fields);
-    visibleNames.forEach((name, index) =>
-      hookForm.setError(
-        name,
-        {message: fields[name]},
-        {shouldFocus: index === 0},
-      ),
-    );
-    if (bannerNames.length > 0) {
-      hookForm.setError('root', {
-        message: bannerNames.map(name => fields[name]).join(' '),
-      });
-    }
-  }
-
-  const [submitForm, isSubmitting] = useAction(async options => {
-    Keyboard.dismiss();
-    hookForm.clearErrors();
-    const {value, fields} = parseValues(hookForm.getValues(), options);
-    if (fields) {
-      showFieldErrors(fields);
-      return;
-    }
+  async function sendValue(value, options) {
     try {
       const result = await onSubmit(value, options);
       isCompleteRef.current = true;
@@ -59,11 +44,18 @@ export function useValidatedForm({
       if (!error.fields) {
         throw error;
       }
-      showFieldErrors(error.fields);
+      formErrors.showFieldErrors(error.fields);
     }
+  }
+
+  const [submitForm, isSubmitting] = useAction((options = {}) => {
+    Keyboard.dismiss();
+    submitOptionsRef.current = options;
+    return hookForm.handleSubmit(value => sendValue(value, options))();
   });
 
   return {
+    ...formErrors,
     control: hookForm.control,
     getValues: hookForm.getValues,
     setFocus: hookForm.setFocus,
@@ -72,10 +64,9 @@ export function useValidatedForm({
     setValues(changes) {
       for (const [name, value] of Object.entries(changes)) {
         hookForm.setValue(name, value, {shouldDirty: true});
-        hookForm.clearErrors(name);
       }
+      formErrors.handleFieldsEdited(Object.keys(changes));
     },
-    showFieldErrors,
     /** Shows `message` and calls `leaveScreen`, without the question about unsaved changes. */
     closeScreen(message, leaveScreen = navigation.goBack) {
       isCompleteRef.current = true;
@@ -90,6 +81,5 @@ export function useValidatedForm({
       isCompleteRef.current ? undefined : submitForm(options),
     isSubmitting,
     isCompleteRef,
-    mountedFieldNames,
   };
 }

@@ -1,6 +1,6 @@
-import {REQUEST_TYPE_DETAILS} from '../../config/requestLabels';
 import {requestEndpoints} from '../../services/requests.service';
 import {showErrorToast, showSuccessToast} from '../../utils/ui/toast';
+import {getRequestDescriptor} from '../../utils/requests/requestDescriptors';
 
 function describeConflict({status, decidedByName}, request) {
   if (decidedByName) {
@@ -15,7 +15,7 @@ function describeConflict({status, decidedByName}, request) {
 async function reportOutcome(mutation, request) {
   const {data, error} = await mutation;
   if (data) {
-    showSuccessToast(`${REQUEST_TYPE_DETAILS[data.type].noun} ${data.status}`);
+    showSuccessToast(`${getRequestDescriptor(data.type).noun} ${data.status}`);
   } else if (error.code === 'already_decided') {
     showErrorToast({message: describeConflict(error, request)});
   } else {

@@ -1,37 +1,33 @@
 import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
 import {nanoid} from '@reduxjs/toolkit';
-import {getMonth} from '@tallyday/domain/common/dates';
 import {getFirstName} from '@tallyday/domain/common/format';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useSelector} from 'react-redux';
-import {REQUEST_TYPE_DETAILS} from '../../config/requestLabels';
 import {selectOutboxEntries} from '../../store/outbox/outboxSlice';
 import {useServices} from '../common/useServices';
 import {useValidatedForm} from '../forms/useValidatedForm';
 
-function describeStoredRequest({
-  type,
-  status,
-  employeeId,
-  approverId,
-  approverName,
-}) {
+function describeStoredRequest(
+  noun,
+  {status, employeeId, approverId, approverName},
+) {
   if (status === 'draft') {
     return 'Draft saved';
   }
   const recipient =
     approverId === employeeId ? 'your approvals' : getFirstName(approverName);
-  return `${REQUEST_TYPE_DETAILS[type].noun} sent to ${recipient}`;
+  return `${noun} sent to ${recipient}`;
 }
 
 /**
- * The form of a request `type`, sent through the outbox. The route's params are
- * `initialFields` with an optional `draftId`, or the `entryId` of a queued request.
+ * The form of the request type of `descriptor`, sent through the outbox. The
+ * route's params may hold `initialFields` with an optional `draftId`, or the
+ * `entryId` of a queued request.
  *
- * `getValues(fields)` returns the initial form values, and
- * `parseValues(values, {isDraft})` the API's fields, with photos as `attachments`.
+ * `getValues(fields)` returns the initial form values. `getSchema({isDraft})`
+ * parses form values to the API's fields, with photos as `attachments`.
  */
-export function useRequestForm({type, getValues, parseValues}) {
+export function useRequestForm({descriptor, getValues, getSchema}) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const {params = {}} = useRoute();
@@ -49,19 +45,19 @@ export function useRequestForm({type, getValues, parseValues}) {
     ),
   }));
 
-  function openList({isDraft, date}, message) {
-    const listRoute =
-      type === 'mileage' && !isDraft
-        ? ['MileageLog', {month: getMonth(date)}]
-        : ['MyRequests', {}];
+  function openList(body, message) {
+    const listRoute = (!body.isDraft && descriptor.getListRoute?.(body)) || [
+      'MyRequests',
+      {},
+    ];
     form.closeScreen(message, () => navigation.popTo(...listRoute));
   }
 
   const form = useValidatedForm({
     defaultValues,
-    parseValues: (values, options = {}) => parseValues(values, options),
-    async onSubmit({attachments: photos, ...fields}, {isDraft = false} = {}) {
-      const body = {...fields, type, isDraft};
+    getSchema,
+    async onSubmit({attachments: photos, ...fields}, {isDraft = false}) {
+      const body = {...fields, type: descriptor.type, isDraft};
       const {status, error} = await outbox.submitEntry({
         id: entryId,
         kind: 'request',
@@ -87,7 +83,10 @@ export function useRequestForm({type, getValues, parseValues}) {
 
   const handleEntryStatus = useEffectEvent(status => {
     if (status === 'sent') {
-      openList(entry.body, describeStoredRequest(entry.record));
+      openList(
+        entry.body,
+        describeStoredRequest(descriptor.noun, entry.record),
+      );
     } else if (status === 'refused') {
       form.showFieldErrors(entry.error.fields ?? {});
       // The "Not sent" banner already has this message.
@@ -106,6 +105,7 @@ export function useRequestForm({type, getValues, parseValues}) {
     entry,
     entryId,
     draftId,
+    isPrefilled: Boolean(params.initialFields ?? params.entryId),
     isReadOnly: Boolean(entry) && entry.status !== 'refused',
   };
 }

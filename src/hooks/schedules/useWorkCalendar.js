@@ -1,11 +1,11 @@
-import {applyScheduleOverride} from '@tallyday/domain/schedules/schedule';
+import {createWorkCalendar} from '@tallyday/domain/schedules/workCalendar';
 import {useProfile} from '../profile/useProfile';
 
-/** The caller's current schedule and the company's holidays, for previews. */
+/** The caller's `workCalendar`, for previews. */
 export function useWorkCalendar() {
-  const {company, employee, holidays} = useProfile();
-  return {
-    getSchedule: () => applyScheduleOverride(company, employee),
+  const {scheduleHistory, holidays} = useProfile();
+  return createWorkCalendar({
+    scheduleHistory,
     holidayDates: holidays.map(holiday => holiday.date),
-  };
+  });
 }

@@ -1,6 +1,6 @@
 import {createSettingsChangesSchema} from '@tallyday/domain/settings/settings';
 import {settingsEndpoints} from '../../services/settings.service';
-import {parseFormValues} from '../../utils/forms/formValues';
+import {withDecimalFields} from '../../utils/forms/formValues';
 import {useProfile} from '../profile/useProfile';
 import {useRecordForm} from '../forms/useRecordForm';
 
@@ -10,7 +10,7 @@ import {useRecordForm} from '../forms/useRecordForm';
  */
 export function useSettingsForm({
   defaultValues,
-  decimalDigits,
+  decimalDigits = {},
   refineSchema = schema => schema,
   successMessage,
 }) {
@@ -19,12 +19,10 @@ export function useSettingsForm({
   return useRecordForm({
     record: settings,
     defaultValues,
-    parseValues: values =>
-      parseFormValues(
-        refineSchema(createSettingsChangesSchema(settings.currencyDigits)),
-        values,
-        decimalDigits,
-      ),
+    schema: withDecimalFields(
+      refineSchema(createSettingsChangesSchema(settings.currencyDigits)),
+      decimalDigits,
+    ),
     onSubmit: changes => updateSettings(changes).unwrap(),
     getSuccessMessage: () => successMessage,
   });

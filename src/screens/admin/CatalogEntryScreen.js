@@ -15,7 +15,7 @@ export function CatalogEntryScreen({route}) {
     exampleName,
     deleteMessage,
     getDefaultValues,
-    parseValues,
+    getSchema,
     Fields,
   } = CATALOGS[catalog];
   const context = {
@@ -30,7 +30,7 @@ export function CatalogEntryScreen({route}) {
       name: entry?.name ?? '',
       ...getDefaultValues(entry ?? {}, context),
     },
-    parseValues: values => parseValues(values, context),
+    schema: getSchema(context),
     onSubmit: fields => saveEntry({path, id: entry?.id, ...fields}).unwrap(),
     getSuccessMessage: ({name}) => `${name} ${entry ? 'saved' : 'added'}`,
   });

@@ -8,7 +8,7 @@ import {ScreenLayout} from '../../components/ui/ScreenLayout';
 import {SearchInput} from '../../components/ui/SearchInput';
 import {useIsNarrow} from '../../hooks/ui/useIsNarrow';
 import {usePeopleSearch} from '../../hooks/people/usePeopleSearch';
-import {describeRole} from '../../utils/access/roles';
+import {describeRole} from '../../utils/people/roleLabel';
 import {joinDetails} from '../../utils/common/text';
 
 export function PeopleScreen({navigation}) {

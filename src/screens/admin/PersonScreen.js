@@ -3,7 +3,7 @@ import {ActionButton} from '../../components/ui/ActionButton';
 import {ActivationControl} from '../../components/people/ActivationControl';
 import {EntitlementSection} from '../../components/leave/EntitlementSection';
 import {InvitationRow} from '../../components/people/InvitationRow';
-import {PersonFacts} from '../../components/people/PersonFacts';
+import {PersonDetails} from '../../components/people/PersonDetails';
 import {getPersonStatus} from '../../utils/people/personStatus';
 import {ListRow} from '../../components/ui/ListRow';
 import {ListSection} from '../../components/ui/ListSection';
@@ -58,7 +58,7 @@ export function PersonScreen({navigation, route}) {
                 }
               />
             </ListSection>
-            <PersonFacts person={person} />
+            <PersonDetails person={person} />
             <EntitlementSection employeeId={id} />
             <ActivationControl person={person} />
           </>

@@ -4,14 +4,13 @@ import {AuthLayout} from '../../components/auth/AuthLayout';
 import {EmailInput} from '../../components/forms/EmailInput';
 import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
 import {accountEndpoints} from '../../services/account.service';
-import {parseFormValues} from '../../utils/forms/formValues';
 
 export function PasswordResetScreen({navigation, route}) {
   const [requestPasswordReset] =
     accountEndpoints.requestPasswordReset.useMutation();
   const form = useValidatedForm({
     defaultValues: {email: route.params?.email ?? ''},
-    parseValues: values => parseFormValues(forgotPasswordSchema, values),
+    schema: forgotPasswordSchema,
     async onSubmit(input) {
       await requestPasswordReset(input).unwrap();
       navigation.replace('SetPassword', input);

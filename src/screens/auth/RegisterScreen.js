@@ -9,7 +9,6 @@ import {PasswordInput} from '../../components/forms/PasswordInput';
 import {WorkHoursInputs} from '../../components/forms/WorkHoursInputs';
 import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
 import {accountEndpoints} from '../../services/account.service';
-import {parseFormValues} from '../../utils/forms/formValues';
 
 export function RegisterScreen() {
   const [registerCompany] = accountEndpoints.registerCompany.useMutation();
@@ -24,7 +23,7 @@ export function RegisterScreen() {
       email: '',
       password: '',
     },
-    parseValues: values => parseFormValues(registrationSchema, values),
+    schema: registrationSchema,
     onSubmit: registration => registerCompany(registration).unwrap(),
   });
   return (

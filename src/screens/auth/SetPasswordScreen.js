@@ -6,13 +6,12 @@ import {FormInput} from '../../components/forms/FormInput';
 import {PasswordInput} from '../../components/forms/PasswordInput';
 import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
 import {accountEndpoints} from '../../services/account.service';
-import {parseFormValues} from '../../utils/forms/formValues';
 
 export function SetPasswordScreen({route}) {
   const [setPassword] = accountEndpoints.setPassword.useMutation();
   const form = useValidatedForm({
     defaultValues: {token: '', password: ''},
-    parseValues: values => parseFormValues(setPasswordSchema, values),
+    schema: setPasswordSchema,
     onSubmit: input => setPassword(input).unwrap(),
   });
   return (

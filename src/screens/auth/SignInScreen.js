@@ -9,7 +9,6 @@ import {TextAction} from '../../components/ui/TextAction';
 import {APP_NAME, APP_TAGLINE} from '../../config/constants';
 import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
 import {accountEndpoints} from '../../services/account.service';
-import {parseFormValues} from '../../utils/forms/formValues';
 
 const isNonRetryableError = error => error?.code === 'unauthenticated';
 
@@ -17,7 +16,7 @@ export function SignInScreen({navigation}) {
   const [signIn, {error: signInError}] = accountEndpoints.signIn.useMutation();
   const form = useValidatedForm({
     defaultValues: {email: '', password: ''},
-    parseValues: values => parseFormValues(loginSchema, values),
+    schema: loginSchema,
     async onSubmit(credentials) {
       const {error} = await signIn(credentials);
       if (error) {

@@ -8,7 +8,7 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {ActionButton} from '../../components/ui/ActionButton';
 import {ConfirmSheet} from '../../components/ui/ConfirmSheet';
-import {FactRow} from '../../components/ui/FactRow';
+import {KeyValueRow} from '../../components/ui/KeyValueRow';
 import {ListSection} from '../../components/ui/ListSection';
 import {PersonHeading} from '../../components/people/PersonHeading';
 import {ScreenLayout} from '../../components/ui/ScreenLayout';
@@ -16,7 +16,7 @@ import {useAction} from '../../hooks/common/useAction';
 import {useRefreshedProfile} from '../../hooks/profile/useProfile';
 import {useServices} from '../../hooks/common/useServices';
 import {selectOutboxEntries} from '../../store/outbox/outboxSlice';
-import {describeRole} from '../../utils/access/roles';
+import {describeRole} from '../../utils/people/roleLabel';
 import {formatSchedule} from '../../utils/schedules/scheduleLabels';
 import {formatTimeZone} from '../../utils/common/text';
 
@@ -41,24 +41,33 @@ export function AccountScreen() {
       }>
       <PersonHeading name={employee.name} subtitle={employee.email} />
       <ListSection title="Work">
-        <FactRow label="Company" value={company.name} />
-        <FactRow label="Role" value={describeRole(employee)} />
-        <FactRow label="Supervisor" value={employee.supervisorName ?? 'None'} />
-        <FactRow label="Joined" value={formatDateWithYear(employee.joinDate)} />
-        <FactRow
+        <KeyValueRow label="Company" value={company.name} />
+        <KeyValueRow label="Role" value={describeRole(employee)} />
+        <KeyValueRow
+          label="Supervisor"
+          value={employee.supervisorName ?? 'None'}
+        />
+        <KeyValueRow
+          label="Joined"
+          value={formatDateWithYear(employee.joinDate)}
+        />
+        <KeyValueRow
           label="Hours"
           value={formatSchedule(applyScheduleOverride(company, employee))}
         />
-        <FactRow label="Time zone" value={formatTimeZone(company.timeZone)} />
+        <KeyValueRow
+          label="Time zone"
+          value={formatTimeZone(company.timeZone)}
+        />
       </ListSection>
       <ListSection
         title="Monthly pay"
         footnote="Only you and HR can see your pay. Ask HR to change any detail.">
-        <FactRow
+        <KeyValueRow
           label="Base salary"
           value={formatMoney(employee.baseSalary, company)}
         />
-        <FactRow
+        <KeyValueRow
           label="Allowances"
           value={formatMoney(employee.monthlyAllowances, company)}
         />

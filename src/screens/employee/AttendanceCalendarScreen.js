@@ -71,7 +71,7 @@ export function AttendanceCalendarScreen({route}) {
       {!query.data && (
         <ListSection title="On this phone">
           {outboxPunches
-            .filter(punch => punch.isWaiting || punch.refusalReason)
+            .filter(punch => punch.isWaiting || punch.errorMessage)
             .map(punch => (
               <PunchRow key={punch.id} punch={punch} hasDate />
             ))}

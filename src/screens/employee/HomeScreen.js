@@ -12,10 +12,9 @@ import {ScreenLayout} from '../../components/ui/ScreenLayout';
 import {useCachedQuery} from '../../hooks/common/useCachedQuery';
 import {useRefreshedProfile} from '../../hooks/profile/useProfile';
 import {accountEndpoints} from '../../services/account.service';
-import {isAdministrator} from '../../utils/access/roles';
 
 export function HomeScreen({navigation}) {
-  const {employee} = useRefreshedProfile();
+  const {permissions} = useRefreshedProfile();
   const homeQuery = useCachedQuery(accountEndpoints.getHome);
   const home = homeQuery.data;
   return (
@@ -25,14 +24,16 @@ export function HomeScreen({navigation}) {
       <Greeting />
       <TodayCard homeQuery={homeQuery} />
       <AttentionSection home={home} />
-      {home && isAdministrator(employee) && <SetupChecklist home={home} />}
+      {home && permissions.includes('administer') && (
+        <SetupChecklist home={home} />
+      )}
       <HomeTiles home={home} />
       {home && (
         <LeaveBalancePanel
           balances={home.leaveBalances}
           action={{
             label: 'Apply',
-            onPress: () => navigation.navigate('LeaveForm'),
+            onPress: () => navigation.navigate('RequestForm', {type: 'leave'}),
           }}
         />
       )}
@@ -50,7 +51,7 @@ export function HomeScreen({navigation}) {
           />
         </ListSection>
       )}
-      {isAdministrator(employee) && (
+      {permissions.includes('administer') && (
         <ListSection title="Admin">
           <ListRow
             icon="users"

@@ -18,7 +18,7 @@ import {formatRelativeDate} from '../../utils/common/relativeDate';
 
 const getRequestRoute = ({refId}) => ['RequestDetail', {id: refId}];
 
-const KINDS = {
+const NOTIFICATION_KINDS = {
   request_submitted: {
     icon: 'check-square',
     tone: 'warning',
@@ -38,6 +38,8 @@ const KINDS = {
   },
 };
 
+const UNKNOWN_KIND = {icon: 'bell', tone: 'neutral'};
+
 export function InboxScreen({navigation}) {
   const {today} = useCompanyClock();
   const list = useCachedList(notificationEndpoints.listNotifications);
@@ -45,7 +47,8 @@ export function InboxScreen({navigation}) {
   const [markAllRead, isMarking] = useAction(() => markRead().unwrap());
 
   function renderNotification(notification) {
-    const {icon, tone, getRoute} = KINDS[notification.kind];
+    const {icon, tone, getRoute} =
+      NOTIFICATION_KINDS[notification.kind] ?? UNKNOWN_KIND;
     return (
       <ListRow
         icon={icon}
@@ -65,7 +68,9 @@ export function InboxScreen({navigation}) {
           if (!notification.read) {
             markRead([notification.id]);
           }
-          navigation.navigate(...getRoute(notification));
+          if (getRoute) {
+            navigation.navigate(...getRoute(notification));
+          }
         }}
       />
     );

@@ -60,7 +60,9 @@ export function MileageLogScreen({navigation, route}) {
           <ActionButton
             icon="plus"
             label="Log a trip"
-            onPress={() => navigation.navigate('MileageForm')}
+            onPress={() =>
+              navigation.navigate('RequestForm', {type: 'mileage'})
+            }
           />
         )
       }>

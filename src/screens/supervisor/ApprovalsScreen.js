@@ -15,7 +15,6 @@ import {useApprovalQueue} from '../../hooks/approvals/useApprovalQueue';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {useRequestActions} from '../../hooks/requests/useRequestActions';
 import {selectIsOnline} from '../../store/networkSlice';
-import {isAdministrator} from '../../utils/access/roles';
 
 const SCOPE_OPTIONS = [
   {value: 'assigned', label: 'For me'},
@@ -23,7 +22,7 @@ const SCOPE_OPTIONS = [
 ];
 
 export function ApprovalsScreen({navigation, route}) {
-  const {employee} = useProfile();
+  const {permissions} = useProfile();
   const isOnline = useSelector(selectIsOnline);
   const {scope = 'assigned', type} = route.params ?? {};
   const {list, groups, totalCount, requestsWithoutWarnings, hideRequests} =
@@ -71,7 +70,7 @@ export function ApprovalsScreen({navigation, route}) {
         }
         header={
           <>
-            {isAdministrator(employee) && (
+            {permissions.includes('administer') && (
               <SegmentedControl
                 label="Queue"
                 options={SCOPE_OPTIONS}

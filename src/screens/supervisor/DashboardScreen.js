@@ -10,12 +10,11 @@ import {ScreenLayout} from '../../components/ui/ScreenLayout';
 import {StatusLabel} from '../../components/ui/StatusLabel';
 import {usePolledDashboard} from '../../hooks/dashboard/usePolledDashboard';
 import {useProfile} from '../../hooks/profile/useProfile';
-import {isAdministrator} from '../../utils/access/roles';
 
 export function DashboardScreen({navigation}) {
-  const {employee} = useProfile();
+  const {permissions} = useProfile();
   const {query, isLive} = usePolledDashboard();
-  const scope = isAdministrator(employee) ? 'company' : 'assigned';
+  const scope = permissions.includes('administer') ? 'company' : 'assigned';
 
   function renderDashboard({todaySummary, monthSummary, pendingApprovalCount}) {
     const month = getMonth(todaySummary.date);
@@ -31,7 +30,10 @@ export function DashboardScreen({navigation}) {
             iconTone="warning"
             title="Pending approvals"
             value={formatDecimal(pendingApprovalCount)}
-            onPress={() => navigation.navigate('Approvals', {scope})}
+            onPress={
+              permissions.includes('decideRequests') &&
+              (() => navigation.navigate('Approvals', {scope}))
+            }
           />
         </ListSection>
         <MonthAttendance

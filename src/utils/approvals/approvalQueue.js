@@ -1,7 +1,9 @@
 import {sumDecimals} from '@tallyday/domain/common/decimal';
-import {formatCount, formatMoney} from '@tallyday/domain/common/format';
-import {formatHours} from '../requests/requestSummary';
 import {joinDetails} from '../common/text';
+import {
+  getRequestDescriptor,
+  REQUEST_DESCRIPTORS,
+} from '../requests/requestDescriptors';
 
 /** Maps each employee id to their requests, in order of each person's oldest. */
 export function groupByEmployee(requests) {
@@ -17,12 +19,20 @@ export function groupByEmployee(requests) {
 
 /** "RM 63.90 · 2 days of leave · 2 h of overtime". */
 export function describeTotals(requests, company) {
-  const [amount, days, hours] = ['amount', 'days', 'hours'].map(field =>
-    sumDecimals(requests.map(request => request[field] ?? 0)),
+  const approvalTotals = new Set(
+    REQUEST_DESCRIPTORS.flatMap(({approvalTotal}) => approvalTotal ?? []),
   );
   return joinDetails(
-    amount > 0 && formatMoney(amount, company),
-    days > 0 && `${formatCount(days, 'day')} of leave`,
-    hours > 0 && `${formatHours(hours)} of overtime`,
+    ...[...approvalTotals].map(approvalTotal => {
+      const total = sumDecimals(
+        requests
+          .filter(
+            ({type}) =>
+              getRequestDescriptor(type).approvalTotal === approvalTotal,
+          )
+          .map(request => request[approvalTotal.field]),
+      );
+      return total > 0 && approvalTotal.formatTotal(total, company);
+    }),
   );
 }

@@ -3,7 +3,7 @@ import {
   formatDuration,
   formatInstantTime,
 } from '@tallyday/domain/common/format';
-import {joinDetails} from '../common/text';
+import {formatIdentifier, joinDetails} from '../common/text';
 
 const METRES_PER_KILOMETRE = 1000;
 
@@ -41,16 +41,19 @@ export function describePunchKind(kind) {
 
 /** Returns `{label, tone, icon}` for a day with a status, else null. */
 export function describeDayStatus({status, lateMinutes}) {
+  if (!status) {
+    return null;
+  }
+  const description = DAY_STATUSES[status] ?? {
+    label: formatIdentifier(status),
+    tone: 'neutral',
+    icon: 'circle',
+  };
   const labels = {
     late: `Late ${formatDuration(lateMinutes)}`,
     leave: 'On leave',
   };
-  return (
-    status && {
-      ...DAY_STATUSES[status],
-      label: labels[status] ?? DAY_STATUSES[status].label,
-    }
-  );
+  return {...description, label: labels[status] ?? description.label};
 }
 
 /** Returns one badge for each flag that any of `punches` has. */

@@ -1,5 +1,5 @@
 // An outbox punch has the fields of an API record that screens show, plus
-// `isWaiting` or `refusalReason`, and its stored `photos`.
+// `isWaiting` or `errorMessage`, and its stored `photos`.
 import {
   getNextPunchKind,
   summarizePunches,
@@ -9,7 +9,7 @@ import {deriveTodayState} from '@tallyday/domain/attendance/todayState';
 
 /** Whether `punch` takes part in the day's sequence of "in" and "out". */
 export function isCounted(punch) {
-  return !punch.isVoided && !punch.refusalReason;
+  return !punch.isVoided && !punch.errorMessage;
 }
 
 export function listCountedTimes(punches) {
@@ -35,7 +35,7 @@ export function buildOutboxPunches(entries, {home, zone, sites}) {
         note: body.note,
         photos,
         isWaiting: status === 'waiting',
-        refusalReason: error?.message,
+        errorMessage: error?.message,
       },
     );
   }

@@ -1,6 +1,6 @@
 import {parseDecimalInput} from '@tallyday/domain/common/decimal';
 import {formatDecimal} from '@tallyday/domain/common/format';
-import {parseFields} from '@tallyday/domain/common/validation';
+import {z} from 'zod';
 
 /** Returns the text that a `DecimalInput` starts with for a stored `value`. */
 export function formatDecimalInput(value, minimumDigits = 0) {
@@ -28,17 +28,28 @@ export function parseDecimalFields(values, decimalDigits) {
   return result;
 }
 
-/** Checks the result of `parseDecimalFields` with the zod `schema`: `{value}` or `{fields}`. */
-export function checkParsedValues(schema, {values, errors}) {
-  const result = parseFields(schema, values);
-  return Object.keys(errors).length > 0
-    ? {fields: {...result.fields, ...errors}}
-    : result;
+/**
+ * Returns a schema that checks `convertValues(formValues).values` with `schema`.
+ * Unlike `z.preprocess`, it does so despite conversion `errors`, so that one
+ * submission reports every invalid field.
+ */
+export function withValueConversion(schema, convertValues) {
+  return z.transform((formValues, context) => {
+    const {values, errors} = convertValues(formValues);
+    for (const [name, message] of Object.entries(errors)) {
+      context.addIssue({code: 'custom', path: [name], message});
+    }
+    const {data, error} = schema.safeParse(values);
+    for (const {path, message} of error?.issues ?? []) {
+      context.addIssue({code: 'custom', path, message});
+    }
+    return data;
+  });
 }
 
-export function parseFormValues(schema, formValues, decimalDigits = {}) {
-  return checkParsedValues(
-    schema,
+/** Like `schema`, but the fields that `decimalDigits` names are text as typed. */
+export function withDecimalFields(schema, decimalDigits) {
+  return withValueConversion(schema, formValues =>
     parseDecimalFields(formValues, decimalDigits),
   );
 }

@@ -1,13 +1,13 @@
 import {
   formatCount,
   formatDateNear,
-  formatDecimal,
   formatDuration,
   formatMoney,
   getInstantDate,
 } from '@tallyday/domain/common/format';
 import {buildPayslipSections} from '@tallyday/domain/pay/payslipSections';
 import {joinDetails} from '../common/text';
+import {getRequestDescriptor} from '../requests/requestDescriptors';
 
 export const TAX_NOTE =
   'Tax and statutory contributions are not calculated. Net pay is the amount before them.';
@@ -25,28 +25,20 @@ export function formatRowAmount(line, section, row) {
   return `${section.isDeduction ? '− ' : ''}${formatMoney(row.amount, line)}`;
 }
 
-const ITEM_FORMATTERS = {
-  overtime: ({hours, multiplier}) => ({
-    value: `${formatDecimal(hours)} h at ${formatDecimal(multiplier)}×`,
-  }),
-  mileage: ({km, rate, amount}, line) => ({
-    value: formatMoney(amount, line),
-    detail: `${formatDecimal(km)} km × ${formatMoney(rate, line)}`,
-  }),
-  claim: (item, line) => ({
-    value: formatMoney(item.paidAmount, line),
-    detail: isOverCap(item) && `${formatMoney(item.amount, line)} claimed`,
-  }),
-  leave: ({days}) => ({value: formatCount(days, 'day')}),
-};
-
-export function isOverCap({type, amount, paidAmount}) {
-  return type === 'claim' && paidAmount < amount;
+/** Returns `{value, detail, badge}`, each optional, for one of `line.items`. */
+export function describePayItem(line, item) {
+  return getRequestDescriptor(item.type).describePayItem(item, line);
 }
 
-/** Returns `{value, detail?}` for one of `line.items`. */
-export function describePayItem(line, item) {
-  return ITEM_FORMATTERS[item.type](item, line);
+/** Returns the items that no row of `sections` holds: only a newer server knows their type. */
+export function listUngroupedItems(line, sections) {
+  const groupedTypes = new Set(
+    sections
+      .flatMap(({rows}) => rows)
+      .flatMap(({items}) => items)
+      .map(({type}) => type),
+  );
+  return line.items.filter(({type}) => !groupedTypes.has(type));
 }
 
 /** Returns `{rateLabel, rate, formula, note}`, or undefined if `rowKey` uses no salary rate. */

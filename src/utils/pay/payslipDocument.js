@@ -13,6 +13,7 @@ import {
   describeDerivation,
   describePayItem,
   formatRowAmount,
+  listUngroupedItems,
   TAX_NOTE,
 } from './payText';
 
@@ -93,6 +94,7 @@ function renderDerivations(line, rows) {
 export function buildPayslipDocument(line) {
   const sections = buildPayslipSections(line);
   const rows = sections.flatMap(section => section.rows);
+  const otherRow = {label: 'Other', items: listUngroupedItems(line, sections)};
   const monthText = formatMonth(line.month);
   const netText = formatMoney(line.net, line);
   const publishedText = formatDateWithYear(getInstantDate(line.publishedAt));
@@ -134,7 +136,7 @@ export function buildPayslipDocument(line) {
             <td class="end">${netText}</td>
           </tr>
         </table>
-        ${renderItemTable(line, rows)}
+        ${renderItemTable(line, [...rows, otherRow])}
         <footer>
           ${renderDerivations(line, rows)}
           <p><strong>${TAX_NOTE}</strong></p>

@@ -1,32 +1,17 @@
 import {countDaysBetween} from '@tallyday/domain/common/dates';
-import {calculateMileageAmount} from '@tallyday/domain/mileage/trip';
-
-function findName(entries, id) {
-  return entries.find(entry => entry.id === id)?.name;
-}
+import {getRequestDescriptor} from './requestDescriptors';
 
 /** Returns an outbox `entry` in the shape of a request, with `outboxEntry` while it is unsent. */
-export function convertEntryToRequest(
-  entry,
-  {company, settings, leaveTypes, claimCategories},
-) {
+export function convertEntryToRequest(entry, profile) {
   if (entry.status === 'sent') {
     return entry.record;
   }
   const {body} = entry;
   return {
     ...body,
+    ...getRequestDescriptor(body.type).getQueuedFields?.(body, profile),
     id: entry.draftId ?? entry.id,
     status: body.isDraft ? 'draft' : 'pending',
-    amount:
-      body.amount ??
-      calculateMileageAmount(
-        body.km,
-        settings.mileageRate,
-        company.currencyDigits,
-      ),
-    leaveTypeName: findName(leaveTypes, body.leaveTypeId),
-    categoryName: findName(claimCategories, body.categoryId),
     attachments: entry.photos,
     warnings: [],
     outboxEntry: entry,
@@ -54,6 +39,6 @@ export function mergeQueuedRequests(
     ...requests.filter(request => !queuedById.has(request.id)),
   ];
   return month
-    ? merged.sort((a, b) => countDaysBetween(a.date, b.date))
+    ? merged.sort((left, right) => countDaysBetween(left.date, right.date))
     : merged;
 }

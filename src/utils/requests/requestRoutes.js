@@ -1,4 +1,4 @@
-import {REQUEST_TYPE_DETAILS} from '../../config/requestLabels';
+import {getRequestDescriptor} from './requestDescriptors';
 
 /** Returns the `navigate` arguments of the form of `request`, filled with its fields. */
 export function getFormRoute(request, params) {
@@ -6,21 +6,19 @@ export function getFormRoute(request, params) {
     ...request,
     photos: request.attachments?.map(url => ({url})),
   };
-  return [
-    REQUEST_TYPE_DETAILS[request.type].formRouteName,
-    {initialFields, ...params},
-  ];
+  return ['RequestForm', {type: request.type, initialFields, ...params}];
 }
 
-/** A draft or a queued request opens in its form, and any other in the detail screen. */
+/** A draft or a queued request opens in its form, if its type has one. */
 export function getRequestRoute(request) {
-  if (request.outboxEntry) {
-    return [
-      REQUEST_TYPE_DETAILS[request.type].formRouteName,
-      {entryId: request.outboxEntry.id},
-    ];
+  const {id, type, status, outboxEntry} = request;
+  const hasForm = Boolean(getRequestDescriptor(type).Form);
+  if (outboxEntry) {
+    return hasForm
+      ? ['RequestForm', {type, entryId: outboxEntry.id}]
+      : ['Outbox'];
   }
-  return request.status === 'draft'
-    ? getFormRoute(request, {draftId: request.id})
-    : ['RequestDetail', {id: request.id}];
+  return status === 'draft' && hasForm
+    ? getFormRoute(request, {draftId: id})
+    : ['RequestDetail', {id}];
 }

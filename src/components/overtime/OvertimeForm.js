@@ -9,20 +9,19 @@ import {
 } from '@tallyday/domain/overtime/overtime';
 import {getDayKind} from '@tallyday/domain/schedules/workCalendar';
 import {useWatch} from 'react-hook-form';
-import {Banner} from '../../components/ui/Banner';
-import {DateInput} from '../../components/forms/DateInput';
-import {FormInput} from '../../components/forms/FormInput';
-import {SwitchRow} from '../../components/forms/SwitchRow';
-import {TimeInput} from '../../components/forms/TimeInput';
-import {ListSection} from '../../components/ui/ListSection';
-import {RequestFormLayout} from '../../components/requests/RequestFormLayout';
-import {Stack} from '../../components/ui/Stack';
+import {Banner} from '../ui/Banner';
+import {DateInput} from '../forms/DateInput';
+import {FormInput} from '../forms/FormInput';
+import {SwitchRow} from '../forms/SwitchRow';
+import {TimeInput} from '../forms/TimeInput';
+import {ListSection} from '../ui/ListSection';
+import {RequestFormLayout} from '../requests/RequestFormLayout';
+import {Stack} from '../ui/Stack';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {useRefreshedProfile} from '../../hooks/profile/useProfile';
 import {useRequestForm} from '../../hooks/requests/useRequestForm';
 import {useWorkCalendar} from '../../hooks/schedules/useWorkCalendar';
-import {parseFormValues} from '../../utils/forms/formValues';
-import {formatHours} from '../../utils/requests/requestSummary';
+import {formatHours} from '../../utils/overtime/overtimeText';
 
 const DAY_KIND_LABELS = {
   weekday: 'Weekday',
@@ -30,12 +29,12 @@ const DAY_KIND_LABELS = {
   holiday: 'Holiday',
 };
 
-export function OvertimeFormScreen() {
+export function OvertimeForm({descriptor}) {
   const {settings} = useRefreshedProfile();
   const {today, zone} = useCompanyClock();
   const workCalendar = useWorkCalendar();
   const form = useRequestForm({
-    type: 'overtime',
+    descriptor,
     getValues: overtime => ({
       date: overtime.date ?? today,
       startTime: overtime.startTime ?? workCalendar.getSchedule(today).workEnd,
@@ -43,11 +42,8 @@ export function OvertimeFormScreen() {
       endsNextDay: overtime.endsNextDay ?? false,
       reason: overtime.reason ?? '',
     }),
-    parseValues: (formValues, {isDraft}) =>
-      parseFormValues(
-        isDraft ? overtimeDraftSchema : createOvertimeSchema({zone}),
-        formValues,
-      ),
+    getSchema: ({isDraft}) =>
+      isDraft ? overtimeDraftSchema : createOvertimeSchema({zone}),
   });
   const values = useWatch({control: form.control});
   const {hours, isCapped} = values.endTime

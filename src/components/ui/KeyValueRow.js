@@ -16,7 +16,7 @@ const Value = styled(AppText)`
 `;
 
 /** A quiet label with its value, which wraps when it is long. */
-export function FactRow({label, value}) {
+export function KeyValueRow({label, value}) {
   return (
     <Container accessible>
       <Label color="secondary">{label}</Label>

@@ -6,28 +6,28 @@ import {
 import {formatCount, formatMoney} from '@tallyday/domain/common/format';
 import {localPhotoSchema} from '@tallyday/domain/uploads/upload';
 import {useWatch} from 'react-hook-form';
-import {DateInput} from '../../components/forms/DateInput';
-import {DecimalInput} from '../../components/forms/DecimalInput';
-import {FormInput} from '../../components/forms/FormInput';
-import {OptionPicker} from '../../components/forms/OptionPicker';
-import {PhotoField} from '../../components/uploads/PhotoField';
-import {RequestFormLayout} from '../../components/requests/RequestFormLayout';
-import {SetupNeededBanner} from '../../components/requests/SetupNeededBanner';
+import {DateInput} from '../forms/DateInput';
+import {DecimalInput} from '../forms/DecimalInput';
+import {FormInput} from '../forms/FormInput';
+import {OptionPicker} from '../forms/OptionPicker';
+import {PhotoField} from '../uploads/PhotoField';
+import {RequestFormLayout} from '../requests/RequestFormLayout';
+import {SetupNeededBanner} from '../requests/SetupNeededBanner';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {useRefreshedProfile} from '../../hooks/profile/useProfile';
 import {useRequestForm} from '../../hooks/requests/useRequestForm';
 import {
   formatDecimalInput,
   parseDecimalFields,
-  parseFormValues,
+  withDecimalFields,
 } from '../../utils/forms/formValues';
 
-export function ClaimFormScreen() {
+export function ClaimForm({descriptor}) {
   const {company, claimCategories: categories} = useRefreshedProfile();
   const {today} = useCompanyClock();
   const decimalDigits = {amount: company.currencyDigits};
   const form = useRequestForm({
-    type: 'claim',
+    descriptor,
     getValues: claim => ({
       categoryId:
         claim.categoryId ?? (categories.length === 1 ? categories[0].id : null),
@@ -36,7 +36,7 @@ export function ClaimFormScreen() {
       reason: claim.reason ?? '',
       attachments: claim.photos ?? [],
     }),
-    parseValues(formValues, {isDraft}) {
+    getSchema({isDraft}) {
       const attachmentSchema = localPhotoSchema;
       const schema = isDraft
         ? createClaimDraftSchema({...company, attachmentSchema})
@@ -46,7 +46,7 @@ export function ClaimFormScreen() {
             categories,
             attachmentSchema,
           });
-      return parseFormValues(schema, formValues, decimalDigits);
+      return withDecimalFields(schema, decimalDigits);
     },
   });
   const {amount, categoryId, attachments} = parseDecimalFields(

@@ -4,13 +4,13 @@ import {
   isOvernight,
 } from '@tallyday/domain/schedules/schedule';
 import {useProfile} from '../../hooks/profile/useProfile';
-import {describeRole} from '../../utils/access/roles';
+import {describeRole} from '../../utils/people/roleLabel';
 import {formatWorkDays} from '../../utils/schedules/scheduleLabels';
 import {joinDetails} from '../../utils/common/text';
-import {FactRow} from '../ui/FactRow';
+import {KeyValueRow} from '../ui/KeyValueRow';
 import {ListSection} from '../ui/ListSection';
 
-export function PersonFacts({person}) {
+export function PersonDetails({person}) {
   const {company} = useProfile();
   const schedule = applyScheduleOverride(company, person);
   const markOverride = (name, text) =>
@@ -18,39 +18,42 @@ export function PersonFacts({person}) {
   return (
     <>
       <ListSection title="Work">
-        <FactRow label="Role" value={describeRole(person)} />
-        <FactRow label="Supervisor" value={person.supervisorName ?? 'None'} />
-        <FactRow
+        <KeyValueRow label="Role" value={describeRole(person)} />
+        <KeyValueRow
+          label="Supervisor"
+          value={person.supervisorName ?? 'None'}
+        />
+        <KeyValueRow
           label="Join date"
           value={formatDateWithYear(person.joinDate)}
         />
         {!person.active && (
-          <FactRow
+          <KeyValueRow
             label="Last day"
             value={formatDateWithYear(person.terminationDate)}
           />
         )}
       </ListSection>
       <ListSection title="Monthly pay">
-        <FactRow
+        <KeyValueRow
           label="Base salary"
           value={formatMoney(person.baseSalary, company)}
         />
-        <FactRow
+        <KeyValueRow
           label="Allowances"
           value={formatMoney(person.monthlyAllowances, company)}
         />
       </ListSection>
       <ListSection title="Schedule">
-        <FactRow
+        <KeyValueRow
           label="Work days"
           value={markOverride('workDays', formatWorkDays(schedule.workDays))}
         />
-        <FactRow
+        <KeyValueRow
           label="Starts"
           value={markOverride('workStart', schedule.workStart)}
         />
-        <FactRow
+        <KeyValueRow
           label={isOvernight(schedule) ? 'Ends next day' : 'Ends'}
           value={markOverride('workEnd', schedule.workEnd)}
         />

@@ -5,20 +5,20 @@ import {
   mileageDraftSchema,
 } from '@tallyday/domain/mileage/trip';
 import {useWatch} from 'react-hook-form';
-import {DateInput} from '../../components/forms/DateInput';
-import {FormInput} from '../../components/forms/FormInput';
-import {DistanceFields} from '../../components/mileage/DistanceFields';
-import {RecentRoutes} from '../../components/mileage/RecentRoutes';
-import {RouteFields} from '../../components/mileage/RouteFields';
-import {RequestFormLayout} from '../../components/requests/RequestFormLayout';
-import {SetupNeededBanner} from '../../components/requests/SetupNeededBanner';
+import {DateInput} from '../forms/DateInput';
+import {FormInput} from '../forms/FormInput';
+import {DistanceFields} from './DistanceFields';
+import {RecentRoutes} from './RecentRoutes';
+import {RouteFields} from './RouteFields';
+import {RequestFormLayout} from '../requests/RequestFormLayout';
+import {SetupNeededBanner} from '../requests/SetupNeededBanner';
 import {useCachedQuery} from '../../hooks/common/useCachedQuery';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {useRefreshedProfile} from '../../hooks/profile/useProfile';
 import {useRequestForm} from '../../hooks/requests/useRequestForm';
 import {mileageEndpoints} from '../../services/mileage.service';
-import {checkParsedValues} from '../../utils/forms/formValues';
-import {formatTripPrice} from '../../utils/requests/requestSummary';
+import {withValueConversion} from '../../utils/forms/formValues';
+import {formatTripPrice} from '../../utils/mileage/tripText';
 import {
   convertTripValues,
   getEnteredKm,
@@ -41,19 +41,19 @@ function describeTotal(km, rate, company) {
   };
 }
 
-export function MileageFormScreen({route}) {
+export function MileageForm({descriptor}) {
   const {company, settings, sites} = useRefreshedProfile();
   const {today} = useCompanyClock();
   const {places = [], lastOdometer} =
     useCachedQuery(mileageEndpoints.getMileageSuggestions).data ?? {};
   const rate = settings.mileageRate;
   const form = useRequestForm({
-    type: 'mileage',
+    descriptor,
     getValues: trip => getTripValues(trip, today),
-    parseValues: (formValues, {isDraft}) =>
-      checkParsedValues(
+    getSchema: ({isDraft}) =>
+      withValueConversion(
         isDraft ? mileageDraftSchema : createMileageSchema({today, rate}),
-        convertTripValues(formValues),
+        convertTripValues,
       ),
   });
   const values = useWatch({control: form.control});
@@ -65,7 +65,7 @@ export function MileageFormScreen({route}) {
       {rate === null && (
         <SetupNeededBanner noun="mileage rate" route={['MileageSettings']} />
       )}
-      {!route.params && <RecentRoutes form={form} values={values} />}
+      {!form.isPrefilled && <RecentRoutes form={form} values={values} />}
       <DateInput form={form} name="date" label="Date" maximum={today} />
       <RouteFields
         form={form}

@@ -4,17 +4,16 @@ import {
   leaveDraftSchema,
 } from '@tallyday/domain/leave/leave';
 import {useWatch} from 'react-hook-form';
-import {FormInput} from '../../components/forms/FormInput';
-import {OptionPicker} from '../../components/forms/OptionPicker';
-import {LeaveDateFields} from '../../components/leave/LeaveDateFields';
-import {RequestFormLayout} from '../../components/requests/RequestFormLayout';
-import {SetupNeededBanner} from '../../components/requests/SetupNeededBanner';
+import {FormInput} from '../forms/FormInput';
+import {OptionPicker} from '../forms/OptionPicker';
+import {LeaveDateFields} from './LeaveDateFields';
+import {RequestFormLayout} from '../requests/RequestFormLayout';
+import {SetupNeededBanner} from '../requests/SetupNeededBanner';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {useLeaveBalances} from '../../hooks/leave/useLeaveBalances';
 import {useRefreshedProfile} from '../../hooks/profile/useProfile';
 import {useRequestForm} from '../../hooks/requests/useRequestForm';
 import {useWorkCalendar} from '../../hooks/schedules/useWorkCalendar';
-import {parseFormValues} from '../../utils/forms/formValues';
 import {describeLeaveTotal} from '../../utils/leave/leavePreview';
 import {joinDetails} from '../../utils/common/text';
 
@@ -32,12 +31,12 @@ function buildTypeOption({id, name, isPaid}, balances) {
   };
 }
 
-export function LeaveFormScreen() {
+export function LeaveForm({descriptor}) {
   const {leaveTypes} = useRefreshedProfile();
   const {today} = useCompanyClock();
   const workCalendar = useWorkCalendar();
   const form = useRequestForm({
-    type: 'leave',
+    descriptor,
     getValues: leave => ({
       leaveTypeId: leave.leaveTypeId ?? leaveTypes[0]?.id ?? null,
       startDate: leave.startDate ?? today,
@@ -46,13 +45,10 @@ export function LeaveFormScreen() {
       halfDayPart: leave.halfDayPart ?? 'first',
       reason: leave.reason ?? '',
     }),
-    parseValues: (formValues, {isDraft}) =>
-      parseFormValues(
-        isDraft
-          ? leaveDraftSchema
-          : createLeaveSchema({leaveType, workCalendar, balances}),
-        formValues,
-      ),
+    getSchema: ({isDraft}) =>
+      isDraft
+        ? leaveDraftSchema
+        : createLeaveSchema({leaveType, workCalendar, balances}),
   });
   const values = useWatch({control: form.control});
   const balances = useLeaveBalances(values);
