@@ -1,8 +1,22 @@
 import {useProfile} from '../../hooks/profile/useProfile';
 import {convertEntryToRequest} from '../../utils/requests/queuedRequests';
+import {getRequestRoute} from '../../utils/requests/requestRoutes';
 import {RequestRow} from '../requests/RequestRow';
+import {DiscardEntryAction} from './DiscardEntryAction';
 
 export function RequestEntryRow({entry}) {
-  const profile = useProfile();
-  return <RequestRow request={convertEntryToRequest(entry, profile)} />;
+  const request = convertEntryToRequest(entry, useProfile());
+  const [routeName] = getRequestRoute(request);
+  // Elsewhere, the row of a request type with no form opens this screen.
+  if (routeName !== 'Outbox') {
+    return <RequestRow request={request} />;
+  }
+  return (
+    <DiscardEntryAction
+      entry={entry}
+      title="Discard this request?"
+      message="It was not sent, and is removed from this phone.">
+      {onPress => <RequestRow request={request} onPress={onPress} />}
+    </DiscardEntryAction>
+  );
 }

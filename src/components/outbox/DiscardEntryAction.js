@@ -1,0 +1,26 @@
+import {useState} from 'react';
+import {useServices} from '../../hooks/common/useServices';
+import {ConfirmSheet} from '../ui/ConfirmSheet';
+
+/** Renders `children(onPress)`. `onPress` offers to discard `entry`, and is undefined until it is refused. */
+export function DiscardEntryAction({entry, title, message, children}) {
+  const {outbox} = useServices();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      {children(
+        entry.status === 'refused' ? () => setIsConfirming(true) : undefined,
+      )}
+      {isConfirming && (
+        <ConfirmSheet
+          isDestructive
+          title={title}
+          message={message}
+          confirmLabel="Discard"
+          onConfirm={() => outbox.discardEntry(entry.id)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
