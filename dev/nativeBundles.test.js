@@ -66,7 +66,7 @@ describe.each(['android', 'ios'])('the %s release bundle', platform => {
       expect.arrayContaining([
         'src/App.js',
         'src/platform/tokenStorage.js',
-        'domain/src/format.js',
+        'domain/src/common/format.js',
       ]),
     );
   });
