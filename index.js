@@ -8,6 +8,7 @@ import {fileStorage} from './src/platform/fileStorage';
 import {imagePicker} from './src/platform/imagePicker';
 import {keyValueStorage} from './src/platform/keyValueStorage';
 import {locationProvider} from './src/platform/locationProvider';
+import {locationTracker} from './src/platform/locationTracker';
 import {createNetworkMonitor} from './src/platform/networkMonitor';
 import {tokenStorage} from './src/platform/tokenStorage';
 
@@ -19,6 +20,7 @@ const platform = {
   fileStorage,
   networkMonitor: createNetworkMonitor(apiUrl),
   locationProvider,
+  locationTracker,
   imagePicker,
   dateTimePicker,
   documentExporter,

@@ -18,6 +18,7 @@ test('passes every platform service except pushService', async () => {
     'fileStorage',
     'networkMonitor',
     'locationProvider',
+    'locationTracker',
     'imagePicker',
     'dateTimePicker',
     'documentExporter',

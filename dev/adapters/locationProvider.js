@@ -9,6 +9,8 @@ export const locationProvider = {
             status: 'found',
             lat: coords.latitude,
             lng: coords.longitude,
+            accuracyM: coords.accuracy,
+            isMocked: false,
           }),
         error => resolve({status: STATUS_BY_ERROR_CODE[error.code]}),
         {enableHighAccuracy: true, timeout: timeoutMs},

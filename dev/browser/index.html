@@ -8,6 +8,7 @@
     <link rel="icon" href="./favicon.svg" />
   </head>
   <body>
+    <button id="sample-drive" hidden>At a desk? Play a sample drive</button>
     <div id="root"></div>
     <script type="module" src="./main.js"></script>
   </body>

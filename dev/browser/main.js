@@ -6,8 +6,10 @@ import {fileStorage} from '../adapters/fileStorage';
 import {imagePicker} from '../adapters/imagePicker';
 import {keyValueStorage, tokenStorage} from '../adapters/localStorage';
 import {locationProvider} from '../adapters/locationProvider';
+import {locationTracker} from '../adapters/locationTracker';
 import {networkMonitor} from '../adapters/networkMonitor';
 import {createFakePushService} from '../fakes/pushService';
+import {addSampleDrive} from '../fakes/sampleDrive';
 import './page.css';
 
 const pushService = createFakePushService([
@@ -24,6 +26,10 @@ const platform = {
   fileStorage,
   networkMonitor,
   locationProvider,
+  locationTracker: addSampleDrive(
+    locationTracker,
+    document.getElementById('sample-drive'),
+  ),
   imagePicker,
   dateTimePicker,
   documentExporter,

@@ -15,6 +15,20 @@ body,
   margin: 0;
 }
 
+body {
+  display: flex;
+  flex-direction: column;
+}
+
+#sample-drive {
+  flex: 0 0 44px;
+  border: 0;
+  background: #1d2939;
+  color: #fff;
+  font: 500 14px Roboto;
+  cursor: pointer;
+}
+
 #root {
   display: flex;
   overflow: hidden;

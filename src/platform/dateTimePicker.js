@@ -3,45 +3,47 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import {clamp} from 'date-fns/clamp';
 import {maxTime, minTime} from 'date-fns/constants';
-import {lightFormat} from 'date-fns/lightFormat';
-import {parseISO} from 'date-fns/parseISO';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {Platform} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {ActionButton} from '../components/ui/ActionButton';
 import {BottomSheet} from '../components/ui/BottomSheet';
 
-// A time is parsed on a fixed date, because today may have a daylight-saving gap.
+// Everything is UTC. Hermes and the native pickers disagree on the local offset
+// of a past date in a zone that has changed since, such as Europe/Istanbul.
 const parseValue = (mode, value) =>
-  parseISO(mode === 'date' ? value : `2001-01-10T${value}`);
+  new Date(mode === 'date' ? `${value}T00:00:00Z` : `2001-01-10T${value}:00Z`);
 
 const formatValue = (mode, date) =>
-  lightFormat(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm');
+  mode === 'date'
+    ? date.toISOString().slice(0, 10)
+    : date.toISOString().slice(11, 16);
 
-/** Converts the values to Dates in the device's time zone, within the bounds. */
+const clampDate = (date, {minimumDate = minTime, maximumDate = maxTime}) =>
+  clamp(date, {start: minimumDate, end: maximumDate});
+
 function createNativeProps({mode, value, minimum, maximum}) {
-  const date = parseValue(mode, value);
-  const minimumDate = minimum ? parseValue(mode, minimum) : undefined;
-  const maximumDate = maximum ? parseValue(mode, maximum) : undefined;
+  const bounds = {
+    minimumDate: minimum ? parseValue(mode, minimum) : undefined,
+    maximumDate: maximum ? parseValue(mode, maximum) : undefined,
+  };
   return {
+    ...bounds,
     mode,
+    timeZoneName: 'UTC',
     // iOS displays the nearest allowed date without reporting a change.
-    value: clamp(date, {
-      start: minimumDate ?? minTime,
-      end: maximumDate ?? maxTime,
-    }),
-    minimumDate,
-    maximumDate,
+    value: clampDate(parseValue(mode, value), bounds),
   };
 }
 
 function AndroidPicker({mode, onConfirm, onCancel, ...values}) {
-  const confirmDate = useEffectEvent(date =>
-    onConfirm(formatValue(mode, date)),
-  );
-  const cancelDialog = useEffectEvent(onCancel);
   // Opening the dialog again would reset the user's selection.
   const [nativeProps] = useState(() => createNativeProps({mode, ...values}));
+  // Android's calendar reads the bounds in the device's zone, so it can offer a day more.
+  const confirmDate = useEffectEvent(date =>
+    onConfirm(formatValue(mode, clampDate(date, nativeProps))),
+  );
+  const cancelDialog = useEffectEvent(onCancel);
 
   useEffect(() => {
     DateTimePickerAndroid.open({

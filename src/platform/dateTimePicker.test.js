@@ -71,11 +71,15 @@ test.each([
   ['date', '2026-06-03', '2026-06-30'],
   ['time', '09:00', '23:45'],
 ])(
-  "confirms the selected %s in the device's time zone",
+  'exchanges the %s with the native picker in UTC',
   async (mode, value, expectedValue) => {
-    await renderPicker({mode, value}).confirmSelection(
-      new Date(2026, 5, 30, 23, 45).getTime(),
-    );
+    const driver = renderPicker({mode, value});
+    const nativeProps = driver.getNativeProps();
+    expect(nativeProps.timeZoneName).toBe('UTC');
+    expect(
+      new Date(nativeProps.date ?? nativeProps.value).toISOString(),
+    ).toContain(value);
+    await driver.confirmSelection(Date.UTC(2026, 5, 30, 23, 45));
     expect(onConfirm.mock.calls).toEqual([[expectedValue]]);
   },
 );
@@ -88,8 +92,8 @@ test('passes the bounds, and clamps the value to them', async () => {
     maximum: '2026-06-20',
   });
   expect(driver.getNativeProps()).toMatchObject({
-    minimumDate: new Date(2026, 5, 10).getTime(),
-    maximumDate: new Date(2026, 5, 20).getTime(),
+    minimumDate: Date.UTC(2026, 5, 10),
+    maximumDate: Date.UTC(2026, 5, 20),
   });
   await driver.confirmSelection();
   expect(onConfirm.mock.calls).toEqual([['2026-06-10']]);

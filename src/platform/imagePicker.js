@@ -41,6 +41,12 @@ export const imagePicker = {
           : 'The photo could not be added. Try again.',
       );
     }
+    // iOS returns an empty image, and a URI with no file, if a download fails.
+    if (assets.some(({width}) => width === 0)) {
+      throw new Error(
+        'A photo that you chose is not stored on this phone. Go online to download it, or choose another.',
+      );
+    }
     // Android 12 and earlier can ignore `selectionLimit`.
     return {status: 'picked', uris: assets.slice(0, limit).map(({uri}) => uri)};
   },

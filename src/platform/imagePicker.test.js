@@ -56,6 +56,15 @@ test('picks at most `limit` library photos, without a permission', async () => {
   });
 });
 
+test('rejects an iCloud photo that was not downloaded', async () => {
+  ImagePicker.launchImageLibrary.mockImplementation((options, callback) =>
+    callback({assets: [{uri: 'file:///missing.jpg', width: 0, height: 0}]}),
+  );
+  await expect(
+    imagePicker.pickImages({source: 'library', limit: 1}),
+  ).rejects.toThrow('not stored on this phone');
+});
+
 test('reports a cancellation', async () => {
   ImagePicker.launchCamera.mockImplementation((options, callback) =>
     callback({didCancel: true}),

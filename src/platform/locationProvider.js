@@ -1,19 +1,5 @@
-import {Platform} from 'react-native';
 import Geolocation, {PositionError} from 'react-native-geolocation-service';
-import {
-  checkMultiple,
-  PERMISSIONS,
-  requestMultiple,
-  RESULTS,
-} from 'react-native-permissions';
-
-const LOCATION_PERMISSIONS = Platform.select({
-  ios: [PERMISSIONS.IOS.LOCATION_WHEN_IN_USE],
-  android: [
-    PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION,
-    PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
-  ],
-});
+import {requestLocationAccess} from './locationPermission';
 
 // By default the library returns a cached position of any age.
 const MAX_POSITION_AGE_MS = 10_000;
@@ -23,27 +9,22 @@ const STATUS_BY_ERROR_CODE = {
   [PositionError.TIMEOUT]: 'timeout',
 };
 
-const isAnyGranted = statuses =>
-  Object.values(statuses).includes(RESULTS.GRANTED);
-
-// Without the check, Android would prompt again after an approximate-only grant.
-async function obtainPermission() {
-  return (
-    isAnyGranted(await checkMultiple(LOCATION_PERMISSIONS)) ||
-    isAnyGranted(await requestMultiple(LOCATION_PERMISSIONS))
-  );
-}
-
 export const locationProvider = {
   async getLocation({timeoutMs}) {
-    // On Android the request rejects if no activity is in the foreground.
-    if (!(await obtainPermission().catch(() => false))) {
+    if ((await requestLocationAccess()) === 'denied') {
       return {status: 'denied'};
     }
     return new Promise(resolve =>
       Geolocation.getCurrentPosition(
-        ({coords: {latitude: lat, longitude: lng}}) =>
-          resolve({status: 'found', lat, lng}),
+        // The library reports `mocked` on Android only.
+        ({coords, mocked = false}) =>
+          resolve({
+            status: 'found',
+            lat: coords.latitude,
+            lng: coords.longitude,
+            accuracyM: coords.accuracy,
+            isMocked: mocked,
+          }),
         ({code}) => resolve({status: STATUS_BY_ERROR_CODE[code] ?? 'disabled'}),
         {
           accuracy: {android: 'high', ios: 'nearestTenMeters'},

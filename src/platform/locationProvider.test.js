@@ -2,7 +2,13 @@ import {NativeModules, Platform} from 'react-native';
 import {locationProvider} from './locationProvider';
 
 const {RNFusedLocation, RNPermissions} = NativeModules;
-const FOUND_LOCATION = {status: 'found', lat: 3.1478, lng: 101.6953};
+const FOUND_LOCATION = {
+  status: 'found',
+  lat: 3.1478,
+  lng: 101.6953,
+  accuracyM: 12.5,
+  isMocked: false,
+};
 const WEAKEST_PERMISSION = Platform.select({
   android: 'android.permission.ACCESS_COARSE_LOCATION',
   ios: 'ios.permission.LOCATION_WHEN_IN_USE',
@@ -26,6 +32,13 @@ test('prompts for permission, and accepts an approximate-only grant', async () =
 test('does not prompt again after an approximate-only grant', async () => {
   expect(await getLocation()).toEqual(FOUND_LOCATION);
   expect(RNPermissions.request).not.toHaveBeenCalled();
+});
+
+test('reports a mocked position', async () => {
+  RNFusedLocation.getCurrentPosition.mockImplementationOnce(
+    (options, onSuccess) => onSuccess({coords: {}, mocked: true}),
+  );
+  expect(await getLocation()).toMatchObject({isMocked: true});
 });
 
 test('limits the wait and the age of a cached position', async () => {

@@ -40,6 +40,15 @@ test('is offline when /health fails on a connected network', async () => {
   expect(listener).toHaveBeenLastCalledWith(false);
 });
 
+test('is online on a network that Android cannot validate, once /health answers', async () => {
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', {
+    isConnected: true,
+    isInternetReachable: false,
+  });
+  await jest.advanceTimersByTimeAsync(0);
+  expect(listener).toHaveBeenLastCalledWith(true);
+});
+
 test('does not call an unsubscribed listener', async () => {
   unsubscribe();
   await emitConnectionChange(false);

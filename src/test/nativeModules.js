@@ -30,6 +30,7 @@ Object.assign(NativeModules, {
     ...createModule('fetchBlob', 'fetchBlobForm'),
     ...fileSystemModule,
   },
+  RNBackgroundActions: createModule('start', 'stop'),
   RNCConfigModule: {getConfig: () => ({config: {}})},
   RNCDatePicker: createModule('open', 'dismiss'),
   RNCMaterialDatePicker: createModule(),
@@ -40,9 +41,11 @@ Object.assign(NativeModules, {
   },
   RNCTimePicker: createModule('open', 'dismiss'),
   RNFusedLocation: {
-    ...createModule(),
+    ...createModule('startObserving', 'stopObserving'),
     getCurrentPosition: jest.fn((options, onSuccess) =>
-      onSuccess({coords: {latitude: 3.1478, longitude: 101.6953}}),
+      onSuccess({
+        coords: {latitude: 3.1478, longitude: 101.6953, accuracy: 12.5},
+      }),
     ),
   },
   RNKeychainManager: createModule(
@@ -51,7 +54,9 @@ Object.assign(NativeModules, {
     'setGenericPasswordForOptions',
   ),
   RNPermissions: {
+    ...createModule('openSettings', 'requestLocationAccuracy'),
     check: checkPermission,
+    checkLocationAccuracy: jest.fn(async () => 'full'),
     checkMultiple: createBatchMethod(checkPermission),
     request: requestPermission,
     requestMultiple: createBatchMethod(requestPermission),
