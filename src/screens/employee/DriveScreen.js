@@ -16,7 +16,7 @@ import {
   isRecording,
   listUnsentTrips,
 } from '../../utils/drive/driveTrips';
-import {waitForDoubleTapWindow} from '../../utils/ui/doubleTap';
+import {waitForDoubleTapWindow} from '../../utils/common/doubleTap';
 
 export function DriveScreen({navigation}) {
   const {driveRecorder} = useServices();
