@@ -21,6 +21,7 @@ const NATIVE_LIBRARIES = {
     '**/platform/**',
     '@react-native-async-storage/*',
     '@react-native-community/*',
+    'react-native-background-actions',
     'react-native-blob-util',
     'react-native-config',
     'react-native-geolocation-service',

@@ -1,5 +1,6 @@
 import {AccountScreen} from '../screens/employee/AccountScreen';
 import {AttendanceCalendarScreen} from '../screens/employee/AttendanceCalendarScreen';
+import {DriveScreen} from '../screens/employee/DriveScreen';
 import {HomeScreen} from '../screens/employee/HomeScreen';
 import {InboxScreen} from '../screens/employee/InboxScreen';
 import {MileageLogScreen} from '../screens/employee/MileageLogScreen';
@@ -19,6 +20,7 @@ export const employeeRoutes = {
   MyRequests: MyRequestsScreen,
   RequestDetail: RequestDetailScreen,
   RequestForm: RequestFormScreen,
+  Drive: DriveScreen,
   MileageLog: MileageLogScreen,
   Notifications: InboxScreen,
   Punch: PunchScreen,
