@@ -4,6 +4,7 @@ import {api} from '../services/api';
 import {createHttpClient} from '../services/http.service';
 import {hideToast, showErrorToast} from '../utils/ui/toast';
 import {authSlice, setEmployeeId} from './authSlice';
+import {connectDriveRecorder} from './drive/connectDriveRecorder';
 import {networkSlice} from './networkSlice';
 import {OUTBOX_COMMANDS} from './outbox/commands';
 import {createOutbox} from './outbox/createOutbox';
@@ -74,8 +75,10 @@ export function createStore({platform, apiUrl}) {
       }).concat(api.middleware),
   });
 
+  const driveRecorder = connectDriveRecorder(store, platform);
+
   // The session comes second, so that it can discard another employee's snapshots.
   persistStore(store, null, httpClient.restoreSession);
 
-  return {store, httpClient, outbox};
+  return {store, httpClient, outbox, driveRecorder};
 }

@@ -7,7 +7,7 @@ import {selectIsOnline, setIsOnline} from './networkSlice';
  * Refreshes queries and flushes the outbox when the app returns to the
  * foreground, reconnects or receives a push. Returns the unsubscribe function.
  */
-export function subscribeToPlatform({store, outbox, platform}) {
+export function subscribeToPlatform({store, outbox, driveRecorder, platform}) {
   return setupListeners(store.dispatch, (dispatch, actions) => {
     const appStateSubscription = AppState.addEventListener(
       'change',
@@ -15,6 +15,7 @@ export function subscribeToPlatform({store, outbox, platform}) {
         if (appState === 'active') {
           dispatch(actions.onFocus());
           outbox.flushEntries();
+          driveRecorder.retryAfterFailure();
         } else {
           dispatch(actions.onFocusLost());
         }
