@@ -1,18 +1,15 @@
 // An `attendanceCalendar` holds what decides when one person is due at work: the company's
-// `zone` and `companySchedules`, and the person's `scheduleOverrides`,
-// `joinDate`, `addedDate`, `terminationDate` and `employmentGaps`.
+// `zone`, and the person's `scheduleHistory`, a result of `resolveScheduleHistory`,
+// `employmentPeriods`, `accessGaps` and `addedDate`.
 import {millisecondsInHour} from 'date-fns/constants';
 import {isTrackedOn} from '../people/employment.js';
-import {
-  getScheduledInterval,
-  isWorkDay,
-  resolveSchedule,
-} from '../schedules/schedule.js';
+import {getScheduledInterval, isWorkDay} from '../schedules/schedule.js';
+import {findEffectiveEntry} from '../terms/history.js';
 
 const CUT_OFF_LEAD_MS = 3 * millisecondsInHour;
 
-export function getSchedule({companySchedules, scheduleOverrides}, date) {
-  return resolveSchedule(companySchedules, scheduleOverrides, date);
+export function getSchedule({scheduleHistory}, date) {
+  return findEffectiveEntry(scheduleHistory, date);
 }
 
 /** Returns the timestamp from which a punch cannot belong to a date before `date`. */

@@ -22,11 +22,7 @@ export function deriveTodayState(
   zone,
   now,
 ) {
-  const attendanceCalendar = {
-    zone,
-    companySchedules: scheduleHistory,
-    scheduleOverrides: [{}],
-  };
+  const attendanceCalendar = {zone, scheduleHistory};
   const storedPunches = today.records.map(record => ({
     ...record,
     timestamp: Date.parse(record.deviceTime),

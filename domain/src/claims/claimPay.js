@@ -2,11 +2,13 @@ import Big from 'big.js';
 import {getMonth} from '../common/dates.js';
 import {sumDecimals, sumField} from '../common/decimal.js';
 import {formatCount, formatMoney} from '../common/format.js';
+import {getTerm} from '../terms/terms.js';
 
 /** Creates a function that charges a claim to its month's cap and returns the paid part. */
-function createClaimAllocator(monthlyClaimCap, paidClaimsByMonth) {
+function createClaimAllocator(companyTerms, paidClaimsByMonth) {
   const paidTotals = {...paidClaimsByMonth};
   return ({date, amount}) => {
+    const monthlyClaimCap = getTerm(companyTerms, 'monthlyClaimCap', date);
     if (monthlyClaimCap === null) {
       return amount;
     }
@@ -26,7 +28,7 @@ export const claimPay = {
 
   createItemBuilder({company, paidClaimsByMonth}) {
     const allocateClaim = createClaimAllocator(
-      company.monthlyClaimCap,
+      company.terms,
       paidClaimsByMonth,
     );
     return claim => ({

@@ -20,7 +20,8 @@ function isInYearRange(text) {
   return year >= MIN_YEAR && year <= MAX_YEAR;
 }
 
-function createStringSchema(maxLength, typeMessage) {
+/** Trimmed text, which may be blank. */
+export function createStringSchema(maxLength, typeMessage) {
   return z
     .string(typeMessage)
     .trim()

@@ -3,10 +3,8 @@ import {minutesInHour} from 'date-fns/constants';
 import {sumDecimals} from '../common/decimal.js';
 import {isEmployedOn} from '../people/employment.js';
 import {MONEY_LIMIT, RATE_DIGITS, roundQuotient} from '../common/money.js';
-import {
-  applyScheduleOverride,
-  getScheduledMinutes,
-} from '../schedules/schedule.js';
+import {getDailyWorkMinutes} from '../schedules/schedule.js';
+import {getTerms} from '../terms/terms.js';
 import {buildPayItems, filterItemsByType, PAYABLE_TYPES} from './payItems.js';
 import {calculateProration} from './proration.js';
 
@@ -22,14 +20,14 @@ export const PAY_AMOUNT_FIELDS = [
   'net',
 ];
 
-function calculatePayBasis(company, employee) {
-  const schedule = applyScheduleOverride(
-    company.schedules.at(-1),
-    employee.scheduleOverrides.at(-1),
+function calculatePayBasis(company, employee, date) {
+  const {monthlyWorkDays} = getTerms(company.terms, date);
+  const dailyWorkMinutes = getDailyWorkMinutes(
+    company.terms,
+    employee.terms,
+    date,
   );
-  const {monthlyWorkDays, breakMinutes} = company;
-  const dailyWorkMinutes = getScheduledMinutes(schedule) - breakMinutes;
-  const {baseSalary, monthlyAllowances} = employee;
+  const {baseSalary, monthlyAllowances} = getTerms(employee.terms, date);
   return {
     baseSalary,
     monthlyAllowances,
@@ -88,7 +86,7 @@ export function calculatePayLine(input) {
   ) {
     return null;
   }
-  const basis = calculatePayBasis(company, employee);
+  const basis = calculatePayBasis(company, employee, period.dates.at(-1));
   const proration = calculateProration(period, company, employee);
   const amounts = calculateAmounts(
     basis,

@@ -26,15 +26,10 @@ test('a half cent rounds up although the hourly rate does not terminate', () => 
   expect(line.overtimePay).toBe(3.13);
 });
 
-test('the hourly rate uses the current schedule less the break', () => {
+test("the hourly rate uses the person's schedule less the break", () => {
   const line = calculateJuneLine({
     company: {breakMinutes: 60},
-    employee: {
-      scheduleOverrides: [
-        {effectiveDate: '2026-01-01'},
-        {effectiveDate: '2026-07-02', workStart: '22:00', workEnd: '06:30'},
-      ],
-    },
+    employee: {workStart: '22:00', workEnd: '06:30'},
     sources: [createOvertime(2)],
   });
   expect(line).toMatchObject({dailyWorkMinutes: 450, overtimePay: 46.15});
@@ -50,7 +45,12 @@ test.each([
     {employedDays: 5, totalDays: 22},
   ],
   [
-    {employmentGaps: [{startDate: '2026-06-06', endDate: '2026-06-21'}]},
+    {
+      employmentPeriods: [
+        {startDate: '2026-01-01', endDate: '2026-06-05'},
+        {startDate: '2026-06-22', endDate: null},
+      ],
+    },
     1636.36,
     81.82,
     {employedDays: 12, totalDays: 22},
@@ -58,10 +58,12 @@ test.each([
   [
     {
       joinDate: '2026-06-16',
-      scheduleOverrides: [
-        {effectiveDate: '2026-06-16'},
-        {effectiveDate: '2026-06-22', workDays: [1, 2, 3, 4, 5, 6]},
-      ],
+      terms: {
+        workDays: [
+          {effectiveDate: '2026-06-16', value: null},
+          {effectiveDate: '2026-06-22', value: [1, 2, 3, 4, 5, 6]},
+        ],
+      },
     },
     1565.22,
     78.26,
@@ -79,7 +81,12 @@ test.each([
 test.each([
   {joinDate: '2026-07-01'},
   {terminationDate: '2026-05-31'},
-  {employmentGaps: [{startDate: '2026-05-21', endDate: '2026-07-05'}]},
+  {
+    employmentPeriods: [
+      {startDate: '2026-01-01', endDate: '2026-05-20'},
+      {startDate: '2026-07-06', endDate: null},
+    ],
+  },
   {joinDate: '2026-06-20', terminationDate: '2026-06-10'},
 ])('employment %j gives a line only if there are items', employee => {
   expect(calculateJuneLine({employee})).toBeNull();

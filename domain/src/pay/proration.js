@@ -15,10 +15,7 @@ export function createPayPeriod(month) {
 export function calculateProration(period, company, employee) {
   const countWorkDays = dates =>
     dates.filter(date =>
-      isWorkDay(
-        resolveSchedule(company.schedules, employee.scheduleOverrides, date),
-        date,
-      ),
+      isWorkDay(resolveSchedule(company.terms, employee.terms, date), date),
     ).length;
   const unemployedDays = countWorkDays(
     period.dates.filter(date => !isEmployedOn(employee, date)),

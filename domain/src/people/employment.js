@@ -1,30 +1,58 @@
+// A person's `employmentPeriods` and `accessGaps` are inclusive date ranges,
+// `[{startDate, endDate}]` in order, of which the last may have a null `endDate`.
+// An access gap lasts from a deactivation to the reactivation.
 import {addDays} from '../common/dates.js';
 
-/** `employmentGaps` are the inclusive date ranges between two employments. */
-export function isEmployedOn(
-  {joinDate, terminationDate, employmentGaps},
-  date,
-) {
-  return (
-    date >= joinDate &&
-    (terminationDate === null || date <= terminationDate) &&
-    !employmentGaps.some(gap => date >= gap.startDate && date <= gap.endDate)
+function includesDate(ranges, date) {
+  return ranges.some(
+    ({startDate, endDate}) =>
+      date >= startDate && (endDate === null || date <= endDate),
   );
 }
 
-/** Attendance is tracked on employed dates from `addedDate` onward. */
-export function isTrackedOn(employee, date) {
-  return date >= employee.addedDate && isEmployedOn(employee, date);
+/** Returns the first and the last day of employment, as `{joinDate, terminationDate}`. */
+export function getEmploymentDates({employmentPeriods}) {
+  return {
+    joinDate: employmentPeriods[0].startDate,
+    terminationDate: employmentPeriods.at(-1).endDate,
+  };
 }
 
-/** Returns the `employmentGaps` of a former employee who returns on `returnDate`. */
-export function appendEmploymentGap(
-  {terminationDate, employmentGaps},
-  returnDate,
-) {
-  const startDate = addDays(terminationDate, 1);
-  const endDate = addDays(returnDate, -1);
-  return startDate <= endDate
-    ? [...employmentGaps, {startDate, endDate}]
-    : employmentGaps;
+export function isEmployedOn({employmentPeriods}, date) {
+  return includesDate(employmentPeriods, date);
+}
+
+/** Attendance is tracked on employed dates from `addedDate` onward, outside access gaps. */
+export function isTrackedOn(employee, date) {
+  return (
+    date >= employee.addedDate &&
+    isEmployedOn(employee, date) &&
+    !includesDate(employee.accessGaps, date)
+  );
+}
+
+export function isDeactivated({accessGaps}) {
+  return accessGaps.at(-1)?.endDate === null;
+}
+
+/** Access lasts until a deactivation or the end of the last day. `date` is today or later. */
+export function hasAccessOn(employee, date) {
+  const {terminationDate} = getEmploymentDates(employee);
+  return (
+    !isDeactivated(employee) &&
+    (terminationDate === null || date <= terminationDate)
+  );
+}
+
+/** Returns the first date that is employed or tracked for only one of two records, or null. */
+export function findFirstDifferentDate(left, right) {
+  const boundaries = [left, right]
+    .flatMap(record => [...record.employmentPeriods, ...record.accessGaps])
+    .flatMap(({startDate, endDate}) =>
+      endDate ? [startDate, addDays(endDate, 1)] : [startDate],
+    );
+  const isDifferent = date =>
+    isEmployedOn(left, date) !== isEmployedOn(right, date) ||
+    isTrackedOn(left, date) !== isTrackedOn(right, date);
+  return boundaries.sort().find(isDifferent) ?? null;
 }

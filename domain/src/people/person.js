@@ -5,16 +5,51 @@ import {workDaysSchema} from '../schedules/schedule.js';
 import {
   createIdSchema,
   createMoneySchema,
+  createStringSchema,
   dateSchema,
   flagSchema,
   nameSchema,
   timeSchema,
 } from '../common/validation.js';
+import {findPeriodsError} from './employmentChanges.js';
+
+const MAX_STAFF_NUMBER_LENGTH = 40;
+const MAX_PERIOD_COUNT = 100;
+const PERIODS_MESSAGE = `Enter from 1 to ${MAX_PERIOD_COUNT} periods.`;
+
+const staffNumberSchema = createStringSchema(
+  MAX_STAFF_NUMBER_LENGTH,
+  'Enter the staff number as text.',
+)
+  .nullable()
+  .transform(text => text || null);
+
+const employmentPeriodsSchema = z
+  .array(
+    z.object(
+      {startDate: dateSchema, endDate: dateSchema.nullable().default(null)},
+      PERIODS_MESSAGE,
+    ),
+    PERIODS_MESSAGE,
+  )
+  .min(1, PERIODS_MESSAGE)
+  .max(MAX_PERIOD_COUNT, PERIODS_MESSAGE)
+  .transform((periods, context) => {
+    const sortedPeriods = [...periods].sort((left, right) =>
+      left.startDate.localeCompare(right.startDate),
+    );
+    const message = findPeriodsError(sortedPeriods);
+    if (message) {
+      context.addIssue({code: 'custom', message});
+    }
+    return sortedPeriods;
+  });
 
 /** The fields of a new person; only `name` and `email` are required. */
 export const createPersonSchema = memoize(currencyDigits =>
   z
     .object({
+      staffNumber: staffNumberSchema,
       role: z.enum(['staff', 'hr'], 'Choose a role.'),
       supervisorId: createIdSchema('Choose a supervisor.').nullable(),
       baseSalary: createMoneySchema(currencyDigits),
@@ -30,6 +65,12 @@ export const createPersonSchema = memoize(currencyDigits =>
 
 export const createPersonChangesSchema = memoize(currencyDigits =>
   createPersonSchema(currencyDigits)
-    .extend({active: flagSchema, terminationDate: dateSchema.nullable()})
+    .extend({
+      active: flagSchema,
+      terminationDate: dateSchema.nullable(),
+      employmentPeriods: employmentPeriodsSchema,
+      successorId: createIdSchema('Choose who takes their reports.').nullable(),
+      effectiveDate: dateSchema.nullable(),
+    })
     .partial(),
 );

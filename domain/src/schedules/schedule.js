@@ -1,9 +1,12 @@
-// A schedule history is an array of entries in `effectiveDate` order. A company
-// entry has `workStart`, `workEnd`, `workDays` and `graceMinutes`; an employee
-// entry overrides the first three, and null inherits the company's value.
+// A schedule is the company's `workStart`, `workEnd`, `workDays` and `graceMinutes`
+// on one date. A person's terms override the first three, unless they are null.
 import {minutesInDay} from 'date-fns/constants';
 import {z} from 'zod';
 import {addDays, getIsoWeekday, getMinuteOfDay} from '../common/dates.js';
+import {getTerm, listEffectiveDates} from '../terms/terms.js';
+
+export const PERSONAL_SCHEDULE_FIELDS = ['workStart', 'workEnd', 'workDays'];
+export const SCHEDULE_FIELDS = [...PERSONAL_SCHEDULE_FIELDS, 'graceMinutes'];
 
 const WORK_DAYS_MESSAGE = 'Choose at least one day of the week.';
 
@@ -11,30 +14,6 @@ export const workDaysSchema = z
   .array(z.literal([1, 2, 3, 4, 5, 6, 7], WORK_DAYS_MESSAGE), WORK_DAYS_MESSAGE)
   .min(1, WORK_DAYS_MESSAGE)
   .transform(weekdays => [...new Set(weekdays)].sort());
-
-/** Returns the entry in force on `date`; the first covers all earlier dates. */
-export function findEffectiveEntry(history, date) {
-  let index = history.length - 1;
-  while (index > 0 && history[index].effectiveDate > date) {
-    index -= 1;
-  }
-  return history[index];
-}
-
-/** Returns `history` with `entry` in force from its `effectiveDate` onward. */
-export function recordScheduleChange(history, entry) {
-  const {effectiveDate, ...values} = entry;
-  const earlierEntries = history.filter(
-    candidate => candidate.effectiveDate < effectiveDate,
-  );
-  const previousEntry = earlierEntries.at(-1);
-  const isUnchanged =
-    previousEntry &&
-    Object.keys(values).every(
-      key => String(values[key]) === String(previousEntry[key]),
-    );
-  return isUnchanged ? earlierEntries : [...earlierEntries, entry];
-}
 
 export function applyScheduleOverride(companySchedule, override) {
   return {
@@ -45,25 +24,28 @@ export function applyScheduleOverride(companySchedule, override) {
   };
 }
 
-/** Returns an employee's schedule on `date` from the two histories. */
-export function resolveSchedule(companySchedules, scheduleOverrides, date) {
-  return applyScheduleOverride(
-    findEffectiveEntry(companySchedules, date),
-    findEffectiveEntry(scheduleOverrides, date),
+function getScheduleValues(terms, fields, date) {
+  return Object.fromEntries(
+    fields.map(field => [field, getTerm(terms, field, date)]),
   );
 }
 
-/** Merges the two histories into one of an employee's resolved schedules. */
-export function resolveScheduleHistory(companySchedules, scheduleOverrides) {
-  const effectiveDates = new Set(
-    [...companySchedules, ...scheduleOverrides].map(
-      entry => entry.effectiveDate,
-    ),
+/** Returns an employee's schedule on `date`. */
+export function resolveSchedule(companyTerms, employeeTerms, date) {
+  return applyScheduleOverride(
+    getScheduleValues(companyTerms, SCHEDULE_FIELDS, date),
+    getScheduleValues(employeeTerms, PERSONAL_SCHEDULE_FIELDS, date),
   );
-  return [...effectiveDates].sort().map(effectiveDate => ({
-    effectiveDate,
-    ...resolveSchedule(companySchedules, scheduleOverrides, effectiveDate),
-  }));
+}
+
+/** Returns each of an employee's schedules with its `effectiveDate`, for `findEffectiveEntry`. */
+export function resolveScheduleHistory(companyTerms, employeeTerms) {
+  return listEffectiveDates([companyTerms, employeeTerms], SCHEDULE_FIELDS).map(
+    effectiveDate => ({
+      effectiveDate,
+      ...resolveSchedule(companyTerms, employeeTerms, effectiveDate),
+    }),
+  );
 }
 
 export function isOvernight(schedule) {
@@ -88,7 +70,21 @@ export function getScheduledInterval(zone, schedule, date) {
   };
 }
 
-/** Pay divides by the scheduled time less the break, so that must be positive. */
-export function hasWorkingTime(schedule, breakMinutes) {
-  return getScheduledMinutes(schedule) > breakMinutes;
+/** Returns the scheduled minutes of `date` less the break. */
+export function getDailyWorkMinutes(companyTerms, employeeTerms, date) {
+  return (
+    getScheduledMinutes(resolveSchedule(companyTerms, employeeTerms, date)) -
+    getTerm(companyTerms, 'breakMinutes', date)
+  );
+}
+
+/** Pay divides by `getDailyWorkMinutes`, so that must be positive from `startDate` on. */
+export function hasWorkingTimeFrom(companyTerms, employeeTerms, startDate) {
+  const laterDates = listEffectiveDates(
+    [companyTerms, employeeTerms],
+    ['workStart', 'workEnd', 'breakMinutes'],
+  ).filter(date => date > startDate);
+  return [startDate, ...laterDates].every(
+    date => getDailyWorkMinutes(companyTerms, employeeTerms, date) > 0,
+  );
 }

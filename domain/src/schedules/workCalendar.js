@@ -1,6 +1,7 @@
 // A `workCalendar` is `{getSchedule(date), holidayDates}`: one person's schedule on
 // any date, and an array of the company's holidays.
-import {findEffectiveEntry, isWorkDay} from './schedule.js';
+import {findEffectiveEntry} from '../terms/history.js';
+import {isWorkDay} from './schedule.js';
 
 /** `scheduleHistory` is a result of `resolveScheduleHistory`. */
 export function createWorkCalendar({scheduleHistory, holidayDates}) {

@@ -21,6 +21,24 @@ export const LEAVE_DAY_DIGITS = 2;
 // The longest trip, 1,000 km, stays below the money limit at this rate.
 const MAX_MILEAGE_RATE = 999_999_999;
 
+/** With the time zone and the hours of its registration, the terms of a new company. */
+export const DEFAULT_COMPANY_TERMS = {
+  workDays: [1, 2, 3, 4, 5],
+  graceMinutes: 10,
+  breakMinutes: 0,
+  otMultiplierWeekday: 1.5,
+  otMultiplierRestDay: 2,
+  otMultiplierHoliday: 3,
+  mileageRate: null,
+  monthlyWorkDays: 22,
+  monthlyClaimCap: null,
+};
+
+/** Two list entries have the same name if this returns the same text for both. */
+export function normalizeEntryName(name) {
+  return name.normalize('NFKC').replace(/\s+/g, ' ').toLowerCase();
+}
+
 const multiplierSchema = createDecimalSchema({
   fractionDigits: RATE_DIGITS,
   isPositive: true,
@@ -68,6 +86,7 @@ export const createSettingsChangesSchema = memoize(currencyDigits =>
         max: 31,
       }),
       monthlyClaimCap: createMoneySchema(currencyDigits).nullable(),
+      effectiveDate: dateSchema.nullable(),
     })
     .partial(),
 );

@@ -35,3 +35,12 @@ export function assertSameBody(storedBodyHash, ...bodyHashes) {
     );
   }
 }
+
+/** Creates the handler of a POST whose `addRecord(context, body)` returns `{record, isRepeat}`. */
+export function createAdditionHandler(addRecord) {
+  return async ({context, body}, reply) => {
+    const {record, isRepeat} = await addRecord(context, body);
+    reply.code(isRepeat ? 200 : 201);
+    return record;
+  };
+}

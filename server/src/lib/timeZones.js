@@ -1,6 +1,10 @@
 import {tzOffset} from '@date-fns/tz/tzOffset';
 import {memoize} from '@tallyday/domain/common/memoize';
 import {createZone} from '@tallyday/domain/common/zone';
+import {
+  EARLIEST_DATE,
+  findEffectiveEntry,
+} from '@tallyday/domain/terms/history';
 import {millisecondsInDay} from 'date-fns/constants';
 
 // An Intl lookup takes microseconds and a month view needs hundreds, so the
@@ -22,3 +26,15 @@ function createOffsetLookup(timeZone) {
 export const getZone = memoize(timeZone =>
   createZone(createOffsetLookup(timeZone)),
 );
+
+/** Returns the zone in which each instant has the time zone that the company had then. */
+export function getCompanyZone(timeZoneHistory) {
+  return createZone(timestamp => {
+    const {value} = findEffectiveEntry(
+      timeZoneHistory,
+      EARLIEST_DATE,
+      timestamp,
+    );
+    return getZone(value).getOffsetMinutes(timestamp);
+  });
+}

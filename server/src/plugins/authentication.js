@@ -4,6 +4,10 @@ import fastifyPlugin from 'fastify-plugin';
 import {findSessionActors} from '../modules/access/actor.repository.js';
 import {authorizeCaller} from '../modules/access/caller.js';
 import {verifyAccessToken} from '../modules/credentials/accessToken.js';
+import {
+  completeDepartures,
+  hasDueDeparture,
+} from '../modules/people/departures.service.js';
 
 /**
  * Gives each request the `context` that services take: `{database, config, jwt,
@@ -30,6 +34,15 @@ export const authenticationPlugin = fastifyPlugin(
       {cache: false, batchScheduleFn: setImmediate},
     );
 
+    async function loadActor(context, sessionId) {
+      const actor = await actorLoader.load(sessionId);
+      if (actor && hasDueDeparture(actor, context.now)) {
+        await completeDepartures(context, actor.companyId);
+        return actorLoader.load(sessionId);
+      }
+      return actor;
+    }
+
     server.decorateRequest('context', null);
     server.addHook('onRequest', async request => {
       const now = clock.now();
@@ -41,7 +54,7 @@ export const authenticationPlugin = fastifyPlugin(
       }
       request.context = authorizeCaller(
         context,
-        await actorLoader.load(verifyAccessToken(jwt, request, now)),
+        await loadActor(context, verifyAccessToken(jwt, request, now)),
         {isAdminRoute: route.url.startsWith('/admin/')},
       );
     });

@@ -12,6 +12,7 @@ const PERSON_FIELDS = {
   name: rules.NAME,
   email: rules.EMAIL,
   ...rules.allowAllMissing({
+    staffNumber: rules.matchOptionalText(40),
     role: rules.matchEnum('staff', 'hr'),
     supervisorId: rules.ID,
     baseSalary: rules.MONEY,
@@ -33,7 +34,7 @@ export default [
   }),
   defineCase('POST /admin/people', allowAnyHr(201), {
     buildCall: attachBody(buildPerson),
-    fields: PERSON_FIELDS,
+    fields: {...PERSON_FIELDS, idempotencyKey: rules.IDEMPOTENCY_KEY},
   }),
   defineCase('GET /admin/people/:id', allowOwnHr(200), {
     buildCall: targetRecord(({owner}) => owner),
@@ -44,8 +45,34 @@ export default [
       ...PERSON_FIELDS,
       active: rules.FLAG,
       terminationDate: rules.DATE,
+      employmentPeriods: rules.matchList(
+        rules.matchObject({
+          startDate: rules.DATE,
+          endDate: rules.allowMissing(rules.DATE),
+        }),
+        1,
+        100,
+      ),
+      successorId: rules.ID,
+      effectiveDate: rules.DATE,
     }),
   }),
+  defineCase(
+    'DELETE /admin/people/:id/terms/:field/:effectiveDate',
+    allowOwnHr(200),
+    {
+      async buildCall(fixture) {
+        const {id} = await invitePerson(fixture);
+        const effectiveDate = '2026-08-01';
+        await fixture.hr.patch(`/admin/people/${id}`, {
+          baseSalary: 4000,
+          effectiveDate,
+        });
+        return {params: {id, field: 'baseSalary', effectiveDate}};
+      },
+      fields: {field: rules.matchEnum('baseSalary'), effectiveDate: rules.DATE},
+    },
+  ),
   defineCase('POST /admin/people/:id/invitation', allowOwnHr(204), {
     buildCall: targetRecord(invitePerson),
   }),

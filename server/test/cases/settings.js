@@ -11,7 +11,7 @@ import {createUniqueDate} from '../support/routeFixture.js';
 
 const MULTIPLIER = rules.matchNumber(0, 100);
 
-function defineCatalogCases(path, values, entryFields) {
+function defineCatalogCases(path, values, entryFields, changeFields) {
   const fields = {name: rules.NAME, ...entryFields};
   function buildEntry() {
     const date = createUniqueDate();
@@ -21,12 +21,12 @@ function defineCatalogCases(path, values, entryFields) {
   return [
     defineCase(`POST ${path}`, allowAnyHr(201), {
       buildCall: attachBody(buildEntry),
-      fields,
+      fields: {...fields, idempotencyKey: rules.IDEMPOTENCY_KEY},
     }),
     defineCase(`GET ${path}`, allowAnyHr(200), {fields: rules.PAGE_FIELDS}),
     defineCase(`PATCH ${path}/:id`, allowOwnHr(200), {
       buildCall: targetRecord(addEntry, buildEntry),
-      fields: rules.allowAllMissing(fields),
+      fields: rules.allowAllMissing({...fields, ...changeFields}),
     }),
     defineCase(`DELETE ${path}/:id`, allowOwnHr(204), {
       buildCall: targetRecord(addEntry),
@@ -53,6 +53,26 @@ export default [
       allowHalfDay: rules.FLAG,
       isPaid: rules.FLAG,
     }),
+    {effectiveDate: rules.DATE},
+  ),
+  defineCase(
+    'DELETE /admin/leave-types/:id/terms/:field/:effectiveDate',
+    allowOwnHr(200),
+    {
+      async buildCall({hr}) {
+        const effectiveDate = createUniqueDate();
+        const {id} = await hr.post('/admin/leave-types', {
+          name: `Entry ${effectiveDate}`,
+          yearlyDays: 10,
+        });
+        await hr.patch(`/admin/leave-types/${id}`, {
+          isPaid: false,
+          effectiveDate,
+        });
+        return {params: {id, field: 'isPaid', effectiveDate}};
+      },
+      fields: {field: rules.matchEnum('isPaid'), effectiveDate: rules.DATE},
+    },
   ),
   ...defineCatalogCases(
     '/admin/claim-categories',
@@ -78,6 +98,22 @@ export default [
       mileageRate: rules.matchNumber(0, 999_999_999),
       monthlyWorkDays: rules.matchNumber(1, 31),
       monthlyClaimCap: rules.MONEY,
+      effectiveDate: rules.DATE,
     }),
   }),
+  defineCase(
+    'DELETE /admin/settings/terms/:field/:effectiveDate',
+    allowOwnHr(200),
+    {
+      async buildCall({hr}) {
+        const effectiveDate = '2030-01-01';
+        await hr.patch('/admin/settings', {graceMinutes: 5, effectiveDate});
+        return {params: {field: 'graceMinutes', effectiveDate}};
+      },
+      fields: {
+        field: rules.matchEnum('graceMinutes'),
+        effectiveDate: rules.DATE,
+      },
+    },
+  ),
 ];

@@ -1,34 +1,48 @@
+import {createTerms} from '../../terms/terms.js';
 import {calculatePayLine} from '../payLine.js';
 import {createPayPeriod} from '../proration.js';
 
-const SCHEDULE = {
-  effectiveDate: '2026-01-01',
-  workStart: '09:00',
-  workEnd: '17:00',
-  workDays: [1, 2, 3, 4, 5],
-};
+function buildCompany({currencyDigits = 2, terms, ...values} = {}) {
+  const defaultTerms = createTerms({
+    workStart: '09:00',
+    workEnd: '17:00',
+    workDays: [1, 2, 3, 4, 5],
+    graceMinutes: 10,
+    monthlyWorkDays: 26,
+    breakMinutes: 0,
+    monthlyClaimCap: null,
+    ...values,
+  });
+  return {currencyDigits, terms: {...defaultTerms, ...terms}};
+}
 
-/** Calculates June 2026 for a salary of 3000 and 26 days of 8 hours, unless overridden. */
+function buildEmployee({
+  joinDate = '2026-01-01',
+  terminationDate = null,
+  employmentPeriods = [{startDate: joinDate, endDate: terminationDate}],
+  terms,
+  ...values
+} = {}) {
+  const defaultTerms = createTerms({
+    baseSalary: 3000,
+    monthlyAllowances: 0,
+    workStart: null,
+    workEnd: null,
+    workDays: null,
+    ...values,
+  });
+  return {employmentPeriods, terms: {...defaultTerms, ...terms}};
+}
+
+/**
+ * Calculates June 2026 for a salary of 3000 and 26 days of 8 hours. `company` and
+ * `employee` override values for all dates, and their `terms` whole histories.
+ */
 export function calculateJuneLine({company, employee, ...input} = {}) {
   return calculatePayLine({
     period: createPayPeriod('2026-06'),
-    company: {
-      currencyDigits: 2,
-      monthlyWorkDays: 26,
-      breakMinutes: 0,
-      monthlyClaimCap: null,
-      schedules: [SCHEDULE],
-      ...company,
-    },
-    employee: {
-      baseSalary: 3000,
-      monthlyAllowances: 0,
-      joinDate: '2026-01-01',
-      terminationDate: null,
-      employmentGaps: [],
-      scheduleOverrides: [{effectiveDate: '2026-01-01'}],
-      ...employee,
-    },
+    company: buildCompany(company),
+    employee: buildEmployee(employee),
     sources: [],
     paidClaimsByMonth: {},
     ...input,

@@ -3,7 +3,19 @@ import {listColumns} from '../../lib/sqlFragments.js';
 
 const ACTOR_COLUMNS = sql`
   ${listColumns('employee', ['id', 'companyId', 'name', 'role', 'supervisorId'])},
-  ${listColumns('company', ['timeZone', 'currencyDigits', 'currencySymbol'])}`;
+  ${listColumns('company', ['currencyDigits', 'currencySymbol', 'termsVersion'])},
+  company.terms -> 'timeZone' AS "timeZoneHistory",
+  (
+    SELECT min(leaver.termination_date) FROM employee leaver
+    WHERE leaver.company_id = company.id AND leaver.active AND leaver.termination_date IS NOT NULL
+  ) AS "earliestLastDay"`;
+
+/** Returns the actor of a change that happens to `employeeId` without a caller. */
+export function findEmployeeActor(database, employeeId) {
+  return database.queryRow(sql`
+    SELECT ${ACTOR_COLUMNS} FROM employee JOIN company ON company.id = employee.company_id
+    WHERE employee.id = ${employeeId}`);
+}
 
 /** Returns the actor of each of `sessionIds`, or null for a revoked session. */
 export async function findSessionActors(database, sessionIds) {

@@ -1,5 +1,5 @@
 import {UnauthenticatedError} from '../../lib/errors.js';
-import {getZone} from '../../lib/timeZones.js';
+import {getCompanyZone} from '../../lib/timeZones.js';
 import {assertAdministrator} from './policy.js';
 
 /**
@@ -13,7 +13,7 @@ export function authorizeCaller(context, actor, {isAdminRoute}) {
   if (isAdminRoute) {
     assertAdministrator(actor);
   }
-  const zone = getZone(actor.timeZone);
+  const zone = getCompanyZone(actor.timeZoneHistory);
   return {
     ...context,
     isAdminRoute,

@@ -7,7 +7,6 @@ import {expect, test, vi} from 'vitest';
 import {composition} from '../../composition/index.js';
 import {lockCompany} from '../../lib/locks.js';
 import {updateApprovers} from '../requests/lifecycle.repository.js';
-import {clearSupervisorLinks} from '../people/people.repository.js';
 import {
   buildTrip,
   createDecidedRequest,
@@ -104,7 +103,9 @@ test('a decision waits for a reassignment in progress and then obeys it', async 
     await lockCompany(transaction, companyId);
     decision = sendDecision(team.supervisor, trip);
     await vi.waitUntil(findLockWaiter, {timeout: 60_000});
-    await clearSupervisorLinks(transaction, companyId, team.supervisor.id);
+    await transaction.queryRows(
+      sql`UPDATE employee SET supervisor_id = NULL WHERE id = ${team.staff.id}`,
+    );
     await updateApprovers(transaction, composition.requestRegistry, companyId);
   });
   expectError(await decision, 404, 'not_found');

@@ -5,6 +5,7 @@ import {
 } from '@tallyday/domain/attendance/punchInput';
 import {idSchema, monthSchema} from '@tallyday/domain/common/validation';
 import {z} from 'zod';
+import {createAdditionHandler} from '../../lib/idempotency.js';
 import {idParamsSchema} from '../../lib/routeSchemas.js';
 import {runEmployeeCommand} from '../access/commands.js';
 import {daySchema, recordSchema} from './attendance.schemas.js';
@@ -16,14 +17,6 @@ import {
 import {getAttendanceMonth} from './history.service.js';
 import {recordPunch} from './punches.service.js';
 
-function createPunchHandler(storeRecord) {
-  return async ({context, body}, reply) => {
-    const {record, isRepeat} = await storeRecord(context, body);
-    reply.code(isRepeat ? 200 : 201);
-    return record;
-  };
-}
-
 export default async function registerAttendanceRoutes(server) {
   server.post('/attendance', {
     schema: {
@@ -31,7 +24,7 @@ export default async function registerAttendanceRoutes(server) {
       body: punchSchema,
       response: {200: recordSchema, 201: recordSchema},
     },
-    handler: createPunchHandler(recordPunch),
+    handler: createAdditionHandler(recordPunch),
   });
 
   server.get('/attendance', {
@@ -61,7 +54,7 @@ export default async function registerAttendanceRoutes(server) {
       body: correctionSchema,
       response: {200: recordSchema, 201: recordSchema},
     },
-    handler: createPunchHandler((context, body) =>
+    handler: createAdditionHandler((context, body) =>
       runEmployeeCommand(context, body.employeeId, addMissedPunch, body),
     ),
   });

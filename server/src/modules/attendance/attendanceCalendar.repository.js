@@ -1,30 +1,36 @@
+import {
+  PERSONAL_SCHEDULE_FIELDS,
+  resolveScheduleHistory,
+  SCHEDULE_FIELDS,
+} from '@tallyday/domain/schedules/schedule';
 import sql from 'sql-template-tag';
 import {listColumns, selectJsonRow} from '../../lib/sqlFragments.js';
-import {getZone} from '../../lib/timeZones.js';
+import {getCompanyZone} from '../../lib/timeZones.js';
+import {selectTerms} from '../terms/terms.repository.js';
 
-/** The fields of an employee that their calendar depends on. */
-export const EMPLOYEE_CALENDAR_FIELDS = [
-  'scheduleOverrides',
-  'employmentGaps',
-  'joinDate',
-  'addedDate',
-  'terminationDate',
-];
+/** The terms of a company that calendars depend on. */
+export const COMPANY_CALENDAR_FIELDS = [...SCHEDULE_FIELDS, 'timeZone'];
+
+export const COMPANY_CALENDAR_COLUMNS = sql`${selectTerms('company', COMPANY_CALENDAR_FIELDS)} AS "companyTerms"`;
+
+export const EMPLOYEE_CALENDAR_COLUMNS = sql`
+  ${selectTerms('employee', PERSONAL_SCHEDULE_FIELDS)} AS "employeeTerms",
+  ${listColumns('employee', ['employmentPeriods', 'accessGaps', 'addedDate'])}`;
 
 /** The argument of `createAttendanceCalendar`, for the `employee` and `company` rows in scope. */
-export const ATTENDANCE_CALENDAR = selectJsonRow(sql`
-  SELECT company.time_zone AS "timeZone", company.schedules AS "companySchedules",
-    ${listColumns('employee', EMPLOYEE_CALENDAR_FIELDS)}`);
+export const ATTENDANCE_CALENDAR = selectJsonRow(
+  sql`SELECT ${COMPANY_CALENDAR_COLUMNS}, ${EMPLOYEE_CALENDAR_COLUMNS}`,
+);
 
-/** Builds the domain's `attendanceCalendar` from a row of company fields and one of employee fields. */
+/** Builds the domain's `attendanceCalendar` from a row of company columns and one of employee columns. */
 export function createAttendanceCalendar(company, employee = company) {
+  const {companyTerms} = company;
+  const {employeeTerms, employmentPeriods, accessGaps, addedDate} = employee;
   return {
-    zone: getZone(company.timeZone),
-    companySchedules: company.companySchedules,
-    scheduleOverrides: employee.scheduleOverrides,
-    employmentGaps: employee.employmentGaps,
-    joinDate: employee.joinDate,
-    addedDate: employee.addedDate,
-    terminationDate: employee.terminationDate,
+    zone: getCompanyZone(companyTerms.timeZone),
+    scheduleHistory: resolveScheduleHistory(companyTerms, employeeTerms),
+    employmentPeriods,
+    accessGaps,
+    addedDate,
   };
 }

@@ -1,7 +1,6 @@
-import {isDeepStrictEqual} from 'node:util';
 import {addDays} from '@tallyday/domain/common/dates';
-import {getZone} from '../../lib/timeZones.js';
-import {EMPLOYEE_CALENDAR_FIELDS} from './attendanceCalendar.repository.js';
+import {findStartDate} from '@tallyday/domain/terms/termChanges';
+import {COMPANY_CALENDAR_FIELDS} from './attendanceCalendar.repository.js';
 import {saveChanges} from './changes.repository.js';
 import {deriveChanges} from './deriveChanges.js';
 import {findPunchLogs, lockAttendance} from './punches.repository.js';
@@ -36,38 +35,37 @@ export function lockBeforePersonChange(transaction, context, {previous}) {
   return lockAttendance(transaction, previous.companyId, previous.id);
 }
 
-export async function rederiveAfterPersonChange(
-  transaction,
-  context,
-  {previous, person},
-) {
-  const isCalendarChanged = EMPLOYEE_CALENDAR_FIELDS.some(
-    field => !isDeepStrictEqual(previous[field], person[field]),
+async function rederiveFrom(transaction, {actor, zone}, startDate, employeeId) {
+  if (startDate === null) {
+    return;
+  }
+  // The cut-off of a date can fall on the previous calendar date.
+  const startTime = new Date(
+    zone.getTimestamp(addDays(startDate, -1), '00:00'),
   );
-  if (isCalendarChanged) {
-    await rederiveAttendance(transaction, person.companyId, {
-      employeeId: person.id,
-    });
+  await rederiveAttendance(transaction, actor.companyId, {
+    employeeId,
+    startTime,
+  });
+}
+
+export async function rederiveAfterPeopleChange(transaction, context, changes) {
+  for (const change of changes.filter(({previous}) => previous)) {
+    const startDate = change.changedFields.includes('employmentPeriods')
+      ? change.startDate
+      : findStartDate(change.fieldChanges, COMPANY_CALENDAR_FIELDS);
+    await rederiveFrom(transaction, context, startDate, change.person.id);
   }
 }
 
-export async function rederiveAfterSettingsChange(
+export function rederiveAfterSettingsChange(
   transaction,
-  {now},
-  {previous, company},
+  context,
+  {fieldChanges},
 ) {
-  // The time zone and the first schedule apply to every earlier date.
-  if (
-    company.timeZone !== previous.timeZone ||
-    !isDeepStrictEqual(company.schedules[0], previous.schedules[0])
-  ) {
-    await rederiveAttendance(transaction, company.id);
-  } else if (!isDeepStrictEqual(company.schedules, previous.schedules)) {
-    // Today's cut-off can fall on the previous calendar date.
-    const zone = getZone(company.timeZone);
-    const previousDate = addDays(zone.getDate(now), -1);
-    await rederiveAttendance(transaction, company.id, {
-      startTime: new Date(zone.getTimestamp(previousDate, '00:00')),
-    });
-  }
+  return rederiveFrom(
+    transaction,
+    context,
+    findStartDate(fieldChanges, COMPANY_CALENDAR_FIELDS),
+  );
 }

@@ -57,7 +57,7 @@ test('only tracked dates have a status without a punch', async () => {
   setTime('06-02 08:00');
   const {id} = await addPerson({joinDate: '2020-01-01'});
   const path = `/admin/people/${id}`;
-  await hr.patch(path, {active: false, terminationDate: '2026-06-03'});
+  await hr.patch(path, {terminationDate: '2026-06-03'});
   setTime('06-12 08:00');
   await hr.patch(path, {active: true});
   setTime('06-15 08:00');

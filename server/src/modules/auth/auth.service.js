@@ -1,15 +1,17 @@
+import {buildPersonAddition} from '@tallyday/domain/people/personChanges';
 import {publishChange} from '../../lib/changes.js';
 import {
   mapConstraintErrors,
   UnauthenticatedError,
   ValidationError,
 } from '../../lib/errors.js';
+import {createId} from '../../lib/ids.js';
 import {lockCompany, lockEmployee} from '../../lib/locks.js';
-import {getZone} from '../../lib/timeZones.js';
+import {getCompanyZone} from '../../lib/timeZones.js';
 import {findSessionActors} from '../access/actor.repository.js';
 import {authorizeCaller} from '../access/caller.js';
-import {buildNewPerson} from '../people/people.service.js';
-import {findPerson, insertPerson} from '../people/people.repository.js';
+import {completeAccountDepartures} from '../people/departures.service.js';
+import {findPerson, insertPeople} from '../people/people.repository.js';
 import {insertCompany} from '../settings/company.repository.js';
 import {buildNewCompany} from '../settings/settings.service.js';
 import {
@@ -40,14 +42,20 @@ export async function registerCompany(context, input, ipAddress) {
     windowMinutes: 60,
   }).recordAttempt();
   const passwordHash = await hashPassword(input.password);
-  const person = buildNewPerson(
+  await completeAccountDepartures(context, input.email);
+  const {person} = buildPersonAddition(
     {name: input.name, email: input.email, role: 'hr'},
-    {now, today: getZone(company.timeZone).getDate(now)},
+    {
+      id: createId(),
+      companyId: company.id,
+      now,
+      today: getCompanyZone(company.terms.timeZone).getDate(now),
+    },
   );
   return database
     .runTransaction(async transaction => {
       await insertCompany(transaction, company);
-      await insertPerson(transaction, company.id, person);
+      await insertPeople(transaction, company.id, [person]);
       await updatePasswordHash(
         transaction,
         company.id,
@@ -76,6 +84,7 @@ export async function logIn(context, {email, password}, ipAddress) {
     windowMinutes: 15,
   });
   await failureLimit.assertAvailable();
+  await completeAccountDepartures(context, email);
   const account = await findActivatedAccount(database, email);
   if (!(await verifyPassword(account?.passwordHash, password))) {
     await failureLimit.recordAttempt();
@@ -115,6 +124,7 @@ export async function setPassword(context, {token, password}, ipAddress) {
     throw new ValidationError(INVALID_CODE_FIELDS);
   }
   const {companyId, employeeId} = account;
+  await completeAccountDepartures(context, account.email);
   const passwordHash = await hashPassword(password);
   return database
     .runTransaction(async transaction => {
@@ -153,6 +163,7 @@ export async function requestPasswordReset(context, {email}) {
     maxAttempts: 3,
     windowMinutes: 60,
   }).tryRecordAttempt();
+  await completeAccountDepartures(context, email);
   const account = isAllowed && (await findRecoverableAccount(database, email));
   if (!account) {
     return;

@@ -1,8 +1,10 @@
 import {randomBytes} from 'node:crypto';
+import {hasAccessOn} from '@tallyday/domain/people/employment';
 import {addHours} from 'date-fns/addHours';
 import {UnauthenticatedError} from '../../lib/errors.js';
 import {hashText} from '../../lib/hash.js';
 import {createId} from '../../lib/ids.js';
+import {getCompanyZone} from '../../lib/timeZones.js';
 import {findPerson} from '../people/people.repository.js';
 import {presentPerson} from '../people/people.schemas.js';
 import {signAccessToken} from '../credentials/accessToken.js';
@@ -13,11 +15,20 @@ import {
   insertSession,
   lockRefreshToken,
 } from '../credentials/session.repository.js';
+import {findCompany} from '../settings/company.repository.js';
 
 const REFRESH_TOKEN_LIFETIME_HOURS = 30 * 24;
 
 async function issueTokens(transaction, {jwt, now}, session) {
   const {sessionId, companyId, employeeId, generation} = session;
+  const [person, company] = await Promise.all([
+    findPerson(transaction, companyId, employeeId),
+    findCompany(transaction, companyId),
+  ]);
+  const today = getCompanyZone(company.terms.timeZone).getDate(now);
+  if (!hasAccessOn(person, today)) {
+    throw new UnauthenticatedError();
+  }
   const refreshToken = randomBytes(32).toString('base64url');
   await insertRefreshToken(transaction, {
     tokenHash: hashText(refreshToken),
@@ -29,9 +40,7 @@ async function issueTokens(transaction, {jwt, now}, session) {
     sessionId,
     accessToken: signAccessToken(jwt, session, now),
     refreshToken,
-    employee: presentPerson(
-      await findPerson(transaction, companyId, employeeId),
-    ),
+    employee: presentPerson(person, today),
   };
 }
 

@@ -4,6 +4,7 @@ import {
   listClaimWarnings,
 } from '@tallyday/domain/claims/claim';
 import {getMonth} from '@tallyday/domain/common/dates';
+import {getTerm} from '@tallyday/domain/terms/terms';
 import {z} from 'zod';
 import {assertNoFieldErrors} from '../../lib/errors.js';
 import {idField} from '../../lib/routeSchemas.js';
@@ -37,7 +38,7 @@ export const claimHandler = {
       categoryName: categories.find(({id}) => id === categoryId).name,
       warnings: listClaimWarnings(claim, {
         monthTotal,
-        monthlyClaimCap: company.monthlyClaimCap,
+        monthlyClaimCap: getTerm(company.terms, 'monthlyClaimCap', date),
         currency: company,
       }),
     };

@@ -31,7 +31,8 @@ export function findRecoverableAccount(database, email) {
 
 export function findAccountByCode(database, codeHash, now) {
   return database.queryRow(sql`
-    SELECT employee_id AS "employeeId", company_id AS "companyId"
+    SELECT employee_id AS "employeeId", company_id AS "companyId",
+      (SELECT email FROM employee WHERE id = employee_id)
     FROM account_code WHERE code_hash = ${codeHash} AND expires_at > ${now}`);
 }
 

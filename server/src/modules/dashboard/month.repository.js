@@ -14,20 +14,19 @@ import {
 } from './scope.repository.js';
 
 // A cohort is the people whose calendars are equal within the range.
-const COHORT_COLUMNS = sql`calendar_hash, tracking_start, termination_date`;
+const COHORT_COLUMNS = sql`calendar_hash, tracking_start`;
 const COHORT_KEY = sql`concat_ws(' ', ${COHORT_COLUMNS}) AS "cohortKey"`;
 
 function selectPeople(scope, {startDate}) {
   return sql`
-    SELECT id AS employee_id, calendar_hash, termination_date,
-      greatest(join_date, added_date, ${startDate}) AS tracking_start
+    SELECT id AS employee_id, calendar_hash, greatest(join_date, added_date, ${startDate}) AS tracking_start
     FROM employee
     WHERE ${buildEmployeeCondition(scope)} AND (active OR termination_date >= ${startDate})`;
 }
 
 function selectCohorts(scope, range) {
   return sql`
-    SELECT ${COHORT_KEY}, attendance_calendar.*, termination_date AS "terminationDate", count AS "employeeCount"
+    SELECT ${COHORT_KEY}, attendance_calendar.*, count AS "employeeCount"
     FROM (
       SELECT ${COHORT_COLUMNS}, count(*), (array_agg(employee_id))[1] AS sample_employee_id
       FROM (${selectPeople(scope, range)}) person GROUP BY ${COHORT_COLUMNS}

@@ -1,6 +1,10 @@
 // A `scope` is `{companyId, supervisorId}`: that supervisor's direct reports, or
 // the whole company if `supervisorId` is null.
 import sql, {empty} from 'sql-template-tag';
+import {
+  COMPANY_CALENDAR_COLUMNS,
+  EMPLOYEE_CALENDAR_COLUMNS,
+} from '../attendance/attendanceCalendar.repository.js';
 import {LEAVE_PART} from '../attendance/timesheets.repository.js';
 
 /** The condition on `employee` that selects the people in scope. */
@@ -27,7 +31,7 @@ export function selectApprovedLeave(scope, {startDate, endDate}) {
 /** The company's part of every calendar, and its `holidayDates` in the range. */
 export function listCompanyColumns({startDate, endDate}) {
   return sql`
-    company.time_zone AS "timeZone", company.schedules AS "companySchedules",
+    ${COMPANY_CALENDAR_COLUMNS},
     array_to_json(ARRAY(
       SELECT date FROM holiday WHERE company_id = company.id AND date BETWEEN ${startDate} AND ${endDate}
     )) AS "holidayDates"`;
@@ -40,8 +44,7 @@ export function listCompanyColumns({startDate, endDate}) {
  */
 export const JOIN_COHORT_CALENDAR = sql`
   CROSS JOIN LATERAL (
-    SELECT schedule_overrides AS "scheduleOverrides", employment_gaps AS "employmentGaps",
-      cohort.tracking_start AS "joinDate", cohort.tracking_start AS "addedDate"
+    SELECT ${EMPLOYEE_CALENDAR_COLUMNS}
     FROM employee WHERE id = cohort.sample_employee_id AND cohort.calendar_hash IS NOT NULL
     LIMIT 1
   ) attendance_calendar`;

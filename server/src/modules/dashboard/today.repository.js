@@ -53,7 +53,7 @@ export async function findTodayGroups(
   const company = await database.queryRow(sql`
     SELECT ${listCompanyColumns(range)},
       ${selectJsonRows(sql`
-        SELECT attendance_calendar.*, NULL AS "terminationDate", employee_count AS "employeeCount",
+        SELECT attendance_calendar.*, employee_count AS "employeeCount",
           arrivals, leave_parts AS "leaveParts", ${selectTimestamp('open_since')} AS "openSince"
           ${includeIds ? sql`, employee_ids AS "employeeIds"` : empty}
         FROM (${cohorts}) cohort ${JOIN_COHORT_CALENDAR}`)} AS groups

@@ -29,8 +29,8 @@ async function getOwnAttendance({database, actor, zone, today, now}) {
     nextPunchKind: day.nextPunchKind,
     schedule: getSchedule(timesheet.attendanceCalendar, day.date),
     scheduleHistory: [todayRange.startDate, today].map(effectiveDate => ({
-      effectiveDate,
       ...getSchedule(timesheet.attendanceCalendar, effectiveDate),
+      effectiveDate,
     })),
     missingClockOutDates: listDates(startDate, today)
       .filter(date => buildDay(timesheet, date, +now).isMissingClockOut)

@@ -3,6 +3,7 @@ import {getYear} from '@tallyday/domain/common/dates';
 import {HALF_DAY_LENGTH} from '@tallyday/domain/leave/leave';
 import sql, {empty, raw} from 'sql-template-tag';
 import {buildInsert, buildNameCursorCondition} from '../../lib/sqlFragments.js';
+import {selectTerm} from '../terms/terms.repository.js';
 
 /** The days that the `leave_day` row in scope takes. */
 export const LEAVE_DAY_LENGTH = raw(
@@ -25,7 +26,7 @@ function buildBalanceSource(companyId, employeeId, year) {
         coalesce((
           SELECT entitled FROM leave_entitlement
           WHERE employee_id = ${employeeId} AND leave_type_id = leave_type.id AND year = ${year}
-        ), leave_type.yearly_days) AS entitled,
+        ), ${selectTerm('leave_type', 'yearlyDays', sql`make_date(${year}, 1, 1)`)}::numeric) AS entitled,
         coalesce(sum(${LEAVE_DAY_LENGTH}) FILTER (WHERE is_approved), 0) AS taken,
         coalesce(sum(${LEAVE_DAY_LENGTH}) FILTER (WHERE NOT is_approved), 0) AS pending
       FROM leave_day

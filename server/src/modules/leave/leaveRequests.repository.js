@@ -1,10 +1,18 @@
 import sql from 'sql-template-tag';
 import {buildNameLookup} from '../requests/requestFragments.repository.js';
+import {selectTerm} from '../terms/terms.repository.js';
 import {
   buildChargedCondition,
   LEAVE_DAY_LENGTH,
   selectLeaveDaysLeft,
 } from './leaveBalances.repository.js';
+
+const IS_PAID = selectTerm(
+  'leave_type',
+  'isPaid',
+  sql`leave_day.date`,
+  sql`(SELECT terms_version FROM request WHERE id = leave_day.request_id)`,
+);
 
 export const LEAVE_STORAGE = {
   storedFields: ['leaveTypeId', 'endDate', 'halfDay', 'halfDayPart', 'days'],
@@ -14,7 +22,7 @@ export const LEAVE_STORAGE = {
   // Each date is a source, because one request can span months.
   paySources: sql`
     SELECT request_id AS "requestId", 'leave' AS type, date, leave_type.name AS "catalogName",
-      ${LEAVE_DAY_LENGTH} AS days, is_paid AS "isPaid",
+      ${LEAVE_DAY_LENGTH} AS days, ${IS_PAID}::boolean AS "isPaid",
       NOT ${buildChargedCondition(sql`leave_day.company_id`)} AS "isHoliday"
     FROM leave_day JOIN leave_type ON leave_type.id = leave_type_id
     WHERE employee_id = employee.id AND is_approved AND NOT is_settled`,

@@ -4,6 +4,7 @@ import {
   LEAVE_DAY_LENGTH,
 } from '../leave/leaveBalances.repository.js';
 import {IS_PENDING_OR_APPROVED} from '../requests/requestFragments.repository.js';
+import {selectTerm} from '../terms/terms.repository.js';
 
 function buildOdometerOverlap(employeeId, {odometerStart, odometerEnd}) {
   return odometerStart === null
@@ -27,7 +28,8 @@ export function findTripHistory(transaction, trip, {fromKey, toKey}) {
     WHERE employee_id = ${employeeId} AND from_key = ${originKey} AND to_key = ${destinationKey}
       AND status = 'approved'`;
   return transaction.queryRow(sql`
-    SELECT mileage_rate AS rate, currency_digits AS "currencyDigits", route.*,
+    SELECT ${selectTerm('company', 'mileageRate', date)}::numeric AS rate,
+      currency_digits AS "currencyDigits", route.*,
       EXISTS (
         SELECT FROM request
         WHERE employee_id = ${employeeId} AND from_key = ${fromKey} AND to_key = ${toKey}

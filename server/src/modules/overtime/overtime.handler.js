@@ -8,6 +8,7 @@ import {
   listOvertimeWarnings,
 } from '@tallyday/domain/overtime/overtime';
 import {getDayKind} from '@tallyday/domain/schedules/workCalendar';
+import {getTerms} from '@tallyday/domain/terms/terms';
 import {z} from 'zod';
 import {assertNoFieldErrors, ValidationError} from '../../lib/errors.js';
 import {instantField} from '../../lib/routeSchemas.js';
@@ -66,7 +67,7 @@ export const overtimeHandler = {
       ...instants,
       hours: calculateOvertimeHours(interval).hours,
       multiplier: getOvertimeMultiplier(
-        company,
+        getTerms(company.terms, date),
         getDayKind(workCalendar, date),
       ),
       warnings: listOvertimeWarnings(overtime, {zone, workCalendar}),

@@ -137,7 +137,10 @@ test('the monthly cap counts what earlier runs paid', async () => {
   });
   expect((await payroll.getRequest(unpaidClaim)).payRunId).toBe(july.id);
 
-  await payroll.hr.patch('/admin/settings', {monthlyClaimCap: 125});
+  await payroll.hr.patch('/admin/settings', {
+    monthlyClaimCap: 125,
+    effectiveDate: '2026-06-01',
+  });
   await addClaim(40, '2026-06-13');
   expect(await payroll.calculateStaffLine(AUGUST)).toMatchObject({
     claims: 25,
@@ -176,9 +179,15 @@ test('a line or a total past the money limit is a 422 that keeps the draft', asy
   const payroll = await createPayrollFixture(backend);
   const {hr, staff} = payroll;
   const run = await payroll.runMonth(JUNE);
-  await hr.patch(`/admin/people/${staff.id}`, {baseSalary: 999_999_999_999});
+  await hr.patch(`/admin/people/${staff.id}`, {
+    baseSalary: 999_999_999_999,
+    effectiveDate: '2026-06-01',
+  });
   expectFieldError(await payroll.sendRun(JUNE), 'month');
-  await hr.patch(`/admin/people/${staff.id}`, {monthlyAllowances: 1});
+  await hr.patch(`/admin/people/${staff.id}`, {
+    monthlyAllowances: 1,
+    effectiveDate: '2026-06-01',
+  });
   const response = await payroll.sendRun(JUNE);
   expectFieldError(response, 'month');
   expect(response.body.message).toContain('Ravi Kumar');

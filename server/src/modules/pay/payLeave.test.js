@@ -51,7 +51,7 @@ test('a date that became a holiday is not deducted, even if the holiday is delet
   expect((await payroll.calculateStaffLine(JULY)).items).toEqual([]);
 });
 
-test('making a leave type unpaid affects unlocked months only', async () => {
+test('making a leave type unpaid from a date affects leave from that date only', async () => {
   const payroll = await createPayrollFixture(backend);
   const {id: leaveTypeId} = await payroll.hr.post('/admin/leave-types', {
     name: 'Study',
@@ -66,7 +66,10 @@ test('making a leave type unpaid affects unlocked months only', async () => {
   expect((await payroll.getRequest(leave)).payRunId).toBeNull();
   await addLeave('2026-06-08');
 
-  await payroll.hr.patch(`/admin/leave-types/${leaveTypeId}`, {isPaid: false});
+  await payroll.hr.patch(`/admin/leave-types/${leaveTypeId}`, {
+    isPaid: false,
+    effectiveDate: '2026-07-01',
+  });
   expect(await payroll.calculateStaffLine(JULY)).toMatchObject({
     unpaidLeaveDeduction: 115.38,
     items: [{date: '2026-07-01'}],

@@ -33,12 +33,6 @@ export function findPayRuns(database, companyId, {month, cursor, limit}) {
 }
 
 /** Returns null before the first lock. */
-export async function findLatestLockedMonth(transaction, companyId) {
-  const {month} = await transaction.queryRow(sql`
-    SELECT max(month) AS month FROM pay_run WHERE company_id = ${companyId} AND status = 'locked'`);
-  return month;
-}
-
 /** Creates the draft of `month`, or replaces its `summary` and adds 1 to its version. */
 export function upsertDraftRun(transaction, companyId, month, summary, now) {
   const insert = buildInsert('pay_run', {

@@ -12,6 +12,7 @@ import {
 } from '../../lib/errors.js';
 import {buildPage} from '../../lib/pagination.js';
 import {insertNotifications} from '../notifications/notifications.repository.js';
+import {findLatestLockedMonth} from '../terms/terms.repository.js';
 import {calculatePayRun} from './payCalculation.js';
 import {
   countFlaggedLines,
@@ -21,7 +22,6 @@ import {
 import {presentPayRun} from './pay.schemas.js';
 import {
   countPendingRequests,
-  findLatestLockedMonth,
   findPayRun,
   findPayRuns,
   markRunLocked,

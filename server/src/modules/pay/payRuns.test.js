@@ -78,6 +78,7 @@ test.each([
       hr.patch(`/admin/people/${staff.id}`, {
         baseSalary: 2900,
         monthlyAllowances: 100,
+        effectiveDate: '2026-06-01',
       }),
   ],
 ])(

@@ -6,12 +6,8 @@ const EMPLOYEE_COLUMNS = listColumns('employee', [
   'id',
   'name',
   'email',
-  'baseSalary',
-  'monthlyAllowances',
-  'joinDate',
-  'terminationDate',
-  'employmentGaps',
-  'scheduleOverrides',
+  'terms',
+  'employmentPeriods',
 ]);
 
 function selectSources(requestRegistry) {

@@ -1,8 +1,11 @@
+import {idempotencyKeySchema} from '@tallyday/domain/common/validation';
 import {
   createPersonChangesSchema,
   createPersonSchema,
 } from '@tallyday/domain/people/person';
+import {DEFAULT_PERSON_TERMS} from '@tallyday/domain/people/personChanges';
 import {z} from 'zod';
+import {createAdditionHandler} from '../../lib/idempotency.js';
 import {
   createListQuerySchema,
   createListSchema,
@@ -15,12 +18,14 @@ import {
   searchSchema,
 } from '../../lib/routeSchemas.js';
 import {runCompanyCommand} from '../access/commands.js';
-import {personSchema} from './people.schemas.js';
+import {createDatedValueSchema} from '../terms/terms.schemas.js';
+import {personDetailSchema, personSchema} from './people.schemas.js';
 import {
   addPerson,
   editPerson,
   getPerson,
   listPeople,
+  removePersonTerm,
   resendInvitation,
 } from './people.service.js';
 
@@ -40,17 +45,21 @@ export default async function registerPeopleRoutes(server) {
   server.post('/admin/people', {
     schema: {
       summary: 'Add a person and mail their invitation',
-      body: createPersonSchema(MAX_CURRENCY_DIGITS),
-      response: {201: personSchema},
+      body: createPersonSchema(MAX_CURRENCY_DIGITS).extend({
+        idempotencyKey: idempotencyKeySchema,
+      }),
+      response: {200: personDetailSchema, 201: personDetailSchema},
     },
-    handler: ({context, body}) => runCompanyCommand(context, addPerson, body),
+    handler: createAdditionHandler((context, body) =>
+      runCompanyCommand(context, addPerson, body),
+    ),
   });
 
   server.get('/admin/people/:id', {
     schema: {
       summary: 'Get a person',
       params: idParamsSchema,
-      response: {200: personSchema},
+      response: {200: personDetailSchema},
     },
     handler: ({context, params}) => getPerson(context, params.id),
   });
@@ -60,10 +69,22 @@ export default async function registerPeopleRoutes(server) {
       summary: 'Edit, deactivate or reactivate a person',
       params: idParamsSchema,
       body: createPersonChangesSchema(MAX_CURRENCY_DIGITS),
-      response: {200: personSchema},
+      response: {200: personDetailSchema},
     },
     handler: ({context, params, body}) =>
       runCompanyCommand(context, editPerson, params.id, body),
+  });
+
+  server.delete('/admin/people/:id/terms/:field/:effectiveDate', {
+    schema: {
+      summary: "Remove a dated value from a person's terms",
+      params: createDatedValueSchema(Object.keys(DEFAULT_PERSON_TERMS)).extend(
+        idParamsSchema.shape,
+      ),
+      response: {200: personDetailSchema},
+    },
+    handler: ({context, params}) =>
+      runCompanyCommand(context, removePersonTerm, params),
   });
 
   server.post('/admin/people/:id/invitation', {

@@ -1,27 +1,26 @@
+import {isDeactivated} from '@tallyday/domain/people/employment';
+import {isPermanentAdministrator} from '@tallyday/domain/people/personChanges';
 import {
-  applyScheduleOverride,
-  hasWorkingTime,
+  hasWorkingTimeFrom,
+  PERSONAL_SCHEDULE_FIELDS,
 } from '@tallyday/domain/schedules/schedule';
+import {findStartDate} from '@tallyday/domain/terms/termChanges';
 import {ValidationError} from '../../lib/errors.js';
 import {findCompany} from '../settings/company.repository.js';
 import {
-  countActivatedAdministrators,
+  countPermanentAdministrators,
   findSupervisorChain,
 } from './people.repository.js';
 
-export async function checkSupervisor(
-  transaction,
-  companyId,
-  {id, supervisorId},
-) {
+const INACTIVE_PERSON_MESSAGE = 'Choose an active person in your company.';
+
+async function checkSupervisor(transaction, {companyId, id, supervisorId}) {
   if (supervisorId === null) {
     return;
   }
   const chain = await findSupervisorChain(transaction, companyId, supervisorId);
   if (chain.length === 0) {
-    throw new ValidationError({
-      supervisorId: 'Choose an active person in your company.',
-    });
+    throw new ValidationError({supervisorId: INACTIVE_PERSON_MESSAGE});
   }
   if (chain.includes(id)) {
     throw new ValidationError({
@@ -31,49 +30,55 @@ export async function checkSupervisor(
   }
 }
 
-export async function checkSchedule(transaction, companyId, person) {
-  const company = await findCompany(transaction, companyId);
-  const schedule = applyScheduleOverride(
-    company.schedules.at(-1),
-    person.scheduleOverrides.at(-1),
-  );
-  if (!hasWorkingTime(schedule, company.breakMinutes)) {
+async function checkSuccessor(transaction, {companyId, id, successorId}) {
+  if (successorId === null) {
+    return;
+  }
+  if (successorId === id) {
+    throw new ValidationError({successorId: 'Choose someone else.'});
+  }
+  const chain = await findSupervisorChain(transaction, companyId, successorId);
+  if (chain.length === 0) {
+    throw new ValidationError({successorId: INACTIVE_PERSON_MESSAGE});
+  }
+}
+
+async function checkSchedule(transaction, {previous, person, fieldChanges}) {
+  const startDate = previous
+    ? findStartDate(fieldChanges, PERSONAL_SCHEDULE_FIELDS)
+    : person.addedDate;
+  if (startDate === null) {
+    return;
+  }
+  const company = await findCompany(transaction, person.companyId);
+  if (!hasWorkingTimeFrom(company.terms, person.terms, startDate)) {
     throw new ValidationError({
       workEnd: 'These hours leave no working time after the break.',
     });
   }
 }
 
-export async function checkAdministratorRemains(transaction, previous, person) {
-  const isRemoved =
-    previous.role === 'hr' &&
-    previous.active &&
-    previous.isActivated &&
-    (person.role !== 'hr' || !person.active);
+async function checkAdministratorRemains(transaction, {previous, person}) {
   if (
-    isRemoved &&
-    (await countActivatedAdministrators(transaction, person.companyId)) === 1
+    previous &&
+    isPermanentAdministrator(previous) &&
+    !isPermanentAdministrator(person) &&
+    (await countPermanentAdministrators(transaction, person.companyId)) === 1
   ) {
+    const employmentField = isDeactivated(person)
+      ? 'active'
+      : 'terminationDate';
     throw new ValidationError({
-      [person.active ? 'role' : 'active']:
-        'This is the only HR administrator who can sign in. Add another one first.',
+      [person.role === 'hr' ? employmentField : 'role']:
+        'This is the only HR administrator who can sign in and has no last day. Add another one first.',
     });
   }
 }
 
-export function checkEmploymentDates(person, changes) {
-  if (person.active && changes.terminationDate) {
-    throw new ValidationError({
-      terminationDate: 'Only a deactivated person has a last day.',
-    });
-  }
-  if (!person.active && person.terminationDate < person.joinDate) {
-    // The default last day may precede a future join date: they never started.
-    const field = ['terminationDate', 'joinDate'].find(name => changes[name]);
-    if (field) {
-      throw new ValidationError({
-        [field]: 'The last day cannot be before the join date.',
-      });
-    }
-  }
+/** Throws a 422 if a person `change` breaks a rule that needs other records. */
+export async function checkPersonChange(transaction, change) {
+  await checkSupervisor(transaction, change.person);
+  await checkSuccessor(transaction, change.person);
+  await checkSchedule(transaction, change);
+  await checkAdministratorRemains(transaction, change);
 }

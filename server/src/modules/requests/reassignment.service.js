@@ -19,3 +19,10 @@ export async function reassignRequests(transaction, context) {
     })),
   );
 }
+
+/** A new person has no requests and approves none. */
+export async function reassignAfterPeopleChange(transaction, context, changes) {
+  if (changes.some(({previous}) => previous)) {
+    await reassignRequests(transaction, context);
+  }
+}

@@ -15,6 +15,7 @@ const COMMON_FIELDS = [
   'comment',
   'warnings',
   'payRunId',
+  'termsVersion',
   'idempotencyKey',
 ];
 const COMMON_INSTANT_FIELDS = ['createdAt', 'submittedAt', 'decidedAt'];

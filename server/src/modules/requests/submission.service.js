@@ -48,6 +48,7 @@ async function storeSubmission(transaction, context, previous, input) {
     ...computedFields,
     ...approver,
     submittedAt: context.now,
+    termsVersion: context.actor.termsVersion,
   });
 }
 

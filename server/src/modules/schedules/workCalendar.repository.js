@@ -1,6 +1,11 @@
-import {resolveScheduleHistory} from '@tallyday/domain/schedules/schedule';
+import {
+  PERSONAL_SCHEDULE_FIELDS,
+  resolveScheduleHistory,
+  SCHEDULE_FIELDS,
+} from '@tallyday/domain/schedules/schedule';
 import {createWorkCalendar} from '@tallyday/domain/schedules/workCalendar';
 import sql from 'sql-template-tag';
+import {selectTerms} from '../terms/terms.repository.js';
 
 /** Returns an employee's `workCalendar`, with the holidays of an inclusive range. */
 export async function findWorkCalendar(
@@ -9,8 +14,10 @@ export async function findWorkCalendar(
   employeeId,
   {startDate, endDate},
 ) {
-  const {schedules, overrides, holidayDates} = await database.queryRow(sql`
-    SELECT company.schedules, employee.schedule_overrides AS overrides,
+  const {companyTerms, employeeTerms, holidayDates} =
+    await database.queryRow(sql`
+    SELECT ${selectTerms('company', SCHEDULE_FIELDS)} AS "companyTerms",
+      ${selectTerms('employee', PERSONAL_SCHEDULE_FIELDS)} AS "employeeTerms",
       to_json(ARRAY(
         SELECT date FROM holiday WHERE company_id = company.id AND date BETWEEN ${startDate} AND ${endDate}
       )) AS "holidayDates"
@@ -18,6 +25,6 @@ export async function findWorkCalendar(
     WHERE company.id = ${companyId} AND employee.id = ${employeeId}`);
   return createWorkCalendar({
     holidayDates,
-    scheduleHistory: resolveScheduleHistory(schedules, overrides),
+    scheduleHistory: resolveScheduleHistory(companyTerms, employeeTerms),
   });
 }

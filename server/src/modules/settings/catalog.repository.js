@@ -1,9 +1,14 @@
 import sql, {empty, raw} from 'sql-template-tag';
+import {mapConstraintErrors} from '../../lib/errors.js';
 import {
   buildInsert,
   listAssignments,
   listColumns,
 } from '../../lib/sqlFragments.js';
+
+const rethrowDuplicate = mapConstraintErrors({
+  holiday_date_key: {date: 'This date is already a holiday.'},
+});
 
 function listEntryColumns({table, editableFields}) {
   return listColumns(table, ['id', 'companyId', ...editableFields]);
@@ -36,15 +41,17 @@ export function findEntry(database, companyId, catalog, entryId) {
 }
 
 export function insertEntry(transaction, companyId, catalog, entry) {
-  return transaction.queryRow(sql`
-    ${buildInsert(catalog.table, {...entry, companyId})} RETURNING ${listEntryColumns(catalog)}`);
+  const statement = sql`
+    ${buildInsert(catalog.table, {...entry, companyId})} RETURNING ${listEntryColumns(catalog)}`;
+  return transaction.queryRow(statement).catch(rethrowDuplicate);
 }
 
 export function updateEntry(transaction, companyId, catalog, entry) {
-  return transaction.queryRow(sql`
+  const statement = sql`
     UPDATE ${raw(catalog.table)} SET ${listAssignments(entry, catalog.editableFields)}
     WHERE company_id = ${companyId} AND id = ${entry.id}
-    RETURNING ${listEntryColumns(catalog)}`);
+    RETURNING ${listEntryColumns(catalog)}`;
+  return transaction.queryRow(statement).catch(rethrowDuplicate);
 }
 
 export function removeEntry(transaction, companyId, catalog, entryId) {

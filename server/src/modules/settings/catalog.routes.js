@@ -1,4 +1,9 @@
 import {
+  dateSchema,
+  idempotencyKeySchema,
+} from '@tallyday/domain/common/validation';
+import {createAdditionHandler} from '../../lib/idempotency.js';
+import {
   createListQuerySchema,
   createListSchema,
   NAME_CURSOR,
@@ -9,17 +14,20 @@ import {
   noContentResponse,
 } from '../../lib/routeSchemas.js';
 import {runCompanyCommand} from '../access/commands.js';
+import {createDatedValueSchema} from '../terms/terms.schemas.js';
 import {
   addEntry,
   deleteEntry,
   editEntry,
   listEntries,
+  removeEntryTerm,
 } from './catalog.service.js';
 import {CATALOGS} from './catalogs.js';
 
 export default async function registerCatalogRoutes(server) {
   for (const catalog of Object.values(CATALOGS)) {
-    const {path, label, entrySchema} = catalog;
+    const {path, label, entrySchema, datedFields} = catalog;
+    const hasTerms = datedFields.length > 0;
     const inputSchema = catalog.createInputSchema(MAX_CURRENCY_DIGITS);
 
     server.get(path, {
@@ -34,18 +42,21 @@ export default async function registerCatalogRoutes(server) {
     server.post(path, {
       schema: {
         summary: `Add a ${label}`,
-        body: inputSchema,
-        response: {201: entrySchema},
+        body: inputSchema.extend({idempotencyKey: idempotencyKeySchema}),
+        response: {200: entrySchema, 201: entrySchema},
       },
-      handler: ({context, body}) =>
+      handler: createAdditionHandler((context, body) =>
         runCompanyCommand(context, addEntry, catalog, body),
+      ),
     });
 
     server.patch(`${path}/:id`, {
       schema: {
         summary: `Edit a ${label}`,
         params: idParamsSchema,
-        body: inputSchema.partial(),
+        body: inputSchema
+          .extend(hasTerms ? {effectiveDate: dateSchema.nullable()} : {})
+          .partial(),
         response: {200: entrySchema},
       },
       handler: ({context, params, body}) =>
@@ -61,5 +72,19 @@ export default async function registerCatalogRoutes(server) {
       handler: ({context, params}) =>
         runCompanyCommand(context, deleteEntry, catalog, params.id),
     });
+
+    if (hasTerms) {
+      server.delete(`${path}/:id/terms/:field/:effectiveDate`, {
+        schema: {
+          summary: `Remove a dated value from a ${label}`,
+          params: createDatedValueSchema(datedFields).extend(
+            idParamsSchema.shape,
+          ),
+          response: {200: entrySchema},
+        },
+        handler: ({context, params}) =>
+          runCompanyCommand(context, removeEntryTerm, catalog, params),
+      });
+    }
   }
 }

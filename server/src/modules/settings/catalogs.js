@@ -1,26 +1,57 @@
-// The four lists that HR maintains share their routes, service and repository.
+// The lists that HR maintains share their routes, service and repository.
 import {
   createClaimCategorySchema,
   holidaySchema,
   leaveTypeSchema,
   siteSchema,
 } from '@tallyday/domain/settings/settings';
+import {createTerms} from '@tallyday/domain/terms/terms';
 import {z} from 'zod';
+import {createTermsSchema, presentTerms} from '../terms/terms.schemas.js';
 
-function defineCatalog({fields, ...catalog}) {
+/**
+ * `fields` and `termFields` map the undated and the dated fields to their response
+ * schemas. `termDefaults` has the value of a dated field that an input omits, and
+ * `changeName` is the name for `publishChange`.
+ */
+function defineCatalog({fields, termFields, ...catalog}) {
+  const undatedFields = ['name', ...Object.keys(fields)];
+  const datedFields = Object.keys(termFields ?? {});
   return {
     // Records refer to these entries, so deleting one archives it.
     isArchivable: true,
+    hasUniqueNames: true,
     sortField: 'name',
     ...catalog,
-    editableFields: ['name', ...Object.keys(fields)],
+    undatedFields,
+    datedFields,
+    valueFields: [...undatedFields, ...datedFields],
+    editableFields: termFields ? [...undatedFields, 'terms'] : undatedFields,
     entrySchema: z.object({
       id: z.string(),
       companyId: z.string(),
       name: z.string(),
       ...fields,
+      ...(termFields && {...termFields, terms: createTermsSchema(termFields)}),
     }),
   };
+}
+
+/** Converts the parsed `input` of a new entry to its stored fields. */
+export function buildEntryRow({datedFields, termDefaults}, input) {
+  const pairs = Object.entries({...termDefaults, ...input});
+  const pickValues = isDated =>
+    Object.fromEntries(
+      pairs.filter(([field]) => datedFields.includes(field) === isDated),
+    );
+  return datedFields.length === 0
+    ? input
+    : {...pickValues(false), terms: createTerms(pickValues(true))};
+}
+
+/** Adds the terms of `today` to a row of `findEntry`. */
+export function presentEntry(entry, today) {
+  return entry.terms ? {...entry, ...presentTerms(entry.terms, today)} : entry;
 }
 
 export const CATALOGS = {
@@ -36,11 +67,10 @@ export const CATALOGS = {
     label: 'leave type',
     table: 'leave_type',
     createInputSchema: () => leaveTypeSchema,
-    fields: {
-      yearlyDays: z.number().nullable(),
-      allowHalfDay: z.boolean(),
-      isPaid: z.boolean(),
-    },
+    changeName: 'leaveType',
+    fields: {allowHalfDay: z.boolean()},
+    termFields: {yearlyDays: z.number().nullable(), isPaid: z.boolean()},
+    termDefaults: {isPaid: true},
   }),
   claimCategories: defineCatalog({
     path: '/admin/claim-categories',
@@ -53,7 +83,9 @@ export const CATALOGS = {
     path: '/admin/holidays',
     label: 'holiday',
     table: 'holiday',
+    changeName: 'holiday',
     isArchivable: false,
+    hasUniqueNames: false,
     sortField: 'date',
     createInputSchema: () => holidaySchema,
     fields: {date: z.string()},

@@ -1,34 +1,24 @@
+import {PERSONAL_SCHEDULE_FIELDS} from '@tallyday/domain/schedules/schedule';
 import sql from 'sql-template-tag';
 import {
   buildInsert,
   listAssignments,
   listColumns,
 } from '../../lib/sqlFragments.js';
+import {selectTerms} from '../terms/terms.repository.js';
 
 const EDITABLE_FIELDS = [
   'name',
   'currency',
   'currencyDigits',
   'currencySymbol',
-  'timeZone',
-  'schedules',
-  'breakMinutes',
-  'otMultiplierWeekday',
-  'otMultiplierRestDay',
-  'otMultiplierHoliday',
-  'mileageRate',
-  'monthlyWorkDays',
-  'monthlyClaimCap',
+  'terms',
 ];
 const COMPANY_COLUMNS = listColumns('company', [
   'id',
   'createdAt',
   ...EDITABLE_FIELDS,
 ]);
-
-function serializeCompany(company) {
-  return {...company, schedules: JSON.stringify(company.schedules)};
-}
 
 export function findCompany(database, companyId) {
   return database.queryRow(
@@ -37,23 +27,21 @@ export function findCompany(database, companyId) {
 }
 
 export async function insertCompany(transaction, company) {
-  await transaction.queryRows(
-    buildInsert('company', serializeCompany(company)),
-  );
+  await transaction.queryRows(buildInsert('company', company));
 }
 
 export async function updateCompany(transaction, companyId, company) {
   await transaction.queryRows(sql`
-    UPDATE company SET ${listAssignments(serializeCompany(company), EDITABLE_FIELDS)}
+    UPDATE company SET ${listAssignments(company, EDITABLE_FIELDS)}
     WHERE id = ${companyId}`);
 }
 
 /** Former employees count too: a pay run can still owe them overtime. */
-export async function findCurrentScheduleOverrides(transaction, companyId) {
+export async function findDistinctScheduleTerms(transaction, companyId) {
   const rows = await transaction.queryRows(sql`
-    SELECT DISTINCT (schedule_overrides -> -1) - 'effectiveDate' AS override
+    SELECT DISTINCT ${selectTerms('employee', PERSONAL_SCHEDULE_FIELDS)} AS terms
     FROM employee WHERE company_id = ${companyId}`);
-  return rows.map(row => row.override);
+  return rows.map(row => row.terms);
 }
 
 /** `fractionDigits` is the most decimals in a salary, allowance or category cap. */
@@ -65,8 +53,9 @@ export function findCurrencyUsage(transaction, companyId) {
         AS "isCurrencyLocked",
       greatest(
         (
-          SELECT max(greatest(min_scale(base_salary), min_scale(monthly_allowances)))
-          FROM employee WHERE company_id = ${companyId}
+          SELECT max(min_scale((entry ->> 'value')::numeric))
+          FROM employee, jsonb_array_elements((terms -> 'baseSalary') || (terms -> 'monthlyAllowances')) entry
+          WHERE company_id = ${companyId}
         ),
         (
           SELECT max(min_scale(cap_per_claim))

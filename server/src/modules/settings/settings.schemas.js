@@ -1,11 +1,7 @@
 import {z} from 'zod';
+import {createTermsSchema, presentTerms} from '../terms/terms.schemas.js';
 
-const companyFields = {
-  name: z.string(),
-  currency: z.string(),
-  currencyDigits: z.int(),
-  currencySymbol: z.string(),
-  timeZone: z.string(),
+const hoursFields = {
   workStart: z.string(),
   workEnd: z.string(),
   workDays: z.array(z.int()),
@@ -13,25 +9,57 @@ const companyFields = {
   graceMinutes: z.int(),
 };
 
-export const companySchema = z.object({
-  id: z.string(),
-  ...companyFields,
-  utcOffsetMinutes: z.int(),
-  createdAt: z.string(),
-});
-
-export const settingsSchema = z.object({
-  companyId: z.string(),
-  ...companyFields,
+// Request forms read these on the request's date.
+const requestTermFields = {
   otMultiplierWeekday: z.number(),
   otMultiplierRestDay: z.number(),
   otMultiplierHoliday: z.number(),
   mileageRate: z.number().nullable(),
-  monthlyWorkDays: z.int(),
   monthlyClaimCap: z.number().nullable(),
+};
+
+const termFields = {
+  ...hoursFields,
+  ...requestTermFields,
+  monthlyWorkDays: z.int(),
+};
+
+export const DATED_SETTINGS_FIELDS = Object.keys(termFields);
+
+const companyFields = {
+  name: z.string(),
+  currency: z.string(),
+  currencyDigits: z.int(),
+  currencySymbol: z.string(),
+  timeZone: z.string(),
+};
+
+export const companySchema = z.object({
+  id: z.string(),
+  ...companyFields,
+  ...hoursFields,
+  utcOffsetMinutes: z.int(),
+  createdAt: z.string(),
 });
 
-/** Adds the current schedule to a row of `findCompany`. */
-export function presentSettings(company) {
-  return {companyId: company.id, ...company, ...company.schedules.at(-1)};
+/** The settings that everyone in the company receives. */
+export const sharedSettingsSchema = z.object({
+  companyId: z.string(),
+  ...companyFields,
+  ...termFields,
+  terms: createTermsSchema(requestTermFields),
+});
+
+export const settingsSchema = sharedSettingsSchema.extend({
+  terms: createTermsSchema(termFields),
+  latestLockedMonth: z.string().nullable(),
+});
+
+/** Adds the terms of `today` to a row of `findCompany`. */
+export function presentSettings(company, today) {
+  return {
+    companyId: company.id,
+    ...company,
+    ...presentTerms(company.terms, today),
+  };
 }

@@ -1,110 +1,118 @@
+import {listFieldChanges} from '@tallyday/domain/audit/fieldChanges';
 import {
-  applyScheduleOverride,
-  hasWorkingTime,
-  recordScheduleChange,
-} from '@tallyday/domain/schedules/schedule';
-import {createSettingsChangesSchema} from '@tallyday/domain/settings/settings';
+  createSettingsChangesSchema,
+  DEFAULT_COMPANY_TERMS,
+} from '@tallyday/domain/settings/settings';
+import {removeTerm, summarizeChanges} from '@tallyday/domain/terms/termChanges';
+import {createTerms, getTerm} from '@tallyday/domain/terms/terms';
 import {publishChange} from '../../lib/changes.js';
-import {parseInput, ValidationError} from '../../lib/errors.js';
+import {parseInput, requireFound, ValidationError} from '../../lib/errors.js';
 import {createId} from '../../lib/ids.js';
-import {getZone} from '../../lib/timeZones.js';
-import {
-  findCompany,
-  findCurrencyUsage,
-  findCurrentScheduleOverrides,
-  updateCompany,
-} from './company.repository.js';
+import {getCompanyZone} from '../../lib/timeZones.js';
+import {recordAuditEvents} from '../audit/audit.repository.js';
+import {findLatestLockedMonth} from '../terms/terms.repository.js';
+import {changeCompanyTerms} from '../terms/terms.service.js';
+import {findCompany, updateCompany} from './company.repository.js';
 import {resolveCurrency, resolveTimeZone} from './locale.js';
 import {presentSettings} from './settings.schemas.js';
-
-const DEFAULT_WORK_DAYS = [1, 2, 3, 4, 5];
-const DEFAULT_GRACE_MINUTES = 10;
+import {checkCurrencyChange, checkWorkingTime} from './settingsChecks.js';
 
 export function buildNewCompany(input, now) {
-  const timeZone = resolveTimeZone(input.timeZone);
   return {
     id: createId(),
     name: input.companyName,
     ...resolveCurrency(input.currency),
-    timeZone,
-    schedules: [
-      {
-        effectiveDate: getZone(timeZone).getDate(now),
-        workStart: input.workStart,
-        workEnd: input.workEnd,
-        workDays: DEFAULT_WORK_DAYS,
-        graceMinutes: DEFAULT_GRACE_MINUTES,
-      },
-    ],
+    terms: createTerms({
+      ...DEFAULT_COMPANY_TERMS,
+      timeZone: resolveTimeZone(input.timeZone),
+      workStart: input.workStart,
+      workEnd: input.workEnd,
+    }),
     createdAt: now,
   };
 }
 
-async function checkCurrencyChange(transaction, company) {
-  const {isCurrencyLocked, fractionDigits} = await findCurrencyUsage(
-    transaction,
-    company.id,
-  );
-  if (isCurrencyLocked) {
-    throw new ValidationError({
-      currency:
-        'The currency is fixed once a claim, a trip or a pay run exists.',
-    });
-  }
-  if (fractionDigits > company.currencyDigits) {
-    throw new ValidationError({
-      currency: `A salary, allowance or claim cap has more decimals than ${company.currency} uses. Round it first.`,
-    });
-  }
+export async function getSettings({database, actor, today}) {
+  const [company, latestLockedMonth] = await Promise.all([
+    findCompany(database, actor.companyId),
+    findLatestLockedMonth(database, actor.companyId),
+  ]);
+  return {...presentSettings(company, today), latestLockedMonth};
 }
 
-async function checkWorkingTime(transaction, company, changes) {
-  if (company.workStart === company.workEnd) {
-    throw new ValidationError({
-      workEnd: 'Choose an end that differs from the start.',
-    });
-  }
-  const overrides = await findCurrentScheduleOverrides(transaction, company.id);
-  const schedules = [
-    company,
-    ...overrides.map(override => applyScheduleOverride(company, override)),
+async function saveSettings(transaction, context, edit) {
+  const {previous, company, termChanges} = edit;
+  await checkWorkingTime(transaction, company, termChanges);
+  const fieldChanges = [
+    ...listFieldChanges(previous, company, ['name', 'currency']),
+    ...termChanges,
   ];
-  if (
-    !schedules.every(schedule => hasWorkingTime(schedule, company.breakMinutes))
-  ) {
-    throw new ValidationError({
-      [changes.breakMinutes ? 'breakMinutes' : 'workEnd']:
-        'This leaves someone no working time between their start, break and end.',
+  const zone = getCompanyZone(company.terms.timeZone);
+  const newContext = {...context, zone, today: zone.getDate(context.now)};
+  if (fieldChanges.length > 0) {
+    await updateCompany(transaction, company.id, company);
+    await recordAuditEvents(transaction, context, [
+      {action: 'changed', subjectType: 'settings', changes: fieldChanges},
+    ]);
+    await publishChange(transaction, newContext, 'settings', {
+      previous,
+      company,
+      fieldChanges,
+      ...summarizeChanges(fieldChanges),
     });
   }
+  return getSettings(newContext);
 }
 
-export async function getSettings({database, actor}) {
-  return presentSettings(await findCompany(database, actor.companyId));
+/** Returns the `timeZone` of `input` if it is a new one, else undefined. */
+function resolveNewTimeZone(terms, input, today) {
+  const timeZone = input.timeZone && resolveTimeZone(input.timeZone);
+  if (!timeZone || timeZone === getTerm(terms, 'timeZone', today)) {
+    return undefined;
+  }
+  if (input.effectiveDate && input.effectiveDate !== today) {
+    throw new ValidationError({
+      effectiveDate:
+        'A time zone changes from now. Save it without a date, on its own.',
+    });
+  }
+  return timeZone;
 }
 
-export async function editSettings(transaction, context, changes) {
-  const {actor, now} = context;
-  const previous = presentSettings(
-    await findCompany(transaction, actor.companyId),
+export async function editSettings(transaction, context, body) {
+  const previous = await findCompany(transaction, context.actor.companyId);
+  const {name = previous.name, currency = previous.currency} = body;
+  const isNewCurrency = currency !== previous.currency;
+  const details = {
+    ...previous,
+    name,
+    ...(isNewCurrency && resolveCurrency(currency)),
+  };
+  const input = parseInput(
+    createSettingsChangesSchema(details.currencyDigits),
+    body,
   );
-  const company = {...previous, ...changes};
-  company.timeZone = resolveTimeZone(company.timeZone);
-  if (company.currency !== previous.currency) {
-    Object.assign(company, resolveCurrency(company.currency));
+  const {terms, fieldChanges: termChanges} = await changeCompanyTerms(
+    transaction,
+    context,
+    previous.terms,
+    {
+      ...input,
+      timeZone: resolveNewTimeZone(previous.terms, input, context.today),
+    },
+  );
+  const company = {...details, terms};
+  if (isNewCurrency) {
     await checkCurrencyChange(transaction, company);
   }
-  parseInput(createSettingsChangesSchema(company.currencyDigits), company);
-  await checkWorkingTime(transaction, company, changes);
-  const {workStart, workEnd, workDays, graceMinutes} = company;
-  company.schedules = recordScheduleChange(previous.schedules, {
-    effectiveDate: getZone(company.timeZone).getDate(now),
-    workStart,
-    workEnd,
-    workDays,
-    graceMinutes,
-  });
-  await updateCompany(transaction, actor.companyId, company);
-  await publishChange(transaction, context, 'settings', {previous, company});
-  return company;
+  return saveSettings(transaction, context, {previous, company, termChanges});
+}
+
+export async function removeSettingsTerm(transaction, context, datedValue) {
+  const previous = await findCompany(transaction, context.actor.companyId);
+  const {terms, fieldChanges: termChanges} = requireFound(
+    removeTerm(previous.terms, datedValue),
+  );
+  const company = {...previous, terms};
+  return saveSettings(transaction, context, {previous, company, termChanges});
 }
