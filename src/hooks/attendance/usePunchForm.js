@@ -5,14 +5,12 @@ import {useState} from 'react';
 import {z} from 'zod';
 import {accountEndpoints} from '../../services/account.service';
 import {describePunchKind} from '../../utils/attendance/attendanceLabels';
+import {waitForDoubleTapWindow} from '../../utils/common/doubleTap';
 import {useCachedQuery} from '../common/useCachedQuery';
 import {useCompanyClock} from '../profile/useCompanyClock';
 import {useServices} from '../common/useServices';
 import {useTodayState} from './useTodayState';
 import {useValidatedForm} from '../forms/useValidatedForm';
-
-// The screen stays open this long after a tap, so a second tap cannot reach Home.
-const DOUBLE_TAP_WINDOW_MS = 500;
 
 function describeResult({kind, deviceTime}) {
   return `${describePunchKind(kind).resultLabel} at ${formatInstantTime(deviceTime)}`;
@@ -39,7 +37,7 @@ export function usePunchForm(getCoordinates) {
         body,
         photos: form.getValues('photos'),
       }),
-      new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_WINDOW_MS)),
+      waitForDoubleTapWindow(),
     ]);
     if (status === 'refused') {
       // Reusing the id would replace the refused entry, and lose its time.
