@@ -1,4 +1,5 @@
 import {TodayCard} from '../../components/attendance/TodayCard';
+import {DriveBanner} from '../../components/drive/DriveBanner';
 import {AttentionSection} from '../../components/home/AttentionSection';
 import {Greeting} from '../../components/home/Greeting';
 import {HomeHeader} from '../../components/home/HomeHeader';
@@ -22,6 +23,7 @@ export function HomeScreen({navigation}) {
       header={<HomeHeader unreadCount={home?.unreadNotificationCount} />}
       onRefresh={homeQuery.refetch}>
       <Greeting />
+      <DriveBanner />
       <TodayCard homeQuery={homeQuery} />
       <AttentionSection home={home} />
       {home && permissions.includes('administer') && (
