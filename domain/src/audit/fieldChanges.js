@@ -1,5 +1,5 @@
 // A field change is `{field, oldValue, newValue}`. That of a term adds its
-// `effectiveDate`, and `isRemoval` if the value of that date was removed.
+// `effectiveDate`, `isDated` if HR named that date, and `isRemoval` if its value was removed.
 
 /** Compares JSON values whose keys have one order. */
 export function isSameValue(left, right) {

@@ -61,7 +61,7 @@ export function applyTermChanges(terms, values, changeContext) {
     const oldValueDate =
       isDated || effectiveDate > today ? effectiveDate : today;
     const oldValue = getTerm(terms, field, oldValueDate);
-    const change = {field, oldValue, newValue, effectiveDate};
+    const change = {field, oldValue, newValue, effectiveDate, isDated};
     const history = updateHistory(terms[field], change, changeContext);
     const isUnchanged =
       isSameHistory(history, terms[field]) ||
@@ -92,6 +92,7 @@ export function removeTerm(terms, {field, effectiveDate}) {
     oldValue: getTerm(terms, field, effectiveDate),
     newValue: findEffectiveEntry(history, effectiveDate).value,
     effectiveDate,
+    isDated: true,
     isRemoval: true,
   };
   return {terms: {...terms, [field]: history}, fieldChanges: [change]};
