@@ -4,6 +4,8 @@ import {minutesInHour} from 'date-fns/constants';
 import {format} from 'date-fns/format';
 import {getMonth, getYear} from './dates.js';
 
+const DATE_PATTERN = 'EEE, d MMM';
+
 /** Formats `value` with thousands separators; it pads and never rounds. */
 export function formatDecimal(value, minimumDigits = 0) {
   const [integerPart, fractionPart = ''] = Big(value).toFixed().split('.');
@@ -33,7 +35,7 @@ export function formatDuration(totalMinutes) {
 }
 
 /** Formats a `YYYY-MM-DD` date with a date-fns `pattern`: "Wed, 3 Jun". */
-export function formatDate(date, pattern = 'EEE, d MMM') {
+export function formatDate(date, pattern = DATE_PATTERN) {
   return format(new Date(`${date}T12:00:00`), pattern);
 }
 
@@ -47,22 +49,25 @@ export function formatDateWithYear(date) {
   return formatDate(date, 'd MMM yyyy');
 }
 
-/** "Wed, 3 Jun", with the year added when it differs from that of `today`. */
-export function formatDateNear(date, today) {
-  return getYear(date) === getYear(today)
-    ? formatDate(date)
-    : formatDate(date, 'EEE, d MMM yyyy');
+/** `formatDate`, with the year added when it differs from that of `today`. */
+export function formatDateNear(date, today, pattern = DATE_PATTERN) {
+  return formatDate(
+    date,
+    getYear(date) === getYear(today) ? pattern : `${pattern} yyyy`,
+  );
 }
 
-/** "Mon, 22 Jun", "22–23 Jun", "30 Dec – 5 Jan". */
-export function formatDateRange(startDate, endDate) {
+/** "Mon, 22 Jun", "22–23 Jun", "30 Dec – 5 Jan 2027". Without `today`, no year shows. */
+export function formatDateRange(startDate, endDate, today) {
+  const formatPart = (date, pattern) =>
+    formatDateNear(date, today ?? date, pattern);
   if (startDate === endDate) {
-    return formatDate(startDate);
+    return formatPart(startDate);
   }
-  const endText = formatDate(endDate, 'd MMM');
+  const endText = formatPart(endDate, 'd MMM');
   return getMonth(startDate) === getMonth(endDate)
     ? `${formatDate(startDate, 'd')}–${endText}`
-    : `${formatDate(startDate, 'd MMM')} – ${endText}`;
+    : `${formatPart(startDate, 'd MMM')} – ${endText}`;
 }
 
 /** "June 2026". */
@@ -85,9 +90,10 @@ export function getInstantDate(isoInstant) {
   return isoInstant.slice(0, 10);
 }
 
-/** "Tue, 16 Jun, 15:20". */
-export function formatDateTime(isoInstant) {
-  return `${formatDate(getInstantDate(isoInstant))}, ${formatInstantTime(isoInstant)}`;
+/** "Tue, 16 Jun, 15:20", with the year when it differs from that of an optional `today`. */
+export function formatDateTime(isoInstant, today) {
+  const date = getInstantDate(isoInstant);
+  return `${formatDateNear(date, today ?? date)}, ${formatInstantTime(isoInstant)}`;
 }
 
 export function getFirstName(name) {
