@@ -84,6 +84,7 @@ function createApp(phone) {
   const httpClient = createHttpClient({
     apiUrl: phone.apiUrl,
     tokenStorage: platform.tokenStorage,
+    onReachability: isReachable => (app.isApiReachable = isReachable),
     onSessionChange(employeeId) {
       app.employeeId = employeeId;
       outbox.setEmployeeId(employeeId);
@@ -93,6 +94,7 @@ function createApp(phone) {
     onEntriesChange: entries => (app.shownEntries = entries),
     onUploadProgress() {},
     onEntrySent() {},
+    onNotice: vi.fn(),
     onWarning: vi.fn(),
   };
   const outbox = createOutbox({

@@ -28,6 +28,7 @@ const UNEXPECTED_RESPONSE = {
 const SESSION_ENDED = {code: 'session_ended', message: 'Sign in to continue.'};
 
 const EMPTY_BODY_STATUS_CODES = [204, 304];
+const DOWNLOAD_CONTENT_TYPE = /^(text\/csv|image\/|application\/(pdf|zip))/;
 
 function describeFailure({code, response}) {
   if (!response) {
@@ -37,11 +38,28 @@ function describeFailure({code, response}) {
   return {...body, statusCode: response.status};
 }
 
+/** Whether a successful `response` is not the API's: a Wi-Fi sign-in page, say. */
+function isForeignResponse({status, data, headers}, {responseType}) {
+  if (EMPTY_BODY_STATUS_CODES.includes(status)) {
+    return false;
+  }
+  // The API names the type of each download. axios leaves text that is not JSON unparsed.
+  return responseType
+    ? !DOWNLOAD_CONTENT_TYPE.test(headers['content-type'])
+    : typeof data === 'string';
+}
+
 /**
  * Creates the app's HTTP client, which owns the tokens. `onSessionChange` gets
- * the signed-in employee's id, or null.
+ * the signed-in employee's id, or null. `onReachability` gets whether the API
+ * answered each call.
  */
-export function createHttpClient({apiUrl, tokenStorage, onSessionChange}) {
+export function createHttpClient({
+  apiUrl,
+  tokenStorage,
+  onSessionChange,
+  onReachability,
+}) {
   const axiosClient = axios.create({
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
@@ -65,14 +83,12 @@ export function createHttpClient({apiUrl, tokenStorage, onSessionChange}) {
 
   async function sendOnce(config) {
     const response = await axiosClient.request(config).catch(error => {
+      onReachability(Boolean(error.response?.data?.code));
       throw new HttpError(describeFailure(error));
     });
-    // axios leaves text that is not JSON unparsed: a Wi-Fi sign-in page, say.
-    if (
-      typeof response.data === 'string' &&
-      !EMPTY_BODY_STATUS_CODES.includes(response.status) &&
-      !config.responseType
-    ) {
+    const isApiResponse = !isForeignResponse(response, config);
+    onReachability(isApiResponse);
+    if (!isApiResponse) {
       throw new HttpError(UNEXPECTED_RESPONSE);
     }
     return response;

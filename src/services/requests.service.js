@@ -30,10 +30,6 @@ export const {endpoints: requestEndpoints} = api.injectEndpoints({
       query: params => ({url: '/approvals/summary', params}),
       providesTags,
     }),
-    deleteDraft: builder.mutation({
-      query: id => ({method: 'DELETE', url: `/requests/${id}`}),
-      invalidatesTags,
-    }),
     withdrawRequest: builder.mutation({
       query: id => ({
         method: 'POST',

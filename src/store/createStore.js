@@ -2,10 +2,11 @@ import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {persistReducer, persistStore} from 'redux-persist';
 import {api} from '../services/api';
 import {createHttpClient} from '../services/http.service';
-import {hideToast, showErrorToast} from '../utils/ui/toast';
+import {hideToast, showErrorToast, showSuccessToast} from '../utils/ui/toast';
 import {authSlice, setEmployeeId} from './authSlice';
 import {connectDriveRecorder} from './drive/connectDriveRecorder';
-import {networkSlice} from './networkSlice';
+import {networkSlice, setIsApiReachable} from './networkSlice';
+import {openFormsSlice} from './openFormsSlice';
 import {OUTBOX_COMMANDS} from './outbox/commands';
 import {createOutbox} from './outbox/createOutbox';
 import {
@@ -24,6 +25,8 @@ export function createStore({platform, apiUrl}) {
   const httpClient = createHttpClient({
     apiUrl,
     tokenStorage,
+    onReachability: isReachable =>
+      store.dispatch(setIsApiReachable(isReachable)),
     onSessionChange(employeeId) {
       store.dispatch(setEmployeeId(employeeId));
       outbox.setEmployeeId(employeeId);
@@ -45,12 +48,17 @@ export function createStore({platform, apiUrl}) {
         store.dispatch(
           api.util.invalidateTags(OUTBOX_COMMANDS[kind].invalidatedTags),
         ),
+      onNotice: showSuccessToast,
       onWarning: message => showErrorToast({message}),
     },
   });
 
   const store = configureStore({
     reducer: combineSlices(api, authSlice, networkSlice, outboxSlice, {
+      openForms: persistReducer(
+        {key: 'openForms', storage: keyValueStorage, timeout: 0},
+        openFormsSlice.reducer,
+      ),
       preferences: persistReducer(
         {key: 'preferences', storage: keyValueStorage, timeout: 0},
         preferencesSlice.reducer,

@@ -1,13 +1,14 @@
 import {setupListeners} from '@reduxjs/toolkit/query/react';
 import {AppState} from 'react-native';
 import {api} from '../services/api';
-import {selectIsOnline, setIsOnline} from './networkSlice';
+import {subscribeToNetwork} from './subscribeToNetwork';
 
 /**
  * Refreshes queries and flushes the outbox when the app returns to the
  * foreground, reconnects or receives a push. Returns the unsubscribe function.
  */
-export function subscribeToPlatform({store, outbox, driveRecorder, platform}) {
+export function subscribeToPlatform(services) {
+  const {store, outbox, driveRecorder, platform} = services;
   return setupListeners(store.dispatch, (dispatch, actions) => {
     const appStateSubscription = AppState.addEventListener(
       'change',
@@ -21,15 +22,10 @@ export function subscribeToPlatform({store, outbox, driveRecorder, platform}) {
         }
       },
     );
-    const unsubscribeFromNetwork = platform.networkMonitor.subscribe(
-      isOnline => {
-        if (isOnline !== selectIsOnline(store.getState())) {
-          dispatch(setIsOnline(isOnline));
-          dispatch(isOnline ? actions.onOnline() : actions.onOffline());
-          outbox.setIsOnline(isOnline);
-        }
-      },
-    );
+    const unsubscribeFromNetwork = subscribeToNetwork(services, isOnline => {
+      dispatch(isOnline ? actions.onOnline() : actions.onOffline());
+      outbox.setIsOnline(isOnline);
+    });
     const unsubscribeFromPush = platform.pushService?.onMessage(() => {
       dispatch(api.util.invalidateTags(['Notification']));
     });

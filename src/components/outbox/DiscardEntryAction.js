@@ -1,15 +1,16 @@
 import {useState} from 'react';
 import {useServices} from '../../hooks/common/useServices';
+import {isEntryDiscardable} from '../../store/outbox/entryState';
 import {ConfirmSheet} from '../ui/ConfirmSheet';
 
-/** Renders `children(onPress)`. `onPress` offers to discard `entry`, and is undefined until it is refused. */
+/** Renders `children(onPress)`. `onPress` offers to discard `entry`, and is undefined until it is refused or stuck. */
 export function DiscardEntryAction({entry, title, message, children}) {
   const {outbox} = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       {children(
-        entry.status === 'refused' ? () => setIsConfirming(true) : undefined,
+        isEntryDiscardable(entry) ? () => setIsConfirming(true) : undefined,
       )}
       {isConfirming && (
         <ConfirmSheet

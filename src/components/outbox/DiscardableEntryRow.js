@@ -1,4 +1,7 @@
-import {REQUEST_STATUS_LABELS} from '../../config/requestLabels';
+import {
+  describeEntryStatus,
+  listEntryBadges,
+} from '../../utils/outbox/entryText';
 import {ListRow} from '../ui/ListRow';
 import {DiscardEntryAction} from './DiscardEntryAction';
 
@@ -17,8 +20,8 @@ export function DiscardableEntryRow({
       {onPress => (
         <ListRow
           {...rowProps}
-          badges={entry.error && [{label: entry.error.message, tone: 'danger'}]}
-          status={REQUEST_STATUS_LABELS[entry.status]}
+          badges={listEntryBadges(entry)}
+          status={describeEntryStatus(entry)}
           hasChevron={false}
           onPress={onPress}
         />

@@ -1,4 +1,5 @@
 import {useProfile} from '../../hooks/profile/useProfile';
+import {describeRequestDiscard} from '../../utils/outbox/entryText';
 import {convertEntryToRequest} from '../../utils/requests/queuedRequests';
 import {getRequestRoute} from '../../utils/requests/requestRoutes';
 import {RequestRow} from '../requests/RequestRow';
@@ -12,10 +13,7 @@ export function RequestEntryRow({entry}) {
     return <RequestRow request={request} />;
   }
   return (
-    <DiscardEntryAction
-      entry={entry}
-      title="Discard this request?"
-      message="It was not sent, and is removed from this phone.">
+    <DiscardEntryAction entry={entry} {...describeRequestDiscard(entry)}>
       {onPress => <RequestRow request={request} onPress={onPress} />}
     </DiscardEntryAction>
   );

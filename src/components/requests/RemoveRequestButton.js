@@ -1,38 +1,37 @@
 import {useServices} from '../../hooks/common/useServices';
-import {requestEndpoints} from '../../services/requests.service';
+import {isEntryDiscardable} from '../../store/outbox/entryState';
+import {describeRequestDiscard} from '../../utils/outbox/entryText';
 import {ConfirmButton} from '../ui/ConfirmButton';
 
-/** Discards the refused outbox entry of a request `form`, or deletes its draft. */
+/** Discards the refused or stuck outbox entry of a request `form`, or deletes its draft. */
 export function RemoveRequestButton({form}) {
   const {outbox} = useServices();
-  const [deleteDraft] = requestEndpoints.deleteDraft.useMutation();
+  const {entry, draftId, isReadOnly} = form;
 
-  if (form.entry?.status === 'refused') {
+  if (entry && isEntryDiscardable(entry)) {
+    const {title, message, resultMessage} = describeRequestDiscard(entry);
     return (
       <ConfirmButton
+        key="discard"
         label="Discard"
         icon="trash-2"
-        title="Discard this request?"
-        message="It was never sent, and is removed from this phone."
+        title={title}
+        message={message}
         onConfirm={() =>
           outbox
-            .discardEntry(form.entryId)
-            .then(() => form.closeScreen('Request discarded'))
+            .discardEntry(entry.id)
+            .then(() => form.closeScreen(resultMessage))
         }
       />
     );
   }
-  return form.draftId && !form.entry ? (
+  return (draftId || entry) && !isReadOnly ? (
     <ConfirmButton
       label="Delete draft"
       icon="trash-2"
       title="Delete this draft?"
       message="This cannot be undone."
-      onConfirm={() =>
-        deleteDraft(form.draftId)
-          .unwrap()
-          .then(() => form.closeScreen('Draft deleted'))
-      }
+      onConfirm={form.deleteDraft}
     />
   ) : null;
 }

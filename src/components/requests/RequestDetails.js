@@ -15,6 +15,7 @@ export function RequestDetails({request}) {
     describeFields,
     fieldsTitle,
     attachmentNoun,
+    LeadingSections,
     DetailSections,
   } = getRequestDescriptor(request.type);
   const {title, quantity} = summarizeRequest(request, formatting);
@@ -29,6 +30,7 @@ export function RequestDetails({request}) {
       {request.warnings.map(({code, title, message}) => (
         <Banner key={code} tone="warning" title={title} message={message} />
       ))}
+      {LeadingSections && <LeadingSections request={request} />}
       <ListSection title={fieldsTitle}>
         {Object.entries(fields)
           .filter(([, value]) => value)

@@ -1,6 +1,7 @@
-import {REQUEST_STATUS_LABELS} from '../../config/requestLabels';
 import {useAction} from '../../hooks/common/useAction';
 import {useServices} from '../../hooks/common/useServices';
+import {isEntryStuck} from '../../store/outbox/entryState';
+import {describeEntryStatus, STUCK_MESSAGE} from '../../utils/outbox/entryText';
 import {ActionButton} from '../ui/ActionButton';
 import {AppText} from '../ui/AppText';
 import {Banner} from '../ui/Banner';
@@ -15,7 +16,10 @@ export function RequestFormLayout({form, title, total, caption, children}) {
   const {outbox} = useServices();
   const [retryNow, isRetrying] = useAction(outbox.retryNow);
   const entryStatus = form.isSubmitting ? null : form.entry?.status;
-  const isWaiting = entryStatus === 'waiting';
+  const isWaiting =
+    entryStatus === 'waiting' &&
+    form.isReadOnly &&
+    form.entry.kind === 'request';
   return (
     <FormScreen
       form={form}
@@ -25,7 +29,7 @@ export function RequestFormLayout({form, title, total, caption, children}) {
         !isWaiting && (
           <TextAction
             label="Save draft"
-            isDisabled={form.isSubmitting}
+            isDisabled={form.isSubmitting || form.isReadOnly}
             onPress={() => form.submit({isDraft: true})}
           />
         )
@@ -35,7 +39,7 @@ export function RequestFormLayout({form, title, total, caption, children}) {
           <Stack flex={1} aria-live="polite">
             {total ? <AppText variant="number">{total}</AppText> : null}
             {isWaiting ? (
-              <StatusLabel {...REQUEST_STATUS_LABELS.waiting} />
+              <StatusLabel {...describeEntryStatus(form.entry)} />
             ) : (
               <AppText variant="detail">{caption}</AppText>
             )}
@@ -62,6 +66,13 @@ export function RequestFormLayout({form, title, total, caption, children}) {
           icon="upload-cloud"
           title="Saved on this phone"
           message="Tallyday keeps trying, even if you leave. It cannot be edited now, as it may have arrived."
+        />
+      )}
+      {isWaiting && isEntryStuck(form.entry) && (
+        <Banner
+          tone="warning"
+          title={STUCK_MESSAGE}
+          message="Your other requests are not held up."
         />
       )}
       {entryStatus === 'refused' && (

@@ -4,14 +4,18 @@ import {memo} from 'react';
 import {describeRequestStatus} from '../../config/requestLabels';
 import {useIsNarrow} from '../../hooks/ui/useIsNarrow';
 import {useRequestFormatting} from '../../hooks/requests/useRequestFormatting';
+import {
+  describeEntryStatus,
+  listEntryBadges,
+} from '../../utils/outbox/entryText';
 import {getRequestRoute} from '../../utils/requests/requestRoutes';
 import {getRequestDescriptor} from '../../utils/requests/requestDescriptors';
 import {joinDetails} from '../../utils/common/text';
 import {ListRow} from '../ui/ListRow';
 
 function listBadges({status, warnings, outboxEntry}) {
-  if (outboxEntry?.status === 'refused') {
-    return [{label: outboxEntry.error.message, tone: 'danger'}];
+  if (outboxEntry) {
+    return listEntryBadges(outboxEntry);
   }
   return status === 'pending'
     ? warnings.map(({label}) => ({label, tone: 'warning'}))
@@ -36,9 +40,11 @@ export const RequestRow = memo(function RequestRow({
       subtitle={joinDetails(...details, extraDetail)}
       badges={listBadges(request)}
       value={quantity}
-      status={describeRequestStatus(
-        request.outboxEntry?.status ?? getDisplayStatus(request),
-      )}
+      status={
+        request.outboxEntry
+          ? describeEntryStatus(request.outboxEntry)
+          : describeRequestStatus(getDisplayStatus(request))
+      }
       hasChevron={false}
       onPress={() => navigation.navigate(...getRequestRoute(request))}
       {...rowProps}

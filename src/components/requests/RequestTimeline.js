@@ -1,6 +1,8 @@
 import {formatDateTime, getFirstName} from '@tallyday/domain/common/format';
 import {useProfile} from '../../hooks/profile/useProfile';
+import {useRequestFormatting} from '../../hooks/requests/useRequestFormatting';
 import {formatIdentifier, joinDetails} from '../../utils/common/text';
+import {getRequestDescriptor} from '../../utils/requests/requestDescriptors';
 import {ListRow} from '../ui/ListRow';
 import {ListSection} from '../ui/ListSection';
 
@@ -18,7 +20,7 @@ function listDecisionBadges({
     : [];
 }
 
-/** By event kind, `(event, request)` to the props of the event's row. */
+/** By event kind, `(event, request, formatting)` to the props of the event's row. */
 const EVENT_DESCRIBERS = {
   submitted: () => ({icon: 'send', iconTone: 'success', title: 'Submitted'}),
   approved: ({actorName}, request) => ({
@@ -49,16 +51,21 @@ function describeUnknownEvent({kind, actorName}) {
 
 export function RequestTimeline({request}) {
   const {employee} = useProfile();
+  const formatting = useRequestFormatting();
+  const describers = {
+    ...EVENT_DESCRIBERS,
+    ...getRequestDescriptor(request.type).eventDescribers,
+  };
   return (
     <ListSection title="Timeline">
       {request.events.map(event => {
         const {id, kind, comment, createdAt} = event;
-        const describeEvent = EVENT_DESCRIBERS[kind] ?? describeUnknownEvent;
+        const describeEvent = describers[kind] ?? describeUnknownEvent;
         return (
           <ListRow
             key={id}
-            {...describeEvent(event, request)}
-            subtitle={`${comment ? `“${comment}”\n` : ''}${formatDateTime(createdAt)}`}
+            {...describeEvent(event, request, formatting)}
+            subtitle={`${comment ? `“${comment}”\n` : ''}${formatDateTime(createdAt, formatting.today)}`}
           />
         );
       })}

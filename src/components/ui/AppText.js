@@ -1,5 +1,8 @@
+import {Children} from 'react';
 import {Text} from 'react-native';
 import {useTheme} from 'styled-components/native';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {bindCurrencySymbol} from '../../utils/ui/bindCurrencySymbol';
 
 const DEFAULT_COLORS = {
   label: 'secondary',
@@ -8,8 +11,16 @@ const DEFAULT_COLORS = {
 };
 
 /** `variant` is a typography token; `color` is a colour token or a tone. */
-export function AppText({variant = 'body', color, align, style, ...textProps}) {
+export function AppText({
+  variant = 'body',
+  color,
+  align,
+  style,
+  children,
+  ...textProps
+}) {
   const {typography, colors, tones} = useTheme();
+  const currencySymbol = useProfile()?.company.currencySymbol;
   const colorName = color ?? DEFAULT_COLORS[variant] ?? 'text';
   return (
     <Text
@@ -22,7 +33,12 @@ export function AppText({variant = 'body', color, align, style, ...textProps}) {
           flexShrink: 1,
         },
         style,
-      ]}
-    />
+      ]}>
+      {Children.map(children, child =>
+        currencySymbol && typeof child === 'string'
+          ? bindCurrencySymbol(child, currencySymbol)
+          : child,
+      )}
+    </Text>
   );
 }

@@ -9,8 +9,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled, {useTheme} from 'styled-components/native';
 import {AppText} from './AppText';
 import {IconAction} from './IconAction';
+import {NestedToastHost} from './NestedToastHost';
 import {Stack} from './Stack';
-import {ToastHost} from './ToastHost';
 
 // iOS can refuse to present another sheet, or the share sheet, while a modal's
 // dismissal is animating.
@@ -76,6 +76,7 @@ export function BottomSheet({
           onPress={hasUnsavedInput ? Keyboard.dismiss : onClose}
           $inset={insets.top}
         />
+        <NestedToastHost />
         <Panel $inset={insets.bottom}>
           <Stack isRow padding="sm">
             <Title role="heading" variant="title">
@@ -100,7 +101,6 @@ export function BottomSheet({
           {footer && <Stack style={contentStyle}>{footer}</Stack>}
         </Panel>
       </Overlay>
-      <ToastHost />
     </Modal>
   );
 }

@@ -1,7 +1,9 @@
+import {useIsFocused} from '@react-navigation/native';
 import {KeyboardAvoidingView, ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled, {useTheme} from 'styled-components/native';
 import {useRefreshControl} from '../../hooks/ui/useRefreshControl';
+import {NestedToastHost} from './NestedToastHost';
 import {ScreenHeader} from './ScreenHeader';
 
 const Container = styled(KeyboardAvoidingView)`
@@ -47,6 +49,7 @@ export function ScreenLayout({
   children,
 }) {
   const {spacing} = useTheme();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   return (
@@ -66,6 +69,7 @@ export function ScreenLayout({
       ) : (
         children
       )}
+      {isFocused && <NestedToastHost />}
       {footer ? (
         <FooterBar $inset={insets.bottom}>{footer}</FooterBar>
       ) : (

@@ -9,7 +9,7 @@ export function StaleDataBanner({query, isOnline}) {
   const timeText =
     zone.getDate(requestedAt) === today
       ? zone.getTime(requestedAt)
-      : formatDateTime(zone.formatInstant(requestedAt));
+      : formatDateTime(zone.formatInstant(requestedAt), today);
   return (
     <Banner
       icon={isOnline ? 'cloud-off' : 'wifi-off'}

@@ -1,13 +1,18 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import styled from 'styled-components/native';
+import styled, {useTheme} from 'styled-components/native';
 import {restoreLatestToast} from '../../utils/ui/toast';
 import {AppText} from './AppText';
 import {FeatherIcon} from './FeatherIcon';
 
-// Clears a pinned footer.
-const BOTTOM_OFFSET = 88;
+const ICONS = {success: 'check-circle', error: 'alert-circle'};
+
+const Strip = styled.View`
+  align-self: stretch;
+  height: ${({$height}) => $height}px;
+  overflow: hidden;
+`;
 
 const Container = styled.View`
   flex-direction: row;
@@ -21,31 +26,51 @@ const Container = styled.View`
   pointer-events: none;
 `;
 
-const createToastRenderer =
-  icon =>
-  ({text1, isVisible}) =>
-    isVisible && (
-      <Container role="alert" testID="toast">
-        <FeatherIcon name={icon} color="onButton" />
-        <AppText color="onButton">{text1}</AppText>
-      </Container>
-    );
-
-const TOAST_RENDERERS = {
-  success: createToastRenderer('check-circle'),
-  error: createToastRenderer('alert-circle'),
-};
-
-/** The host that mounted last shows the toasts, so each modal has its own. */
-export function ToastHost() {
-  const insets = useSafeAreaInsets();
-  // A sheet often closes right after showing a toast.
-  useEffect(() => restoreLatestToast, []);
+function ToastMessage({type, message, onHeightChange}) {
+  useEffect(() => () => onHeightChange(0), [onHeightChange]);
   return (
-    <Toast
-      config={TOAST_RENDERERS}
-      position="bottom"
-      bottomOffset={BOTTOM_OFFSET + insets.bottom}
-    />
+    <Container
+      role="alert"
+      testID="toast"
+      onLayout={({nativeEvent}) => onHeightChange(nativeEvent.layout.height)}>
+      <FeatherIcon name={ICONS[type]} color="onButton" />
+      <AppText color="onButton">{message}</AppText>
+    </Container>
+  );
+}
+
+/**
+ * Shows toasts in a strip that takes its own space in the layout, so that they
+ * cover nothing. The host that mounted last shows them.
+ */
+export function ToastHost({hasBottomInset = true}) {
+  const {spacing} = useTheme();
+  const insets = useSafeAreaInsets();
+  const [toastHeight, setToastHeight] = useState(0);
+  const bottomOffset = spacing.sm + (hasBottomInset ? insets.bottom : 0);
+
+  // A screen or a sheet often closes right after showing a toast.
+  useEffect(() => {
+    restoreLatestToast();
+    return restoreLatestToast;
+  }, []);
+
+  const renderToast = ({type, text1, isVisible}) =>
+    isVisible && (
+      <ToastMessage
+        type={type}
+        message={text1}
+        onHeightChange={setToastHeight}
+      />
+    );
+  return (
+    <Strip $height={toastHeight && spacing.sm + toastHeight + bottomOffset}>
+      <Toast
+        config={{success: renderToast, error: renderToast}}
+        position="bottom"
+        bottomOffset={bottomOffset}
+        avoidKeyboard={false}
+      />
+    </Strip>
   );
 }

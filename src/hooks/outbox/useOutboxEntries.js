@@ -3,21 +3,31 @@ import {useSelector} from 'react-redux';
 import {selectOutboxEntries} from '../../store/outbox/outboxSlice';
 
 /**
- * Returns the outbox entries of `kind` that a list of `records` from `query`
- * does not show yet, oldest first: waiting and refused ones, and those sent
- * since the list was requested. An entry whose response was lost is matched to
- * its record by idempotency key, so it never shows twice.
+ * Returns the outbox entries that the response of `query` may not reflect, oldest
+ * first: waiting and refused ones, and those sent since it was requested.
+ */
+export function useUnsyncedEntries({requestedAt = 0}) {
+  const entries = useSelector(selectOutboxEntries);
+  return useMemo(
+    () =>
+      entries.filter(
+        ({status, sentAt}) => status !== 'sent' || sentAt > requestedAt,
+      ),
+    [entries, requestedAt],
+  );
+}
+
+/**
+ * Returns the unsynced entries of `kind` that are not among the `records` of
+ * `query`. An entry whose response was lost is matched to its record by
+ * idempotency key, so it never shows twice.
  */
 export function useOutboxEntries(kind, query, records) {
-  const entries = useSelector(selectOutboxEntries);
-  const {requestedAt = 0} = query;
+  const entries = useUnsyncedEntries(query);
   return useMemo(() => {
     const listedKeys = new Set(records?.map(record => record.idempotencyKey));
     return entries.filter(
-      entry =>
-        entry.kind === kind &&
-        !listedKeys.has(entry.id) &&
-        (entry.status !== 'sent' || entry.sentAt > requestedAt),
+      entry => entry.kind === kind && !listedKeys.has(entry.id),
     );
-  }, [entries, kind, records, requestedAt]);
+  }, [entries, kind, records]);
 }

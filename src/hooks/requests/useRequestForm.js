@@ -1,19 +1,21 @@
 import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
-import {nanoid} from '@reduxjs/toolkit';
 import {getFirstName} from '@tallyday/domain/common/format';
 import {useEffect, useEffectEvent, useState} from 'react';
-import {useSelector} from 'react-redux';
-import {selectOutboxEntries} from '../../store/outbox/outboxSlice';
+import {isEntryEditable} from '../../store/outbox/entryState';
 import {useServices} from '../common/useServices';
 import {useValidatedForm} from '../forms/useValidatedForm';
+import {useFormBackup} from './useFormBackup';
+import {useFormEntry} from './useFormEntry';
 
-function describeStoredRequest(
-  noun,
-  {status, employeeId, approverId, approverName},
-) {
-  if (status === 'draft') {
-    return 'Draft saved';
-  }
+// How long the form waits for the server before it says that the request is saved.
+const OUTCOME_TIMEOUT_MS = 2000;
+
+// The outbox deletes such a photo's file with its entry.
+function hasQueuedPhoto({photos = []}) {
+  return photos.some(photo => photo.fileName);
+}
+
+function describeRecipient(noun, {employeeId, approverId, approverName}) {
   const recipient =
     approverId === employeeId ? 'your approvals' : getFirstName(approverName);
   return `${noun} sent to ${recipient}`;
@@ -21,36 +23,70 @@ function describeStoredRequest(
 
 /**
  * The form of the request type of `descriptor`, sent through the outbox. The
- * route's params may hold `initialFields` with an optional `draftId`, or the
- * `entryId` of a queued request.
+ * route's params may hold `initialFields` with an optional `draftId`, the `entryId`
+ * of a queued request, and the `restoredValues` of a form that a restart interrupted.
  *
  * `getValues(fields)` returns the initial form values. `getSchema({isDraft})`
  * parses form values to the API's fields, with photos as `attachments`.
+ * `describeSubmission(record)` may return a sentence to add to the confirmation.
  */
-export function useRequestForm({descriptor, getValues, getSchema}) {
+export function useRequestForm({
+  descriptor,
+  getValues,
+  getSchema,
+  describeSubmission,
+}) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const {params = {}} = useRoute();
+  const {params} = useRoute();
   const {outbox} = useServices();
-  const [entryId] = useState(() => params.entryId ?? nanoid());
-  const entry = useSelector(state =>
-    selectOutboxEntries(state).find(({id}) => id === entryId),
-  );
-  const [{draftId, defaultValues}] = useState(() => ({
-    draftId: entry?.draftId ?? params.draftId,
-    defaultValues: getValues(
+  const {entryId, entry, draftId} = useFormEntry();
+  const formState = {
+    entryId,
+    draftId,
+    isRestored: Boolean(params.restoredValues),
+    isReadOnly: Boolean(entry) && !isEntryEditable(entry),
+  };
+  const [defaultValues] = useState(() => ({
+    ...getValues(
       entry
         ? {...entry.body, photos: entry.photos}
         : (params.initialFields ?? {}),
     ),
+    ...params.restoredValues,
   }));
+
+  /** Queues the next revision of the form's entry, and throws if the server refuses it at once. */
+  async function submitRevision(revision) {
+    const outcome = await outbox.submitEntry(
+      {...revision, id: entryId, draftId},
+      {timeoutMs: OUTCOME_TIMEOUT_MS},
+    );
+    if (outcome.status === 'refused') {
+      // The open form holds the contents, so the outbox need not.
+      if (
+        entry?.status !== 'refused' &&
+        navigation.isFocused() &&
+        !hasQueuedPhoto(revision)
+      ) {
+        await outbox.discardEntry(entryId);
+      }
+      throw outcome.error;
+    }
+    return outcome;
+  }
+
+  function closeScreen(message, leaveScreen) {
+    dropBackup();
+    form.closeScreen(message, leaveScreen);
+  }
 
   function openList(body, message) {
     const listRoute = (!body.isDraft && descriptor.getListRoute?.(body)) || [
       'MyRequests',
       {},
     ];
-    form.closeScreen(message, () => navigation.popTo(...listRoute));
+    closeScreen(message, () => navigation.popTo(...listRoute));
   }
 
   const form = useValidatedForm({
@@ -58,35 +94,33 @@ export function useRequestForm({descriptor, getValues, getSchema}) {
     getSchema,
     async onSubmit({attachments: photos, ...fields}, {isDraft = false}) {
       const body = {...fields, type: descriptor.type, isDraft};
-      const {status, error} = await outbox.submitEntry({
-        id: entryId,
+      const {status, error, isSending} = await submitRevision({
         kind: 'request',
         body,
         photos,
-        draftId,
       });
-      if (status === 'refused') {
-        // The open form holds the contents, so the outbox need not.
-        if (!entry && navigation.isFocused()) {
-          await outbox.discardEntry(entryId);
-        }
-        throw error;
-      }
-      if (error) {
-        throw new Error('No answer yet. It is saved on this phone.');
-      }
-      if (status === 'waiting') {
+      if (isDraft) {
+        openList(
+          body,
+          status === 'sent' ? 'Draft saved' : 'Draft saved on this phone',
+        );
+      } else if (error || isSending) {
+        // No field has an error: the form stays open, and its banner says that it is saved.
+        throw {fields: {}};
+      } else if (status === 'waiting') {
         openList(body, 'Saved. It is sent when you reconnect.');
       }
     },
   });
+  const dropBackup = useFormBackup(form, formState);
 
   const handleEntryStatus = useEffectEvent(status => {
-    if (status === 'sent') {
-      openList(
-        entry.body,
-        describeStoredRequest(descriptor.noun, entry.record),
-      );
+    if (status === 'sent' && entry.kind === 'request' && !entry.body.isDraft) {
+      const sentences = [
+        describeRecipient(descriptor.noun, entry.record),
+        describeSubmission?.(entry.record),
+      ];
+      openList(entry.body, sentences.filter(Boolean).join('. '));
     } else if (status === 'refused') {
       form.showFieldErrors(entry.error.fields ?? {});
       // The "Not sent" banner already has this message.
@@ -102,10 +136,17 @@ export function useRequestForm({descriptor, getValues, getSchema}) {
 
   return {
     ...form,
+    ...formState,
     entry,
-    entryId,
-    draftId,
     isPrefilled: Boolean(params.initialFields ?? params.entryId),
-    isReadOnly: Boolean(entry) && entry.status !== 'refused',
+    closeScreen,
+    onDiscard: dropBackup,
+    async deleteDraft() {
+      await submitRevision({
+        kind: 'draftDeletion',
+        body: {type: descriptor.type},
+      });
+      closeScreen('Draft deleted');
+    },
   };
 }

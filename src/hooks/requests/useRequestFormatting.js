@@ -6,5 +6,9 @@ import {useProfile} from '../profile/useProfile';
 export function useRequestFormatting() {
   const {company} = useProfile();
   const {today} = useCompanyClock();
-  return {company, formatDay: date => date && formatDateNear(date, today)};
+  return {
+    company,
+    today,
+    formatDay: date => date && formatDateNear(date, today),
+  };
 }

@@ -7,6 +7,7 @@ import {OfflineBanner} from '../../components/ui/OfflineBanner';
 import {ScreenLayout} from '../../components/ui/ScreenLayout';
 import {useAction} from '../../hooks/common/useAction';
 import {useServices} from '../../hooks/common/useServices';
+import {isEntryDiscardable} from '../../store/outbox/entryState';
 import {selectOutboxEntries} from '../../store/outbox/outboxSlice';
 
 function renderEntry(entry) {
@@ -17,7 +18,7 @@ function renderEntry(entry) {
 export function OutboxScreen() {
   const {outbox} = useServices();
   const entries = useSelector(selectOutboxEntries);
-  const refusedEntries = entries.filter(({status}) => status === 'refused');
+  const discardableEntries = entries.filter(isEntryDiscardable);
   const waitingEntries = entries.filter(({status}) => status === 'waiting');
   const [sendNow, isSending] = useAction(outbox.retryNow);
 
@@ -38,12 +39,14 @@ export function OutboxScreen() {
       <ListSection
         title="Needs a look"
         footnote="Tap one to fix or discard it.">
-        {refusedEntries.map(renderEntry)}
+        {discardableEntries.map(renderEntry)}
       </ListSection>
       <ListSection title="Saved on this phone">
-        {waitingEntries.map(renderEntry)}
+        {waitingEntries
+          .filter(entry => !isEntryDiscardable(entry))
+          .map(renderEntry)}
       </ListSection>
-      {refusedEntries.length + waitingEntries.length === 0 && (
+      {discardableEntries.length + waitingEntries.length === 0 && (
         <EmptyPlaceholder
           icon="check"
           title="Everything is sent"

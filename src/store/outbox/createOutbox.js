@@ -1,18 +1,19 @@
-import pLimit from 'p-limit';
 import {OUTBOX_COMMANDS} from './commands';
+import {createQueue} from './createQueue';
+import {createSender} from './createSender';
+import {removeEntry} from './entryRevisions';
 import {createOutboxStorage} from './outboxStorage';
-import {isNonRetryableError} from './retryPolicy';
 
-const FIRST_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 60_000;
+const QUEUE_NAMES = [
+  ...new Set(Object.values(OUTBOX_COMMANDS).map(({queue}) => queue)),
+];
 
 /**
- * Creates the queue that runs the commands of `OUTBOX_COMMANDS`. It sends the
- * signed-in employee's entries one at a time, in order, and retries until the
- * server stores or refuses each.
+ * Creates the outbox, which runs the commands of `OUTBOX_COMMANDS` for the
+ * signed-in employee, and retries until the server stores or refuses each entry.
  *
  * `listener` has `onEntriesChange(entries)`, `onUploadProgress(progress)`,
- * `onEntrySent(entry)` and `onWarning(message)`.
+ * `onEntrySent(entry)`, `onNotice(message)` and `onWarning(message)`.
  */
 export function createOutbox({
   keyValueStorage,
@@ -22,97 +23,35 @@ export function createOutbox({
 }) {
   let activeEmployeeId = null;
   let isOnline = true;
-  let retryTimer;
-  let retryDelayMs = FIRST_RETRY_DELAY_MS;
-  const outcomeResolvers = new Map();
-  const runSerially = pLimit(1);
-
-  function publishEntries(employeeId, entries) {
-    if (employeeId === activeEmployeeId) {
-      listener.onEntriesChange(entries);
-    }
-  }
 
   const storage = createOutboxStorage({
     keyValueStorage,
     fileStorage,
-    onChange: publishEntries,
+    onChange(employeeId, entries) {
+      if (employeeId === activeEmployeeId) {
+        listener.onEntriesChange(entries);
+      }
+    },
   });
+  const sender = createSender({
+    storage,
+    fileStorage,
+    httpClient,
+    listener,
+    onEntryQueued: entry => getQueue(entry).flushQueue(),
+  });
+  const queues = QUEUE_NAMES.map(name =>
+    createQueue(name, {storage, sender, getEmployeeId: () => activeEmployeeId}),
+  );
 
-  function resolveOutcome(entryId, outcome) {
-    outcomeResolvers.get(entryId)?.(outcome);
-    outcomeResolvers.delete(entryId);
+  function getQueue({kind}) {
+    return queues[QUEUE_NAMES.indexOf(OUTBOX_COMMANDS[kind].queue)];
   }
 
-  function resolveAllAsWaiting(error) {
-    for (const entryId of [...outcomeResolvers.keys()]) {
-      resolveOutcome(entryId, {status: 'waiting', error});
-    }
-  }
-
-  async function deliverEntry(employeeId, entry) {
-    const saveChanges = changes =>
-      storage.updateEntries(employeeId, entries =>
-        entries.map(stored =>
-          stored.id === entry.id ? {...stored, ...changes} : stored,
-        ),
-      );
-    let outcome;
-    try {
-      const record = await OUTBOX_COMMANDS[entry.kind].sendEntry(entry, {
-        fileStorage,
-        saveChanges,
-        sendRequest: async config =>
-          (await httpClient.sendRequest({...config, employeeId})).data,
-        reportProgress: progress =>
-          listener.onUploadProgress(
-            progress && {...progress, entryId: entry.id},
-          ),
-        reportWarning: listener.onWarning,
-      });
-      outcome = {status: 'sent', record, sentAt: Date.now(), photos: []};
-    } catch (error) {
-      if (!isNonRetryableError(error)) {
-        throw error;
-      }
-      outcome = {status: 'refused', error: error.body};
-    }
-    await saveChanges(outcome);
-    if (outcome.status === 'sent') {
-      listener.onEntrySent(entry);
-    }
-    resolveOutcome(entry.id, outcome);
-  }
-
-  async function deliverWaitingEntries() {
-    clearTimeout(retryTimer);
-    const employeeId = activeEmployeeId;
-    // A change of employee resolves the outcomes and queues a flush of its own.
-    const isActive = () => employeeId && employeeId === activeEmployeeId;
-    try {
-      while (isActive()) {
-        const entries = await storage.readEntries(employeeId);
-        const entry = entries.find(({status}) => status === 'waiting');
-        if (!entry) {
-          return;
-        }
-        await deliverEntry(employeeId, entry);
-        retryDelayMs = FIRST_RETRY_DELAY_MS;
-      }
-    } catch (error) {
-      if (isActive()) {
-        resolveAllAsWaiting(error);
-        // Retries continue while offline, because the monitor can be wrong.
-        retryTimer = setTimeout(flushEntries, retryDelayMs);
-        retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-      }
-      return error;
-    }
-  }
-
-  /** Sends the waiting entries. Resolves when none is left, or with the error that stopped it. */
-  function flushEntries() {
-    return runSerially(deliverWaitingEntries);
+  /** Sends the waiting entries. Resolves when none is left, or with an error that kept one waiting. */
+  async function flushEntries() {
+    const errors = await Promise.all(queues.map(queue => queue.flushQueue()));
+    return errors.find(Boolean);
   }
 
   return {
@@ -129,7 +68,7 @@ export function createOutbox({
     /** Switches to the outbox of `employeeId`; null pauses sending. */
     async setEmployeeId(employeeId) {
       activeEmployeeId = employeeId;
-      resolveAllAsWaiting();
+      queues.forEach(queue => queue.resolveAllAsWaiting());
       listener.onEntriesChange([]);
       flushEntries();
       if (employeeId) {
@@ -140,37 +79,38 @@ export function createOutbox({
 
     setIsOnline(value) {
       if (value && !isOnline) {
-        retryDelayMs = FIRST_RETRY_DELAY_MS;
+        queues.forEach(queue => queue.resetRetryDelay());
         flushEntries();
       }
       isOnline = value;
     },
 
     /**
-     * Stores `{id, kind, body, photos?, draftId?}`, then waits for the first
-     * attempt: `{status: 'sent', record}`, `{status: 'refused', error}` or
-     * `{status: 'waiting', error?}`. Rejects if the entry could not be stored.
-     * An `id` can be reused only after a refusal: until then the server may hold
-     * the earlier body.
+     * Stores `{id, kind, body, photos?, draftId?}`, or rejects. While online it then
+     * waits for the first attempt, for at most `timeoutMs`. It returns
+     * `{status: 'sent', kind, record}`, `{status: 'refused', error}` or
+     * `{status: 'waiting'}`, which has the `error` of a failed attempt or `isSending`.
+     * An `id` can be reused only after a refusal or a draft.
      */
-    async submitEntry(entry) {
+    async submitEntry(entry, {timeoutMs} = {}) {
       const employeeId = activeEmployeeId;
       if (!employeeId) {
         throw new Error('This was not saved. Sign in and try again.');
       }
       await storage.addEntry(employeeId, entry);
-      flushEntries();
+      const queue = getQueue(entry);
+      queue.flushQueue();
       return isOnline && employeeId === activeEmployeeId
-        ? new Promise(resolve => outcomeResolvers.set(entry.id, resolve))
+        ? queue.waitForOutcome(entry.id, timeoutMs)
         : {status: 'waiting'};
     },
 
-    /** Removes a refused entry. A waiting one stays, as the server may hold it. */
-    discardEntry: entryId =>
-      storage.updateEntries(activeEmployeeId, entries =>
-        entries.filter(
-          ({id, status}) => id !== entryId || status !== 'refused',
-        ),
-      ),
+    /** Removes a refused or stuck entry. Any other stays, as the server may hold it. */
+    async discardEntry(entryId) {
+      await storage.updateEntries(activeEmployeeId, entries =>
+        removeEntry(entries, entryId),
+      );
+      flushEntries();
+    },
   };
 }

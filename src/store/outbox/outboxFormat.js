@@ -23,9 +23,21 @@ const baseEntrySchema = z.looseObject({
   photos: photosSchema,
   // Whether the form takes photos, so that an empty list removes a draft's.
   hasPhotoField: z.boolean(),
-  // The saved draft that the entry updates, and whether it has done so.
+  // How many entries of this `id` it has replaced.
+  revision: z.int().optional(),
+  // The draft on the server that the entry edits, submits or deletes.
   draftId: z.string().nullish(),
-  isDraftUpdated: z.boolean().optional(),
+  // Whether that was still a draft before the first attempt to submit it.
+  isDraftChecked: z.boolean().optional(),
+  // The body with which an earlier revision may have created that draft.
+  unconfirmedDraft: z.looseObject({}).nullish(),
+  // The unsent draft that the entry replaced, which a discard restores.
+  savedDraft: z
+    .looseObject({body: z.looseObject({}), photos: photosSchema})
+    .nullish(),
+  // Failed attempts after which the server answered another call, and the last error.
+  failureCount: z.int().optional(),
+  lastFailure: z.looseObject({}).optional(),
 });
 
 const entrySchema = z.discriminatedUnion('status', [

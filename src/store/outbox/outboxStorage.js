@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import {appendEntry} from './entryRevisions';
 import {
   createUnreadableEntry,
   parseOutbox,
@@ -24,16 +25,12 @@ function dropOldSentEntries(entries) {
 }
 
 function listFileNames(entries) {
-  return entries.flatMap(entry =>
-    entry.photos.flatMap(photo => photo.fileName ?? []),
-  );
-}
-
-function appendEntry(entries, entry) {
-  if (entries.some(({id, status}) => id === entry.id && status !== 'refused')) {
-    throw new Error(`Outbox entry ${entry.id} is already queued.`);
-  }
-  return [...entries.filter(({id}) => id !== entry.id), entry];
+  return entries
+    .flatMap(({photos, savedDraft}) => [
+      ...photos,
+      ...(savedDraft?.photos ?? []),
+    ])
+    .flatMap(photo => photo.fileName ?? []);
 }
 
 // A read can fail only briefly, so nothing but a discard may overwrite the outbox.

@@ -1,3 +1,4 @@
+import {UNKNOWN_UPLOAD_MESSAGE} from '@tallyday/domain/uploads/upload';
 import {FILE_TRANSFER_TIMEOUT_MS} from '../../config/constants';
 import {HttpError} from '../../services/http.service';
 
@@ -28,14 +29,36 @@ async function uploadPhoto({fileName}, photoIndex, transport) {
   return {fileName, url};
 }
 
-/** Returns the photos' urls. Each is saved at once, so a retry sends an identical body. */
-export async function uploadPhotos(entry, transport) {
-  const photos = [...entry.photos];
-  for (const [photoIndex, photo] of entry.photos.entries()) {
+/** Each `url` is saved at once, so a retry sends an identical body. */
+async function uploadPhotos(localPhotos, transport) {
+  const photos = [...localPhotos];
+  for (const [photoIndex, photo] of localPhotos.entries()) {
     if (!photo.url) {
       photos[photoIndex] = await uploadPhoto(photo, photoIndex, transport);
       await transport.saveChanges({photos: [...photos]});
     }
   }
-  return photos.map(photo => photo.url);
+  return photos;
+}
+
+function isUnknownUploadError({body}) {
+  return Object.values(body?.fields ?? {}).includes(UNKNOWN_UPLOAD_MESSAGE);
+}
+
+/**
+ * Uploads `photos`, and returns the result of `sendPhotos(uploadedPhotos)`. The
+ * server removes an upload that stays unattached, so that one is uploaded again.
+ */
+export async function sendWithUploads(photos, transport, sendPhotos) {
+  try {
+    return await sendPhotos(await uploadPhotos(photos, transport));
+  } catch (error) {
+    if (!isUnknownUploadError(error)) {
+      throw error;
+    }
+  }
+  const localPhotos = photos.map(photo =>
+    photo.fileName ? {fileName: photo.fileName} : photo,
+  );
+  return sendPhotos(await uploadPhotos(localPhotos, transport));
 }

@@ -8,6 +8,8 @@
 //   getQueuedFields(body, profile)   the fields that the server will add to `body`
 //   describeOwner(request)           the detail under the owner's name
 //   describeApproval(request)        the last detail of a row in the approval queue
+//   eventDescribers                  its own event kinds, as in RequestTimeline
+//   LeadingSections({request})       sections above its fields
 //   DetailSections({request})        sections above the timeline
 //   OwnerShortcuts({request, onOpenForm})   buttons that start a related request
 //   approvalTotal    `{field, formatTotal(total, company)}`; shared ones are summed
@@ -21,7 +23,7 @@ import {formatRequestAmount} from './requestAmount';
 
 /**
  * In `summarizeRequest` and `describeFields`, the second argument is
- * `{company, formatDay(date)}`. A draft or a queued request can lack any field.
+ * `{company, today, formatDay(date)}`. A draft or a queued request can lack any field.
  */
 function createGenericDescriptor(type) {
   const label = formatIdentifier(type);

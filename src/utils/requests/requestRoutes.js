@@ -14,7 +14,7 @@ export function getRequestRoute(request) {
   const {id, type, status, outboxEntry} = request;
   const hasForm = Boolean(getRequestDescriptor(type).Form);
   if (outboxEntry) {
-    return hasForm
+    return hasForm && outboxEntry.kind === 'request'
       ? ['RequestForm', {type, entryId: outboxEntry.id}]
       : ['Outbox'];
   }

@@ -1,35 +1,52 @@
-import {z} from 'zod';
-import {isNonRetryableError} from '../retryPolicy';
-import {uploadPhotos} from '../uploadPhotos';
+import {punchBodySchema} from './punchBodySchema';
+import {
+  buildCorrectionBody,
+  punchCorrectionCommand,
+} from './punchCorrectionCommand';
+import {buildPhotoEntry} from './punchPhotoCommand';
 
-async function sendPunch(entry, transport) {
-  const postPunch = photoUrl =>
-    transport.sendRequest({
+async function postPunch(entry, transport, sentAt) {
+  // Only 1.0.0 uploaded the photo first. Its call may have arrived, and a retry must match it.
+  const [{fileName, url: photoUrl} = {}] = entry.photos;
+  try {
+    return await transport.sendRequest({
       method: 'POST',
       url: '/attendance',
-      data: {...entry.body, photoUrl, idempotencyKey: entry.id},
+      data: {...entry.body, photoUrl, sentAt, idempotencyKey: entry.id},
     });
-  let photoUrls;
-  try {
-    photoUrls = await uploadPhotos(entry, transport);
-    return await postPunch(photoUrls[0]);
   } catch (error) {
-    const isPhotoRefused =
-      isNonRetryableError(error) && (!photoUrls || error.body.fields?.photoUrl);
-    if (!isPhotoRefused) {
+    if (!photoUrl || !error.body?.fields?.photoUrl) {
       throw error;
     }
   }
-  // The photo is optional, so its refusal must not cost the punch.
-  await transport.saveChanges({photos: []});
-  transport.reportWarning(
-    'The photo could not be used. Your punch is sent without it.',
+  return postPunch(
+    await transport.saveChanges({photos: [{fileName}]}),
+    transport,
+    sentAt,
   );
-  return postPunch();
+}
+
+async function sendPunch(entry, transport) {
+  const sentAt = new Date().toISOString();
+  try {
+    const record = await postPunch(entry, transport, sentAt);
+    return {record, nextEntry: buildPhotoEntry(entry, record)};
+  } catch (error) {
+    const body = buildCorrectionBody(entry.body, sentAt, error);
+    if (!body) {
+      throw error;
+    }
+    // Stored first, so that after a restart the entry cannot also become a punch.
+    return punchCorrectionCommand.sendEntry(
+      await transport.saveChanges({kind: 'punchCorrection', body}),
+      transport,
+    );
+  }
 }
 
 export const punchCommand = {
-  bodySchema: z.looseObject({deviceTime: z.iso.datetime({offset: true})}),
+  queue: 'punches',
+  bodySchema: punchBodySchema,
   invalidatedTags: ['Attendance'],
   sendEntry: sendPunch,
 };

@@ -1,0 +1,15 @@
+const STUCK_FAILURE_COUNT = 3;
+
+/** Whether `entry` keeps failing while the server answers other calls. */
+export function isEntryStuck({status, failureCount = 0}) {
+  return status === 'waiting' && failureCount >= STUCK_FAILURE_COUNT;
+}
+
+export function isEntryDiscardable(entry) {
+  return entry.status === 'refused' || isEntryStuck(entry);
+}
+
+/** Whether `entry` may be replaced. The server may already hold any other one. */
+export function isEntryEditable({status, body}) {
+  return status === 'refused' || Boolean(body.isDraft);
+}
