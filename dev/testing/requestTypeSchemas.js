@@ -1,4 +1,7 @@
-import {REQUEST_TYPE_DESCRIPTORS} from '@tallyday/domain/requests/requestTypes';
+import {
+  getRequestType,
+  SUBMITTABLE_TYPES,
+} from '@tallyday/domain/requests/requestTypes';
 
 /** Returns the object schema at the input end of a chain of transforms. */
 function getInputObject(schema) {
@@ -11,8 +14,9 @@ function getInputObject(schema) {
  */
 export function createRequestTypeSchemas(currencyDigits) {
   return Object.fromEntries(
-    REQUEST_TYPE_DESCRIPTORS.map(({type, getSchemas}) => {
-      const {draft, submission} = getSchemas(currencyDigits);
+    SUBMITTABLE_TYPES.map(type => {
+      const {draft, submission} =
+        getRequestType(type).getSchemas(currencyDigits);
       return [type, {draft, submission: getInputObject(submission)}];
     }),
   );

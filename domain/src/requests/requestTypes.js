@@ -6,6 +6,10 @@ import * as registry from './registry.js';
  * - `label` and `describeRequest(request, currency)`: notification text.
  * - `getSchemas(currencyDigits)`: returns the zod schemas of the fields of a
  *   `draft` and of a `submission`, without the rules that need stored data.
+ *   Without it, the type cannot be sent to `POST /requests`.
+ * - `cancellation`, if an approved one can be cancelled: its `noun`, and
+ *   `hasParts` if dates can select a part of it.
+ * - `isGrantable`, if HR can enter it for someone else.
  * - `pay`, if the type affects pay; pay/payItems.js documents it.
  */
 export const REQUEST_TYPE_DESCRIPTORS = Object.values(registry).sort(
@@ -13,6 +17,10 @@ export const REQUEST_TYPE_DESCRIPTORS = Object.values(registry).sort(
 );
 
 export const REQUEST_TYPES = REQUEST_TYPE_DESCRIPTORS.map(({type}) => type);
+
+export const SUBMITTABLE_TYPES = REQUEST_TYPES.filter(
+  type => getRequestType(type).getSchemas,
+);
 
 /** Returns undefined for a `type` that this release does not know. */
 export function getRequestType(type) {

@@ -36,10 +36,10 @@ export function assertSameBody(storedBodyHash, ...bodyHashes) {
   }
 }
 
-/** Creates the handler of a POST whose `addRecord(context, body)` returns `{record, isRepeat}`. */
+/** Creates the handler of a POST whose `addRecord(context, body, params)` returns `{record, isRepeat}`. */
 export function createAdditionHandler(addRecord) {
-  return async ({context, body}, reply) => {
-    const {record, isRepeat} = await addRecord(context, body);
+  return async ({context, body, params}, reply) => {
+    const {record, isRepeat} = await addRecord(context, body, params);
     reply.code(isRepeat ? 200 : 201);
     return record;
   };
