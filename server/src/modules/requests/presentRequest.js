@@ -16,7 +16,7 @@ export function presentRequest({requestRegistry, zone}, request) {
     status: request.status,
     version: request.version,
     date: request.date,
-    reason: request.reason,
+    reason: request.reason ?? null,
     warnings: request.warnings,
     idempotencyKey: request.idempotencyKey,
     attachments: request.uploadIds.map(getUploadUrl),
