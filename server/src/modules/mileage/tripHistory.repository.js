@@ -28,7 +28,10 @@ export function findTripHistory(transaction, trip, {fromKey, toKey}) {
     WHERE employee_id = ${employeeId} AND from_key = ${originKey} AND to_key = ${destinationKey}
       AND status = 'approved'`;
   return transaction.queryRow(sql`
-    SELECT ${selectTerm('company', 'mileageRate', date)}::numeric AS rate,
+    SELECT coalesce(
+        (SELECT ${selectTerm('vehicle_type', 'tiers', date)}::jsonb #>> '{0,rate}' FROM vehicle_type WHERE id = company.id),
+        ${selectTerm('company', 'mileageRate', date)}
+      )::numeric AS rate,
       currency_digits AS "currencyDigits", route.*,
       EXISTS (
         SELECT FROM request
