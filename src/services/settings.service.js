@@ -16,6 +16,13 @@ export const {endpoints: settingsEndpoints} = api.injectEndpoints({
           : {method: 'POST', url: path, data},
       invalidatesTags: SETTINGS_DEPENDENT_TAGS,
     }),
+    removeDatedValue: builder.mutation({
+      query: ({path, field, effectiveDate}) => ({
+        method: 'DELETE',
+        url: `${path}/terms/${field}/${effectiveDate}`,
+      }),
+      invalidatesTags: ['Person', ...SETTINGS_DEPENDENT_TAGS],
+    }),
     deleteCatalogEntry: builder.mutation({
       query: ({path, id}) => ({method: 'DELETE', url: `${path}/${id}`}),
       invalidatesTags: SETTINGS_DEPENDENT_TAGS,

@@ -6,6 +6,9 @@ import Big from 'big.js';
 const GROUPED_INTEGER = /^-?\d{1,3}([.,])(\d{2,3}\1)*\d{3}$/;
 const PLAIN_INTEGER = /^-?\d*$/;
 
+// One separator before three digits may be a thousands or a decimal separator.
+const AMBIGUOUS_NUMBER = /^(-?[1-9]\d{0,2})[.,](\d{3})$/;
+
 // Keeps the value finite.
 const MAX_INPUT_LENGTH = 40;
 
@@ -31,17 +34,36 @@ function splitAtDecimalSeparator(text) {
     : [text.slice(0, index), text.slice(index + 1)];
 }
 
+function compactNumberText(text) {
+  return text.normalize('NFKC').replace(/\s/g, '').replace('−', '-');
+}
+
+/**
+ * Returns null unless `text` has two `readings`: as thousands and as decimals.
+ * Each is a text with one meaning, and `error` asks for one of them.
+ */
+export function findAmbiguity(text) {
+  const [, integerPart, digits] =
+    compactNumberText(text).match(AMBIGUOUS_NUMBER) ?? [];
+  if (!digits) {
+    return null;
+  }
+  const decimalText = `${integerPart}.${digits}`;
+  const readings = [
+    integerPart + digits,
+    digits.endsWith('0') ? String(Number(decimalText)) : `${decimalText}0`,
+  ];
+  return {readings, error: `Do you mean ${readings.join(' or ')}?`};
+}
+
 /**
  * Parses typed `text` into `{value}`, where blank text gives null, or `{error}`.
  * A lone comma or point is the decimal separator; with both, the last one is.
- * More typed decimals than `fractionDigits` is an error, even if they are
- * zeros, so `1,200` is never read as 1.20.
+ * `1,200` is never read as 1.2: it has too many decimals, or is ambiguous. A
+ * field that stays below 1,000 passes a `fractionDigits` of Infinity to allow it.
  */
 export function parseDecimalInput(text, fractionDigits) {
-  const compactText = text
-    .normalize('NFKC')
-    .replace(/\s/g, '')
-    .replace('−', '-');
+  const compactText = compactNumberText(text);
   if (compactText === '') {
     return {value: null};
   }
@@ -54,8 +76,13 @@ export function parseDecimalInput(text, fractionDigits) {
   if (!isNumber) {
     return {error: `Enter a number, like ${fractionDigits ? '12.5' : '12'}.`};
   }
-  if (fractionPart.length > fractionDigits) {
+  // A zero after three decimals only settles the ambiguity.
+  if (fractionPart.replace(/^(\d{3})0$/, '$1').length > fractionDigits) {
     return {error: describeDigitLimit(fractionDigits)};
+  }
+  const ambiguity = Number.isFinite(fractionDigits) && findAmbiguity(text);
+  if (ambiguity) {
+    return {error: ambiguity.error};
   }
   return {value: Number(`${integerPart.replace(/[.,]/g, '')}.${fractionPart}`)};
 }

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {parseDecimalInput} from './decimal.js';
+import {findAmbiguity, parseDecimalInput} from './decimal.js';
 
 test.each([
   ['12,5', 12.5],
@@ -39,4 +39,30 @@ test.each([
   expect(parseDecimalInput(text, 2)).toEqual({
     error: 'Enter a number, like 12.5.',
   });
+});
+
+test.each([
+  ['3.500', 4, 'Do you mean 3500 or 3.5?', [3500, 3.5]],
+  ['1,200', 3, 'Do you mean 1200 or 1.2?', [1200, 1.2]],
+  [' 750.000', 3, 'Do you mean 750000 or 750?', [750000, 750]],
+  ['−12,125', 3, 'Do you mean -12125 or -12.1250?', [-12125, -12.125]],
+])(
+  '%j with %d decimals asks which is meant, and both answers parse',
+  (text, fractionDigits, error, expectedValues) => {
+    expect(parseDecimalInput(text, fractionDigits)).toEqual({error});
+    expect(
+      findAmbiguity(text).readings.map(
+        reading => parseDecimalInput(reading, fractionDigits).value,
+      ),
+    ).toEqual(expectedValues);
+  },
+);
+
+test.each([
+  ['0.725', 4, 0.725],
+  ['1200.500', 3, 1200.5],
+  ['1,200.500', 3, 1200.5],
+  ['3.139', Infinity, 3.139],
+])('%j with %d decimals has one meaning', (text, fractionDigits, value) => {
+  expect(parseDecimalInput(text, fractionDigits)).toEqual({value});
 });

@@ -44,15 +44,18 @@ export function hasAccessOn(employee, date) {
   );
 }
 
-/** Returns the first date that is employed or tracked for only one of two records, or null. */
-export function findFirstDifferentDate(left, right) {
-  const boundaries = [left, right]
-    .flatMap(record => [...record.employmentPeriods, ...record.accessGaps])
-    .flatMap(({startDate, endDate}) =>
+/** Returns the first date that only one of two lists of ranges includes, or null. */
+export function findFirstDifferentDate(leftRanges, rightRanges) {
+  const boundaries = [...leftRanges, ...rightRanges].flatMap(
+    ({startDate, endDate}) =>
       endDate ? [startDate, addDays(endDate, 1)] : [startDate],
-    );
-  const isDifferent = date =>
-    isEmployedOn(left, date) !== isEmployedOn(right, date) ||
-    isTrackedOn(left, date) !== isTrackedOn(right, date);
-  return boundaries.sort().find(isDifferent) ?? null;
+  );
+  return (
+    boundaries
+      .sort()
+      .find(
+        date =>
+          includesDate(leftRanges, date) !== includesDate(rightRanges, date),
+      ) ?? null
+  );
 }

@@ -13,6 +13,8 @@ import {
 } from '../common/validation.js';
 import {findPeriodsError} from './employmentChanges.js';
 
+export const PAY_TERM_FIELDS = ['baseSalary', 'monthlyAllowances'];
+
 const MAX_STAFF_NUMBER_LENGTH = 40;
 const MAX_PERIOD_COUNT = 100;
 const PERIODS_MESSAGE = `Enter from 1 to ${MAX_PERIOD_COUNT} periods.`;

@@ -62,15 +62,18 @@ function buildChange(previous, person, termChanges) {
     ...listEmploymentChanges(previous, person),
     ...termChanges,
   ];
-  const employmentDate = findFirstDifferentDate(previous, person);
-  const {changedFields, startDate} = summarizeChanges(fieldChanges, [
-    employmentDate,
-  ]);
+  const employmentDates = ['employmentPeriods', 'accessGaps'].map(field =>
+    findFirstDifferentDate(previous[field], person[field]),
+  );
+  const {changedFields, startDate} = summarizeChanges(
+    fieldChanges,
+    employmentDates,
+  );
   return {
     previous,
     person,
     fieldChanges,
-    changedFields: employmentDate
+    changedFields: employmentDates.some(Boolean)
       ? [...new Set([...changedFields, 'employmentPeriods'])]
       : changedFields,
     startDate,

@@ -22,13 +22,13 @@ export function DateInput({
   const {today} = useCompanyClock();
   return (
     <DateTimeButton
+      text={field.value && describeDate(field.value, today)}
       {...buttonProps}
       mode="date"
       field={field}
       initialValue={today}
       minimum={minimum}
       maximum={maximum}
-      text={field.value && describeDate(field.value, today)}
     />
   );
 }

@@ -8,6 +8,7 @@ export function FieldFrame({
   action,
   hint,
   error,
+  footer,
   isStretched,
   children,
 }) {
@@ -22,6 +23,7 @@ export function FieldFrame({
       ) : (
         Boolean(hint) && <Footnote>{hint}</Footnote>
       )}
+      {footer}
     </View>
   );
 }

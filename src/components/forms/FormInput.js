@@ -21,6 +21,7 @@ export function FormInput({
   action,
   unit,
   trailing,
+  renderFooter,
   isStretched,
   ...inputProps
 }) {
@@ -35,6 +36,7 @@ export function FormInput({
       hint={hint}
       error={error}
       action={!isReadOnly && action}
+      footer={renderFooter?.({value, error, setValue})}
       isStretched={isStretched}>
       <InputBox
         $hasError={Boolean(error)}

@@ -6,7 +6,7 @@ import {formatTimeZone, joinDetails} from '../../utils/common/text';
 import {OptionPicker} from './OptionPicker';
 
 /** The `currency` and `timeZone` fields of `form`. */
-export function LocalePickers({form, currencyHint}) {
+export function LocalePickers({form, currencyHint, timeZoneHint}) {
   const query = useCachedQuery(accountEndpoints.getLocaleOptions);
   const [currency, timeZone] = useWatch({
     control: form.control,
@@ -44,6 +44,7 @@ export function LocalePickers({form, currencyHint}) {
         form={form}
         name="timeZone"
         label="Time zone"
+        hint={timeZoneHint}
         options={timeZoneOptions}
         valueText={formatTimeZone(timeZone)}
         query={query}

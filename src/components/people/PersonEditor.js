@@ -1,4 +1,8 @@
-import {createPersonSchema} from '@tallyday/domain/people/person';
+import {
+  createPersonSchema,
+  PAY_TERM_FIELDS,
+} from '@tallyday/domain/people/person';
+import {PERSONAL_SCHEDULE_FIELDS} from '@tallyday/domain/schedules/schedule';
 import {z} from 'zod';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {useProfile} from '../../hooks/profile/useProfile';
@@ -8,12 +12,13 @@ import {
   formatDecimalInput,
   withDecimalFields,
 } from '../../utils/forms/formValues';
-import {DateInput} from '../forms/DateInput';
 import {EmailInput} from '../forms/EmailInput';
 import {FormInput} from '../forms/FormInput';
 import {FormScreen} from '../forms/FormScreen';
 import {FormGroup} from '../forms/FormGroup';
 import {MoneyInput} from '../forms/MoneyInput';
+import {EffectiveDateInput} from '../terms/EffectiveDateInput';
+import {JoinDateInput} from './JoinDateInput';
 import {PersonalScheduleInputs} from './PersonalScheduleInputs';
 import {RoleInput} from './RoleInput';
 import {SupervisorPicker} from './SupervisorPicker';
@@ -24,6 +29,7 @@ function getDefaultValues(person = {}, {currencyDigits, today}) {
   return {
     name: person.name ?? '',
     email: person.email ?? '',
+    staffNumber: person.staffNumber ?? '',
     role: person.role ?? 'staff',
     supervisorId: person.supervisorId ?? null,
     joinDate: person.joinDate ?? today,
@@ -48,15 +54,21 @@ export function PersonEditor({person}) {
   const {currencyDigits} = useProfile().company;
   const {today} = useCompanyClock();
   const [savePerson] = peopleEndpoints.savePerson.useMutation();
+  const decimalDigits = {
+    baseSalary: currencyDigits,
+    monthlyAllowances: currencyDigits,
+  };
   const form = useRecordForm({
     record: person,
+    termFields: {
+      payDate: PAY_TERM_FIELDS,
+      scheduleDate: PERSONAL_SCHEDULE_FIELDS,
+    },
+    decimalDigits,
     defaultValues: getDefaultValues(person, {currencyDigits, today}),
     schema: z.preprocess(
       fillBlankAmounts,
-      withDecimalFields(createPersonSchema(currencyDigits), {
-        baseSalary: currencyDigits,
-        monthlyAllowances: currencyDigits,
-      }),
+      withDecimalFields(createPersonSchema(currencyDigits), decimalDigits),
     ),
     onSubmit: fields => savePerson({id: person?.id, ...fields}).unwrap(),
     getSuccessMessage: ({email, active, isActivated}) =>
@@ -64,6 +76,15 @@ export function PersonEditor({person}) {
         ? `Invitation sent to ${email}`
         : 'Changes saved',
   });
+  const renderFromRow = name =>
+    person && (
+      <EffectiveDateInput
+        form={form}
+        name={name}
+        addedDate={person.addedDate}
+        fillBlankValues={fillBlankAmounts}
+      />
+    );
   const zeroText = formatDecimalInput(0, currencyDigits);
   return (
     <FormScreen
@@ -80,8 +101,23 @@ export function PersonEditor({person}) {
       />
       <EmailInput form={form} autoComplete="off" />
       <RoleInput form={form} />
-      <SupervisorPicker form={form} person={person} />
-      <DateInput form={form} name="joinDate" label="Join date" />
+      <SupervisorPicker
+        form={form}
+        name="supervisorId"
+        label="Supervisor"
+        excludedId={person?.id}
+        initialName={person?.supervisorName}
+      />
+      <JoinDateInput form={form} />
+      <FormInput
+        form={form}
+        name="staffNumber"
+        label="Staff number"
+        placeholder="Optional"
+        autoComplete="off"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       <FormGroup
         title="Monthly pay"
         description="Only this person and HR can see it.">
@@ -97,15 +133,13 @@ export function PersonEditor({person}) {
           label="Allowances"
           placeholder={zeroText}
         />
+        {renderFromRow('payDate')}
       </FormGroup>
       <FormGroup
         title="Schedule"
-        description={
-          person
-            ? 'A change applies from today. Earlier days keep their status.'
-            : 'Change only what differs from the company’s hours.'
-        }>
+        description="Change only what differs from the company’s hours.">
         <PersonalScheduleInputs form={form} />
+        {renderFromRow('scheduleDate')}
       </FormGroup>
     </FormScreen>
   );

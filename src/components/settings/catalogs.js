@@ -12,16 +12,13 @@ import {
   leaveTypeSchema,
   siteSchema,
 } from '@tallyday/domain/settings/settings';
-import {
-  formatDecimalInput,
-  withDecimalFields,
-} from '../../utils/forms/formValues';
+import {formatDecimalInput} from '../../utils/forms/formValues';
 import {joinDetails} from '../../utils/common/text';
-import {DateInput} from '../forms/DateInput';
 import {DecimalInput} from '../forms/DecimalInput';
 import {SwitchRow} from '../forms/SwitchRow';
 import {ListSection} from '../ui/ListSection';
 import {MoneyInput} from '../forms/MoneyInput';
+import {HolidayFields} from './HolidayFields';
 import {SiteFields} from './SiteFields';
 
 // Covers a building plus the error of an indoor location fix.
@@ -43,12 +40,8 @@ const sites = {
     lng: formatDecimalInput(lng),
     radiusM: formatDecimalInput(radiusM),
   }),
-  getSchema: () =>
-    withDecimalFields(siteSchema, {
-      lat: Infinity,
-      lng: Infinity,
-      radiusM: 0,
-    }),
+  getSchema: () => siteSchema,
+  getDecimalDigits: () => ({lat: Infinity, lng: Infinity, radiusM: 0}),
   Fields: SiteFields,
 };
 
@@ -74,8 +67,8 @@ const leaveTypes = {
     isPaid,
     allowHalfDay,
   }),
-  getSchema: () =>
-    withDecimalFields(leaveTypeSchema, {yearlyDays: LEAVE_DAY_DIGITS}),
+  getSchema: () => leaveTypeSchema,
+  getDecimalDigits: () => ({yearlyDays: LEAVE_DAY_DIGITS}),
   Fields: ({form}) => (
     <>
       <DecimalInput
@@ -115,10 +108,8 @@ const claimCategories = {
   getDefaultValues: ({capPerClaim}, {currencyDigits}) => ({
     capPerClaim: formatDecimalInput(capPerClaim, currencyDigits),
   }),
-  getSchema: ({currencyDigits}) =>
-    withDecimalFields(createClaimCategorySchema(currencyDigits), {
-      capPerClaim: currencyDigits,
-    }),
+  getSchema: ({currencyDigits}) => createClaimCategorySchema(currencyDigits),
+  getDecimalDigits: ({currencyDigits}) => ({capPerClaim: currencyDigits}),
   Fields: ({form}) => (
     <MoneyInput
       form={form}
@@ -144,19 +135,13 @@ const holidays = {
   getGroupTitle: ({date}) => String(getYear(date)),
   getDefaultValues: ({date}, {today}) => ({date: date ?? today}),
   getSchema: () => holidaySchema,
-  Fields: ({form}) => (
-    <DateInput
-      form={form}
-      name="date"
-      label="Date"
-      hint="A holiday does not repeat. Add it again for each year."
-    />
-  ),
+  Fields: HolidayFields,
 };
 
 /**
  * The lists that HR maintains, by their key in the profile. Every entry has a
  * `name`; `getDefaultValues(entry, context)` and `Fields` cover its other fields.
- * `context`, which `getSchema` also takes, is `{currencyDigits, today}`.
+ * `context`, which `getSchema` and the optional `getDecimalDigits` also take,
+ * is `{currencyDigits, today}`.
  */
 export const CATALOGS = {sites, leaveTypes, claimCategories, holidays};

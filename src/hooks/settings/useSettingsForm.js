@@ -18,6 +18,12 @@ export function useSettingsForm({
   const [updateSettings] = settingsEndpoints.updateSettings.useMutation();
   return useRecordForm({
     record: settings,
+    termFields: {
+      effectiveDate: Object.keys(defaultValues).filter(
+        field => settings.terms[field],
+      ),
+    },
+    decimalDigits,
     defaultValues,
     schema: withDecimalFields(
       refineSchema(createSettingsChangesSchema(settings.currencyDigits)),

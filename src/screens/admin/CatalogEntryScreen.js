@@ -2,10 +2,12 @@ import {CATALOGS} from '../../components/settings/catalogs';
 import {ConfirmButton} from '../../components/ui/ConfirmButton';
 import {FormInput} from '../../components/forms/FormInput';
 import {FormScreen} from '../../components/forms/FormScreen';
+import {EffectiveDateInput} from '../../components/terms/EffectiveDateInput';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {useRecordForm} from '../../hooks/forms/useRecordForm';
 import {settingsEndpoints} from '../../services/settings.service';
+import {withDecimalFields} from '../../utils/forms/formValues';
 
 export function CatalogEntryScreen({route}) {
   const {catalog, entry} = route.params;
@@ -16,6 +18,7 @@ export function CatalogEntryScreen({route}) {
     deleteMessage,
     getDefaultValues,
     getSchema,
+    getDecimalDigits,
     Fields,
   } = CATALOGS[catalog];
   const context = {
@@ -24,13 +27,16 @@ export function CatalogEntryScreen({route}) {
   };
   const [saveEntry] = settingsEndpoints.saveCatalogEntry.useMutation();
   const [deleteEntry] = settingsEndpoints.deleteCatalogEntry.useMutation();
+  const decimalDigits = getDecimalDigits?.(context) ?? {};
   const form = useRecordForm({
     record: entry,
+    termFields: entry?.terms && {effectiveDate: Object.keys(entry.terms)},
+    decimalDigits,
     defaultValues: {
       name: entry?.name ?? '',
       ...getDefaultValues(entry ?? {}, context),
     },
-    schema: getSchema(context),
+    schema: withDecimalFields(getSchema(context), decimalDigits),
     onSubmit: fields => saveEntry({path, id: entry?.id, ...fields}).unwrap(),
     getSuccessMessage: ({name}) => `${name} ${entry ? 'saved' : 'added'}`,
   });
@@ -50,6 +56,7 @@ export function CatalogEntryScreen({route}) {
         autoComplete="off"
       />
       <Fields form={form} />
+      {entry?.terms && <EffectiveDateInput form={form} />}
       {entry && !form.isSubmitting && (
         <ConfirmButton
           icon="trash-2"

@@ -21,6 +21,7 @@ export function CompanySettingsScreen() {
       <LocalePickers
         form={form}
         currencyHint="Amounts are not converted. You can change it until the first claim, trip or pay run."
+        timeZoneHint="A change applies from now. Earlier days keep their times."
       />
     </FormScreen>
   );

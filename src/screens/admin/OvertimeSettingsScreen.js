@@ -1,7 +1,6 @@
-import {RATE_DIGITS} from '@tallyday/domain/common/money';
-import {Banner} from '../../components/ui/Banner';
 import {DecimalInput} from '../../components/forms/DecimalInput';
 import {FormScreen} from '../../components/forms/FormScreen';
+import {EffectiveDateInput} from '../../components/terms/EffectiveDateInput';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {useSettingsForm} from '../../hooks/settings/useSettingsForm';
 import {formatDecimalInput} from '../../utils/forms/formValues';
@@ -20,15 +19,11 @@ export function OvertimeSettingsScreen() {
   const {settings} = useProfile();
   const form = useSettingsForm({
     defaultValues: mapFields(name => formatDecimalInput(settings[name])),
-    decimalDigits: mapFields(() => RATE_DIGITS),
+    decimalDigits: mapFields(() => Infinity),
     successMessage: 'Overtime rates saved',
   });
   return (
     <FormScreen form={form} title="Overtime rates">
-      <Banner
-        tone="accent"
-        message="Overtime already submitted keeps its multiplier."
-      />
       {FIELDS.map(field => (
         <DecimalInput
           key={field.name}
@@ -37,6 +32,7 @@ export function OvertimeSettingsScreen() {
           {...field}
         />
       ))}
+      <EffectiveDateInput form={form} />
     </FormScreen>
   );
 }

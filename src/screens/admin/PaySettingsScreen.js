@@ -1,6 +1,7 @@
 import {MoneyInput} from '../../components/forms/MoneyInput';
 import {DecimalInput} from '../../components/forms/DecimalInput';
 import {FormScreen} from '../../components/forms/FormScreen';
+import {EffectiveDateInput} from '../../components/terms/EffectiveDateInput';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {useSettingsForm} from '../../hooks/settings/useSettingsForm';
 import {formatDecimalInput} from '../../utils/forms/formValues';
@@ -33,6 +34,7 @@ export function PaySettingsScreen() {
         placeholder="No cap"
         hint="The most that one person is paid for a month’s claims. Mileage is not capped. Leave empty for no cap."
       />
+      <EffectiveDateInput form={form} />
     </FormScreen>
   );
 }

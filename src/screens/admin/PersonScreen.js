@@ -5,6 +5,7 @@ import {EntitlementSection} from '../../components/leave/EntitlementSection';
 import {InvitationRow} from '../../components/people/InvitationRow';
 import {PersonDetails} from '../../components/people/PersonDetails';
 import {getPersonStatus} from '../../utils/people/personStatus';
+import {HistorySection} from '../../components/terms/HistorySection';
 import {ListRow} from '../../components/ui/ListRow';
 import {ListSection} from '../../components/ui/ListSection';
 import {PersonHeading} from '../../components/people/PersonHeading';
@@ -13,6 +14,7 @@ import {ScreenLayout} from '../../components/ui/ScreenLayout';
 import {useCachedQuery} from '../../hooks/common/useCachedQuery';
 import {api} from '../../services/api';
 import {peopleEndpoints} from '../../services/people.service';
+import {listPersonSubjects} from '../../utils/terms/datedValues';
 
 export function PersonScreen({navigation, route}) {
   const {id} = route.params;
@@ -60,6 +62,10 @@ export function PersonScreen({navigation, route}) {
             </ListSection>
             <PersonDetails person={person} />
             <EntitlementSection employeeId={id} />
+            <HistorySection
+              employeeId={id}
+              subjects={listPersonSubjects(person)}
+            />
             <ActivationControl person={person} />
           </>
         )}

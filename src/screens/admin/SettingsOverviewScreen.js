@@ -5,6 +5,7 @@ import {
   formatMoney,
 } from '@tallyday/domain/common/format';
 import {CatalogRow} from '../../components/settings/CatalogRow';
+import {HistorySection} from '../../components/terms/HistorySection';
 import {ListRow} from '../../components/ui/ListRow';
 import {ListSection} from '../../components/ui/ListSection';
 import {QueryBoundary} from '../../components/ui/QueryBoundary';
@@ -13,6 +14,7 @@ import {useCachedQuery} from '../../hooks/common/useCachedQuery';
 import {accountEndpoints} from '../../services/account.service';
 import {formatSchedule} from '../../utils/schedules/scheduleLabels';
 import {formatTimeZone, joinDetails} from '../../utils/common/text';
+import {listCompanySubjects} from '../../utils/terms/datedValues';
 
 function describeWorkHours(settings) {
   const minutesText = joinDetails(
@@ -36,7 +38,7 @@ export function SettingsOverviewScreen({navigation}) {
   return (
     <ScreenLayout title="Settings" onRefresh={query.refetch}>
       <QueryBoundary query={query}>
-        {({settings}) => (
+        {({settings, leaveTypes}) => (
           <>
             <ListSection title="Company">
               <ListRow
@@ -90,6 +92,9 @@ export function SettingsOverviewScreen({navigation}) {
                 onPress={() => navigation.navigate('PaySettings')}
               />
             </ListSection>
+            <HistorySection
+              subjects={listCompanySubjects({settings, leaveTypes})}
+            />
           </>
         )}
       </QueryBoundary>

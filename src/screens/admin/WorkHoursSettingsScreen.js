@@ -1,8 +1,8 @@
 import {WeekdayInput} from '../../components/forms/WeekdayInput';
-import {Banner} from '../../components/ui/Banner';
 import {DecimalInput} from '../../components/forms/DecimalInput';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {WorkHoursInputs} from '../../components/forms/WorkHoursInputs';
+import {EffectiveDateInput} from '../../components/terms/EffectiveDateInput';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {useSettingsForm} from '../../hooks/settings/useSettingsForm';
 import {formatDecimalInput} from '../../utils/forms/formValues';
@@ -23,10 +23,6 @@ export function WorkHoursSettingsScreen() {
   });
   return (
     <FormScreen form={form} title="Work hours">
-      <Banner
-        tone="accent"
-        message="A change applies from today. Earlier days keep their status."
-      />
       <WeekdayInput form={form} />
       <WorkHoursInputs form={form} />
       <DecimalInput
@@ -45,6 +41,7 @@ export function WorkHoursSettingsScreen() {
         inputMode="numeric"
         hint="Clocking in this long after the start is still on time."
       />
+      <EffectiveDateInput form={form} />
     </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import {DATED_TERMS} from './datedTerms';
 import {VERSION_2} from './version2';
 
 /**
@@ -6,7 +7,7 @@ import {VERSION_2} from './version2';
  * `profile` is the cached `GET /me` before the step. Add one when a screen
  * starts to rely on a field that a released version did not cache.
  */
-const STEPS = [VERSION_2];
+const STEPS = [VERSION_2, DATED_TERMS];
 
 export const SNAPSHOT_VERSION = STEPS.length + 1;
 

@@ -1,12 +1,17 @@
-import {parseDecimalInput} from '@tallyday/domain/common/decimal';
+import {
+  findAmbiguity,
+  parseDecimalInput,
+} from '@tallyday/domain/common/decimal';
 import {formatDecimal} from '@tallyday/domain/common/format';
 import {z} from 'zod';
 
 /** Returns the text that a `DecimalInput` starts with for a stored `value`. */
 export function formatDecimalInput(value, minimumDigits = 0) {
-  return value == null
-    ? ''
-    : formatDecimal(value, minimumDigits).replaceAll(',', '');
+  const text =
+    value == null
+      ? ''
+      : formatDecimal(value, minimumDigits).replaceAll(',', '');
+  return findAmbiguity(text)?.readings[1] ?? text;
 }
 
 /**

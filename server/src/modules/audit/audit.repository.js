@@ -1,4 +1,18 @@
-import sql from 'sql-template-tag';
+import sql, {empty} from 'sql-template-tag';
+import {listColumns} from '../../lib/sqlFragments.js';
+
+const EVENT_COLUMNS = listColumns('audit_event', [
+  'id',
+  'sequenceNumber',
+  'createdAt',
+  'actorId',
+  'employeeId',
+  'action',
+  'subjectType',
+  'subjectId',
+  'subjectName',
+  'changes',
+]);
 
 /**
  * Appends `events` to the audit log with one statement. An event has:
@@ -19,4 +33,26 @@ export async function recordAuditEvents(transaction, context, events) {
       "employeeId", action, "subjectType", "subjectId", "subjectName", coalesce(changes, '[]')
     FROM json_to_recordset(${JSON.stringify(events)}) AS event (
       "employeeId" uuid, action text, "subjectType" text, "subjectId" uuid, "subjectName" text, changes jsonb)`);
+}
+
+export function findAuditEvents(
+  database,
+  companyId,
+  {employeeId, cursor, limit},
+) {
+  return database.queryRows(sql`
+    SELECT ${EVENT_COLUMNS},
+      (SELECT name FROM employee WHERE id = audit_event.actor_id) AS "actorName",
+      (SELECT name FROM employee WHERE id = audit_event.employee_id) AS "employeeName"
+    FROM audit_event
+    WHERE company_id = ${companyId}
+      ${employeeId ? sql`AND employee_id = ${employeeId}` : empty}
+      ${cursor ? sql`AND sequence_number < ${cursor[0]}` : empty}
+    ORDER BY sequence_number DESC LIMIT ${limit + 1}`);
+}
+
+export async function findNamesById(database, companyId, employeeIds) {
+  const rows = await database.queryRows(sql`
+    SELECT id, name FROM employee WHERE company_id = ${companyId} AND id = ANY (${employeeIds}::uuid[])`);
+  return Object.fromEntries(rows.map(({id, name}) => [id, name]));
 }

@@ -2,10 +2,7 @@ import {z} from 'zod';
 import {personSchema} from '../people/people.schemas.js';
 import {scheduleHistorySchema} from '../schedules/schedules.schemas.js';
 import {CATALOGS} from '../settings/catalogs.js';
-import {
-  companySchema,
-  sharedSettingsSchema,
-} from '../settings/settings.schemas.js';
+import {companySchema, settingsSchema} from '../settings/settings.schemas.js';
 import {getProfile} from './profile.service.js';
 
 const profileSchema = z.object({
@@ -13,7 +10,7 @@ const profileSchema = z.object({
   permissions: z.array(z.string()),
   scheduleHistory: scheduleHistorySchema,
   company: companySchema,
-  settings: sharedSettingsSchema,
+  settings: settingsSchema,
   ...Object.fromEntries(
     Object.entries(CATALOGS).map(([name, {entrySchema}]) => [
       name,

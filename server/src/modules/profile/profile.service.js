@@ -3,14 +3,13 @@ import {listPermissions} from '../access/policy.js';
 import {getPerson} from '../people/people.service.js';
 import {findEntries} from '../settings/catalog.repository.js';
 import {CATALOGS, presentEntry} from '../settings/catalogs.js';
-import {findCompany} from '../settings/company.repository.js';
-import {presentSettings} from '../settings/settings.schemas.js';
+import {getSettings} from '../settings/settings.service.js';
 
 export async function getProfile(context) {
   const {database, actor, zone, now, today} = context;
-  const [employee, company, ...catalogEntries] = await Promise.all([
+  const [employee, settings, ...catalogEntries] = await Promise.all([
     getPerson(context, actor.id),
-    findCompany(database, actor.companyId),
+    getSettings(context),
     ...Object.entries(CATALOGS).map(async ([name, catalog]) => [
       name,
       (await findEntries(database, actor.companyId, catalog)).map(entry =>
@@ -18,11 +17,10 @@ export async function getProfile(context) {
       ),
     ]),
   ]);
-  const settings = presentSettings(company, today);
   return {
     employee,
     permissions: listPermissions(employee),
-    scheduleHistory: resolveScheduleHistory(company.terms, employee.terms),
+    scheduleHistory: resolveScheduleHistory(settings.terms, employee.terms),
     company: {
       utcOffsetMinutes: zone.getOffsetMinutes(now),
       ...settings,

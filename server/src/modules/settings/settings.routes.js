@@ -2,9 +2,14 @@ import {createSettingsChangesSchema} from '@tallyday/domain/settings/settings';
 import {z} from 'zod';
 import {MAX_CURRENCY_DIGITS} from '../../lib/routeSchemas.js';
 import {runCompanyCommand} from '../access/commands.js';
+import {createDatedValueSchema} from '../terms/terms.schemas.js';
 import {listLocaleOptions} from './locale.js';
-import {settingsSchema} from './settings.schemas.js';
-import {editSettings, getSettings} from './settings.service.js';
+import {DATED_SETTINGS_FIELDS, settingsSchema} from './settings.schemas.js';
+import {
+  editSettings,
+  getSettings,
+  removeSettingsTerm,
+} from './settings.service.js';
 
 export default async function registerSettingsRoutes(server) {
   server.get('/locale-options', {
@@ -45,5 +50,15 @@ export default async function registerSettingsRoutes(server) {
     },
     handler: ({context, body}) =>
       runCompanyCommand(context, editSettings, body),
+  });
+
+  server.delete('/admin/settings/terms/:field/:effectiveDate', {
+    schema: {
+      summary: "Remove a dated value from the company's settings",
+      params: createDatedValueSchema(DATED_SETTINGS_FIELDS),
+      response: {200: settingsSchema},
+    },
+    handler: ({context, params}) =>
+      runCompanyCommand(context, removeSettingsTerm, params),
   });
 }

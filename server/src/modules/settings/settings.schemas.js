@@ -9,18 +9,13 @@ const hoursFields = {
   graceMinutes: z.int(),
 };
 
-// Request forms read these on the request's date.
-const requestTermFields = {
+const termFields = {
+  ...hoursFields,
   otMultiplierWeekday: z.number(),
   otMultiplierRestDay: z.number(),
   otMultiplierHoliday: z.number(),
   mileageRate: z.number().nullable(),
   monthlyClaimCap: z.number().nullable(),
-};
-
-const termFields = {
-  ...hoursFields,
-  ...requestTermFields,
   monthlyWorkDays: z.int(),
 };
 
@@ -42,15 +37,10 @@ export const companySchema = z.object({
   createdAt: z.string(),
 });
 
-/** The settings that everyone in the company receives. */
-export const sharedSettingsSchema = z.object({
+export const settingsSchema = z.object({
   companyId: z.string(),
   ...companyFields,
   ...termFields,
-  terms: createTermsSchema(requestTermFields),
-});
-
-export const settingsSchema = sharedSettingsSchema.extend({
   terms: createTermsSchema(termFields),
   latestLockedMonth: z.string().nullable(),
 });
