@@ -37,9 +37,7 @@ export function canCorrectPunches(actor, {id, approverId}) {
 
 /** A pay line is a payslip once published. A supervisor never sees one. */
 export function canViewPayslip(actor, {employeeId, publishedAt}) {
-  return (
-    publishedAt !== null && (employeeId === actor.id || isAdministrator(actor))
-  );
+  return publishedAt !== null && canViewPay(actor, employeeId);
 }
 
 /** Having decided a request gives no access to its owner's other records. */
@@ -48,13 +46,23 @@ export function canViewRequestOwner(actor, {employeeId, supervisorId}) {
 }
 
 /** Returns the roles of `TRANSITIONS` that `actor` has on a row of `findVisibleRequest`. */
-export function getRequestRoles(actor, {employeeId, isDecider}) {
-  return {owner: employeeId === actor.id, decider: isDecider};
+export function getRequestRoles(actor, request) {
+  return {
+    owner: request.employeeId === actor.id,
+    decider: request.isDecider,
+    // A former supervisor or a delegate who decided it cannot take it back.
+    canceller: canViewRequestOwner(actor, request),
+  };
+}
+
+/** Whether `actor` may see amounts that follow from the salary of `employeeId`. */
+export function canViewPay(actor, employeeId) {
+  return employeeId === actor.id || isAdministrator(actor);
 }
 
 export function listRequestActions(actor, request) {
   const roles = getRequestRoles(actor, request);
-  const actions = listActions(request.status, roles);
+  const actions = listActions(request.status, roles, request.type);
   return !roles.owner && canViewRequestOwner(actor, request)
     ? [...actions, 'viewOwner']
     : actions;
