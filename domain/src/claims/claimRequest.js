@@ -13,5 +13,6 @@ export const claimRequest = {
     draft: createClaimDraftSchema({currencyDigits}),
     submission: createClaimFieldsSchema({currencyDigits}),
   })),
+  cancellation: {noun: 'claim'},
   pay: claimPay,
 };
