@@ -1,6 +1,9 @@
 import {CatalogEntryScreen} from '../screens/admin/CatalogEntryScreen';
 import {CatalogScreen} from '../screens/admin/CatalogScreen';
 import {CompanySettingsScreen} from '../screens/admin/CompanySettingsScreen';
+import {DatedChangesScreen} from '../screens/admin/DatedChangesScreen';
+import {EmploymentScreen} from '../screens/admin/EmploymentScreen';
+import {HistoryScreen} from '../screens/admin/HistoryScreen';
 import {MileageSettingsScreen} from '../screens/admin/MileageSettingsScreen';
 import {OvertimeSettingsScreen} from '../screens/admin/OvertimeSettingsScreen';
 import {PayRunScreen} from '../screens/admin/PayRunScreen';
@@ -15,6 +18,9 @@ export const adminRoutes = {
   People: PeopleScreen,
   Person: PersonScreen,
   PersonForm: PersonFormScreen,
+  Employment: EmploymentScreen,
+  History: HistoryScreen,
+  DatedChanges: DatedChangesScreen,
   Settings: SettingsOverviewScreen,
   CompanySettings: CompanySettingsScreen,
   WorkHoursSettings: WorkHoursSettingsScreen,

@@ -27,6 +27,11 @@ async function fetchMileageRowParams() {
 const PARAM_LOADERS = {
   Catalog: () => ({catalog: 'sites'}),
   CatalogEntry: () => ({catalog: 'sites'}),
+  Employment: async () => ({
+    person: await fetchAsHr(
+      `/admin/people/${await fetchFirstId('/admin/people')}`,
+    ),
+  }),
   PayItems: fetchMileageRowParams,
   Payslip: async () => ({id: await fetchFirstId('/payslips')}),
   Person: async () => ({id: await fetchFirstId('/admin/people')}),
