@@ -1,13 +1,15 @@
 // How History and the forms name a field and its values. A formatter takes the
-// value and `{currencySymbol, currencyDigits, namesById}`.
+// value and `{currencySymbol, currencyDigits, distanceUnit, namesById}`.
 import {
   formatCount,
+  formatDate,
   formatDateWithYear,
   formatDecimal,
   formatDuration,
   formatMoney,
   formatMonth,
 } from '../common/format.js';
+import {formatRateTable} from '../mileage/priceText.js';
 import {formatWorkDays} from '../schedules/weekdays.js';
 
 /** The fields whose values are keys of `namesById`. */
@@ -56,7 +58,16 @@ const FIELDS = {
   otMultiplierWeekday: ['Work day overtime', formatMultiplier],
   otMultiplierRestDay: ['Rest day overtime', formatMultiplier],
   otMultiplierHoliday: ['Holiday overtime', formatMultiplier],
-  mileageRate: ['Mileage rate', formatMoney],
+  tiers: ['Mileage rate', formatRateTable],
+  resetPeriod: ['Tiers restart each'],
+  yearStart: [
+    'Year starts',
+    monthAndDay => formatDate(`2000-${monthAndDay}`, 'd MMMM'),
+  ],
+  openingDistance: [
+    'Opening distance',
+    (distance, {distanceUnit}) => `${formatDecimal(distance)} ${distanceUnit}`,
+  ],
   monthlyWorkDays: ['Work days a month'],
   monthlyClaimCap: ['Monthly claim cap', formatMoney, 'No cap'],
   yearlyDays: ['Days a year', formatPlainValue, 'No limit'],

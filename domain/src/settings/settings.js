@@ -6,6 +6,8 @@ import {
 } from '../auth/account.js';
 import {memoize} from '../common/memoize.js';
 import {RATE_DIGITS} from '../common/money.js';
+import {distanceUnitSchema} from '../mileage/distance.js';
+import {mileageRateSchema} from '../mileage/rates.js';
 import {workDaysSchema} from '../schedules/schedule.js';
 import {
   createDecimalSchema,
@@ -18,9 +20,6 @@ import {
 
 export const LEAVE_DAY_DIGITS = 2;
 
-// The longest trip, 1,000 km, stays below the money limit at this rate.
-const MAX_MILEAGE_RATE = 999_999_999;
-
 /** With the time zone and the hours of its registration, the terms of a new company. */
 export const DEFAULT_COMPANY_TERMS = {
   workDays: [1, 2, 3, 4, 5],
@@ -29,7 +28,6 @@ export const DEFAULT_COMPANY_TERMS = {
   otMultiplierWeekday: 1.5,
   otMultiplierRestDay: 2,
   otMultiplierHoliday: 3,
-  mileageRate: null,
   monthlyWorkDays: 22,
   monthlyClaimCap: null,
 };
@@ -75,11 +73,8 @@ export const createSettingsChangesSchema = memoize(currencyDigits =>
       otMultiplierWeekday: multiplierSchema,
       otMultiplierRestDay: multiplierSchema,
       otMultiplierHoliday: multiplierSchema,
-      mileageRate: createDecimalSchema({
-        fractionDigits: RATE_DIGITS,
-        isPositive: true,
-        max: MAX_MILEAGE_RATE,
-      }).nullable(),
+      mileageRate: mileageRateSchema.nullable(),
+      distanceUnit: distanceUnitSchema,
       monthlyWorkDays: createDecimalSchema({
         fractionDigits: 0,
         min: 1,

@@ -79,6 +79,15 @@ export default [
     {},
     {capPerClaim: rules.allowMissing(rules.MONEY)},
   ),
+  ...defineCatalogCases(
+    '/admin/vehicle-types',
+    {},
+    rules.allowAllMissing({
+      resetPeriod: rules.matchEnum('month', 'year'),
+      yearStart: rules.matchPattern(/^\d\d-\d\d$/),
+    }),
+    {effectiveDate: rules.DATE},
+  ),
   ...defineCatalogCases('/admin/holidays', {}, {date: rules.DATE}),
   defineCase('GET /admin/settings', allowAnyHr(200)),
   defineCase('PATCH /admin/settings', allowAnyHr(200), {
@@ -96,6 +105,7 @@ export default [
       otMultiplierRestDay: MULTIPLIER,
       otMultiplierHoliday: MULTIPLIER,
       mileageRate: rules.matchNumber(0, 999_999_999),
+      distanceUnit: rules.matchEnum('km', 'mi'),
       monthlyWorkDays: rules.matchNumber(1, 31),
       monthlyClaimCap: rules.MONEY,
       effectiveDate: rules.DATE,

@@ -10,7 +10,6 @@ const SETTINGS_FIELDS = [
   'otMultiplierWeekday',
   'otMultiplierRestDay',
   'otMultiplierHoliday',
-  'mileageRate',
   'monthlyWorkDays',
   'monthlyClaimCap',
 ];

@@ -3,7 +3,7 @@ import {listColumns} from '../../lib/sqlFragments.js';
 
 const ACTOR_COLUMNS = sql`
   ${listColumns('employee', ['id', 'companyId', 'name', 'role', 'supervisorId'])},
-  ${listColumns('company', ['currencyDigits', 'currencySymbol', 'termsVersion'])},
+  ${listColumns('company', ['currencyDigits', 'currencySymbol', 'distanceUnit', 'termsVersion'])},
   company.terms -> 'timeZone' AS "timeZoneHistory",
   (
     SELECT min(leaver.termination_date) FROM employee leaver

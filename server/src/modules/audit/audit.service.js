@@ -6,7 +6,7 @@ import {findAuditEvents, findNamesById} from './audit.repository.js';
 
 export async function listAuditEvents(context, query) {
   const {database, actor, zone} = context;
-  const {companyId, currencySymbol, currencyDigits} = actor;
+  const {companyId} = actor;
   const [events] = await Promise.all([
     findAuditEvents(database, companyId, query),
     getVisibleEmployee(context, query.employeeId),
@@ -25,7 +25,7 @@ export async function listAuditEvents(context, query) {
     event => [event.sequenceNumber],
     event => ({
       ...event,
-      ...describeAuditEvent(event, {currencySymbol, currencyDigits, namesById}),
+      ...describeAuditEvent(event, {...actor, namesById}),
       actorName: event.actorName ?? 'Tallyday',
       createdAt: zone.formatInstant(event.createdAt),
     }),

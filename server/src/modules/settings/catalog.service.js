@@ -2,7 +2,12 @@ import {listFieldChanges} from '@tallyday/domain/audit/fieldChanges';
 import {normalizeEntryName} from '@tallyday/domain/settings/settings';
 import {removeTerm, summarizeChanges} from '@tallyday/domain/terms/termChanges';
 import {publishChange} from '../../lib/changes.js';
-import {parseInput, requireFound, ValidationError} from '../../lib/errors.js';
+import {
+  assertNoFieldErrors,
+  parseInput,
+  requireFound,
+  ValidationError,
+} from '../../lib/errors.js';
 import {buildPage} from '../../lib/pagination.js';
 import {recordAuditEvents} from '../audit/audit.repository.js';
 import {changeCompanyTerms} from '../terms/terms.service.js';
@@ -129,13 +134,29 @@ export async function editEntry(transaction, context, catalog, entryId, body) {
   return saveEntry(transaction, context, catalog, {previous, values, termEdit});
 }
 
-export async function removeEntryTerm(transaction, context, catalog, params) {
-  const previous = await loadEntry(context, catalog, params.id);
-  const termEdit = requireFound(removeTerm(previous.terms, params));
+/** `editTerms(terms)` returns `{terms, fieldChanges}`. */
+export async function editEntryTerms(
+  transaction,
+  context,
+  catalog,
+  entryId,
+  editTerms,
+) {
+  const previous = await loadEntry(context, catalog, entryId);
+  const termEdit = editTerms(previous.terms);
   return saveEntry(transaction, context, catalog, {previous, termEdit});
 }
 
+export function removeEntryTerm(transaction, context, catalog, params) {
+  return editEntryTerms(transaction, context, catalog, params.id, terms =>
+    requireFound(removeTerm(terms, params)),
+  );
+}
+
 export async function deleteEntry(transaction, context, catalog, entryId) {
+  assertNoFieldErrors(
+    catalog.findRemovalErrors?.(entryId, context.actor.companyId),
+  );
   const previous = requireFound(
     await removeEntry(transaction, context.actor.companyId, catalog, entryId),
   );

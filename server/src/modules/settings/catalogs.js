@@ -1,5 +1,9 @@
 // The lists that HR maintains share their routes, service and repository.
 import {
+  getFirstVehicleTypeId,
+  vehicleTypeSchema,
+} from '@tallyday/domain/mileage/vehicleType';
+import {
   createClaimCategorySchema,
   holidaySchema,
   leaveTypeSchema,
@@ -12,7 +16,8 @@ import {createTermsSchema, presentTerms} from '../terms/terms.schemas.js';
 /**
  * `fields` and `termFields` map the undated and the dated fields to their response
  * schemas. `termDefaults` has the value of a dated field that an input omits, and
- * `changeName` is the name for `publishChange`.
+ * `changeName` is the name for `publishChange`. `findRemovalErrors(entryId,
+ * companyId)` returns the 422 fields for an entry that must stay.
  */
 function defineCatalog({fields, termFields, ...catalog}) {
   const undatedFields = ['name', ...Object.keys(fields)];
@@ -78,6 +83,23 @@ export const CATALOGS = {
     table: 'claim_category',
     createInputSchema: createClaimCategorySchema,
     fields: {capPerClaim: z.number().nullable()},
+  }),
+  vehicleTypes: defineCatalog({
+    path: '/admin/vehicle-types',
+    label: 'vehicle type',
+    table: 'vehicle_type',
+    createInputSchema: () => vehicleTypeSchema,
+    fields: {resetPeriod: z.string(), yearStart: z.string()},
+    termFields: {
+      tiers: z
+        .array(z.object({upTo: z.number().nullable(), rate: z.number()}))
+        .nullable(),
+    },
+    termDefaults: {tiers: null},
+    findRemovalErrors: (entryId, companyId) =>
+      entryId === getFirstVehicleTypeId(companyId) && {
+        id: 'The first vehicle type cannot be deleted. You can rename it.',
+      },
   }),
   holidays: defineCatalog({
     path: '/admin/holidays',

@@ -1,3 +1,7 @@
+import {
+  FIRST_VEHICLE_TYPE,
+  getFirstVehicleTypeId,
+} from '@tallyday/domain/mileage/vehicleType';
 import {PERSONAL_SCHEDULE_FIELDS} from '@tallyday/domain/schedules/schedule';
 import sql from 'sql-template-tag';
 import {
@@ -6,12 +10,15 @@ import {
   listColumns,
 } from '../../lib/sqlFragments.js';
 import {selectTerms} from '../terms/terms.repository.js';
+import {insertEntry} from './catalog.repository.js';
+import {buildEntryRow, CATALOGS} from './catalogs.js';
 
 const EDITABLE_FIELDS = [
   'name',
   'currency',
   'currencyDigits',
   'currencySymbol',
+  'distanceUnit',
   'terms',
 ];
 const COMPANY_COLUMNS = listColumns('company', [
@@ -21,13 +28,18 @@ const COMPANY_COLUMNS = listColumns('company', [
 ]);
 
 export function findCompany(database, companyId) {
-  return database.queryRow(
-    sql`SELECT ${COMPANY_COLUMNS} FROM company WHERE id = ${companyId}`,
-  );
+  return database.queryRow(sql`
+    SELECT ${COMPANY_COLUMNS},
+      (SELECT terms FROM vehicle_type WHERE id = ${getFirstVehicleTypeId(companyId)}) AS "vehicleTerms"
+    FROM company WHERE id = ${companyId}`);
 }
 
 export async function insertCompany(transaction, company) {
   await transaction.queryRows(buildInsert('company', company));
+  await insertEntry(transaction, company.id, CATALOGS.vehicleTypes, {
+    ...buildEntryRow(CATALOGS.vehicleTypes, FIRST_VEHICLE_TYPE),
+    id: getFirstVehicleTypeId(company.id),
+  });
 }
 
 export async function updateCompany(transaction, companyId, company) {
@@ -42,6 +54,15 @@ export async function findDistinctScheduleTerms(transaction, companyId) {
     SELECT DISTINCT ${selectTerms('employee', PERSONAL_SCHEDULE_FIELDS)} AS terms
     FROM employee WHERE company_id = ${companyId}`);
   return rows.map(row => row.terms);
+}
+
+export async function hasTrips(transaction, companyId) {
+  const {hasTrip} = await transaction.queryRow(sql`
+    SELECT EXISTS (
+      SELECT FROM employee JOIN request ON request.employee_id = employee.id
+      WHERE employee.company_id = ${companyId} AND type = 'mileage'
+    ) AS "hasTrip"`);
+  return hasTrip;
 }
 
 /** `fractionDigits` is the most decimals in a salary, allowance or category cap. */

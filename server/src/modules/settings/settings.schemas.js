@@ -1,3 +1,4 @@
+import {getBaseRate} from '@tallyday/domain/mileage/rates';
 import {z} from 'zod';
 import {createTermsSchema, presentTerms} from '../terms/terms.schemas.js';
 
@@ -14,7 +15,6 @@ const termFields = {
   otMultiplierWeekday: z.number(),
   otMultiplierRestDay: z.number(),
   otMultiplierHoliday: z.number(),
-  mileageRate: z.number().nullable(),
   monthlyClaimCap: z.number().nullable(),
   monthlyWorkDays: z.int(),
 };
@@ -27,6 +27,7 @@ const companyFields = {
   currencyDigits: z.int(),
   currencySymbol: z.string(),
   timeZone: z.string(),
+  distanceUnit: z.string(),
 };
 
 export const companySchema = z.object({
@@ -41,6 +42,7 @@ export const settingsSchema = z.object({
   companyId: z.string(),
   ...companyFields,
   ...termFields,
+  mileageRate: z.number().nullable(),
   terms: createTermsSchema(termFields),
   latestLockedMonth: z.string().nullable(),
 });
@@ -51,5 +53,6 @@ export function presentSettings(company, today) {
     companyId: company.id,
     ...company,
     ...presentTerms(company.terms, today),
+    mileageRate: getBaseRate(company.vehicleTerms, today),
   };
 }

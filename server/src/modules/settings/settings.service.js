@@ -14,6 +14,10 @@ import {findLatestLockedMonth} from '../terms/terms.repository.js';
 import {changeCompanyTerms} from '../terms/terms.service.js';
 import {findCompany, updateCompany} from './company.repository.js';
 import {resolveCurrency, resolveTimeZone} from './locale.js';
+import {
+  checkDistanceUnitChange,
+  saveMileageRate,
+} from './mileageSettings.service.js';
 import {presentSettings} from './settings.schemas.js';
 import {checkCurrencyChange, checkWorkingTime} from './settingsChecks.js';
 
@@ -44,7 +48,11 @@ async function saveSettings(transaction, context, edit) {
   const {previous, company, termChanges} = edit;
   await checkWorkingTime(transaction, company, termChanges);
   const fieldChanges = [
-    ...listFieldChanges(previous, company, ['name', 'currency']),
+    ...listFieldChanges(previous, company, [
+      'name',
+      'currency',
+      'distanceUnit',
+    ]),
     ...termChanges,
   ];
   const zone = getCompanyZone(company.terms.timeZone);
@@ -86,6 +94,7 @@ export async function editSettings(transaction, context, body) {
   const details = {
     ...previous,
     name,
+    distanceUnit: body.distanceUnit ?? previous.distanceUnit,
     ...(isNewCurrency && resolveCurrency(currency)),
   };
   const input = parseInput(
@@ -104,6 +113,12 @@ export async function editSettings(transaction, context, body) {
   const company = {...details, terms};
   if (isNewCurrency) {
     await checkCurrencyChange(transaction, company);
+  }
+  if (company.distanceUnit !== previous.distanceUnit) {
+    await checkDistanceUnitChange(transaction, company.id);
+  }
+  if (input.mileageRate !== undefined) {
+    await saveMileageRate(transaction, context, input);
   }
   return saveSettings(transaction, context, {previous, company, termChanges});
 }
