@@ -61,7 +61,7 @@ test('a submission of 25 km that got no answer cannot be changed to 52', async (
   await fillTrip(phone);
   await dropSubmissionResponses(phone);
   await phone.tapControl('Submit');
-  await phone.expectText(/It is saved on this phone/, 'Waiting to send');
+  await phone.expectText('Saved on this phone', 'Waiting to send');
   await expect(phone.getInput('Distance')).toHaveValue('25');
   await expect(phone.getInput('Distance')).not.toBeEditable();
   await phone.auditScreen('mileage-form-waiting');

@@ -1,13 +1,16 @@
+import {addHours} from 'date-fns/addHours';
 import sql from 'sql-template-tag';
 import {expect, test} from 'vitest';
 import {createRandom} from '../random.js';
-import {TRIP} from '../testing/trip.js';
 import {
   DROPPED_REQUEST,
   LOST_RESPONSE,
   SERVER_ERROR,
   useFaultyServer,
 } from './faultyServer.js';
+import {DRAFT_STEPS} from './simulation/draftModel.js';
+import {createPersonModel} from './simulation/personModel.js';
+import {getSignedInApp} from './simulation/phoneActions.js';
 
 const SEED = process.env.OUTBOX_SEED ?? '20260601';
 const ENTRY_COUNT = 1000;
@@ -45,163 +48,127 @@ function createFaultSource() {
   return {occurredFaults, drawFault};
 }
 
-/** An entry's `id` is also its text, which identifies its row in the database. */
-function getEntryId(body) {
+function getEntryText(body) {
   return body?.note ?? body?.purpose ?? body?.reason;
 }
 
-/** Returns `{entry, isInvalid?}`. `draft` is a stored draft that it may submit. */
-function generateEntry(random, id, {categoryId, draft}) {
-  const photo = {uri: 'photo.jpg'};
-  const buildPunch = (
-    photos,
-    deviceTime = backend.clock.now().toISOString(),
-  ) => ({
-    id,
-    kind: 'punch',
-    body: {deviceTime, note: id},
-    photos,
-  });
-  const buildTrip = fields => ({
-    id,
-    kind: 'request',
-    body: {...TRIP, purpose: id, ...fields},
-  });
-  const buildClaim = photos => ({
-    id,
-    kind: 'request',
-    body: {type: 'claim', categoryId, date: TRIP.date, amount: 5, reason: id},
-    photos,
-  });
-  if (random.getFraction() < 0.1) {
-    return {
-      isInvalid: true,
-      entry: random.pickItem([
-        buildPunch([], '2026-05-01T00:00:00Z'),
-        buildTrip({km: 1001}),
-        buildClaim([photo, {uri: 'damaged.jpg'}]),
-      ]),
-    };
-  }
+/** Of every 80 entries, 12 meet failing uploads and the last 10 an outage, which ends three days later. */
+function getConditions(index) {
+  const cycleIndex = index % 80;
   return {
-    entry: random.pickItem([
-      ...Array(3).fill(buildPunch([])),
-      ...Array(3).fill(buildTrip()),
-      buildPunch([photo]),
-      buildClaim([photo, photo]),
-      buildTrip({isDraft: true}),
-      {...buildTrip(), draftId: draft?.record.id},
-    ]),
+    isAfterOutage: index > 0 && cycleIndex === 0,
+    areUploadsFailing: cycleIndex >= 30 && cycleIndex < 42,
+    isOutage: cycleIndex >= 70,
   };
-}
-
-/** Relaunches the app and signs in as needed, until `person` is using it. */
-async function getSignedInApp(phone, person) {
-  while (phone.app.isKilled() || phone.app.employeeId !== person.id) {
-    const {app} = phone;
-    if (app.isKilled()) {
-      await phone.launchApp();
-    } else {
-      const step = app.employeeId
-        ? app.httpClient.endSession()
-        : app.signIn(person);
-      await Promise.race([Promise.allSettled([step]), app.killed]);
-    }
-  }
-  return phone.app;
-}
-
-/** Enters `entry` again only after a reported failure, or a crash that left no trace of it. */
-async function enqueueEntry(phone, person, entry, isOnline) {
-  const app = await getSignedInApp(phone, person);
-  app.outbox.setIsOnline(isOnline);
-  const {status} = await Promise.race([
-    app.outbox.submitEntry(entry).catch(() => ({status: 'failed'})),
-    app.killed,
-  ]);
-  const isStored = () =>
-    phone.getStoredEntries(person.id).some(({id}) => id === entry.id);
-  if (status === 'failed' || (status === 'killed' && !isStored())) {
-    await enqueueEntry(phone, person, entry, isOnline);
-  }
 }
 
 /** Returns a person's punches and requests in the order that the server stored them. */
 function findStoredRows(employeeId) {
   return backend.database.queryRows(sql`
-    SELECT text AS id, status, photo_count AS "photoCount" FROM (
-      SELECT id AS row_id, note AS text, 'punch' AS status, num_nonnulls(photo_id) AS photo_count
-      FROM attendance_record WHERE employee_id = ${employeeId}
-      UNION ALL
-      SELECT id, reason, status, (SELECT count(*) FROM request_attachment WHERE request_id = request.id)
-      FROM request WHERE employee_id = ${employeeId}
-    ) stored ORDER BY row_id`);
+    SELECT id, 'record' AS type, idempotency_key AS text, NULL AS status,
+      num_nonnulls(photo_id) AS "photoCount"
+    FROM attendance_record WHERE employee_id = ${employeeId}
+    UNION ALL
+    SELECT id, type, CASE type WHEN 'punch_correction' THEN idempotency_key ELSE reason END, status,
+      (SELECT count(*) FROM request_attachment WHERE request_id = request.id)
+    FROM request WHERE employee_id = ${employeeId}
+    ORDER BY id`);
 }
 
-/** The expected rows and refusals of one person. A submitted draft keeps its row. */
-function createModel(person) {
-  const rows = [];
-  const refusedIds = [];
-  return {
-    person,
-    rows,
-    refusedIds,
-    findDraft: phone =>
-      phone
-        .getStoredEntries(person.id)
-        .find(
-          ({id, record}) =>
-            record?.status === 'draft' && rows.some(row => row.id === id),
-        ),
-    addEntry({entry, isInvalid}, draft) {
-      const {id, kind, body, photos = [], draftId} = entry;
-      const requestStatus = body.isDraft ? 'draft' : 'pending';
-      const row = {
-        id,
-        status: kind === 'punch' ? kind : requestStatus,
-        photoCount: photos.length,
-      };
-      if (isInvalid) {
-        refusedIds.push(id);
-      } else if (draftId) {
-        rows[rows.findIndex(item => item.id === draft.id)] = row;
-      } else {
-        rows.push(row);
-      }
-    },
-  };
-}
-
-/** Returns a list that collects each entry id sent under another person's token. */
-function injectFaults(phone, drawFault) {
-  const misattributedIds = [];
+/** Returns a list that collects the text of each entry sent under another person's token. */
+function injectFaults(phone, drawFault, conditions) {
+  const misattributedTexts = [];
   phone.isStorageFull = () => drawFault('storageFailure');
   phone.shouldKillApp = () => drawFault('killAtCheckpoint');
-  network.selectFault = ({body, context}) => {
-    if (getEntryId(body)?.endsWith(context.actor.name) === false) {
-      misattributedIds.push(getEntryId(body));
+  network.selectFault = ({url, body, context}) => {
+    if (getEntryText(body)?.endsWith(context.actor.name) === false) {
+      misattributedTexts.push(getEntryText(body));
     }
     if (drawFault('killDuringRequest')) {
       phone.app.killApp();
     }
-    return REQUEST_FAULTS[Object.keys(REQUEST_FAULTS).find(drawFault)];
+    // The next entry can need a sign-in, so an outage spares that.
+    if (conditions.isOutage && url !== '/auth/login') {
+      return DROPPED_REQUEST;
+    }
+    return conditions.areUploadsFailing && url === '/uploads'
+      ? SERVER_ERROR
+      : REQUEST_FAULTS[Object.keys(REQUEST_FAULTS).find(drawFault)];
   };
-  return misattributedIds;
+  return misattributedTexts;
+}
+
+/** Asserts that `rows` are exactly `orderedRows` and `otherRows`, and that only a stuck entry was passed. */
+function expectRows(rows, {orderedRows, otherRows = [], stuckIds}) {
+  const sortByText = items =>
+    items.toSorted((left, right) => left.text.localeCompare(right.text));
+  expect(sortByText(rows)).toMatchObject(
+    sortByText([...orderedRows, ...otherRows]),
+  );
+  const expectedOrder = orderedRows
+    .map(({text}) => text)
+    .filter(text => !stuckIds.has(text));
+  expect(
+    rows.map(({text}) => text).filter(text => expectedOrder.includes(text)),
+  ).toEqual(expectedOrder);
+}
+
+async function expectFinalState(
+  phone,
+  {person, drafts, punchRows, requestRows, refusedIds},
+) {
+  const app = await getSignedInApp(phone, person);
+  await app.outbox.retryNow();
+  await drafts.discardRefusal();
+  await app.outbox.retryNow();
+
+  const {stuckIds} = phone;
+  const rows = await findStoredRows(person.id);
+  const isPunch = ({type}) => ['record', 'punch_correction'].includes(type);
+  expectRows(rows.filter(isPunch), {orderedRows: punchRows, stuckIds});
+  expectRows(
+    rows.filter(row => !isPunch(row)),
+    {orderedRows: requestRows, otherRows: drafts.rows, stuckIds},
+  );
+  expect(rows.map(({type}) => type)).toContain('punch_correction');
+  expect(
+    app.shownEntries.filter(({status}) => status !== 'sent'),
+  ).toMatchObject(
+    refusedIds.map(id => ({
+      id,
+      status: 'refused',
+      error: {code: 'validation_failed'},
+    })),
+  );
 }
 
 test(
-  `each of 1,000 entries from two people is stored once, in order, or shown as refused (seed ${SEED})`,
+  `each of 1,000 entries from two people takes effect once, or is shown as refused (seed ${SEED})`,
   async () => {
     const {phone, hr, addPerson} = await openApp();
     const {id: categoryId} = await hr.post('/admin/claim-categories', {
       name: 'Tolls',
     });
-    const models = [createModel(hr), createModel(await addPerson())];
     const random = createRandom(`${SEED}:entries`);
+    const occurredSteps = new Set();
+    const models = [hr, await addPerson()].map(person =>
+      createPersonModel(person, {
+        phone,
+        backend,
+        random,
+        categoryId,
+        occurredSteps,
+      }),
+    );
     const {occurredFaults, drawFault} = createFaultSource();
-    const misattributedIds = injectFaults(phone, drawFault);
+    const conditions = {};
+    const misattributedTexts = injectFaults(phone, drawFault, conditions);
 
     for (let index = 0; index < ENTRY_COUNT; index += 1) {
+      Object.assign(conditions, getConditions(index));
+      if (conditions.isAfterOutage) {
+        backend.clock.set(addHours(backend.clock.now(), 72));
+      }
       if (drawFault('changeOfPerson')) {
         models.reverse();
       }
@@ -212,38 +179,23 @@ test(
         await backend.database.queryRows(sql`DELETE FROM session`);
       }
       const [model] = models;
-      const draft = model.findDraft(phone);
-      const id = `${index} ${model.person.name}`;
-      const generated = generateEntry(random, id, {categoryId, draft});
-      // A form does not wait while the monitor says offline, so a backlog forms
-      // and the next action overlaps a send.
-      await enqueueEntry(
-        phone,
-        model.person,
-        generated.entry,
+      // A form does not wait while the app is offline, so a backlog forms and
+      // the next action overlaps a send.
+      await model.enqueueRandomEntry(
+        `${index} ${model.person.name}`,
         index % 25 >= 10,
       );
-      model.addEntry(generated, draft);
     }
 
-    const finalMisattributedIds = injectFaults(phone, () => false);
+    const finalMisattributedTexts = injectFaults(phone, () => false, {});
     await (await phone.launchApp()).httpClient.endSession();
-    for (const {person, rows, refusedIds} of models) {
-      const app = await getSignedInApp(phone, person);
-      await app.outbox.retryNow();
-      expect(await findStoredRows(person.id)).toEqual(rows);
-      expect(
-        app.shownEntries.filter(({status}) => status !== 'sent'),
-      ).toMatchObject(
-        refusedIds.map(id => ({
-          id,
-          status: 'refused',
-          error: {code: 'validation_failed'},
-        })),
-      );
+    for (const model of models) {
+      await expectFinalState(phone, model);
     }
-    expect([...misattributedIds, ...finalMisattributedIds]).toEqual([]);
+    expect([...misattributedTexts, ...finalMisattributedTexts]).toEqual([]);
     expect(occurredFaults).toEqual(new Set(Object.keys(FAULT_PROBABILITIES)));
+    expect(occurredSteps).toEqual(new Set(DRAFT_STEPS));
+    expect(phone.stuckIds.size).toBeGreaterThan(0);
   },
   TEST_TIMEOUT_MS,
 );

@@ -19,7 +19,9 @@ function createFaultPlugin(network) {
   const pendingFaults = new WeakMap();
   return fastifyPlugin(async server => {
     server.addHook('preValidation', async (request, reply) => {
-      const fault = await network.selectFault(request);
+      // A test's own clients inject their calls, which cross no network.
+      const isInjected = request.headers['user-agent'] === 'lightMyRequest';
+      const fault = !isInjected && (await network.selectFault(request));
       pendingFaults.set(request, fault);
       if (fault && !fault.isAfterHandler) {
         return reply.send('');
@@ -30,7 +32,9 @@ function createFaultPlugin(network) {
       if (!fault) {
         network.responses.push(`${request.url} ${reply.statusCode}`);
       } else if (fault.statusCode) {
-        reply.code(fault.statusCode);
+        reply
+          .code(fault.statusCode)
+          .type(fault.contentType ?? 'application/json');
       } else {
         request.socket.destroy();
       }
@@ -58,6 +62,27 @@ export function useFaultyServer() {
   return {
     backend,
     network,
+    /** Stores `entries` in the outbox of `app` while each call meets `fault`. */
+    async queueEntries(app, entries, fault = DROPPED_REQUEST) {
+      network.selectFault = () => fault;
+      for (const entry of entries) {
+        await app.outbox.submitEntry(entry);
+      }
+      await app.outbox.flushEntries();
+      network.selectFault = () => null;
+    },
+
+    /** Resolves once a call to `url` arrives, with the function that lets it continue. */
+    holdRequest: url =>
+      new Promise(reportRequest => {
+        network.selectFault = request => {
+          if (request.url === url) {
+            network.selectFault = () => null;
+            return new Promise(resumeRequest => reportRequest(resumeRequest));
+          }
+        };
+      }),
+
     expireAccessTokens: () =>
       backend.clock.set(addMinutes(backend.clock.now(), 15)),
 

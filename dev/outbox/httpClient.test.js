@@ -1,5 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
 import {expect, test, vi} from 'vitest';
+import {shareCsvExport} from '../../src/services/export.service.js';
 import {
   DROPPED_REQUEST,
   LOST_RESPONSE,
@@ -83,4 +84,32 @@ test('a repeated sign-out does nothing', async () => {
   const {app, phone} = await openApp();
   await Promise.all([app.httpClient.endSession(), app.httpClient.endSession()]);
   expect(phone.tokens).toBeNull();
+});
+
+test('a Wi-Fi sign-in page that answers an export is an error, and is not shared', async () => {
+  const {app} = await openApp();
+  const shareTextFile = vi.fn();
+  const exportMileage = () =>
+    shareCsvExport(
+      {
+        httpClient: app.httpClient,
+        platform: {documentExporter: {shareTextFile}},
+      },
+      {url: '/mileage/export', fileName: 'mileage.csv'},
+    );
+  network.selectFault = () => ({
+    statusCode: 200,
+    contentType: 'text/html',
+    body: '<html>Sign in</html>',
+  });
+  await expect(exportMileage()).rejects.toMatchObject({
+    body: {code: 'unexpected_response'},
+  });
+  expect(shareTextFile).not.toHaveBeenCalled();
+  expect(app.isApiReachable).toBe(false);
+
+  network.selectFault = () => null;
+  await exportMileage();
+  expect(shareTextFile).toHaveBeenCalledOnce();
+  expect(app.isApiReachable).toBe(true);
 });

@@ -1,6 +1,7 @@
 import {onTestFinished, vi} from 'vitest';
 import {createHttpClient} from '../../src/services/http.service.js';
 import {createOutbox} from '../../src/store/outbox/createOutbox.js';
+import {isEntryStuck} from '../../src/store/outbox/entryState.js';
 import {parseOutbox} from '../../src/store/outbox/outboxFormat.js';
 
 /** Returns `methods`, each awaiting `passCheckpoint` before and after its effect. */
@@ -91,7 +92,10 @@ function createApp(phone) {
     },
   });
   const listener = {
-    onEntriesChange: entries => (app.shownEntries = entries),
+    onEntriesChange(entries) {
+      app.shownEntries = entries;
+      entries.filter(isEntryStuck).forEach(({id}) => phone.stuckIds.add(id));
+    },
     onUploadProgress() {},
     onEntrySent() {},
     onNotice: vi.fn(),
@@ -136,6 +140,8 @@ export function createPhone(apiUrl, gallery) {
     items: new Map(),
     files: new Map(),
     fileCount: 0,
+    // Every entry that has been stuck at some time.
+    stuckIds: new Set(),
     isStorageFull: () => false,
     shouldFailRead: () => false,
     shouldKillApp: () => false,

@@ -29,7 +29,7 @@ async function launchWithOutbox(text, faults) {
   return {phone, app, readText: () => phone.items.get(key)};
 }
 
-test('version 1 migrates with every field, and is written as version 2', () => {
+test('version 1 migrates with every field, and is written as version 3', () => {
   const claim = {
     ...PUNCH,
     kind: 'request',
@@ -46,13 +46,18 @@ test('version 1 migrates with every field, and is written as version 2', () => {
   };
   const expected = [
     {...PUNCH, hasPhotoField: true},
-    {...claim, hasPhotoField: true},
+    {
+      ...claim,
+      hasPhotoField: true,
+      isDraftUpdated: undefined,
+      isDraftChecked: true,
+    },
     {...trip, hasPhotoField: false, record: {km: 10, attachments: []}},
   ];
   const text = serializeOutbox(
     parseOutbox(JSON.stringify([PUNCH, claim, trip])),
   );
-  expect(JSON.parse(text)).toEqual({version: 2, entries: expected});
+  expect(JSON.parse(text)).toEqual({version: 3, entries: expected});
   expect(parseOutbox(text)).toEqual(expected);
 });
 

@@ -76,7 +76,7 @@ export function AccountScreen() {
         <ConfirmSheet
           isDestructive
           title={`${formatCount(waitingCount, 'item')} not sent yet`}
-          message="Unsent punches and requests stay on this phone until you sign in here again. A punch must be sent within 24 hours."
+          message="Unsent punches and requests stay on this phone until you sign in here again. A punch sent after 24 hours needs approval."
           confirmLabel="Sign out"
           onConfirm={signOut}
           onClose={() => setIsConfirming(false)}
