@@ -9,6 +9,8 @@ export const REQUEST_STATUS_LABELS = {
   approved: {label: 'Approved', tone: 'success'},
   rejected: {label: 'Rejected', tone: 'danger'},
   withdrawn: {label: 'Withdrawn', tone: 'neutral'},
+  cancelled: {label: 'Cancelled', tone: 'neutral'},
+  shortened: {label: 'Shortened', tone: 'success'},
   paid: {label: 'Paid', tone: 'info'},
 };
 
