@@ -6,6 +6,7 @@ import {
 } from '@tallyday/domain/common/format';
 import {useSelector} from 'react-redux';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {isEntryStuck} from '../../store/outbox/entryState';
 import {selectOutboxEntries} from '../../store/outbox/outboxSlice';
 import {ListRow} from '../ui/ListRow';
 import {ListSection} from '../ui/ListSection';
@@ -38,7 +39,7 @@ export function AttentionSection({home}) {
     <ListSection title="Needs your attention">
       {OUTBOX_ROWS.map(({status, icon, tone, suffix, subtitle}) => {
         const entryCount = outboxEntries.filter(
-          entry => entry.status === status,
+          entry => (isEntryStuck(entry) ? 'refused' : entry.status) === status,
         ).length;
         return (
           entryCount > 0 && (

@@ -5,6 +5,7 @@ import {Greeting} from '../../components/home/Greeting';
 import {HomeHeader} from '../../components/home/HomeHeader';
 import {HomeTiles} from '../../components/home/HomeTiles';
 import {SetupChecklist} from '../../components/home/SetupChecklist';
+import {UnfinishedForms} from '../../components/requests/UnfinishedForms';
 import {InitialsAvatar} from '../../components/ui/InitialsAvatar';
 import {LeaveBalancePanel} from '../../components/leave/LeaveBalancePanel';
 import {ListRow} from '../../components/ui/ListRow';
@@ -25,6 +26,7 @@ export function HomeScreen({navigation}) {
       <Greeting />
       <DriveBanner />
       <TodayCard homeQuery={homeQuery} />
+      <UnfinishedForms />
       <AttentionSection home={home} />
       {home && permissions.includes('administer') && (
         <SetupChecklist home={home} />
