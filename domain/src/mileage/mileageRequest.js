@@ -12,5 +12,6 @@ export const mileageRequest = {
     draft: mileageDraftSchema,
     submission: mileageFieldsSchema,
   }),
+  cancellation: {noun: 'trip'},
   pay: mileagePay,
 };

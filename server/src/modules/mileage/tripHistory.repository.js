@@ -1,8 +1,5 @@
 import sql from 'sql-template-tag';
-import {
-  buildChargedCondition,
-  LEAVE_DAY_LENGTH,
-} from '../leave/leaveBalances.repository.js';
+import {LEAVE_DAY_LENGTH} from '../leave/leaveBalances.repository.js';
 import {IS_PENDING_OR_APPROVED} from '../requests/requestFragments.repository.js';
 import {selectTerm} from '../terms/terms.repository.js';
 
@@ -41,7 +38,7 @@ export function findTripHistory(transaction, trip, {fromKey, toKey}) {
       ${buildOdometerOverlap(employeeId, trip)} AS "hasOdometerOverlap",
       (
         SELECT coalesce(sum(${LEAVE_DAY_LENGTH}), 0) = 1 FROM leave_day
-        WHERE employee_id = ${employeeId} AND date = ${date} AND is_approved AND ${buildChargedCondition(companyId)}
+        WHERE employee_id = ${employeeId} AND date = ${date} AND is_approved
       ) AS "isOnLeave"
     FROM company, (
       SELECT count(*) AS "routeTripCount",
