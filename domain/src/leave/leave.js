@@ -1,7 +1,7 @@
-import Big from 'big.js';
 import {z} from 'zod';
-import {countDaysBetween, getYear, listDates} from '../common/dates.js';
-import {formatCount} from '../common/format.js';
+import {countDaysBetween} from '../common/dates.js';
+import {formatCount, formatDate, formatDateWithYear} from '../common/format.js';
+import {isEmployedOn} from '../people/employment.js';
 import {leaveDaysSchema} from '../settings/settings.js';
 import {
   addRules,
@@ -12,56 +12,20 @@ import {
   dateSchema,
   yearSchema,
 } from '../common/validation.js';
-import {isWorkingDate} from '../schedules/workCalendar.js';
+import {addBookableDays} from './balances.js';
+import {
+  findOverlappingDay,
+  HALF_DAY_PARTS,
+  listLeaveDays,
+  sumLeaveDaysByYear,
+} from './leaveDays.js';
+
+export {HALF_DAY_LENGTH} from './leaveDays.js';
 
 export const MAX_LEAVE_RANGE_DAYS = 366;
-/** The days that one half of a date takes from a balance. */
-export const HALF_DAY_LENGTH = 0.5;
 export const LEAVE_TYPE_MESSAGE = 'Choose a leave type from the list.';
 
 const HALF_DAY_PART_MESSAGE = 'Choose the first or the second half of the day.';
-
-/** Returns the working dates of the range, which are those that leave takes. */
-export function listLeaveDates({startDate, endDate}, workCalendar) {
-  return listDates(startDate, endDate).filter(date =>
-    isWorkingDate(workCalendar, date),
-  );
-}
-
-/** Returns `{year, days}` for each year that `leave` is charged to, in order. */
-export function countLeaveDaysByYear(leave, workCalendar) {
-  const daysByYear = new Map();
-  for (const year of listLeaveDates(leave, workCalendar).map(getYear)) {
-    daysByYear.set(
-      year,
-      (daysByYear.get(year) ?? 0) + (leave.halfDay ? HALF_DAY_LENGTH : 1),
-    );
-  }
-  return Array.from(daysByYear, ([year, days]) => ({year, days}));
-}
-
-export function countLeaveDays(leave, workCalendar) {
-  return countLeaveDaysByYear(leave, workCalendar).reduce(
-    (total, {days}) => total + days,
-    0,
-  );
-}
-
-/** Returns the days left in a balance after `days` more; null means no limit. */
-export function calculateDaysLeft({available}, days) {
-  return available === null ? null : Big(available).minus(days).toNumber();
-}
-
-/** Returns the field errors if `days` exceed one year's `balance`, else null. */
-function findBalanceErrors(balance, days) {
-  const {name, year, available} = balance;
-  if (available === null || days <= available) {
-    return null;
-  }
-  return {
-    endDate: `This needs ${formatCount(days, 'day')}, but your ${year} balance for ${name} is ${formatCount(Math.max(available, 0), 'day')}.`,
-  };
-}
 
 function findRangeErrors({startDate, endDate, halfDay, halfDayPart}) {
   if (endDate < startDate) {
@@ -86,7 +50,7 @@ export const leaveDraftSchema = z.object({
   endDate: createOptionalSchema(dateSchema),
   halfDay: optionalFlagSchema,
   halfDayPart: createOptionalSchema(
-    z.enum(['first', 'second'], HALF_DAY_PART_MESSAGE),
+    z.enum(HALF_DAY_PARTS, HALF_DAY_PART_MESSAGE),
   ),
   reason: optionalNoteSchema,
 });
@@ -101,36 +65,81 @@ export const leaveFieldsSchema = addRules(
   findRangeErrors,
 ).transform(leave => (leave.halfDay ? leave : {...leave, halfDayPart: null}));
 
-/**
- * `leaveType` is the chosen one, if it exists. `balances` are the person's, of
- * any types and years; a year that has none is not checked.
- */
-export function findLeaveErrors(leave, {leaveType, workCalendar, balances}) {
+function findTypeErrors({halfDay}, {leaveType}) {
   if (!leaveType) {
     return {leaveTypeId: LEAVE_TYPE_MESSAGE};
   }
-  if (leave.halfDay && !leaveType.allowHalfDay) {
-    return {halfDay: `${leaveType.name} is taken in full days only.`};
-  }
-  const charges = countLeaveDaysByYear(leave, workCalendar);
-  if (charges.length === 0) {
+  return halfDay && !leaveType.allowHalfDay
+    ? {halfDay: `${leaveType.name} is taken in full days only.`}
+    : null;
+}
+
+/** "your", or "Ravi’s" for the `ownerName` of leave that someone else enters. */
+export function formatPossessive(ownerName) {
+  return ownerName ? `${ownerName}’s` : 'your';
+}
+
+function findDateErrors(leaveDays, {employee, bookedDays, ownerName}) {
+  if (leaveDays.length === 0) {
     return {
       startDate:
         'Choose at least one working day. Rest days and holidays need no leave.',
     };
   }
-  return charges
-    .flatMap(({year, days}) =>
-      balances
-        .filter(item => item.leaveTypeId === leaveType.id)
-        .filter(item => item.year === year)
-        .map(balance => findBalanceErrors(balance, days)),
-    )
-    .find(Boolean);
+  const outsideDay = leaveDays.find(({date}) => !isEmployedOn(employee, date));
+  if (outsideDay) {
+    return {
+      [outsideDay === leaveDays[0] ? 'startDate' : 'endDate']:
+        `${formatDateWithYear(outsideDay.date)} is outside ${formatPossessive(ownerName)} dates of employment.`,
+    };
+  }
+  const overlappingDay = findOverlappingDay(leaveDays, bookedDays);
+  return overlappingDay
+    ? {
+        startDate: `This overlaps leave that ${ownerName ? `${ownerName} already has` : 'you already have'} on ${formatDate(overlappingDay.date)}.`,
+      }
+    : null;
 }
 
-export function createLeaveSchema(options) {
-  return addRules(leaveFieldsSchema, leave => findLeaveErrors(leave, options));
+function findBalanceErrors(leaveDays, {leaveType, balances, ownerName}) {
+  const charge = addBookableDays(
+    sumLeaveDaysByYear(leaveDays),
+    balances,
+    leaveType.id,
+  ).find(({days, bookableDays}) => days > bookableDays);
+  return charge
+    ? {
+        endDate: `This needs ${formatCount(charge.days, 'day')}, but ${formatPossessive(ownerName)} ${charge.year} balance for ${leaveType.name} is ${formatCount(Math.max(charge.bookableDays, 0), 'day')}.`,
+      }
+    : null;
+}
+
+function findAttachmentErrors({leaveType, attachmentCount}) {
+  return leaveType.requiresAttachment && attachmentCount === 0
+    ? {
+        attachments: `${leaveType.name} needs a photo of a certificate or other proof.`,
+      }
+    : null;
+}
+
+/**
+ * `facts` has the chosen `leaveType`, if it exists, the `attachmentCount`, and the
+ * owner's `workCalendar`, `employee`, `bookedDays` and `balances`, of any types
+ * and years; a year that has no balance is not checked. `ownerName` is set if
+ * someone else enters the leave.
+ */
+export function findLeaveErrors(leave, facts) {
+  const leaveDays = listLeaveDays(leave, facts.workCalendar);
+  return (
+    findTypeErrors(leave, facts) ??
+    findDateErrors(leaveDays, facts) ??
+    findBalanceErrors(leaveDays, facts) ??
+    findAttachmentErrors(facts)
+  );
+}
+
+export function createLeaveSchema(facts) {
+  return addRules(leaveFieldsSchema, leave => findLeaveErrors(leave, facts));
 }
 
 /** An `entitled` of null restores the leave type's `yearlyDays`. */

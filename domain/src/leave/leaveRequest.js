@@ -6,8 +6,14 @@ export const leaveRequest = {
   type: 'leave',
   sortOrder: 20,
   label: 'Leave',
-  describeRequest: ({leaveTypeName, date, endDate, halfDay, days}) =>
-    `${leaveTypeName}, ${formatDateRange(date, endDate)} (${halfDay ? 'half a day' : formatCount(days, 'day')})`,
+  describeRequest: (
+    {leaveTypeName, date, endDate, halfDay, days},
+    currency,
+    today,
+  ) =>
+    `${leaveTypeName}, ${formatDateRange(date, endDate, today)} (${halfDay && days > 0 ? 'half a day' : formatCount(days, 'day')})`,
   getSchemas: () => ({draft: leaveDraftSchema, submission: leaveFieldsSchema}),
+  cancellation: {noun: 'leave', hasParts: true},
+  isGrantable: true,
   pay: leavePay,
 };

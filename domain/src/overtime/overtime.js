@@ -13,11 +13,12 @@ import {
   MAX_NOTE_LENGTH,
   timeSchema,
 } from '../common/validation.js';
-import {isWorkingDate} from '../schedules/workCalendar.js';
+import {getDayKind, isWorkingDate} from '../schedules/workCalendar.js';
+import {getTerm} from '../terms/terms.js';
 
 export const MAX_OVERTIME_HOURS = 12;
 
-const MULTIPLIER_SETTINGS = {
+export const MULTIPLIER_SETTINGS = {
   weekday: 'otMultiplierWeekday',
   restDay: 'otMultiplierRestDay',
   holiday: 'otMultiplierHoliday',
@@ -43,9 +44,13 @@ export function calculateOvertimeHours({start, end}) {
   };
 }
 
-/** `dayKind` is a result of `getDayKind`. */
-export function getOvertimeMultiplier(settings, dayKind) {
-  return settings[MULTIPLIER_SETTINGS[dayKind]];
+/** Returns the multiplier of the current kind of `date`. Overtime that is not yet submitted has no `termsVersion`. */
+export function getOvertimeMultiplier(
+  {date, termsVersion},
+  {companyTerms, workCalendar},
+) {
+  const field = MULTIPLIER_SETTINGS[getDayKind(workCalendar, date)];
+  return getTerm(companyTerms, field, date, termsVersion);
 }
 
 /** Returns the dates whose scheduled hours can overlap overtime that starts on `date`. */

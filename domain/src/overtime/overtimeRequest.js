@@ -16,5 +16,6 @@ export const overtimeRequest = {
     draft: overtimeDraftSchema,
     submission: overtimeFieldsSchema,
   }),
+  cancellation: {noun: 'overtime'},
   pay: overtimePay,
 };

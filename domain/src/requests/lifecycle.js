@@ -7,6 +7,7 @@ export const SUBMITTED_STATUSES = [
   'approved',
   'rejected',
   'withdrawn',
+  'cancelled',
 ];
 export const REQUEST_STATUSES = ['draft', ...SUBMITTED_STATUSES];
 export const MAX_BULK_APPROVAL_COUNT = 100;
@@ -14,7 +15,9 @@ export const MAX_BULK_APPROVAL_COUNT = 100;
 /**
  * Each action on a request: the `role` that may take it, the statuses that it
  * starts `from`, the status that it leads `to`, if it changes the request, and
- * the kind of timeline `event` that it appends, if any.
+ * the kind of timeline `event` that it appends, if any. An action without a
+ * `role` is the result of another, and `descriptorProperty` limits one to the
+ * types that have it.
  */
 export const TRANSITIONS = {
   edit: {role: 'owner', from: ['draft'], to: 'draft'},
@@ -26,7 +29,11 @@ export const TRANSITIONS = {
     to: 'withdrawn',
     event: 'withdrawn',
   },
-  resubmit: {role: 'owner', from: ['rejected', 'withdrawn']},
+  resubmit: {
+    role: 'owner',
+    from: ['rejected', 'withdrawn'],
+    descriptorProperty: 'getSchemas',
+  },
   approve: {
     role: 'decider',
     from: ['pending'],
@@ -39,6 +46,17 @@ export const TRANSITIONS = {
     to: 'rejected',
     event: 'rejected',
   },
+  // Creates a cancellation, whose approval is this request's `revoke`.
+  cancel: {
+    role: 'canceller',
+    from: ['approved'],
+    descriptorProperty: 'cancellation',
+  },
+  revoke: {from: ['approved'], to: 'cancelled', event: 'cancelled'},
+  // Someone else enters the request for its owner.
+  grant: {from: ['draft'], to: 'approved', event: 'granted'},
+  // Another request has left this one nothing to do.
+  supersede: {from: ['pending'], to: 'withdrawn', event: 'superseded'},
 };
 
 export function isActionAvailable(action, status) {
@@ -46,15 +64,30 @@ export function isActionAvailable(action, status) {
 }
 
 /** `roles` maps each role of `TRANSITIONS` to whether the caller has it. */
-export function listActions(status, roles) {
-  return Object.keys(TRANSITIONS).filter(
-    action =>
-      roles[TRANSITIONS[action].role] && isActionAvailable(action, status),
-  );
+export function listActions(status, roles, type) {
+  return Object.keys(TRANSITIONS).filter(action => {
+    const {role, descriptorProperty = 'type'} = TRANSITIONS[action];
+    return (
+      roles[role] &&
+      isActionAvailable(action, status) &&
+      descriptorProperty in getRequestType(type)
+    );
+  });
 }
 
-/** Returns `status`, or `paid` once a locked pay run pays the request. A deduction is not a payment. */
-export function getDisplayStatus({type, status, payRunId}) {
+/**
+ * Returns the status of a stored request or a response. An approved one can be
+ * `shortened`, or `paid` by a locked pay run. A deduction is not a payment.
+ */
+export function getDisplayStatus(request) {
+  const {type, isCancelled, cancelledRanges, payRunId} = request;
+  const status = isCancelled ? 'cancelled' : request.status;
+  if (status !== 'approved') {
+    return status;
+  }
+  if (cancelledRanges) {
+    return 'shortened';
+  }
   return payRunId && !getRequestType(type)?.pay?.isDeduction ? 'paid' : status;
 }
 

@@ -1,5 +1,6 @@
 import {
   allowOwnHr,
+  attachBody,
   defineAccess,
   defineCase,
   definePersonCases,
@@ -7,6 +8,7 @@ import {
 } from '../support/caseBuilders.js';
 import * as rules from '../support/fieldRules.js';
 import {defineRequestTypeCases} from '../support/requestTypeCases.js';
+import {REQUEST_BODIES} from '../support/routeFixture.js';
 
 export default [
   ...defineRequestTypeCases('leave', {
@@ -22,6 +24,17 @@ export default [
       reason: rules.OPTIONAL_NOTE,
     },
   }),
+  defineCase(
+    'POST /requests leave for another person',
+    defineAccess(201, 403, 403, 201, 404),
+    {
+      buildCall: attachBody(fixture => ({
+        ...REQUEST_BODIES.leave(fixture),
+        employeeId: fixture.owner.id,
+      })),
+      fields: {employeeId: rules.allowMissing(rules.ID)},
+    },
+  ),
   ...definePersonCases('GET /leave-balances', {
     ...rules.PAGE_FIELDS,
     year: rules.matchNumericText(rules.YEAR),

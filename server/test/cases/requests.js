@@ -23,6 +23,7 @@ export default [
       'approved',
       'rejected',
       'withdrawn',
+      'cancelled',
     ),
     month: rules.MONTH,
     isPaid: rules.QUERY_FLAG,
@@ -30,7 +31,14 @@ export default [
   defineCase('GET /requests/:id', OWNER_AND_MANAGERS, PENDING_INPUT),
   defineCase('GET /requests/:id of a draft', allowOwner(200), DRAFT_INPUT),
   defineCase('DELETE /requests/:id', allowOwner(204), DRAFT_INPUT),
-  defineCase('POST /requests/:id/submit', allowOwner(200), DRAFT_INPUT),
+  defineCase('POST /requests/:id/submit', allowOwner(200), {
+    ...DRAFT_INPUT,
+    fields: rules.allowAllMissing({
+      type: rules.matchEnum('mileage'),
+      date: rules.DATE,
+      attachments: rules.matchList(rules.UPLOAD_URL, 0, 20),
+    }),
+  }),
   defineCase(
     'POST /requests/:id/submit repeated',
     defineAccess(200, 404, 403, 403, 404),

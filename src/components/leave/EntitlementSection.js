@@ -1,12 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {getYear} from '@tallyday/domain/common/dates';
 import {formatCount, formatDecimal} from '@tallyday/domain/common/format';
+import {getBookableDays} from '@tallyday/domain/leave/balances';
 import {useState} from 'react';
 import {useCachedList} from '../../hooks/common/useCachedQuery';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {peopleEndpoints} from '../../services/people.service';
 import {joinDetails} from '../../utils/common/text';
+import {describeCarryOver} from '../../utils/leave/leaveLabels';
 import {ListRow} from '../ui/ListRow';
 import {ListSection} from '../ui/ListSection';
 import {QueryBoundary} from '../ui/QueryBoundary';
@@ -23,30 +25,26 @@ function listYearOptions(currentYear) {
   }));
 }
 
-function describeBalance({
-  name,
-  entitled,
-  taken,
-  pending,
-  available,
-  yearlyDays,
-}) {
+function describeBalance(balance) {
+  const {name, entitled, defaultEntitled, taken, pending} = balance;
+  const daysLeft = getBookableDays(balance);
   return {
     title: name,
     subtitle: joinDetails(
+      describeCarryOver(balance),
       `${formatDecimal(taken)} taken`,
       pending > 0 && `${formatDecimal(pending)} pending`,
-      available !== null && `${formatDecimal(available)} left`,
+      daysLeft !== null && `${formatDecimal(daysLeft)} left`,
     ),
     badges:
-      entitled === yearlyDays ? [] : [{label: 'Personal', tone: 'accent'}],
+      entitled === defaultEntitled ? [] : [{label: 'Personal', tone: 'accent'}],
     value: entitled === null ? 'No limit' : formatCount(entitled, 'day'),
   };
 }
 
 export function EntitlementSection({employeeId}) {
   const navigation = useNavigation();
-  const {leaveTypes} = useProfile();
+  const {employee, leaveTypes} = useProfile();
   const currentYear = getYear(useCompanyClock().today);
   const [year, setYear] = useState(currentYear);
   const [editedBalance, setEditedBalance] = useState(null);
@@ -54,14 +52,19 @@ export function EntitlementSection({employeeId}) {
     employeeId,
     year,
   });
-  const balances = list.items.map(balance => ({
-    ...balance,
-    yearlyDays: leaveTypes.find(({id}) => id === balance.leaveTypeId)
-      ?.yearlyDays,
-  }));
+  const balances = list.items;
   return (
     <Stack>
-      <SectionHeading title="Leave entitlements" />
+      <SectionHeading
+        title="Leave entitlements"
+        action={
+          leaveTypes.length > 0 &&
+          employeeId !== employee.id && {
+            label: 'Add leave',
+            onPress: () => navigation.navigate('LeaveGrant', {employeeId}),
+          }
+        }
+      />
       <Stack gap="sm">
         <SegmentedControl
           label="Year"

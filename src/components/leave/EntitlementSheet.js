@@ -11,9 +11,9 @@ import {showSuccessToast} from '../../utils/ui/toast';
 import {DecimalInput} from '../forms/DecimalInput';
 import {FormSheet} from '../forms/FormSheet';
 
-/** Edits `balance.entitled`. `balance.yearlyDays` is the leave type's default. */
+/** Edits `balance.entitled`. */
 export function EntitlementSheet({employeeId, balance, onClose}) {
-  const {leaveTypeId, name, year, entitled, yearlyDays} = balance;
+  const {leaveTypeId, name, year, entitled, defaultEntitled} = balance;
   const [setEntitlement] = peopleEndpoints.setLeaveEntitlement.useMutation();
   const form = useValidatedForm({
     defaultValues: {leaveTypeId, year, entitled: formatDecimalInput(entitled)},
@@ -39,9 +39,9 @@ export function EntitlementSheet({employeeId, balance, onClose}) {
         label={`Days in ${year}`}
         unit="days"
         hint={
-          yearlyDays == null
+          defaultEntitled === null
             ? 'Leave empty for no limit.'
-            : `Leave empty for the company’s ${formatCount(yearlyDays, 'day')}.`
+            : `Leave empty for the company’s ${formatCount(defaultEntitled, 'day')}.`
         }
       />
     </FormSheet>

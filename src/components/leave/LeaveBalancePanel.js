@@ -1,17 +1,20 @@
 import {formatDecimal} from '@tallyday/domain/common/format';
+import {getBookableDays} from '@tallyday/domain/leave/balances';
 import {ListSection} from '../ui/ListSection';
 import {MetricPanel} from '../ui/MetricPanel';
 
 const MAX_COLUMN_COUNT = 3;
 
-/** The days left of each leave type that has a limit. */
+function hasDays({entitled, carriedOver, taken, pending}) {
+  return entitled !== null && entitled + carriedOver + taken + pending > 0;
+}
+
+/** The days left of each leave type of which the person has a number of days. */
 export function LeaveBalancePanel({balances, title = 'Leave left', action}) {
-  const metrics = balances
-    .filter(({available}) => available !== null)
-    .map(({name, available}) => ({
-      label: name,
-      value: formatDecimal(available),
-    }));
+  const metrics = balances.filter(hasDays).map(balance => ({
+    label: balance.name,
+    value: formatDecimal(getBookableDays(balance)),
+  }));
   const rowCount = Math.ceil(metrics.length / MAX_COLUMN_COUNT);
   const columnCount = Math.ceil(metrics.length / rowCount);
   return (

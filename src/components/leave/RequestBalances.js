@@ -1,4 +1,6 @@
 import {formatDecimal} from '@tallyday/domain/common/format';
+import {getBookableDays} from '@tallyday/domain/leave/balances';
+import {describeCarryOver} from '../../utils/leave/leaveLabels';
 import {ListSection} from '../ui/ListSection';
 import {MetricPanel} from '../ui/MetricPanel';
 
@@ -13,10 +15,12 @@ const BALANCE_FIELD_LABELS = {
 export function RequestBalances({request}) {
   return request.leaveBalances
     .filter(balance => balance.leaveTypeId === request.leaveTypeId)
+    .map(balance => ({...balance, available: getBookableDays(balance)}))
     .map(balance => (
       <ListSection
         key={balance.year}
-        title={`${balance.name} balance, ${balance.year}`}>
+        title={`${balance.name} balance, ${balance.year}`}
+        footnote={describeCarryOver(balance)}>
         <MetricPanel
           metrics={Object.entries(BALANCE_FIELD_LABELS)
             .filter(([field]) => balance[field] !== null)

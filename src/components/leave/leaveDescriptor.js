@@ -1,5 +1,10 @@
-import {formatCount, formatDateRange} from '@tallyday/domain/common/format';
-import {HALF_DAY_LABELS} from '../../utils/leave/leaveLabels';
+import {formatCount} from '@tallyday/domain/common/format';
+import {joinDetails} from '../../utils/common/text';
+import {
+  formatRanges,
+  formatRemainingDates,
+  HALF_DAY_LABELS,
+} from '../../utils/leave/leaveLabels';
 import {LeaveForm} from './LeaveForm';
 import {RequestBalances} from './RequestBalances';
 
@@ -16,17 +21,19 @@ export const leaveDescriptor = {
   getQueuedFields: ({leaveTypeId}, {leaveTypes}) => ({
     leaveTypeName: leaveTypes.find(({id}) => id === leaveTypeId)?.name,
   }),
-  summarizeRequest: leave => ({
+  summarizeRequest: (leave, {today}) => ({
     title: leave.leaveTypeName ?? 'Leave',
     details: [
-      leave.startDate &&
-        formatDateRange(leave.startDate, leave.endDate ?? leave.startDate),
+      leave.startDate && formatRemainingDates(leave, today),
       leave.halfDay && HALF_DAY_LABELS[leave.halfDayPart],
     ],
-    quantity: leave.days ? formatCount(leave.days, 'day') : null,
+    quantity: leave.days == null ? null : formatCount(leave.days, 'day'),
   }),
-  describeFields: (leave, {formatDay}) => ({
-    caption: leave.leaveTypeName,
+  describeFields: (leave, {formatDay, today}) => ({
+    caption: joinDetails(
+      leave.leaveTypeName,
+      leave.days === 0 && 'No working day is left in these dates',
+    ),
     fields: {
       ...(leave.startDate === leave.endDate
         ? {Date: formatDay(leave.startDate)}
@@ -34,10 +41,18 @@ export const leaveDescriptor = {
             'First day': formatDay(leave.startDate),
             'Last day': formatDay(leave.endDate),
           }),
+      Except:
+        leave.cancelledRanges && formatRanges(leave.cancelledRanges, today),
       'Half day': HALF_DAY_LABELS[leave.halfDayPart],
       Reason: leave.reason,
     },
   }),
+  eventDescribers: {
+    recalculated: ({details}) => ({
+      icon: 'calendar',
+      title: `Now ${formatCount(details.newValue, 'day')}, not ${details.oldValue}: the working days changed`,
+    }),
+  },
   describeApproval: ({leaveDaysLeft}) =>
     leaveDaysLeft !== null && `${formatCount(leaveDaysLeft, 'day')} left after`,
   describePayItem: ({days}) => ({value: formatCount(days, 'day')}),

@@ -50,6 +50,10 @@ export function OvertimeForm({descriptor}) {
     ? calculateOvertimeHours(getOvertimeInterval(values, zone))
     : {};
   const dayKind = getDayKind(workCalendar, values.date);
+  const multiplier = getOvertimeMultiplier(values, {
+    companyTerms: settings.terms,
+    workCalendar,
+  });
 
   function updateEndsNextDay() {
     const {startTime, endTime} = form.getValues();
@@ -61,7 +65,7 @@ export function OvertimeForm({descriptor}) {
       form={form}
       title="Log overtime"
       total={hours > 0 && formatHours(hours)}
-      caption={`${DAY_KIND_LABELS[dayKind]} rate, ${formatDecimal(getOvertimeMultiplier(settings, dayKind))}×`}>
+      caption={`${DAY_KIND_LABELS[dayKind]} rate, ${formatDecimal(multiplier)}×`}>
       <DateInput form={form} name="date" label="Date" />
       <Stack isRow gap="md" align="flex-start">
         <TimeInput

@@ -27,6 +27,12 @@ export const overtimeDescriptor = {
       Reason: overtime.reason,
     },
   }),
+  eventDescribers: {
+    recalculated: ({details}) => ({
+      icon: 'calendar',
+      title: `Now ${formatDecimal(details.newValue)}×, not ${formatDecimal(details.oldValue)}×: the rate of this date changed`,
+    }),
+  },
   describePayItem: ({hours, multiplier}) => ({
     value: `${formatHours(hours)} at ${formatDecimal(multiplier)}×`,
   }),

@@ -12,13 +12,23 @@ function assertScopeAllowed(actor, scope) {
   }
 }
 
+/** `presentRequest` for a `row` that also has the queue columns of every type. */
+function presentApproval(context, row) {
+  return Object.assign(
+    {...row, ...presentRequest(context, row)},
+    ...context.requestRegistry
+      .listValues('presentQueueFields')
+      .map(presentQueueFields => presentQueueFields(row)),
+  );
+}
+
 export async function listApprovals(context, query) {
   assertScopeAllowed(context.actor, query.scope);
   return buildPage(
     await findApprovalQueue(context, query),
     query.limit,
     row => [new Date(row.submittedAt), row.id],
-    row => ({...row, ...presentRequest(context, row)}),
+    row => presentApproval(context, row),
   );
 }
 

@@ -131,7 +131,13 @@ test('the queue pages oldest first, filters by type and is counted', async () =>
   expect(await supervisor.get('/approvals/summary')).toEqual({
     totalCount: 5,
     oldestSubmittedAt: '2026-06-01T08:00:00.000+08:00',
-    countsByType: {mileage: 3, leave: 1, claim: 1, overtime: 0},
+    countsByType: {
+      cancellation: 0,
+      mileage: 3,
+      leave: 1,
+      claim: 1,
+      overtime: 0,
+    },
   });
 });
 

@@ -1,32 +1,34 @@
-import {formatDate} from '@tallyday/domain/common/format';
+import {getYear} from '@tallyday/domain/common/dates';
+import {getFirstName} from '@tallyday/domain/common/format';
 import {
-  countLeaveDays,
+  calculateBalance,
+  getBookableDays,
+} from '@tallyday/domain/leave/balances';
+import {
   findLeaveErrors,
   LEAVE_TYPE_MESSAGE,
-  listLeaveDates,
 } from '@tallyday/domain/leave/leave';
+import {listLeaveDays, sumLeaveDays} from '@tallyday/domain/leave/leaveDays';
 import {z} from 'zod';
-import {assertNoFieldErrors, ValidationError} from '../../lib/errors.js';
+import {assertNoFieldErrors} from '../../lib/errors.js';
 import {dateField, idField} from '../../lib/routeSchemas.js';
-import {findWorkCalendar} from '../schedules/workCalendar.repository.js';
+import {findCalendars} from '../requests/calendars.repository.js';
 import {findEntry} from '../settings/catalog.repository.js';
 import {CATALOGS} from '../settings/catalogs.js';
 import {leaveBalanceSchema} from './leave.schemas.js';
-import {findBalancesForDates} from './leaveBalances.repository.js';
+import {findLeaveBalances} from './leaveBalances.repository.js';
 import {
   approveLeaveDays,
-  deleteLeaveDays,
-  findOverlappingDate,
+  findLeaveDays,
   insertLeaveDays,
 } from './leaveDays.repository.js';
+import {
+  findRequestDays,
+  reallocateLeave,
+  releaseLeaveDays,
+  shortenLeave,
+} from './leaveDays.service.js';
 import {LEAVE_STORAGE} from './leaveRequests.repository.js';
-
-const LEAVE_DAY_WRITERS_BY_STATUS = {
-  pending: insertLeaveDays,
-  approved: approveLeaveDays,
-  rejected: deleteLeaveDays,
-  withdrawn: deleteLeaveDays,
-};
 
 export const leaveHandler = {
   type: 'leave',
@@ -43,48 +45,81 @@ export const leaveHandler = {
     halfDay: z.boolean().nullable(),
     halfDayPart: z.string().nullable(),
     days: z.number().nullable(),
+    cancelledRanges: z
+      .array(z.object({startDate: dateField, endDate: dateField}))
+      .nullable(),
   },
 
   presentFields: leave => ({startDate: leave.date}),
 
   mapToStoredFields: leave => ({...leave, date: leave.startDate}),
 
-  async prepareSubmission(transaction, context, leave) {
-    const {companyId, employeeId, leaveTypeId, halfDayPart} = leave;
-    const workCalendar = await findWorkCalendar(
-      transaction,
-      companyId,
-      employeeId,
-      leave,
-    );
-    const leaveDates = listLeaveDates(leave, workCalendar);
-    const [leaveType, balances, overlappingDate] = await Promise.all([
+  async prepareSubmission(transaction, {actor}, leave) {
+    const {companyId, employeeId, leaveTypeId, startDate, endDate} = leave;
+    const [calendars, leaveType, balances, bookedDays] = await Promise.all([
+      findCalendars(transaction, companyId, [employeeId], leave),
       findEntry(transaction, companyId, CATALOGS.leaveTypes, leaveTypeId),
-      findBalancesForDates(transaction, companyId, employeeId, leaveDates),
-      findOverlappingDate(transaction, companyId, employeeId, {
-        leaveDates,
-        halfDayPart,
-      }),
+      findLeaveBalances(
+        transaction,
+        companyId,
+        employeeId,
+        [startDate, endDate].map(getYear),
+      ),
+      findLeaveDays(transaction, {companyId, employeeId}, leave),
     ]);
+    const calendar = calendars.get(employeeId);
     assertNoFieldErrors(
-      findLeaveErrors(leave, {leaveType, workCalendar, balances}),
+      findLeaveErrors(leave, {
+        ...calendar,
+        leaveType,
+        balances,
+        bookedDays,
+        attachmentCount: leave.uploadIds.length,
+        ownerName:
+          employeeId === actor.id ? null : getFirstName(leave.employeeName),
+      }),
     );
-    if (overlappingDate) {
-      throw new ValidationError({
-        startDate: `This overlaps leave that you already have on ${formatDate(overlappingDate)}.`,
-      });
-    }
+    const leaveDays = listLeaveDays(leave, calendar.workCalendar);
     return {
-      days: countLeaveDays(leave, workCalendar),
-      leaveDates,
+      days: sumLeaveDays(leaveDays),
+      leaveDays,
       leaveTypeName: leaveType.name,
     };
   },
 
-  applyTransition: (transaction, context, leave) =>
-    LEAVE_DAY_WRITERS_BY_STATUS[leave.status]?.(transaction, leave),
+  async applyTransition(transaction, context, leave, previous) {
+    if (leave.status === 'draft') {
+      return;
+    }
+    if (previous.status === 'draft') {
+      await insertLeaveDays(transaction, leave.companyId, [leave]);
+    } else if (leave.status === 'approved') {
+      await approveLeaveDays(transaction, leave);
+    } else {
+      const range = {startDate: leave.date, endDate: leave.endDate};
+      await releaseLeaveDays(transaction, context, leave, range);
+    }
+  },
+
+  applyCalendarChange: reallocateLeave,
+
+  async loadPart(database, leave, range) {
+    const leaveDays = await findRequestDays(database, leave, range);
+    return {
+      dates: leaveDays.map(({date}) => date),
+      days: sumLeaveDays(leaveDays),
+    };
+  },
+
+  removePart: shortenLeave,
 
   queueFields: {leaveDaysLeft: z.number().nullable()},
+
+  presentQueueFields: ({leaveLedger, date}) => ({
+    leaveDaysLeft:
+      leaveLedger &&
+      getBookableDays(calculateBalance(leaveLedger, getYear(date))),
+  }),
 
   detailFields: {leaveBalances: z.array(leaveBalanceSchema)},
 
@@ -94,7 +129,12 @@ export const leaveHandler = {
     const dates = type === 'leave' && date ? [date, endDate ?? date] : [today];
     return {
       leaveBalances: canViewOwner
-        ? await findBalancesForDates(database, companyId, employeeId, dates)
+        ? await findLeaveBalances(
+            database,
+            companyId,
+            employeeId,
+            dates.map(getYear),
+          )
         : [],
     };
   },

@@ -8,8 +8,9 @@ import {
 } from '../../lib/pagination.js';
 import {idParamsSchema} from '../../lib/routeSchemas.js';
 import {runEmployeeCommand} from '../access/commands.js';
+import {setEntitlement} from './entitlements.service.js';
 import {leaveBalanceSchema} from './leave.schemas.js';
-import {listLeaveBalances, setEntitlement} from './leave.service.js';
+import {listLeaveBalances} from './leave.service.js';
 
 export default async function registerLeaveRoutes(server) {
   server.get('/leave-balances', {

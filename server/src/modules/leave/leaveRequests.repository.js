@@ -2,9 +2,8 @@ import sql from 'sql-template-tag';
 import {buildNameLookup} from '../requests/requestFragments.repository.js';
 import {selectTerm} from '../terms/terms.repository.js';
 import {
-  buildChargedCondition,
   LEAVE_DAY_LENGTH,
-  selectLeaveDaysLeft,
+  selectRequestLedger,
 } from './leaveBalances.repository.js';
 
 const IS_PAID = selectTerm(
@@ -15,15 +14,21 @@ const IS_PAID = selectTerm(
 );
 
 export const LEAVE_STORAGE = {
-  storedFields: ['leaveTypeId', 'endDate', 'halfDay', 'halfDayPart', 'days'],
+  storedFields: [
+    'leaveTypeId',
+    'endDate',
+    'halfDay',
+    'halfDayPart',
+    'days',
+    'cancelledRanges',
+  ],
   derivedColumns: sql`${buildNameLookup('leave_type', 'request.leave_type_id')} AS "leaveTypeName"`,
   buildQueueColumns: ({actor}) =>
-    sql`CASE request.type WHEN 'leave' THEN ${selectLeaveDaysLeft(actor.companyId)} END AS "leaveDaysLeft"`,
+    sql`CASE request.type WHEN 'leave' THEN ${selectRequestLedger(actor.companyId)} END AS "leaveLedger"`,
   // Each date is a source, because one request can span months.
   paySources: sql`
     SELECT request_id AS "requestId", 'leave' AS type, date, leave_type.name AS "catalogName",
-      ${LEAVE_DAY_LENGTH} AS days, ${IS_PAID}::boolean AS "isPaid",
-      NOT ${buildChargedCondition(sql`leave_day.company_id`)} AS "isHoliday"
+      ${LEAVE_DAY_LENGTH} AS days, ${IS_PAID}::boolean AS "isPaid"
     FROM leave_day JOIN leave_type ON leave_type.id = leave_type_id
     WHERE employee_id = employee.id AND is_approved AND NOT is_settled`,
 };

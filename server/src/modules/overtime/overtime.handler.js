@@ -7,14 +7,13 @@ import {
   listAdjacentDates,
   listOvertimeWarnings,
 } from '@tallyday/domain/overtime/overtime';
-import {getDayKind} from '@tallyday/domain/schedules/workCalendar';
-import {getTerms} from '@tallyday/domain/terms/terms';
 import {z} from 'zod';
 import {assertNoFieldErrors, ValidationError} from '../../lib/errors.js';
 import {instantField} from '../../lib/routeSchemas.js';
-import {findWorkCalendar} from '../schedules/workCalendar.repository.js';
-import {findCompany} from '../settings/company.repository.js';
+import {findCalendars} from '../requests/calendars.repository.js';
+import {saveRecalculations} from '../requests/recalculation.service.js';
 import {
+  findCountedOvertime,
   findOverlappingOvertime,
   OVERTIME_STORAGE,
 } from './overtime.repository.js';
@@ -47,17 +46,14 @@ export const overtimeHandler = {
       endAt: new Date(interval.end),
     };
     const [startDate, , endDate] = listAdjacentDates(date);
-    const [overlapping, workCalendar, company] = await Promise.all([
+    const [overlapping, calendars] = await Promise.all([
       findOverlappingOvertime(transaction, companyId, employeeId, {
         date,
         ...instants,
       }),
-      findWorkCalendar(transaction, companyId, employeeId, {
-        startDate,
-        endDate,
-      }),
-      findCompany(transaction, companyId),
+      findCalendars(transaction, companyId, [employeeId], {startDate, endDate}),
     ]);
+    const calendar = calendars.get(employeeId);
     if (overlapping) {
       throw new ValidationError({
         startTime: `This overlaps your overtime on ${formatOvertimePeriod(overlapping)}.`,
@@ -66,11 +62,31 @@ export const overtimeHandler = {
     return {
       ...instants,
       hours: calculateOvertimeHours(interval).hours,
-      multiplier: getOvertimeMultiplier(
-        getTerms(company.terms, date),
-        getDayKind(workCalendar, date),
-      ),
-      warnings: listOvertimeWarnings(overtime, {zone, workCalendar}),
+      multiplier: getOvertimeMultiplier({date}, calendar),
+      warnings: listOvertimeWarnings(overtime, {zone, ...calendar}),
     };
+  },
+
+  async applyCalendarChange(transaction, context, change) {
+    const {companyId} = context.actor;
+    const requests = await findCountedOvertime(transaction, companyId, change);
+    const calendars = await findCalendars(
+      transaction,
+      companyId,
+      requests.map(({employeeId}) => employeeId),
+      change,
+    );
+    await saveRecalculations(
+      transaction,
+      context,
+      'multiplier',
+      requests.map(request => ({
+        request,
+        value: getOvertimeMultiplier(
+          request,
+          calendars.get(request.employeeId),
+        ),
+      })),
+    );
   },
 };

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import {listColumns} from '../../lib/sqlFragments.js';
 import {
+  buildCountedCondition,
   IS_PENDING_OR_APPROVED,
   selectPaySources,
 } from '../requests/requestFragments.repository.js';
@@ -27,4 +28,11 @@ export function findOverlappingOvertime(
       AND type = 'overtime' AND date BETWEEN ${date}::date - 1 AND ${date}::date + 1
       AND start_at < ${endAt} AND end_at > ${startAt}
     ORDER BY start_at LIMIT 1`);
+}
+
+/** `scope` is that of `buildCountedCondition`. */
+export function findCountedOvertime(transaction, companyId, scope) {
+  return transaction.queryRows(sql`
+    SELECT ${listColumns('request', ['id', 'employeeId', 'status', 'date', 'termsVersion', 'multiplier'])}
+    FROM request WHERE ${buildCountedCondition(companyId, 'overtime', scope)}`);
 }

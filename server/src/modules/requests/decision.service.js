@@ -5,7 +5,7 @@ import {ConflictError, ForbiddenError} from '../../lib/errors.js';
 import {getRequestRoles} from '../access/policy.js';
 import {presentRequest} from './presentRequest.js';
 import {loadOwnRequest, loadVisibleRequest} from './requestAccess.js';
-import {applyAction} from './transition.service.js';
+import {applyAction, buildDecisionFields} from './transition.service.js';
 
 function assertUndecided(
   {status, version, decidedByName},
@@ -26,7 +26,7 @@ export async function decideRequest(
   requestId,
   {decision, version, comment},
 ) {
-  const {actor, now} = context;
+  const {actor} = context;
   const request = await loadVisibleRequest(transaction, context, requestId);
   if (
     isActionAvailable(decision, request.status) &&
@@ -40,12 +40,7 @@ export async function decideRequest(
     context,
     request,
     decision,
-    {
-      comment,
-      decidedById: actor.id,
-      decidedByName: actor.name,
-      decidedAt: now,
-    },
+    {comment, ...buildDecisionFields(context)},
   );
   return presentRequest(context, decidedRequest);
 }

@@ -1,53 +1,64 @@
 import {UNKNOWN_UPLOAD_MESSAGE} from '@tallyday/domain/uploads/upload';
-import sql from 'sql-template-tag';
+import sql, {raw} from 'sql-template-tag';
 import {mapConstraintErrors} from '../../lib/errors.js';
-import {buildInsert, listAssignments} from '../../lib/sqlFragments.js';
+import {
+  buildInsert,
+  getColumnName,
+  listAssignments,
+} from '../../lib/sqlFragments.js';
 import {APPROVER_ID} from '../access/requestPolicy.repository.js';
 
 const rethrowUnknownUpload = mapConstraintErrors({
   request_attachment_upload_fkey: {attachments: UNKNOWN_UPLOAD_MESSAGE},
 });
 
-/** Inserts version 1 of `request`, or writes `changes` to its row for a later version. */
-export async function saveRequest(
-  transaction,
-  {writableFields, rethrowConstraintError},
-  request,
-  changes,
-) {
-  const pickWritableFields = fields =>
-    Object.fromEntries(
-      writableFields
-        .filter(name => fields[name] !== undefined)
-        .map(name => [name, encodeValue(fields[name])]),
-    );
-  await transaction
-    .queryRows(
-      request.version === 1
-        ? buildInsert('request', pickWritableFields(request))
-        : sql`
-          UPDATE request SET ${listAssignments(pickWritableFields(changes))}
-          WHERE company_id = ${request.companyId} AND id = ${request.id}`,
-    )
-    .catch(rethrowConstraintError);
-}
-
 // A list is stored as jsonb. pg would encode it as a PostgreSQL array.
 function encodeValue(value) {
   return Array.isArray(value) ? JSON.stringify(value) : value;
 }
 
-/** A foreign key refuses an upload that is not the owner's. */
+function pickWritableFields({writableFields}, fields) {
+  return Object.fromEntries(
+    writableFields
+      .filter(name => fields[name] !== undefined)
+      .map(name => [name, encodeValue(fields[name])]),
+  );
+}
+
+export async function insertRequest(transaction, requestRegistry, request) {
+  await transaction
+    .queryRows(
+      buildInsert('request', pickWritableFields(requestRegistry, request)),
+    )
+    .catch(requestRegistry.rethrowConstraintError);
+}
+
+export async function updateRequest(
+  transaction,
+  requestRegistry,
+  {id, companyId},
+  changes,
+) {
+  const statement = sql`
+    UPDATE request SET ${listAssignments(pickWritableFields(requestRegistry, changes))}
+    WHERE company_id = ${companyId} AND id = ${id}`;
+  await transaction
+    .queryRows(statement)
+    .catch(requestRegistry.rethrowConstraintError);
+}
+
+/** A foreign key refuses an upload that is not one of `uploaderId`. */
 export async function replaceAttachments(
   transaction,
-  {id, companyId, employeeId, uploadIds},
+  {id, companyId, uploadIds},
+  uploaderId,
 ) {
   await Promise.all([
     transaction.queryRows(sql`
       DELETE FROM request_attachment WHERE company_id = ${companyId} AND request_id = ${id}`),
     transaction.queryRows(sql`
       INSERT INTO request_attachment (company_id, request_id, employee_id, upload_id, position)
-      SELECT ${companyId}, ${id}, ${employeeId}, attachment.*
+      SELECT ${companyId}, ${id}, ${uploaderId}, attachment.*
       FROM unnest(${uploadIds}::uuid[]) WITH ORDINALITY attachment`),
   ]).catch(rethrowUnknownUpload);
 }
@@ -72,4 +83,17 @@ export function updateApprovers(transaction, {columns}, companyId) {
     WHERE request.company_id = ${companyId} AND request.status = 'pending'
       AND employee.id = request.employee_id AND request.approver_id <> ${APPROVER_ID}
     RETURNING ${columns}`);
+}
+
+/** Sets `field` of each of `ids` to the one of `values` at its index. */
+export async function updateNumericField(
+  transaction,
+  companyId,
+  field,
+  {ids, values},
+) {
+  await transaction.queryRows(sql`
+    UPDATE request SET ${raw(getColumnName(field))} = item.value
+    FROM unnest(${ids}::uuid[], ${values}::numeric[]) item (id, value)
+    WHERE company_id = ${companyId} AND request.id = item.id`);
 }

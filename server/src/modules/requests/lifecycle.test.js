@@ -2,7 +2,7 @@ import {
   expectError,
   expectFieldError,
 } from '@tallyday/dev/testing/assertions.js';
-import {REQUEST_TYPES} from '@tallyday/domain/requests/requestTypes';
+import {SUBMITTABLE_TYPES} from '@tallyday/domain/requests/requestTypes';
 import {describe, expect, test} from 'vitest';
 import {
   createRequestTeam,
@@ -17,7 +17,7 @@ const {backend, team} = useRequestTeam();
 
 const listStatusCodes = responses => responses.map(({status}) => status).sort();
 
-describe.each(REQUEST_TYPES)('a %s request', type => {
+describe.each(SUBMITTABLE_TYPES)('a %s request', type => {
   test('is submitted, queued and approved, with a timeline', async () => {
     const {staff, supervisor} = team;
     const {status, body: request} = await team.sendRequest(type);

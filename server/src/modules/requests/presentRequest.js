@@ -1,10 +1,11 @@
 import {getUploadUrl} from '@tallyday/domain/uploads/upload';
 
 /** Converts a stored request to its response, which is also valid form input. */
-export function presentRequest({requestRegistry, zone}, request) {
+export function presentRequest({requestRegistry, zone, actor}, request) {
   const {responseFields, presentFields} = requestRegistry.getHandler(
     request.type,
   );
+  const isCancelled = request.status === 'cancelled';
   const response = {
     id: request.id,
     companyId: request.companyId,
@@ -13,7 +14,9 @@ export function presentRequest({requestRegistry, zone}, request) {
     approverId: request.approverId,
     approverName: request.approverName,
     type: request.type,
-    status: request.status,
+    // A decision is final, so a cancelled request still reads as approved.
+    status: isCancelled ? 'approved' : request.status,
+    isCancelled,
     version: request.version,
     date: request.date,
     reason: request.reason ?? null,
@@ -32,5 +35,5 @@ export function presentRequest({requestRegistry, zone}, request) {
   for (const name of Object.keys(responseFields)) {
     response[name] = request[name] ?? null;
   }
-  return Object.assign(response, presentFields?.(request, zone));
+  return Object.assign(response, presentFields?.(request, zone, actor));
 }

@@ -1,6 +1,7 @@
 import {ForbiddenError, requireFound} from '../../lib/errors.js';
 import {runEmployeeCommand} from '../access/commands.js';
 import {
+  assertAdministrator,
   getRequestRoles,
   getTeamSupervisorId,
   getVisibleEmployee,
@@ -37,6 +38,15 @@ export async function loadOwnRequest(database, context, requestId) {
     throw new ForbiddenError('Only the person who sent this can change it.');
   }
   return request;
+}
+
+/** Returns whose request a new one is. Throws a 403 if anyone but HR names another person. */
+export function resolveOwnerId({actor}, {employeeId}) {
+  const ownerId = employeeId ?? actor.id;
+  if (ownerId !== actor.id) {
+    assertAdministrator(actor);
+  }
+  return ownerId;
 }
 
 /**

@@ -1,4 +1,4 @@
-import sql, {join, raw} from 'sql-template-tag';
+import sql, {empty, join, raw} from 'sql-template-tag';
 import {listColumns, listTimestampColumns} from '../../lib/sqlFragments.js';
 
 const COMMON_FIELDS = [
@@ -83,6 +83,17 @@ export function selectPaySources(type, columns) {
 
 /** Holds for the requests that count in totals, overlaps and warnings. */
 export const IS_PENDING_OR_APPROVED = sql`status IN ('pending', 'approved')`;
+
+/** Selects the pending and approved requests of `type` in a date range, of `employeeIds` or else the company. */
+export function buildCountedCondition(
+  companyId,
+  type,
+  {startDate, endDate, employeeIds},
+) {
+  return sql`company_id = ${companyId} AND ${IS_PENDING_OR_APPROVED} AND type = ${type} AND date >= ${startDate}
+    ${endDate ? sql`AND date <= ${endDate}` : empty}
+    ${employeeIds ? sql`AND employee_id = ANY (${employeeIds}::uuid[])` : empty}`;
+}
 
 const LIMIT_STEP = 25;
 

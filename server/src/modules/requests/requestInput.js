@@ -5,7 +5,9 @@ import {assertSameBody, hashBody} from '../../lib/idempotency.js';
 import {hashVersion1Fields} from './version1Hash.js';
 
 function getSchemas({requestRegistry, actor}, {type}) {
-  return requestRegistry.getHandler(type).getSchemas(actor.currencyDigits);
+  return requestRegistry
+    .getHandler(type)
+    .getSchemas(actor.currencyDigits, actor.distanceUnit);
 }
 
 function mapToStoredFields({requestRegistry}, {type, attachments}, fields) {

@@ -1,6 +1,6 @@
 import {getRequestType} from '@tallyday/domain/requests/requestTypes';
 
-function buildSubmissionNotification(request, currency) {
+function buildSubmissionNotification(request, currency, today) {
   const {id, type, employeeId, employeeName, approverId} = request;
   if (approverId === employeeId) {
     return undefined;
@@ -11,11 +11,11 @@ function buildSubmissionNotification(request, currency) {
     refId: id,
     kind: 'request_submitted',
     title: `${label} to approve`,
-    body: `${describeRequest(request, currency)}. Sent by ${employeeName}.`,
+    body: `${describeRequest(request, currency, today)}. Sent by ${employeeName}.`,
   };
 }
 
-function buildDecisionNotification(request, currency) {
+function buildDecisionNotification(request, currency, today) {
   const {id, type, employeeId, status, decidedByName, comment} = request;
   const {label, describeRequest} = getRequestType(type);
   const outcome = status === 'approved' ? 'Approved' : 'Rejected';
@@ -24,17 +24,30 @@ function buildDecisionNotification(request, currency) {
     refId: id,
     kind: `request_${status}`,
     title: `${label} ${status}`,
-    body: `${describeRequest(request, currency)}. ${outcome} by ${decidedByName}${comment ? `: “${comment}”` : '.'}`,
+    body: `${describeRequest(request, currency, today)}. ${outcome} by ${decidedByName}${comment ? `: “${comment}”` : '.'}`,
+  };
+}
+
+function buildGrantNotification(request, currency, today) {
+  const {label} = getRequestType(request.type);
+  return {
+    ...buildDecisionNotification(
+      {...request, comment: request.reason},
+      currency,
+      today,
+    ),
+    title: `${label} entered for you`,
   };
 }
 
 const BUILDERS_BY_EVENT_KIND = {
   submitted: buildSubmissionNotification,
   approved: buildDecisionNotification,
+  granted: buildGrantNotification,
   rejected: buildDecisionNotification,
 };
 
 /** Returns the notification of an event of `kind`, or undefined if nobody is told. */
-export function buildEventNotification(kind, request, currency) {
-  return BUILDERS_BY_EVENT_KIND[kind]?.(request, currency);
+export function buildEventNotification(kind, request, currency, today) {
+  return BUILDERS_BY_EVENT_KIND[kind]?.(request, currency, today);
 }

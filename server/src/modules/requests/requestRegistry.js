@@ -14,23 +14,29 @@ import {createResponseSchemas} from './requests.schemas.js';
  * - `derivedColumns`: further SQL columns for the `request` row in scope.
  * - `constraintErrors`: the 422 `fields` for each constraint that input can violate.
  * - `responseFields`: the zod shape of its part of a response.
- * - `presentFields(request, zone)`: returns those of them that differ from the stored value.
+ * - `presentFields(request, zone, actor)`: returns those of them that differ from the stored value.
  *
  * Lifecycle, under the owner's lock:
  * - `mapToStoredFields(fields)`: renames entered fields.
+ * - `expandDraftChanges(changes)`: adds the changes that those of an edit imply.
  * - `prepareSubmission(transaction, context, request)`: applies the rules that
  *   need stored data, and returns the computed fields and any `warnings`.
- * - `applyTransition(transaction, context, request)`: writes other tables after
- *   the request is stored, with any status.
+ * - `applyTransition(transaction, context, request, previous)`: writes other
+ *   tables after the request is stored, with any status.
+ * - `applyCalendarChange(transaction, context, change)`: recalculates its pending
+ *   and approved requests; calendarChanges.service.js describes `change`.
+ * - `loadPart(database, request, range)` and `removePart(transaction, context,
+ *   request, range)`, if its `cancellation` `hasParts`; see modules/cancellation/.
  *
  * Other views:
  * - `detailFields` and `loadDetail(context, request, {canViewOwner})`: what the
  *   type adds to the detail of every request, whatever that request's type.
- * - `queueFields` and `buildQueueColumns(context)`: the same for approval rows.
+ * - `queueFields`, `buildQueueColumns(context)` and, to derive fields from those
+ *   columns, `presentQueueFields(row)`: the same for approval rows.
  * - `monthTotal`, `{field, column}`: its sum on the dashboard.
  * - `paySources`, if it affects pay: see `selectPaySources`.
  *
- * `type`, `responseFields` and `prepareSubmission` are required.
+ * `type` and `responseFields` are required, and `prepareSubmission` with `getSchemas`.
  */
 export function createRequestRegistry(serverHandlers) {
   const handlers = REQUEST_TYPE_DESCRIPTORS.map(descriptor => {

@@ -2,11 +2,13 @@ import {decisionSchema} from '@tallyday/domain/requests/lifecycle';
 import {
   dateSchema,
   idempotencyKeySchema,
+  idSchema,
   monthSchema,
   optionalFlagSchema,
 } from '@tallyday/domain/common/validation';
 import {attachmentsSchema} from '@tallyday/domain/uploads/upload';
 import {z} from 'zod';
+import {createAdditionHandler} from '../../lib/idempotency.js';
 import {
   createListQuerySchema,
   createListSchema,
@@ -15,11 +17,12 @@ import {
 import {idParamsSchema, noContentResponse} from '../../lib/routeSchemas.js';
 import {runEmployeeCommand} from '../access/commands.js';
 import {decideRequest, withdrawRequest} from './decision.service.js';
-import {runRequestCommand} from './requestAccess.js';
+import {resolveOwnerId, runRequestCommand} from './requestAccess.js';
 import {
   ownerFilterFields,
   requestStatusSchema,
   requestTypeSchema,
+  submittableTypeSchema,
 } from './requests.schemas.js';
 import {getRequestDetail, listRequests} from './requests.service.js';
 import {
@@ -42,13 +45,14 @@ const listQuerySchema = createListQuerySchema(
 
 // These two pass other fields through, for the type's handler to parse.
 const newRequestSchema = z.looseObject({
-  type: requestTypeSchema,
+  type: submittableTypeSchema,
+  employeeId: idSchema.nullish(),
   isDraft: optionalFlagSchema,
   idempotencyKey: idempotencyKeySchema,
   attachments: attachmentsSchema,
 });
 const draftChangesSchema = z.looseObject({
-  type: requestTypeSchema.optional(),
+  type: submittableTypeSchema.optional(),
   attachments: attachmentsSchema,
 });
 
@@ -62,16 +66,14 @@ export default async function registerRequestRoutes(server, {requestRegistry}) {
       body: newRequestSchema,
       response: {200: requestSchema, 201: requestSchema},
     },
-    async handler({context, body}, reply) {
-      const {request, isRepeat} = await runEmployeeCommand(
+    handler: createAdditionHandler((context, body) =>
+      runEmployeeCommand(
         context,
-        context.actor.id,
+        resolveOwnerId(context, body),
         createRequest,
         body,
-      );
-      reply.code(isRepeat ? 200 : 201);
-      return request;
-    },
+      ),
+    ),
   });
 
   server.get('/requests', {
@@ -116,12 +118,13 @@ export default async function registerRequestRoutes(server, {requestRegistry}) {
 
   server.post('/requests/:id/submit', {
     schema: {
-      summary: 'Submit a draft',
+      summary: 'Submit a draft, with any last edits',
       params: idParamsSchema,
+      body: draftChangesSchema.nullish(),
       response: {200: requestSchema},
     },
-    handler: ({context, params}) =>
-      runRequestCommand(context, params.id, submitDraft),
+    handler: ({context, params, body}) =>
+      runRequestCommand(context, params.id, submitDraft, body ?? {}),
   });
 
   server.post('/requests/:id/withdraw', {

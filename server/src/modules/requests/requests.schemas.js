@@ -1,15 +1,19 @@
 import {REQUEST_STATUSES} from '@tallyday/domain/requests/lifecycle';
-import {REQUEST_TYPES} from '@tallyday/domain/requests/requestTypes';
+import {
+  REQUEST_TYPES,
+  SUBMITTABLE_TYPES,
+} from '@tallyday/domain/requests/requestTypes';
 import {idSchema} from '@tallyday/domain/common/validation';
 import {z} from 'zod';
 import {dateField, idField, instantField} from '../../lib/routeSchemas.js';
 
 const nullableString = z.string().nullable();
 
-export const requestTypeSchema = z.enum(
-  REQUEST_TYPES,
-  `Choose one of ${REQUEST_TYPES.join(', ')}.`,
-);
+const createTypeSchema = types =>
+  z.enum(types, `Choose one of ${types.join(', ')}.`);
+
+export const requestTypeSchema = createTypeSchema(REQUEST_TYPES);
+export const submittableTypeSchema = createTypeSchema(SUBMITTABLE_TYPES);
 
 export const requestStatusSchema = z.enum(REQUEST_STATUSES, 'Choose a status.');
 
@@ -30,7 +34,8 @@ const commonFieldsSchema = z.object({
   decidedByName: nullableString,
   isSelfApproved: z.boolean(),
   type: requestTypeSchema,
-  status: requestStatusSchema,
+  status: requestStatusSchema.exclude(['cancelled']),
+  isCancelled: z.boolean(),
   version: z.int(),
   date: dateField.nullable(),
   reason: nullableString,

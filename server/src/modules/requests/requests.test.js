@@ -1,6 +1,6 @@
 import {expectError} from '@tallyday/dev/testing/assertions.js';
 import {createCompany} from '@tallyday/dev/testing/company.js';
-import {REQUEST_TYPES} from '@tallyday/domain/requests/requestTypes';
+import {SUBMITTABLE_TYPES} from '@tallyday/domain/requests/requestTypes';
 import {expect, test} from 'vitest';
 import {
   buildTrip,
@@ -106,7 +106,7 @@ test('the team list covers reports, or for HR the company', async () => {
   expectError(await staff.send('GET', url), 403, 'forbidden');
 });
 
-test.each(REQUEST_TYPES)(
+test.each(SUBMITTABLE_TYPES)(
   'a malformed %s field is a 422 that names it',
   async type => {
     const invalidValues = [{}, [[]], -1, 1e21, 'x'.repeat(1001), 'a\0b'];

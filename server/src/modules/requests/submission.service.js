@@ -1,18 +1,27 @@
-// The commands of a request's owner, up to `pending`. Each needs the owner's
+// The commands that create, edit and submit a request. Each needs the owner's
 // lock, so that checks against their other requests cannot race.
 import {isActionAvailable} from '@tallyday/domain/requests/lifecycle';
-import {ConflictError, ValidationError} from '../../lib/errors.js';
+import {
+  ConflictError,
+  ForbiddenError,
+  ValidationError,
+} from '../../lib/errors.js';
 import {createId} from '../../lib/ids.js';
+import {getVisibleEmployee} from '../access/policy.js';
 import {findApprover, removeDraft} from './lifecycle.repository.js';
 import {presentRequest} from './presentRequest.js';
-import {loadOwnRequest, loadVisibleRequest} from './requestAccess.js';
+import {
+  loadOwnRequest,
+  loadVisibleRequest,
+  resolveOwnerId,
+} from './requestAccess.js';
 import {
   assertSameRequestBody,
   hashRequestBody,
   parseRequestInput,
 } from './requestInput.js';
 import {findRequestByKey} from './requests.repository.js';
-import {applyAction} from './transition.service.js';
+import {applyAction, buildDecisionFields} from './transition.service.js';
 
 async function loadDraft(transaction, context, requestId, action) {
   const request = await loadOwnRequest(transaction, context, requestId);
@@ -36,6 +45,25 @@ async function storeDraft(transaction, context, previous, input) {
   return loadVisibleRequest(transaction, context, previous.id);
 }
 
+/**
+ * Stores `previous` with `fields`, which include those of `findApprover`: as
+ * pending if the caller is its owner, else as approved by the caller.
+ */
+export function submitRequest(transaction, context, previous, fields) {
+  const {actor, now} = context;
+  const changes = {
+    ...fields,
+    submittedAt: now,
+    termsVersion: actor.termsVersion,
+  };
+  return previous.employeeId === actor.id
+    ? applyAction(transaction, context, previous, 'submit', changes)
+    : applyAction(transaction, context, previous, 'grant', {
+        ...changes,
+        ...buildDecisionFields(context),
+      });
+}
+
 async function storeSubmission(transaction, context, previous, input) {
   const {prepareSubmission} = context.requestRegistry.getHandler(previous.type);
   const enteredFields = parseRequestInput(context, input, 'submission');
@@ -43,24 +71,24 @@ async function storeSubmission(transaction, context, previous, input) {
     findApprover(transaction, previous),
     prepareSubmission(transaction, context, {...previous, ...enteredFields}),
   ]);
-  return applyAction(transaction, context, previous, 'submit', {
+  return submitRequest(transaction, context, previous, {
     ...enteredFields,
     ...computedFields,
     ...approver,
-    submittedAt: context.now,
-    termsVersion: context.actor.termsVersion,
   });
 }
 
-/** Returns the empty draft, not yet stored, that every request starts as. */
-function buildNewRequest(context, body) {
-  const {actor, now} = context;
-  const {type, idempotencyKey} = body;
+/** Returns the empty draft of `owner`, not yet stored, that every request starts as. */
+export function buildNewRequest(
+  {actor, now},
+  owner,
+  {type, idempotencyKey, bodyHash},
+) {
   return {
     id: createId(),
     companyId: actor.companyId,
-    employeeId: actor.id,
-    employeeName: actor.name,
+    employeeId: owner.id,
+    employeeName: owner.name,
     type,
     status: 'draft',
     version: 0,
@@ -68,34 +96,67 @@ function buildNewRequest(context, body) {
     uploadIds: [],
     createdAt: now,
     idempotencyKey,
-    bodyHash: idempotencyKey && hashRequestBody(context, body),
+    bodyHash,
   };
 }
 
-/** Returns `{request, isRepeat}`. */
+async function loadOwner(context, body) {
+  const {actor, requestRegistry} = context;
+  const owner = await getVisibleEmployee(
+    context,
+    resolveOwnerId(context, body),
+  );
+  if (
+    owner.id !== actor.id &&
+    !requestRegistry.getHandler(body.type).isGrantable
+  ) {
+    throw new ForbiddenError('People send this kind of request themselves.');
+  }
+  if (owner.id !== actor.id && body.isDraft) {
+    throw new ValidationError({
+      isDraft: 'You cannot save a draft for someone else.',
+    });
+  }
+  return owner;
+}
+
+/** Returns `{record, isRepeat}`. */
 export async function createRequest(transaction, context, body) {
-  const newRequest = buildNewRequest(context, body);
+  const {type, idempotencyKey} = body;
+  const newRequest = buildNewRequest(context, await loadOwner(context, body), {
+    type,
+    idempotencyKey,
+    bodyHash: idempotencyKey && hashRequestBody(context, body),
+  });
   const stored =
-    body.idempotencyKey &&
+    idempotencyKey &&
     (await findRequestByKey(transaction, context.requestRegistry, newRequest));
   if (stored) {
     assertSameRequestBody(context, stored, body);
-    return {request: presentRequest(context, stored), isRepeat: true};
+    return {record: presentRequest(context, stored), isRepeat: true};
   }
   const storeRequest = body.isDraft ? storeDraft : storeSubmission;
   const request = await storeRequest(transaction, context, newRequest, body);
-  return {request: presentRequest(context, request), isRepeat: false};
+  return {record: presentRequest(context, request), isRepeat: false};
 }
 
 /** A field that `changes` omits keeps its value, and null clears it. */
-export async function editDraft(transaction, context, requestId, changes) {
-  const draft = await loadDraft(transaction, context, requestId, 'edit');
+function mergeDraftChanges(context, draft, changes) {
   if (changes.type && changes.type !== draft.type) {
     throw new ValidationError({
       type: 'A draft keeps its type. Start a new request instead.',
     });
   }
-  const input = {...presentRequest(context, draft), ...changes};
+  const {expandDraftChanges} = context.requestRegistry.getHandler(draft.type);
+  return {
+    ...presentRequest(context, draft),
+    ...(expandDraftChanges?.(changes) ?? changes),
+  };
+}
+
+export async function editDraft(transaction, context, requestId, changes) {
+  const draft = await loadDraft(transaction, context, requestId, 'edit');
+  const input = mergeDraftChanges(context, draft, changes);
   return presentRequest(
     context,
     await storeDraft(transaction, context, draft, input),
@@ -110,13 +171,14 @@ export async function deleteDraft(transaction, context, requestId) {
 }
 
 /** A request that is already submitted is returned unchanged. */
-export async function submitDraft(transaction, context, requestId) {
+export async function submitDraft(transaction, context, requestId, changes) {
   const stored = await loadOwnRequest(transaction, context, requestId);
-  const response = presentRequest(context, stored);
-  return isActionAvailable('submit', stored.status)
-    ? presentRequest(
-        context,
-        await storeSubmission(transaction, context, stored, response),
-      )
-    : response;
+  if (!isActionAvailable('submit', stored.status)) {
+    return presentRequest(context, stored);
+  }
+  const input = mergeDraftChanges(context, stored, changes);
+  return presentRequest(
+    context,
+    await storeSubmission(transaction, context, stored, input),
+  );
 }

@@ -1,4 +1,4 @@
-import {REQUEST_TYPES} from '@tallyday/domain/requests/requestTypes';
+import {SUBMITTABLE_TYPES} from '@tallyday/domain/requests/requestTypes';
 import sql, {raw} from 'sql-template-tag';
 import {expect, test} from 'vitest';
 import {REJECTION, sendDecision, useRequestTeam} from './test/fixtures.js';
@@ -57,7 +57,7 @@ test("the detail lists each caller's actions", async () => {
   expect(await listActions(supervisor)).toEqual(['viewOwner']);
 });
 
-test.each(REQUEST_TYPES)(
+test.each(SUBMITTABLE_TYPES)(
   'a %s request shows its attachments to the approver',
   async type => {
     const {supervisor, receiptUrl} = team;

@@ -2,46 +2,63 @@ import {isDeepStrictEqual} from 'node:util';
 import {TRANSITIONS} from '@tallyday/domain/requests/lifecycle';
 import {insertNotifications} from '../notifications/notifications.repository.js';
 import {insertRequestEvents} from './events.repository.js';
-import {replaceAttachments, saveRequest} from './lifecycle.repository.js';
+import {
+  insertRequest,
+  replaceAttachments,
+  updateRequest,
+} from './lifecycle.repository.js';
 import {buildEventNotification} from './requestNotifications.js';
+
+export function buildDecisionFields({actor, now}) {
+  return {decidedById: actor.id, decidedByName: actor.name, decidedAt: now};
+}
 
 /**
  * The one way that a request's status changes. Stores `previous` with `changes`
- * and the status that `action` leads to, appends the event, notifies the other
- * side and returns the new request. Needs the owner's lock.
+ * and the status that `action` leads to, appends the event with `eventDetails`,
+ * notifies the other side and returns the new request. Needs the owner's lock.
  */
 export async function applyAction(
   transaction,
   context,
   previous,
   action,
-  changes,
+  {eventDetails, ...changes} = {},
 ) {
   const {requestRegistry, actor, now} = context;
   const {to: status, event: kind} = TRANSITIONS[action];
-  const fields = {...changes, status, version: previous.version + 1};
+  // The version that was decided is the last.
+  const version = previous.version + (previous.decidedById ? 0 : 1);
+  const fields = {...changes, status, version};
   const request = {...previous, ...fields};
-  await saveRequest(transaction, requestRegistry, request, fields);
+  await (previous.version === 0
+    ? insertRequest(transaction, requestRegistry, request)
+    : updateRequest(transaction, requestRegistry, request, fields));
   if (!isDeepStrictEqual(request.uploadIds, previous.uploadIds)) {
-    await replaceAttachments(transaction, request);
+    await replaceAttachments(transaction, request, actor.id);
   }
-  if (kind) {
-    const notification = buildEventNotification(kind, request, actor);
-    await Promise.all([
+  const notification = buildEventNotification(
+    kind,
+    request,
+    actor,
+    context.today,
+  );
+  await Promise.all([
+    kind &&
       insertRequestEvents(transaction, context, [
-        {requestId: request.id, kind, status, comment: fields.comment},
+        {
+          requestId: request.id,
+          kind,
+          status,
+          comment: fields.comment,
+          details: eventDetails,
+        },
       ]),
-      notification &&
-        insertNotifications(
-          transaction,
-          request.companyId,
-          [notification],
-          now,
-        ),
-    ]);
-  }
-  await requestRegistry
-    .getHandler(request.type)
-    .applyTransition?.(transaction, context, request);
+    notification &&
+      insertNotifications(transaction, request.companyId, [notification], now),
+    requestRegistry
+      .getHandler(request.type)
+      .applyTransition?.(transaction, context, request, previous),
+  ]);
   return request;
 }

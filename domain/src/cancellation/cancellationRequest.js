@@ -1,0 +1,6 @@
+export const cancellationRequest = {
+  type: 'cancellation',
+  sortOrder: 90,
+  label: 'Cancellation',
+  describeRequest: ({targetSummary}) => targetSummary,
+};

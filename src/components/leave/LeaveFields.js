@@ -1,0 +1,72 @@
+import {getYear} from '@tallyday/domain/common/dates';
+import {formatCount} from '@tallyday/domain/common/format';
+import {getBookableDays} from '@tallyday/domain/leave/balances';
+import {formatPossessive} from '@tallyday/domain/leave/leave';
+import {getTerm} from '@tallyday/domain/terms/terms';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {joinDetails} from '../../utils/common/text';
+import {FormInput} from '../forms/FormInput';
+import {OptionPicker} from '../forms/OptionPicker';
+import {SetupNeededBanner} from '../requests/SetupNeededBanner';
+import {LeaveDateFields} from './LeaveDateFields';
+import {LeavePhotoField} from './LeavePhotoField';
+
+function buildTypeOption({id, name, terms}, date, {balances, ownerName}) {
+  const balance = balances.find(
+    item => item.leaveTypeId === id && item.year === getYear(date),
+  );
+  const daysLeft = balance ? getBookableDays(balance) : null;
+  return {
+    value: id,
+    label: name,
+    subtitle: joinDetails(
+      daysLeft !== null && `${formatCount(daysLeft, 'day')} left`,
+      !getTerm(terms, 'isPaid', date) &&
+        `Deducted from ${formatPossessive(ownerName)} pay`,
+    ),
+  };
+}
+
+/** The inputs of a leave form. `facts` are those of `findLeaveErrors`. */
+export function LeaveFields({form, values, facts}) {
+  const {leaveTypes} = useProfile();
+  const options = leaveTypes.map(type =>
+    buildTypeOption(type, values.startDate, facts),
+  );
+  return (
+    <>
+      {leaveTypes.length === 0 ? (
+        <SetupNeededBanner
+          noun="leave type"
+          route={['CatalogEntry', {catalog: 'leaveTypes'}]}
+        />
+      ) : (
+        <OptionPicker
+          form={form}
+          name="leaveTypeId"
+          label="Leave type"
+          options={options}
+          hint={
+            options.find(({value}) => value === values.leaveTypeId)?.subtitle
+          }
+        />
+      )}
+      <LeaveDateFields
+        form={form}
+        values={values}
+        allowHalfDay={facts.leaveType?.allowHalfDay}
+      />
+      <FormInput
+        form={form}
+        name="reason"
+        label="Reason (optional)"
+        multiline
+      />
+      <LeavePhotoField
+        form={form}
+        photoCount={facts.attachmentCount}
+        isRequired={facts.leaveType?.requiresAttachment}
+      />
+    </>
+  );
+}
