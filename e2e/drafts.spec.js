@@ -42,8 +42,7 @@ async function openRequests(backend, openPhone) {
   await team.hr.post('/admin/claim-categories', {name: 'Meals'});
   await team.hr.post('/admin/leave-types', {
     name: 'Annual leave',
-    daysPerYear: 14,
-    isPaid: true,
+    yearlyDays: 14,
   });
   const phone = await openPhone(team.staff);
   await phone.tapControl('Requests');

@@ -9,8 +9,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled, {useTheme} from 'styled-components/native';
 import {AppText} from './AppText';
 import {IconAction} from './IconAction';
-import {NestedToastHost} from './NestedToastHost';
 import {Stack} from './Stack';
+import {ToastHost} from './ToastHost';
 
 // iOS can refuse to present another sheet, or the share sheet, while a modal's
 // dismissal is animating.
@@ -76,7 +76,7 @@ export function BottomSheet({
           onPress={hasUnsavedInput ? Keyboard.dismiss : onClose}
           $inset={insets.top}
         />
-        <NestedToastHost />
+        <ToastHost isNested />
         <Panel $inset={insets.bottom}>
           <Stack isRow padding="sm">
             <Title role="heading" variant="title">

@@ -3,8 +3,8 @@ import {KeyboardAvoidingView, ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled, {useTheme} from 'styled-components/native';
 import {useRefreshControl} from '../../hooks/ui/useRefreshControl';
-import {NestedToastHost} from './NestedToastHost';
 import {ScreenHeader} from './ScreenHeader';
+import {ToastHost} from './ToastHost';
 
 const Container = styled(KeyboardAvoidingView)`
   flex: 1;
@@ -69,7 +69,7 @@ export function ScreenLayout({
       ) : (
         children
       )}
-      {isFocused && <NestedToastHost />}
+      {isFocused && <ToastHost isNested />}
       {footer ? (
         <FooterBar $inset={insets.bottom}>{footer}</FooterBar>
       ) : (

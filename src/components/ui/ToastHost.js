@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import styled, {useTheme} from 'styled-components/native';
+import {useIsActiveToastHost} from '../../hooks/ui/useIsActiveToastHost';
 import {restoreLatestToast} from '../../utils/ui/toast';
 import {AppText} from './AppText';
 import {FeatherIcon} from './FeatherIcon';
@@ -39,21 +40,14 @@ function ToastMessage({type, message, onHeightChange}) {
   );
 }
 
-/**
- * Shows toasts in a strip that takes its own space in the layout, so that they
- * cover nothing. The host that mounted last shows them.
- */
-export function ToastHost({hasBottomInset = true}) {
+function ToastStrip({hasBottomInset}) {
   const {spacing} = useTheme();
   const insets = useSafeAreaInsets();
   const [toastHeight, setToastHeight] = useState(0);
   const bottomOffset = spacing.sm + (hasBottomInset ? insets.bottom : 0);
 
   // A screen or a sheet often closes right after showing a toast.
-  useEffect(() => {
-    restoreLatestToast();
-    return restoreLatestToast;
-  }, []);
+  useEffect(() => restoreLatestToast(), []);
 
   const renderToast = ({type, text1, isVisible}) =>
     isVisible && (
@@ -72,5 +66,15 @@ export function ToastHost({hasBottomInset = true}) {
         avoidKeyboard={false}
       />
     </Strip>
+  );
+}
+
+/**
+ * Shows toasts in a strip that takes its own space in the layout, so that they
+ * cover nothing. The host of the focused screen or the top sheet `isNested`.
+ */
+export function ToastHost({isNested}) {
+  return (
+    useIsActiveToastHost(!isNested) && <ToastStrip hasBottomInset={!isNested} />
   );
 }
