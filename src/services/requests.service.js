@@ -3,7 +3,8 @@ import {api, defineListEndpoint} from './api';
 const providesTags = ['Request'];
 
 // Approved leave changes attendance, and any decision a pay run's pending count.
-const invalidatesTags = ['Request', 'Attendance', 'Pay'];
+export const REQUEST_DEPENDENT_TAGS = ['Request', 'Attendance', 'Pay'];
+const invalidatesTags = REQUEST_DEPENDENT_TAGS;
 
 export const {endpoints: requestEndpoints} = api.injectEndpoints({
   endpoints: builder => ({

@@ -1,4 +1,8 @@
-import {formatDateTime, getFirstName} from '@tallyday/domain/common/format';
+import {
+  formatDateRange,
+  formatDateTime,
+  getFirstName,
+} from '@tallyday/domain/common/format';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {useRequestFormatting} from '../../hooks/requests/useRequestFormatting';
 import {formatIdentifier, joinDetails} from '../../utils/common/text';
@@ -36,6 +40,23 @@ const EVENT_DESCRIBERS = {
     badges: listDecisionBadges(request),
   }),
   withdrawn: () => ({icon: 'corner-up-left', title: 'Withdrawn'}),
+  granted: ({actorName}) => ({
+    icon: 'check',
+    iconTone: 'success',
+    title: `Entered and approved by ${actorName}`,
+  }),
+  cancelled: ({actorName}) => ({
+    icon: 'slash',
+    title: `Cancelled by ${actorName}`,
+  }),
+  shortened: ({actorName, details}, request, {today}) => ({
+    icon: 'scissors',
+    title: `${formatDateRange(details.startDate, details.endDate, today)} cancelled by ${actorName}`,
+  }),
+  superseded: ({actorName}) => ({
+    icon: 'corner-up-left',
+    title: `No longer needed: ${actorName} cancelled it`,
+  }),
   reassigned: ({details}) => ({
     icon: 'corner-up-right',
     title: `Passed to ${details.approverName}`,

@@ -8,7 +8,7 @@ const MISSING_PHOTO = {
   message: 'A photo is no longer on this phone. Remove it and add it again.',
 };
 
-async function uploadPhoto({fileName}, photoIndex, transport) {
+export async function uploadPhoto({fileName}, photoIndex, transport) {
   const {fileStorage, sendRequest, reportProgress} = transport;
   const filePart = await fileStorage.getUploadPart(fileName);
   if (!filePart) {
