@@ -1,4 +1,5 @@
 // One line per request type. utils/requests/requestDescriptors.js lists the properties.
+export {cancellationDescriptor} from '../components/cancellation/cancellationDescriptor';
 export {claimDescriptor} from '../components/claims/claimDescriptor';
 export {leaveDescriptor} from '../components/leave/leaveDescriptor';
 export {mileageDescriptor} from '../components/mileage/mileageDescriptor';

@@ -4,6 +4,7 @@ import {CompanySettingsScreen} from '../screens/admin/CompanySettingsScreen';
 import {DatedChangesScreen} from '../screens/admin/DatedChangesScreen';
 import {EmploymentScreen} from '../screens/admin/EmploymentScreen';
 import {HistoryScreen} from '../screens/admin/HistoryScreen';
+import {LeaveGrantScreen} from '../screens/admin/LeaveGrantScreen';
 import {MileageSettingsScreen} from '../screens/admin/MileageSettingsScreen';
 import {OvertimeSettingsScreen} from '../screens/admin/OvertimeSettingsScreen';
 import {PayRunScreen} from '../screens/admin/PayRunScreen';
@@ -19,6 +20,7 @@ export const adminRoutes = {
   Person: PersonScreen,
   PersonForm: PersonFormScreen,
   Employment: EmploymentScreen,
+  LeaveGrant: LeaveGrantScreen,
   History: HistoryScreen,
   DatedChanges: DatedChangesScreen,
   Settings: SettingsOverviewScreen,

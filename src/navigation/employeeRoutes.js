@@ -1,5 +1,6 @@
 import {AccountScreen} from '../screens/employee/AccountScreen';
 import {AttendanceCalendarScreen} from '../screens/employee/AttendanceCalendarScreen';
+import {CancellationScreen} from '../screens/employee/CancellationScreen';
 import {DriveScreen} from '../screens/employee/DriveScreen';
 import {HomeScreen} from '../screens/employee/HomeScreen';
 import {InboxScreen} from '../screens/employee/InboxScreen';
@@ -20,6 +21,7 @@ export const employeeRoutes = {
   MyRequests: MyRequestsScreen,
   RequestDetail: RequestDetailScreen,
   RequestForm: RequestFormScreen,
+  Cancellation: CancellationScreen,
   Drive: DriveScreen,
   MileageLog: MileageLogScreen,
   Notifications: InboxScreen,

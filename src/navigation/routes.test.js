@@ -25,6 +25,9 @@ async function fetchMileageRowParams() {
 
 // Only a route that requires params needs an entry.
 const PARAM_LOADERS = {
+  Cancellation: async () => ({
+    id: await fetchFirstId('/requests?scope=team&type=leave&status=approved'),
+  }),
   Catalog: () => ({catalog: 'sites'}),
   CatalogEntry: () => ({catalog: 'sites'}),
   Employment: async () => ({
@@ -32,6 +35,7 @@ const PARAM_LOADERS = {
       `/admin/people/${await fetchFirstId('/admin/people')}`,
     ),
   }),
+  LeaveGrant: async () => ({employeeId: await fetchFirstId('/admin/people')}),
   PayItems: fetchMileageRowParams,
   Payslip: async () => ({id: await fetchFirstId('/payslips')}),
   Person: async () => ({id: await fetchFirstId('/admin/people')}),

@@ -3,6 +3,12 @@ import {
   rederiveAfterPeopleChange,
   rederiveAfterSettingsChange,
 } from '../modules/attendance/rederivation.service.js';
+import {refreshPendingCancellations} from '../modules/cancellation/cancellationApproval.service.js';
+import {
+  recalculateAfterHolidayChange,
+  recalculateAfterPeopleChange,
+  recalculateAfterSettingsChange,
+} from '../modules/requests/calendarChanges.service.js';
 import {
   reassignAfterPeopleChange,
   reassignRequests,
@@ -17,13 +23,21 @@ export const changeListeners = {
   // {previous}, before the employee row is written
   beforePerson: [lockBeforePersonChange],
   // [{previous, person, …}]
-  people: [rederiveAfterPeopleChange, reassignAfterPeopleChange],
+  people: [
+    rederiveAfterPeopleChange,
+    reassignAfterPeopleChange,
+    recalculateAfterPeopleChange,
+  ],
   // The caller, an HR administrator, has set a password.
   administratorActivation: [reassignRequests],
   // {previous, company, …}
-  settings: [rederiveAfterSettingsChange],
+  settings: [rederiveAfterSettingsChange, recalculateAfterSettingsChange],
   // {previous, entry, …}
-  holiday: [],
+  holiday: [recalculateAfterHolidayChange],
   // {previous, entry, …}
   leaveType: [],
+  // The ids of requests whose computed fields changed.
+  recalculatedRequests: [refreshPendingCancellations],
+  // [{requestId, reason, description, dates}]
+  payFacts: [],
 };

@@ -1,4 +1,5 @@
 // One line per request type. modules/requests/requestRegistry.js documents a handler.
+export {cancellationHandler} from '../modules/cancellation/cancellation.handler.js';
 export {claimHandler} from '../modules/claims/claims.handler.js';
 export {leaveHandler} from '../modules/leave/leave.handler.js';
 export {mileageHandler} from '../modules/mileage/mileage.handler.js';
