@@ -104,6 +104,9 @@ export const leaveTypeSchema = z.object({
   yearlyDays: leaveDaysSchema.nullable(),
   allowHalfDay: flagSchema.optional(),
   isPaid: flagSchema.optional(),
+  carryOverLimit: leaveDaysSchema.optional(),
+  isProrated: flagSchema.optional(),
+  requiresAttachment: flagSchema.optional(),
 });
 
 export const createClaimCategorySchema = memoize(currencyDigits =>

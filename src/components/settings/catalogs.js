@@ -1,6 +1,5 @@
 import {getYear} from '@tallyday/domain/common/dates';
 import {
-  formatCount,
   formatDecimal,
   formatFullDate,
   formatMoney,
@@ -8,16 +7,11 @@ import {
 import {
   createClaimCategorySchema,
   holidaySchema,
-  LEAVE_DAY_DIGITS,
-  leaveTypeSchema,
   siteSchema,
 } from '@tallyday/domain/settings/settings';
 import {formatDecimalInput} from '../../utils/forms/formValues';
-import {joinDetails} from '../../utils/common/text';
-import {DecimalInput} from '../forms/DecimalInput';
-import {SwitchRow} from '../forms/SwitchRow';
-import {ListSection} from '../ui/ListSection';
 import {MoneyInput} from '../forms/MoneyInput';
+import {leaveTypeCatalog} from '../leave/leaveTypeCatalog';
 import {HolidayFields} from './HolidayFields';
 import {SiteFields} from './SiteFields';
 
@@ -43,53 +37,6 @@ const sites = {
   getSchema: () => siteSchema,
   getDecimalDigits: () => ({lat: Infinity, lng: Infinity, radiusM: 0}),
   Fields: SiteFields,
-};
-
-const leaveTypes = {
-  path: '/admin/leave-types',
-  title: 'Leave types',
-  noun: 'leave type',
-  icon: 'sun',
-  exampleName: 'Annual leave',
-  emptyMessage: 'People can apply for leave once you add a type.',
-  deleteMessage:
-    'Nobody can apply for it any more. Existing requests stay as they are.',
-  describeEntry: ({yearlyDays, isPaid, allowHalfDay}) =>
-    joinDetails(
-      yearlyDays === null
-        ? 'No limit'
-        : `${formatCount(yearlyDays, 'day')} a year`,
-      isPaid ? 'Paid' : 'Unpaid',
-      !allowHalfDay && 'Full days only',
-    ),
-  getDefaultValues: ({yearlyDays, isPaid = true, allowHalfDay = true}) => ({
-    yearlyDays: formatDecimalInput(yearlyDays),
-    isPaid,
-    allowHalfDay,
-  }),
-  getSchema: () => leaveTypeSchema,
-  getDecimalDigits: () => ({yearlyDays: LEAVE_DAY_DIGITS}),
-  Fields: ({form}) => (
-    <>
-      <DecimalInput
-        form={form}
-        name="yearlyDays"
-        label="Days a year"
-        unit="days"
-        placeholder="No limit"
-        hint="Leave empty for no limit. You can give someone a different number on their page."
-      />
-      <ListSection>
-        <SwitchRow
-          form={form}
-          name="isPaid"
-          label="Paid leave"
-          hint="Unpaid days are deducted from pay"
-        />
-        <SwitchRow form={form} name="allowHalfDay" label="Allow half days" />
-      </ListSection>
-    </>
-  ),
 };
 
 const claimCategories = {
@@ -144,4 +91,9 @@ const holidays = {
  * `context`, which `getSchema` and the optional `getDecimalDigits` also take,
  * is `{currencyDigits, today}`.
  */
-export const CATALOGS = {sites, leaveTypes, claimCategories, holidays};
+export const CATALOGS = {
+  sites,
+  leaveTypes: leaveTypeCatalog,
+  claimCategories,
+  holidays,
+};

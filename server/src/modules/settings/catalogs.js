@@ -73,9 +73,14 @@ export const CATALOGS = {
     table: 'leave_type',
     createInputSchema: () => leaveTypeSchema,
     changeName: 'leaveType',
-    fields: {allowHalfDay: z.boolean()},
-    termFields: {yearlyDays: z.number().nullable(), isPaid: z.boolean()},
-    termDefaults: {isPaid: true},
+    fields: {allowHalfDay: z.boolean(), requiresAttachment: z.boolean()},
+    termFields: {
+      yearlyDays: z.number().nullable(),
+      isPaid: z.boolean(),
+      carryOverLimit: z.number(),
+      isProrated: z.boolean(),
+    },
+    termDefaults: {isPaid: true, carryOverLimit: 0, isProrated: false},
   }),
   claimCategories: defineCatalog({
     path: '/admin/claim-categories',
