@@ -7,7 +7,7 @@ import {
 import {expect, test} from './support/fixtures.js';
 
 const LAST_ADMINISTRATOR_MESSAGE =
-  'This is the only HR administrator who can sign in. Add another one first.';
+  'This is the only HR administrator who can sign in and has no last day. Add another one first.';
 
 test('acceptance check 1: company registration', async ({openPhone}) => {
   const phone = await openPhone();

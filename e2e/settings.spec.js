@@ -61,7 +61,7 @@ test('each settings form saves its changed fields and updates the overview', asy
   await phone.expectText('Selat Freight', 'MYR · Singapore, Asia');
 
   await phone.tapControl('Work hours');
-  await phone.expectText(/^A change applies from today/);
+  await expect(phone.getControl('From: The beginning')).toBeVisible();
   await hr.patch('/admin/settings', {graceMinutes: 5});
   await phone.tapControl('Saturday', 'checkbox');
   await phone.pickDateTime('Work ends', '18:00');

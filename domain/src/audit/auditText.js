@@ -50,19 +50,22 @@ function describeSubject({subjectType, subjectName}) {
 
 /** Returns an audit event's `summary`, and its `changes` with a `description` each. */
 export function describeAuditEvent(event, formatOptions) {
-  const {action, changes} = event;
+  const {action, subjectName} = event;
+  const isEdit = action === 'changed';
+  const changes = event.changes.filter(
+    ({oldValue, newValue}) => isEdit || (newValue ?? oldValue) !== subjectName,
+  );
   return {
     summary: `${action[0].toUpperCase()}${action.slice(1)} ${describeSubject(event)}`,
     changes: changes.map(change => ({
       ...change,
-      description:
-        action === 'changed'
-          ? describeFieldChange(change, formatOptions)
-          : describeFieldValue(
-              change.field,
-              change.newValue ?? change.oldValue,
-              formatOptions,
-            ),
+      description: isEdit
+        ? describeFieldChange(change, formatOptions)
+        : describeFieldValue(
+            change.field,
+            change.newValue ?? change.oldValue,
+            formatOptions,
+          ),
     })),
   };
 }

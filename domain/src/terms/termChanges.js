@@ -45,7 +45,7 @@ function updateHistory(history, change, changeContext) {
  * Applies those of `values` that are fields of `terms`, and returns `{terms,
  * fieldChanges}`. `changeContext` is that of `resolveEffectiveDate`, with the
  * current `timestamp` and the company's `nextTermsVersion`. Without an
- * `effectiveDate`, today's value is no change, so a client can send back what it read.
+ * `effectiveDate`, the value in force is no change, so a client can send back what it read.
  */
 export function applyTermChanges(terms, values, changeContext) {
   const {today} = changeContext;
@@ -65,7 +65,7 @@ export function applyTermChanges(terms, values, changeContext) {
     const history = updateHistory(terms[field], change, changeContext);
     const isUnchanged =
       isSameHistory(history, terms[field]) ||
-      (!isDated && isSameValue(newValue, getTerm(terms, field, today)));
+      (!isDated && isSameValue(newValue, oldValue));
     if (!isUnchanged) {
       newTerms[field] = history;
       fieldChanges.push(change);

@@ -52,7 +52,7 @@ export function DatedValueRow({subject, datedValue}) {
         <ConfirmSheet
           isDestructive
           title="Remove this change?"
-          message={`${title} from ${dateText} goes back from ${valueText} to ${previousText}.`}
+          message={`${title} will be ${previousText} again from ${dateText}, instead of ${valueText}.`}
           confirmLabel="Remove"
           onConfirm={confirmRemoval}
           onClose={() => setIsConfirming(false)}>

@@ -2,6 +2,7 @@ import {
   describeFieldChange,
   formatEffectiveDate,
 } from '@tallyday/domain/audit/auditText';
+import {isSameValue} from '@tallyday/domain/audit/fieldChanges';
 import {addDays} from '@tallyday/domain/common/dates';
 import {
   formatDateWithYear,
@@ -28,7 +29,9 @@ import {LockedMonthBanner} from './LockedMonthBanner';
 function describeEffect({terms, fieldChanges}, today, currency) {
   return fieldChanges.map(change => {
     const nextValue = listDatedValues(terms, [change.field]).find(
-      ({effectiveDate}) => effectiveDate > (change.effectiveDate ?? today),
+      ({effectiveDate, value}) =>
+        effectiveDate > (change.effectiveDate ?? today) &&
+        !isSameValue(value, change.newValue),
     );
     const endText = nextValue
       ? `, until ${formatDateWithYear(addDays(nextValue.effectiveDate, -1))}`

@@ -96,7 +96,9 @@ async function updateAccess(transaction, {now}, {previous, person}) {
 
 export async function savePersonChange(transaction, context, change) {
   const {previous, person} = change;
-  const changes = [change];
+  // A successor is kept only until the handover.
+  const successorId = person.active ? person.successorId : null;
+  const changes = [{...change, person: {...person, successorId}}];
   await publishChange(transaction, context, 'beforePerson', {previous});
   if (previous.active && !person.active) {
     changes.push(...(await listSuccessionChanges(transaction, person)));
