@@ -1,4 +1,5 @@
 import {DATED_TERMS} from './datedTerms';
+import {LEAVE_POLICY} from './leavePolicy';
 import {VERSION_2} from './version2';
 
 /**
@@ -7,7 +8,7 @@ import {VERSION_2} from './version2';
  * `profile` is the cached `GET /me` before the step. Add one when a screen
  * starts to rely on a field that a released version did not cache.
  */
-const STEPS = [VERSION_2, DATED_TERMS];
+const STEPS = [VERSION_2, DATED_TERMS, LEAVE_POLICY];
 
 export const SNAPSHOT_VERSION = STEPS.length + 1;
 
