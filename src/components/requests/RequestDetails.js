@@ -1,5 +1,6 @@
 import {useRequestFormatting} from '../../hooks/requests/useRequestFormatting';
 import {getRequestDescriptor} from '../../utils/requests/requestDescriptors';
+import {CancellationSection} from '../cancellation/CancellationSection';
 import {Banner} from '../ui/Banner';
 import {KeyValueRow} from '../ui/KeyValueRow';
 import {ListSection} from '../ui/ListSection';
@@ -49,6 +50,7 @@ export function RequestDetails({request}) {
         </ListSection>
       )}
       {DetailSections && <DetailSections request={request} />}
+      <CancellationSection request={request} />
       <RequestTimeline request={request} />
     </>
   );
