@@ -63,7 +63,7 @@ test('a payslip opens from its notification, down to its items, and exports', as
 
   await phone.tapControl('Claims');
   await phone.expectText(
-    'Thu, 28 May · RM 80.00 claimed',
+    'Thu, 28 May · Paid 50.00 of 80.00',
     'Carried over',
     'Over the cap',
   );

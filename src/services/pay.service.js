@@ -2,6 +2,18 @@ import {api, defineListEndpoint} from './api';
 import {shareCsvExport} from './export.service';
 
 const PAY_RUNS_URL = '/admin/pay-runs';
+const ADJUSTMENTS_URL = '/admin/pay-adjustments';
+
+// A retry after a lost answer finds the record gone, which is success.
+function defineDeletion(builder, url) {
+  return builder.mutation({
+    async queryFn(id, queryApi, options, sendQuery) {
+      const {error} = await sendQuery({method: 'DELETE', url: `${url}/${id}`});
+      return error && error.code !== 'not_found' ? {error} : {data: null};
+    },
+    invalidatesTags: ['Pay'],
+  });
+}
 
 export const {endpoints: payEndpoints} = api.injectEndpoints({
   endpoints: builder => ({
@@ -38,7 +50,7 @@ export const {endpoints: payEndpoints} = api.injectEndpoints({
       providesTags: ['Pay'],
     }),
     // The run's `version` is part of the argument only as a cache key: a rerun
-    // replaces every line id.
+    // replaces every line.
     listPayLines: defineListEndpoint(builder, {
       query: ({payRunId, search, flag}) => ({
         url: `${PAY_RUNS_URL}/${payRunId}/lines`,
@@ -53,13 +65,25 @@ export const {endpoints: payEndpoints} = api.injectEndpoints({
       }),
       invalidatesTags: ['Pay'],
     }),
+    discardPayRun: defineDeletion(builder, PAY_RUNS_URL),
+    addPayAdjustment: builder.mutation({
+      query: data => ({method: 'POST', url: ADJUSTMENTS_URL, data}),
+    }),
+    editPayAdjustment: builder.mutation({
+      query: ({id, ...data}) => ({
+        method: 'PATCH',
+        url: `${ADJUSTMENTS_URL}/${id}`,
+        data,
+      }),
+    }),
+    removePayAdjustment: defineDeletion(builder, ADJUSTMENTS_URL),
     lockPayRun: builder.mutation({
       query: ({id, version}) => ({
         method: 'POST',
         url: `${PAY_RUNS_URL}/${id}/lock`,
         data: {version},
       }),
-      invalidatesTags: ['Notification', 'Pay', 'Request'],
+      invalidatesTags: ['Notification', 'Pay', 'Request', 'Settings'],
     }),
   }),
 });

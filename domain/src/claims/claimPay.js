@@ -5,8 +5,8 @@ import {formatCount, formatMoney} from '../common/format.js';
 import {getTerm} from '../terms/terms.js';
 
 /** Creates a function that charges a claim to its month's cap and returns the paid part. */
-function createClaimAllocator(companyTerms, paidClaimsByMonth) {
-  const paidTotals = {...paidClaimsByMonth};
+function createClaimAllocator(companyTerms, earlierClaimsByMonth) {
+  const paidTotals = {...earlierClaimsByMonth};
   return ({date, amount}) => {
     const monthlyClaimCap = getTerm(companyTerms, 'monthlyClaimCap', date);
     if (monthlyClaimCap === null) {
@@ -26,10 +26,10 @@ export const claimPay = {
   label: 'Claims',
   isReimbursement: true,
 
-  createItemBuilder({company, paidClaimsByMonth}) {
+  createItemBuilder({company, earlierClaimsByMonth}) {
     const allocateClaim = createClaimAllocator(
       company.terms,
-      paidClaimsByMonth,
+      earlierClaimsByMonth,
     );
     return claim => ({
       description: claim.catalogName,

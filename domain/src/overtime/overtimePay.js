@@ -2,7 +2,8 @@ import Big from 'big.js';
 import {minutesInHour} from 'date-fns/constants';
 import {sumField} from '../common/decimal.js';
 import {formatDecimal} from '../common/format.js';
-import {roundQuotient} from '../common/money.js';
+import {roundQuotientSum} from '../pay/payBasis.js';
+import {isEmployedOn} from '../people/employment.js';
 
 function describeOvertime(items) {
   return [...new Set(items.map(item => item.multiplier))]
@@ -17,28 +18,35 @@ function describeOvertime(items) {
     .join(' · ');
 }
 
+function isAfterLastDay(employee, date) {
+  const {endDate} = employee.employmentPeriods[0];
+  return endDate !== null && date > endDate && !isEmployedOn(employee, date);
+}
+
 export const overtimePay = {
   lineField: 'overtimePay',
   label: 'Overtime',
+  rateField: 'hourlyRate',
 
-  createItemBuilder: () => overtime => ({
-    description: `${overtime.startTime}–${overtime.endTime}`,
-    hours: overtime.hours,
-    multiplier: overtime.multiplier,
-  }),
+  createItemBuilder({employee}) {
+    return ({date, startTime, endTime, hours, multiplier}) =>
+      isAfterLastDay(employee, date)
+        ? null
+        : {description: `${startTime}–${endTime}`, hours, multiplier};
+  },
 
-  calculateAmounts(items, {basis, currencyDigits}) {
-    const weightedHours = items.reduce(
-      (total, {hours, multiplier}) => total.plus(Big(hours).times(multiplier)),
-      Big(0),
-    );
-    return {
-      overtimePay: roundQuotient(
-        weightedHours.times(minutesInHour).times(basis.baseSalary),
-        basis.monthlyWorkDays * basis.dailyWorkMinutes,
-        currencyDigits,
-      ),
-    };
+  calculateAmounts(items, {getBasis, currencyDigits}) {
+    const quotients = items.map(({date, hours, multiplier}) => {
+      const {baseSalary, monthlyWorkDays, dailyWorkMinutes} = getBasis(date);
+      return {
+        dividend: Big(hours)
+          .times(minutesInHour)
+          .times(multiplier)
+          .times(baseSalary),
+        divisor: monthlyWorkDays * dailyWorkMinutes,
+      };
+    });
+    return {overtimePay: roundQuotientSum(quotients, currencyDigits)};
   },
 
   describeItems: describeOvertime,

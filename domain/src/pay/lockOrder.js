@@ -1,19 +1,23 @@
-import {addMonths} from '../common/dates.js';
+import {addMonths, getMonth} from '../common/dates.js';
 
 /**
  * Months are locked in order. `latestLockedMonth` is nullish before the first lock.
  *   openMonth     the next month to lock, or null if any can be the first
  *   isClosed      `month` can no longer be run
- *   isOutOfOrder  an earlier month must be locked before `month`
+ *   isOutOfOrder  `openMonth` must be locked before `month`
+ *   isFuture      `month` has not begun
  */
-export function getLockConstraints(month, latestLockedMonth) {
-  if (!latestLockedMonth) {
-    return {isClosed: false, isOutOfOrder: false, openMonth: null};
-  }
-  const openMonth = addMonths(latestLockedMonth, 1);
+export function getLockConstraints(
+  month,
+  {latestLockedMonth, draftMonths, today},
+) {
+  const openMonth = latestLockedMonth
+    ? addMonths(latestLockedMonth, 1)
+    : ([...draftMonths].sort()[0] ?? null);
   return {
-    isClosed: month < openMonth,
-    isOutOfOrder: month > openMonth,
     openMonth,
+    isClosed: Boolean(latestLockedMonth) && month <= latestLockedMonth,
+    isOutOfOrder: openMonth !== null && month > openMonth,
+    isFuture: month > getMonth(today),
   };
 }

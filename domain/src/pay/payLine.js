@@ -1,12 +1,9 @@
-import Big from 'big.js';
-import {minutesInHour} from 'date-fns/constants';
-import {sumDecimals} from '../common/decimal.js';
-import {isEmployedOn} from '../people/employment.js';
-import {MONEY_LIMIT, RATE_DIGITS, roundQuotient} from '../common/money.js';
-import {getDailyWorkMinutes} from '../schedules/schedule.js';
-import {getTerms} from '../terms/terms.js';
-import {buildPayItems, filterItemsByType, PAYABLE_TYPES} from './payItems.js';
-import {calculateProration} from './proration.js';
+import {sumDecimals, sumField} from '../common/decimal.js';
+import {MONEY_LIMIT} from '../common/money.js';
+import {getEmploymentDates, isEmployedOn} from '../people/employment.js';
+import {calculateEarnings} from './earnings.js';
+import {addRates, getPayBasis} from './payBasis.js';
+import {getPayDescriptor, sumEarnedAmounts} from './payItems.js';
 
 /** The calculated amounts of a pay line. */
 export const PAY_AMOUNT_FIELDS = [
@@ -17,93 +14,75 @@ export const PAY_AMOUNT_FIELDS = [
   'claimsOverCap',
   'mileage',
   'unpaidLeaveDeduction',
+  'corrections',
+  'adjustments',
+  'previousShortfall',
+  'shortfall',
   'net',
 ];
 
-function calculatePayBasis(company, employee, date) {
-  const {monthlyWorkDays} = getTerms(company.terms, date);
-  const dailyWorkMinutes = getDailyWorkMinutes(
-    company.terms,
-    employee.terms,
-    date,
-  );
-  const {baseSalary, monthlyAllowances} = getTerms(employee.terms, date);
-  return {
-    baseSalary,
-    monthlyAllowances,
-    monthlyWorkDays,
-    dailyWorkMinutes,
-    // For display only: no amount is calculated from a rounded rate.
-    dailyRate: roundQuotient(baseSalary, monthlyWorkDays, RATE_DIGITS),
-    hourlyRate: roundQuotient(
-      Big(baseSalary).times(minutesInHour),
-      monthlyWorkDays * dailyWorkMinutes,
-      RATE_DIGITS,
-    ),
-  };
-}
-
-function calculateAmounts(basis, proration, items, currencyDigits) {
-  const prorateAmount = amount =>
-    proration
-      ? roundQuotient(
-          Big(amount).times(proration.employedDays),
-          proration.totalDays,
-          currencyDigits,
-        )
-      : amount;
-  const base = prorateAmount(basis.baseSalary);
-  return Object.assign(
-    {base, allowances: prorateAmount(basis.monthlyAllowances)},
-    ...PAYABLE_TYPES.map(({type, pay}) =>
-      pay.calculateAmounts(filterItemsByType(items, type), {
-        basis,
-        base,
-        currencyDigits,
-      }),
-    ),
-  );
+/** Lists the basis of each item whose rate is not that of `lineBasis`. */
+function listItemRates(input, items, lineBasis) {
+  return items.flatMap(({type, date}) => {
+    const {rateField} = getPayDescriptor(type);
+    const basis = rateField && addRates(getPayBasis(input, date));
+    return basis && basis[rateField] !== lineBasis[rateField]
+      ? [{type, date, ...basis}]
+      : [];
+  });
 }
 
 /**
- * Calculates one employee's pay. Returns null for someone who is not employed
- * in the period and has no items.
+ * Calculates one employee's line, or returns null for someone who is not employed
+ * in the period and has nothing to settle. `input` is that of `calculateEarnings`, with:
  *
- * - `period`: the result of `createPayPeriod`.
- * - `company`, `employee`: their current records.
- * - `sources`: approved requests and leave dates that no locked run has taken,
- *   oldest first, which is the order in which claims consume the cap. Each has
- *   `requestId`, the request's fields and the `catalogName` of its category or
- *   leave type; a leave date adds `isPaid` and `isHoliday`.
- * - `paidClaimsByMonth`: what locked runs paid, by month of the claim's date.
+ * - `correctionItems`: results of `buildCorrection`.
+ * - `adjustments`: those whose months include the period.
+ * - `previousShortfall`: what the latest locked line moved to this one.
  */
 export function calculatePayLine(input) {
-  const {period, company, employee} = input;
-  const items = buildPayItems(input);
-  if (
-    items.length === 0 &&
-    !period.dates.some(date => isEmployedOn(employee, date))
-  ) {
+  const {period, employee, correctionItems, previousShortfall} = input;
+  const earnings = calculateEarnings(input);
+  const endDate = period.dates.at(-1);
+  const lastEmployedDate = period.dates.findLast(date =>
+    isEmployedOn(employee, date),
+  );
+  const adjustmentItems = input.adjustments.filter(
+    ({month}) => lastEmployedDate || month === period.month,
+  );
+  const hasEntries = [earnings.items, correctionItems, adjustmentItems].some(
+    entries => entries.length > 0,
+  );
+  if (!lastEmployedDate && !hasEntries && previousShortfall === 0) {
     return null;
   }
-  const basis = calculatePayBasis(company, employee, period.dates.at(-1));
-  const proration = calculateProration(period, company, employee);
-  const amounts = calculateAmounts(
-    basis,
-    proration,
-    items,
-    company.currencyDigits,
-  );
-  const net = sumDecimals([
-    amounts.base,
-    amounts.allowances,
-    ...PAYABLE_TYPES.map(
-      ({pay}) => (pay.isDeduction ? -1 : 1) * amounts[pay.lineField],
-    ),
+
+  const basis = addRates(getPayBasis(input, lastEmployedDate ?? endDate));
+  const corrections = sumField(correctionItems, 'amount');
+  const adjustments = sumField(adjustmentItems, 'amount');
+  const balance = sumDecimals([
+    sumEarnedAmounts(earnings),
+    corrections,
+    adjustments,
+    -previousShortfall,
   ]);
-  return {net, proration, items, ...basis, ...amounts};
+  const {terminationDate} = getEmploymentDates(employee);
+  return {
+    ...basis,
+    ...earnings,
+    itemRates: listItemRates(input, earnings.items, basis),
+    corrections,
+    correctionItems,
+    adjustments,
+    adjustmentItems,
+    previousShortfall,
+    shortfall: Math.max(0, -balance),
+    isShortfallOwed:
+      balance < 0 && terminationDate !== null && terminationDate <= endDate,
+    net: Math.max(0, balance),
+  };
 }
 
 export function exceedsMoneyLimit(line) {
-  return PAY_AMOUNT_FIELDS.some(field => line[field] >= MONEY_LIMIT);
+  return PAY_AMOUNT_FIELDS.some(field => Math.abs(line[field]) >= MONEY_LIMIT);
 }

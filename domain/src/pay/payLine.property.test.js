@@ -19,29 +19,37 @@ const expenseArbitrary = createRange(1, 500_000);
 
 // Amounts are in minor units and multipliers in ten-thousandths. The constants
 // make exact halves frequent.
-const scenarioArbitrary = fc.record({
-  currencyDigits: fc.constantFrom(0, 2, 3),
-  salary: fc.oneof(createRange(0, 2_000_000), createRange(0, 1e11)),
-  allowances: createRange(0, 1e9),
-  monthlyWorkDays: fc.oneof(createRange(1, 31), fc.constantFrom(2n, 6n, 20n)),
-  dailyMinutes: fc.oneof(createRange(240, 480), fc.constantFrom(360n, 480n)),
-  joinDay: fc.oneof(fc.integer({min: 1, max: 30}), fc.constantFrom(1, 16)),
-  overtime: fc.array(
-    fc.record({
-      halfHours: createRange(1, 24),
-      multiplier: fc.oneof(
-        createRange(1, 40_000),
-        fc.constantFrom(15_000n, 30_000n),
-      ),
-    }),
-    {maxLength: 4},
-  ),
-  leaveHalfDays: fc.array(createRange(1, 2), {maxLength: 8}),
-  claims: fc.array(expenseArbitrary, {maxLength: 4}),
-  claimCap: fc.option(expenseArbitrary),
-  paidClaims: createRange(0, 200_000),
-  trips: fc.array(expenseArbitrary, {maxLength: 4}),
-});
+const scenarioArbitrary = fc
+  .record({
+    currencyDigits: fc.constantFrom(0, 2, 3),
+    salary: fc.oneof(createRange(0, 2_000_000), createRange(0, 1e11)),
+    allowances: createRange(0, 1e9),
+    monthlyWorkDays: fc.oneof(createRange(1, 31), fc.constantFrom(2n, 6n, 20n)),
+    dailyMinutes: fc.oneof(createRange(240, 480), fc.constantFrom(360n, 480n)),
+    joinDay: fc.oneof(fc.integer({min: 1, max: 30}), fc.constantFrom(1, 16)),
+    overtime: fc.array(
+      fc.record({
+        halfHours: createRange(1, 24),
+        multiplier: fc.oneof(
+          createRange(1, 40_000),
+          fc.constantFrom(15_000n, 30_000n),
+        ),
+      }),
+      {maxLength: 4},
+    ),
+    leaveHalfDays: fc.array(createRange(1, 2), {maxLength: 8}),
+    claims: fc.array(expenseArbitrary, {maxLength: 4}),
+    claimCap: fc.option(expenseArbitrary),
+    paidClaims: createRange(0, 200_000),
+    trips: fc.array(expenseArbitrary, {maxLength: 4}),
+  })
+  .map(scenario => {
+    const workDays = JUNE_WORK_DAYS.filter(day => day >= scenario.joinDay);
+    const leaveHalfDays = scenario.leaveHalfDays.slice(0, workDays.length);
+    return {...scenario, workDays, leaveHalfDays};
+  });
+
+const getJuneDate = day => `2026-06-${String(day).padStart(2, '0')}`;
 
 const sumIntegers = values =>
   values.reduce((total, value) => total + value, 0n);
@@ -54,9 +62,7 @@ const isExactHalf = ([numerator, denominator]) =>
 
 function buildFractions(scenario) {
   const {salary, monthlyWorkDays} = scenario;
-  const employedDays = BigInt(
-    JUNE_WORK_DAYS.filter(day => day >= scenario.joinDay).length,
-  );
+  const employedDays = BigInt(scenario.workDays.length);
   const weightedHalfHours = sumIntegers(
     scenario.overtime.map(entry => entry.halfHours * entry.multiplier),
   );
@@ -90,10 +96,13 @@ function calculateExpectedUnits(
         : getMinimum(claimedTotal, claimCap - getMinimum(claimCap, paidClaims)),
     mileage: sumIntegers(scenario.trips),
   };
-  const unpaidLeaveDeduction = getMinimum(
-    base,
-    roundFraction(fractions.deduction),
-  );
+  const dayCount = BigInt(scenario.workDays.length);
+  const paidHalfDays = 2n * dayCount - sumIntegers(scenario.leaveHalfDays);
+  const minimumPay = paidHalfDays >= 2n ? roundFraction([base, dayCount]) : 0n;
+  const unpaidLeaveDeduction =
+    paidHalfDays === 0n
+      ? base
+      : getMinimum(base - minimumPay, roundFraction(fractions.deduction));
   return {
     ...payments,
     unpaidLeaveDeduction,
@@ -114,17 +123,19 @@ function calculateActualLine({currencyDigits, ...scenario}) {
     employee: {
       baseSalary: convertToMoney(scenario.salary),
       monthlyAllowances: convertToMoney(scenario.allowances),
-      joinDate: `2026-06-${String(scenario.joinDay).padStart(2, '0')}`,
+      joinDate: getJuneDate(scenario.joinDay),
     },
-    paidClaimsByMonth: {'2026-06': convertToMoney(scenario.paidClaims)},
+    earlierClaimsByMonth: {'2026-06': convertToMoney(scenario.paidClaims)},
     sources: [
       ...scenario.overtime.map(({halfHours, multiplier}) =>
         createOvertime(Number(halfHours) / 2, convertToDecimal(multiplier, 4)),
       ),
       ...scenario.claims.map(units => createClaim(convertToMoney(units))),
       ...scenario.trips.map(units => createTrip(1, convertToMoney(units))),
-      ...scenario.leaveHalfDays.map(halfDays =>
-        createLeaveDay('2026-06-30', {days: Number(halfDays) / 2}),
+      ...scenario.leaveHalfDays.map((halfDays, index) =>
+        createLeaveDay(getJuneDate(scenario.workDays[index]), {
+          days: Number(halfDays) / 2,
+        }),
       ),
     ],
   });

@@ -1,6 +1,13 @@
 import {getMonth} from '../common/dates.js';
-import {formatCount, formatMonthName} from '../common/format.js';
+import {formatCount, formatDecimal, formatMonthName} from '../common/format.js';
 import {filterItemsByType, PAYABLE_TYPES} from './payItems.js';
+import {
+  listAdjustmentRows,
+  listCorrectionRows,
+  listShortfallRows,
+} from './settlementRows.js';
+
+export const ADJUSTMENTS_TITLE = 'Adjustments';
 
 function describeCarryOver(items) {
   const carriedItems = items.filter(item => item.isCarriedOver);
@@ -19,8 +26,21 @@ export function formatProration({employedDays, totalDays}) {
   return `${employedDays} of ${formatCount(totalDays, 'day')}`;
 }
 
-function buildMonthlyRow(line, key, label) {
-  const detail = line.proration && formatProration(line.proration);
+function describeSalaryParts({salaryParts, currencyDigits}, termField) {
+  return new Set(salaryParts.map(part => part[termField])).size > 1
+    ? salaryParts.map(
+        part =>
+          `${formatCount(part.days, 'day')} at ${formatDecimal(part[termField], currencyDigits)}`,
+      )
+    : [];
+}
+
+function buildMonthlyRow(line, key, label, termField) {
+  const detail =
+    [
+      ...(line.proration ? [formatProration(line.proration)] : []),
+      ...describeSalaryParts(line, termField),
+    ].join(' · ') || null;
   return {key, label, detail, amount: line[key], items: []};
 }
 
@@ -46,7 +66,8 @@ function buildItemRows(line, isInSection) {
 /**
  * Groups a pay line of the API into `{title, isDeduction, rows}` sections and
  * omits empty ones. A row is `{key, label, detail, amount, items}`: `key` is the
- * line's field, `detail` may be null, and `amount` is never negative.
+ * line's field, if it has one, and `detail` may be null or have several lines.
+ * `amount` is added to the net, or taken from it in a deduction.
  */
 export function buildPayslipSections(line) {
   return [
@@ -54,9 +75,14 @@ export function buildPayslipSections(line) {
       title: 'Earnings',
       isDeduction: false,
       rows: [
-        buildMonthlyRow(line, 'base', 'Base pay'),
+        buildMonthlyRow(line, 'base', 'Base pay', 'baseSalary'),
         line.allowances > 0 &&
-          buildMonthlyRow(line, 'allowances', 'Allowances'),
+          buildMonthlyRow(
+            line,
+            'allowances',
+            'Allowances',
+            'monthlyAllowances',
+          ),
         ...buildItemRows(line, pay => !pay.isReimbursement && !pay.isDeduction),
       ],
     },
@@ -70,6 +96,13 @@ export function buildPayslipSections(line) {
       isDeduction: true,
       rows: buildItemRows(line, pay => pay.isDeduction),
     },
+    {title: 'Corrections', isDeduction: false, rows: listCorrectionRows(line)},
+    {
+      title: ADJUSTMENTS_TITLE,
+      isDeduction: false,
+      rows: listAdjustmentRows(line),
+    },
+    {title: 'Shortfall', isDeduction: false, rows: listShortfallRows(line)},
   ]
     .map(section => ({...section, rows: section.rows.filter(Boolean)}))
     .filter(section => section.rows.length > 0);

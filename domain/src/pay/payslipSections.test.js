@@ -11,6 +11,7 @@ import {
 const buildSections = input =>
   buildPayslipSections({
     ...calculateJuneLine(input),
+    month: '2026-06',
     currencySymbol: 'RM',
     currencyDigits: 2,
   });

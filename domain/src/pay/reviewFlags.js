@@ -7,6 +7,8 @@ export const REVIEW_FLAG_CONDITIONS = {
   noSalary: {field: 'baseSalary', isEqual: true, value: 0},
   prorated: {field: 'proration', isEqual: false, value: null},
   overCap: {field: 'claimsOverCap', isEqual: false, value: 0},
+  corrected: {field: 'corrections', isEqual: false, value: 0},
+  shortfall: {field: 'shortfall', isEqual: false, value: 0},
 };
 
 export const REVIEW_FLAGS = Object.keys(REVIEW_FLAG_CONDITIONS);

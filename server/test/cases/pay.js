@@ -3,6 +3,7 @@ import {
   allowAnyHr,
   allowOwnHr,
   allowSignedIn,
+  attachBody,
   defineAccess,
   defineCase,
   targetRecord,
@@ -11,7 +12,48 @@ import * as rules from '../support/fieldRules.js';
 
 const targetPayRun = targetRecord(({payRun}) => payRun);
 
+const ADJUSTMENT_FIELDS = {
+  month: rules.MONTH,
+  endMonth: rules.allowMissing(rules.MONTH),
+  amount: rules.matchNumber(-999_999_999_999.99, 999_999_999_999.99),
+  description: rules.NAME,
+};
+
+// The month is one that no case runs.
+const buildAdjustment = ({owner}) => ({
+  employeeId: owner.id,
+  month: '2100-01',
+  amount: 50,
+  description: 'Bonus',
+});
+
+const addAdjustment = fixture =>
+  fixture.hr.post('/admin/pay-adjustments', buildAdjustment(fixture));
+
 export default [
+  defineCase('GET /admin/pay-adjustments', allowAnyHr(200), {
+    fields: {...rules.PAGE_FIELDS, employeeId: rules.ID, month: rules.MONTH},
+  }),
+  defineCase('POST /admin/pay-adjustments', allowOwnHr(201), {
+    buildCall: attachBody(buildAdjustment),
+    fields: {
+      ...ADJUSTMENT_FIELDS,
+      employeeId: rules.ID,
+      idempotencyKey: rules.IDEMPOTENCY_KEY,
+    },
+  }),
+  defineCase('PATCH /admin/pay-adjustments/:id', allowOwnHr(200), {
+    buildCall: targetRecord(addAdjustment, () => ({amount: -20})),
+    fields: rules.allowAllMissing(ADJUSTMENT_FIELDS),
+  }),
+  defineCase('DELETE /admin/pay-adjustments/:id', allowOwnHr(204), {
+    buildCall: targetRecord(addAdjustment),
+  }),
+  defineCase('DELETE /admin/pay-runs/:id', allowOwnHr(204), {
+    buildCall: targetRecord(({hr}) =>
+      hr.post('/admin/pay-runs/run', {month: '2026-07'}),
+    ),
+  }),
   defineCase('GET /payslips', allowSignedIn(200), {fields: rules.PAGE_FIELDS}),
   defineCase('GET /payslips/:id', defineAccess(200, 404, 404, 200, 404), {
     buildCall: targetRecord(({payslip}) => payslip),
@@ -34,7 +76,13 @@ export default [
     fields: {
       ...rules.PAGE_FIELDS,
       search: rules.SEARCH,
-      flag: rules.matchEnum('noSalary', 'prorated', 'overCap'),
+      flag: rules.matchEnum(
+        'noSalary',
+        'prorated',
+        'overCap',
+        'corrected',
+        'shortfall',
+      ),
     },
   }),
   defineCase('GET /admin/pay-runs/:id/lines/:lineId', allowOwnHr(200), {

@@ -1,9 +1,27 @@
-import {formatCount, formatMoney} from '@tallyday/domain/common/format';
+import {
+  formatCount,
+  formatDecimal,
+  formatMoney,
+} from '@tallyday/domain/common/format';
 import {
   AMOUNT_TOTAL,
   formatRequestAmount,
 } from '../../utils/requests/requestAmount';
 import {ClaimForm} from './ClaimForm';
+
+/** Describes a claim that the monthly cap cut, or returns null. */
+function describeCappedPayment(
+  {amount, paidAmount},
+  {currencyDigits},
+  verb = 'Paid',
+) {
+  if (paidAmount === 0) {
+    return 'Not paid: over the cap';
+  }
+  return paidAmount > 0 && paidAmount < amount
+    ? `${verb} ${formatDecimal(paidAmount, currencyDigits)} of ${formatDecimal(amount, currencyDigits)}`
+    : null;
+}
 
 export const claimDescriptor = {
   type: 'claim',
@@ -30,10 +48,15 @@ export const claimDescriptor = {
     caption: claim.categoryName,
     fields: {Date: formatDay(claim.date), Description: claim.reason},
   }),
+  describePartialPayment: describeCappedPayment,
   describePayItem: ({amount, paidAmount}, line) => ({
     value: formatMoney(paidAmount, line),
     ...(paidAmount < amount && {
-      detail: `${formatMoney(amount, line)} claimed`,
+      detail: describeCappedPayment(
+        {amount, paidAmount},
+        line,
+        line.publishedAt ? 'Paid' : 'Pays',
+      ),
       badge: {label: 'Over the cap', tone: 'warning'},
     }),
   }),

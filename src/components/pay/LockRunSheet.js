@@ -16,7 +16,7 @@ export function LockRunSheet({run, onConfirm, onClose}) {
   return (
     <ConfirmSheet
       title={`Lock ${formatMonth(run.month)}?`}
-      message="Everyone gets their payslip straight away. This month and earlier ones can then no longer be run or changed."
+      message="Everyone gets their payslip straight away. It never changes: a later difference is paid with the next run."
       confirmLabel="Lock month"
       onConfirm={() => onConfirm(run)}
       onClose={onClose}>
@@ -38,7 +38,7 @@ export function LockRunSheet({run, onConfirm, onClose}) {
         <Banner
           tone="warning"
           title={`${formatCount(noSalaryCount, 'person has', 'people have')} no salary`}
-          message="Base pay is not carried over to a later run."
+          message="A salary that you back-date later is paid as a correction."
         />
       )}
     </ConfirmSheet>

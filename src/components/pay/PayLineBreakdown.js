@@ -1,23 +1,29 @@
 import {formatMoney, formatMonth} from '@tallyday/domain/common/format';
-import {buildPayslipSections} from '@tallyday/domain/pay/payslipSections';
+import {
+  ADJUSTMENTS_TITLE,
+  buildPayslipSections,
+} from '@tallyday/domain/pay/payslipSections';
 import {
   describePublication,
-  formatRowAmount,
   listUngroupedItems,
   TAX_NOTE,
 } from '../../utils/pay/payText';
 import {AppText} from '../ui/AppText';
-import {InitialsAvatar} from '../ui/InitialsAvatar';
-import {ListRow} from '../ui/ListRow';
 import {ListSection} from '../ui/ListSection';
 import {StatusLabel} from '../ui/StatusLabel';
 import {AmountHeadline} from './AmountHeadline';
+import {DraftAdjustments} from './DraftAdjustments';
 import {PayItemRow} from './PayItemRow';
+import {PayLineLinks} from './PayLineLinks';
+import {PaySection} from './PaySection';
 
-/** A pay line's net and sections. With `onOpenPerson` it also names the employee. */
-export function PayLineBreakdown({line, onOpenRow, onOpenPerson}) {
-  const {publishedAt, employeeName} = line;
+/** A pay line's net and sections. `isAdministration` adds HR's links. */
+export function PayLineBreakdown({line, isAdministration, onOpenRow}) {
+  const isDraft = !line.publishedAt;
   const sections = buildPayslipSections(line);
+  const adjustmentSection = sections.find(
+    ({title}) => title === ADJUSTMENTS_TITLE,
+  );
   return (
     <>
       <ListSection>
@@ -25,42 +31,32 @@ export function PayLineBreakdown({line, onOpenRow, onOpenPerson}) {
           label={`Net pay · ${formatMonth(line.month)}`}
           amount={formatMoney(line.net, line)}
           caption={describePublication(line)}>
-          {!publishedAt && (
+          {isDraft && (
             <StatusLabel label="Draft, not published" tone="warning" />
           )}
         </AmountHeadline>
-        {onOpenPerson && (
-          <ListRow
-            leading={<InitialsAvatar name={employeeName} />}
-            title={employeeName}
-            subtitle={
-              line.baseSalary > 0
-                ? `${formatMoney(line.baseSalary, line)} a month`
-                : 'No salary'
-            }
-            onPress={onOpenPerson}
-          />
-        )}
       </ListSection>
-      {sections.map(section => (
-        <ListSection key={section.title} title={section.title}>
-          {section.rows.map(row => (
-            <ListRow
-              key={row.key}
-              accessible
-              title={row.label}
-              subtitle={row.detail}
-              value={formatRowAmount(line, section, row)}
-              onPress={row.items.length > 0 ? () => onOpenRow(row) : undefined}
-            />
-          ))}
-        </ListSection>
-      ))}
+      {sections.map(section =>
+        isDraft && section === adjustmentSection ? (
+          <DraftAdjustments key={section.title} line={line} section={section} />
+        ) : (
+          <PaySection
+            key={section.title}
+            line={line}
+            section={section}
+            getRowAction={row =>
+              row.items.length > 0 ? () => onOpenRow(row) : undefined
+            }
+          />
+        ),
+      )}
+      {isDraft && !adjustmentSection && <DraftAdjustments line={line} />}
       <ListSection title="Other items">
         {listUngroupedItems(line, sections).map((item, index) => (
           <PayItemRow key={index} line={line} item={item} />
         ))}
       </ListSection>
+      {isAdministration && <PayLineLinks line={line} />}
       <AppText variant="caption" align="center">
         {TAX_NOTE}
       </AppText>

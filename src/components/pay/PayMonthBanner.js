@@ -36,7 +36,16 @@ export function PayMonthBanner({
   constraints,
   onChangeMonth,
 }) {
-  const {isClosed, isOutOfOrder, openMonth} = constraints;
+  const {isClosed, isOutOfOrder, isFuture, openMonth} = constraints;
+  if (run && isFuture && !isClosed && !isOutOfOrder) {
+    return (
+      <Banner
+        icon="calendar"
+        title={`${formatMonthName(month)} has not begun`}
+        message={`It can be locked from ${formatDate(`${month}-01`, 'd MMMM')}.`}
+      />
+    );
+  }
   return (
     (isClosed || isOutOfOrder) && (
       <Banner

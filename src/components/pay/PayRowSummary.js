@@ -6,7 +6,7 @@ import {AmountHeadline} from './AmountHeadline';
 
 /** The total of a payslip `row`, with the salary rate that it is derived from. */
 export function PayRowSummary({line, section, row}) {
-  const derivation = describeDerivation(line, row.key);
+  const derivation = describeDerivation(line, row);
   return (
     <ListSection footnote={derivation?.note}>
       <AmountHeadline

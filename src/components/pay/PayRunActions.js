@@ -7,10 +7,14 @@ import {Banner} from '../ui/Banner';
 import {Stack} from '../ui/Stack';
 
 /** The footer of a month that can be run. `payRun` is the result of `usePayRun`. */
-export function PayRunActions({month, payRun, isOutOfOrder, onLock}) {
+export function PayRunActions({month, payRun, constraints, onLock}) {
   const isOnline = useSelector(selectIsOnline);
   const {run, isStale, isCalculating, calculateRun} = payRun;
-  const canLock = Boolean(run) && !isStale && !isOutOfOrder;
+  const canLock =
+    run?.employeeCount > 0 &&
+    !isStale &&
+    !constraints.isOutOfOrder &&
+    !constraints.isFuture;
   return (
     <>
       {isStale && (

@@ -16,11 +16,14 @@ export function usePayRun(month) {
   const run = query.data?.run;
   const [sendRun, runResult] = payEndpoints.runPayMonth.useMutation();
   const [sendLock] = payEndpoints.lockPayRun.useMutation();
+  const [sendDiscard] = payEndpoints.discardPayRun.useMutation();
   const [staleMonth, setStaleMonth] = useState(null);
+  const clearStaleMonth = () =>
+    setStaleMonth(current => (current === month ? null : current));
 
   const [calculateRun, isSending] = useAction(async () => {
     await sendRun(month).unwrap();
-    setStaleMonth(current => (current === month ? null : current));
+    clearStaleMonth();
     if (run) {
       showSuccessToast('The draft is up to date');
     }
@@ -39,6 +42,13 @@ export function usePayRun(month) {
     }
   }
 
+  async function discardRun({id}) {
+    await sendDiscard(id).unwrap();
+    clearStaleMonth();
+    runResult.reset();
+    showSuccessToast('Draft discarded');
+  }
+
   const isLoadingNewVersion =
     query.isFetching &&
     runResult.data?.month === month &&
@@ -48,6 +58,7 @@ export function usePayRun(month) {
     run,
     calculateRun,
     lockRun,
+    discardRun,
     isCalculating: isSending || isLoadingNewVersion,
     isStale: staleMonth === month,
   };

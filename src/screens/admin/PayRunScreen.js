@@ -3,6 +3,7 @@ import {getInstantDate} from '@tallyday/domain/common/format';
 import {useState} from 'react';
 import {MonthStepper} from '../../components/ui/MonthStepper';
 import {PagedList} from '../../components/ui/PagedList';
+import {DiscardRunAction} from '../../components/pay/DiscardRunAction';
 import {LockRunSheet} from '../../components/pay/LockRunSheet';
 import {PayLineRow} from '../../components/pay/PayLineRow';
 import {PayLinesPlaceholder} from '../../components/pay/PayLinesPlaceholder';
@@ -14,6 +15,7 @@ import {PayRunSummary} from '../../components/pay/PayRunSummary';
 import {QueryBoundary} from '../../components/ui/QueryBoundary';
 import {ScreenLayout} from '../../components/ui/ScreenLayout';
 import {SearchInput} from '../../components/ui/SearchInput';
+import {Stack} from '../../components/ui/Stack';
 import {useCachedList} from '../../hooks/common/useCachedQuery';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {usePayLines} from '../../hooks/pay/usePayLines';
@@ -43,7 +45,7 @@ function PayMonthView({runList, navigation}) {
   const {run, query} = payRun;
   const {list, searchText, setSearchText, flag, setFlag} = usePayLines(run);
   const maxMonth = addMonths(getMonth(today), 1);
-  const constraints = getMonthConstraints(month, runList.items);
+  const constraints = getMonthConstraints(month, runList.items, today);
   const canRun =
     Boolean(query.data) && !constraints.isClosed && run?.status !== 'locked';
   // The lines' banner also reports a failed refresh of the total above them.
@@ -82,13 +84,22 @@ function PayMonthView({runList, navigation}) {
     <ScreenLayout
       title={TITLE}
       isScrollable={false}
-      headerAction={run && <PayRunExportAction run={run} />}
+      headerAction={
+        run && (
+          <Stack isRow>
+            {run.status === 'draft' && (
+              <DiscardRunAction run={run} onDiscard={payRun.discardRun} />
+            )}
+            <PayRunExportAction run={run} />
+          </Stack>
+        )
+      }
       footer={
         canRun && (
           <PayRunActions
             month={month}
             payRun={payRun}
-            isOutOfOrder={constraints.isOutOfOrder}
+            constraints={constraints}
             onLock={() => setRunToLock(run)}
           />
         )

@@ -1,3 +1,4 @@
+import {getItemKey} from '@tallyday/domain/pay/payItems';
 import {buildPayslipSections} from '@tallyday/domain/pay/payslipSections';
 import {PagedList} from '../../components/ui/PagedList';
 import {PayItemRow} from '../../components/pay/PayItemRow';
@@ -11,10 +12,7 @@ function findRowEntry(line, rowKey) {
     .find(({row}) => row.key === rowKey);
 }
 
-// A leave request has one item per date.
-function addItemId(item) {
-  return {...item, id: `${item.requestId}:${item.date}`};
-}
+const addItemId = item => ({...item, id: getItemKey(item)});
 
 /** The source items of one payslip row. Takes `{id, payRunId?, rowKey, title}`. */
 export function PayItemsScreen({navigation, route: {params}}) {
@@ -26,7 +24,7 @@ export function PayItemsScreen({navigation, route: {params}}) {
       <PagedList
         list={query}
         items={entry?.row.items.map(addItemId) ?? []}
-        summary={<PayRowSummary line={line} {...entry} />}
+        summary={entry && <PayRowSummary line={line} {...entry} />}
         renderItem={item => (
           <PayItemRow
             line={line}

@@ -13,12 +13,15 @@ export function PayslipDetailScreen({navigation, route: {params}}) {
   const {employee} = useProfile();
   const {platform} = useServices();
   const query = usePayLine(params);
+  const isAdministration =
+    Boolean(query.data) &&
+    (Boolean(params.payRunId) || query.data.employeeId !== employee.id);
   const [exportPdf, isExporting] = useAction(() =>
     platform.documentExporter.sharePdf(buildPayslipDocument(query.data)),
   );
   return (
     <ScreenLayout
-      title="Payslip"
+      title={isAdministration ? query.data.employeeName : 'Payslip'}
       onRefresh={query.refetch}
       footer={
         query.data?.publishedAt && (
@@ -42,11 +45,7 @@ export function PayslipDetailScreen({navigation, route: {params}}) {
                 title: row.label,
               })
             }
-            onOpenPerson={
-              params.payRunId || line.employeeId !== employee.id
-                ? () => navigation.navigate('Person', {id: line.employeeId})
-                : undefined
-            }
+            isAdministration={isAdministration}
           />
         )}
       </QueryBoundary>

@@ -1,5 +1,6 @@
 // Derives what the server now sends by the rules that version 1.0.0 applied on the phone.
 import {createListMigration} from './createListMigration';
+import {VERSION_2_PAY} from './version2Pay';
 
 const OWNER_ACTIONS = {
   draft: ['edit', 'delete', 'submit'],
@@ -55,6 +56,7 @@ function migrateRequestDetail(request, {employeeId, profile}) {
 }
 
 export const VERSION_2 = {
+  ...VERSION_2_PAY,
   getProfile: migrateProfile,
   getRequest: migrateRequestDetail,
   listApprovals: createListMigration(addAttachments),

@@ -1,5 +1,6 @@
 import {formatMoney} from '@tallyday/domain/common/format';
 import {formatProration} from '@tallyday/domain/pay/payslipSections';
+import {formatSignedMoney} from './payText';
 
 /** How each of the domain's `REVIEW_FLAGS` is shown. */
 export const LINE_FLAGS = {
@@ -24,7 +25,25 @@ export const LINE_FLAGS = {
     icon: 'alert-triangle',
     tone: 'warning',
     explanation:
-      'The excess is never paid. To pay it, raise the monthly cap in Settings and run again.',
+      'The excess is not paid. To pay it, raise the monthly cap in Settings and run again.',
     getBadgeLabel: line => `${formatMoney(line.claimsOverCap, line)} over cap`,
+  },
+  corrected: {
+    title: 'Corrections',
+    icon: 'rotate-ccw',
+    tone: 'info',
+    explanation:
+      'Something behind a locked month has changed. Open a line to see what, and who changed it.',
+    getBadgeLabel: line =>
+      `${formatSignedMoney(line.corrections, line)} correction`,
+  },
+  shortfall: {
+    title: 'Shortfalls',
+    icon: 'trending-down',
+    tone: 'warning',
+    explanation:
+      'The deductions are more than the pay. The rest moves to the next run, or is owed if the person has left.',
+    getBadgeLabel: line =>
+      `${formatMoney(line.shortfall, line)} ${line.isShortfallOwed ? 'owed' : 'short'}`,
   },
 };

@@ -13,9 +13,10 @@ function findLatestLockedMonth(runs) {
 export function chooseInitialMonth({runs, today, registrationDate}) {
   const lockedMonth = findLatestLockedMonth(runs);
   if (lockedMonth) {
-    const {openMonth, isClosed} = getLockConstraints(
+    const {openMonth, isClosed} = getMonthConstraints(
       getMonth(today),
-      lockedMonth,
+      runs,
+      today,
     );
     const isOpenMonthDue =
       !isClosed || runs.some(run => run.month === openMonth);
@@ -31,6 +32,12 @@ export function chooseInitialMonth({runs, today, registrationDate}) {
 }
 
 /** `getLockConstraints` for `runs`, which is ordered latest month first. */
-export function getMonthConstraints(month, runs) {
-  return getLockConstraints(month, findLatestLockedMonth(runs));
+export function getMonthConstraints(month, runs, today) {
+  return getLockConstraints(month, {
+    latestLockedMonth: findLatestLockedMonth(runs),
+    draftMonths: runs
+      .filter(run => run.status === 'draft')
+      .map(run => run.month),
+    today,
+  });
 }

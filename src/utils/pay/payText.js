@@ -1,11 +1,15 @@
+import {sumDecimals} from '@tallyday/domain/common/decimal';
 import {
   formatCount,
   formatDateNear,
   formatDuration,
   formatMoney,
+  formatMonthName,
   getInstantDate,
 } from '@tallyday/domain/common/format';
+import {calculateFormulaDeduction} from '@tallyday/domain/leave/leavePay';
 import {buildPayslipSections} from '@tallyday/domain/pay/payslipSections';
+import {getRequestType} from '@tallyday/domain/requests/requestTypes';
 import {joinDetails} from '../common/text';
 import {getRequestDescriptor} from '../requests/requestDescriptors';
 
@@ -20,14 +24,45 @@ export function describePublication({publishedAt, month}) {
   );
 }
 
-/** Formats a row of `buildPayslipSections`, with a minus sign for a deduction. */
-export function formatRowAmount(line, section, row) {
-  return `${section.isDeduction ? '− ' : ''}${formatMoney(row.amount, line)}`;
+/** "RM 300.00", "− RM 200.00". */
+export function formatSignedMoney(amount, currency, isNegative = amount < 0) {
+  return `${isNegative ? '−\u00A0' : ''}${formatMoney(Math.abs(amount), currency)}`;
+}
+
+/** Formats a row of `buildPayslipSections`. */
+export function formatRowAmount(line, section, {amount}) {
+  return formatSignedMoney(amount, line, section.isDeduction || amount < 0);
+}
+
+/** Says what adding `change` to `line` does to its net. */
+export function describeNetChange(line, change) {
+  const balance = sumDecimals([line.net, -line.shortfall, change]);
+  const shortfallText =
+    balance < 0 ? `, with a shortfall of ${formatMoney(-balance, line)}` : '';
+  return `${formatMonthName(line.month)}’s net pay becomes ${formatMoney(Math.max(0, balance), line)}${shortfallText}.`;
+}
+
+function describeItemRate(line, {type, date}) {
+  const basis = line.itemRates.find(
+    entry => entry.type === type && entry.date === date,
+  );
+  const {rateField} = (basis && getRequestType(type)?.pay) ?? {};
+  return (
+    rateField &&
+    `${formatMoney(basis[rateField], line)} ${rateField === 'hourlyRate' ? 'an hour' : 'a day'}`
+  );
 }
 
 /** Returns `{value, detail, badge}`, each optional, for one of `line.items`. */
 export function describePayItem(line, item) {
-  return getRequestDescriptor(item.type).describePayItem(item, line);
+  const description = getRequestDescriptor(item.type).describePayItem(
+    item,
+    line,
+  );
+  return {
+    ...description,
+    detail: joinDetails(description.detail, describeItemRate(line, item)),
+  };
 }
 
 /** Returns the items that no row of `sections` holds: only a newer server knows their type. */
@@ -41,32 +76,51 @@ export function listUngroupedItems(line, sections) {
   return line.items.filter(({type}) => !groupedTypes.has(type));
 }
 
-/** Returns `{rateLabel, rate, formula, note}`, or undefined if `rowKey` uses no salary rate. */
-export function describeDerivation(line, rowKey) {
+function describeDeduction(line, items) {
+  const formulaAmount = calculateFormulaDeduction(items, {
+    getBasis: date => line.itemRates.find(entry => entry.date === date) ?? line,
+    currencyDigits: line.currencyDigits,
+  });
+  if (line.unpaidLeaveDeduction > formulaAmount) {
+    return 'Every working day was unpaid leave, so the deduction is the whole base pay.';
+  }
+  const note = 'The deduction is days × the exact daily rate, rounded once.';
+  if (line.unpaidLeaveDeduction === formulaAmount) {
+    return note;
+  }
+  return line.unpaidLeaveDeduction === line.base
+    ? `${note} It stops at the base pay.`
+    : `${note} It stops where one working day’s pay remains.`;
+}
+
+/** Returns `{rateLabel, rate, formula, note}`, or undefined if `row` uses no salary rate. */
+export function describeDerivation(line, row) {
   const dailyFormula = `${formatMoney(line.baseSalary, line)} ÷ ${formatCount(line.monthlyWorkDays, 'day')}`;
-  const capNote =
-    line.unpaidLeaveDeduction === line.base ? ' It stops at the base pay.' : '';
+  const rateNote = row.items.some(item => describeItemRate(line, item))
+    ? ' A date that had another rate shows it.'
+    : '';
   return {
-    overtimePay: {
+    overtimePay: () => ({
       rateLabel: 'Hourly rate',
       rate: formatMoney(line.hourlyRate, line),
       formula: `${dailyFormula} ÷ ${formatDuration(line.dailyWorkMinutes)}`,
-      note: 'Overtime is hours × multiplier × the exact hourly rate, rounded once.',
-    },
-    unpaidLeaveDeduction: {
+      note: `Overtime is hours × multiplier × the exact hourly rate, rounded once.${rateNote}`,
+    }),
+    unpaidLeaveDeduction: () => ({
       rateLabel: 'Daily rate',
       rate: formatMoney(line.dailyRate, line),
       formula: dailyFormula,
-      note: `The deduction is days × the exact daily rate, rounded once.${capNote}`,
-    },
-  }[rowKey];
+      note: describeDeduction(line, row.items) + rateNote,
+    }),
+  }[row.key]?.();
 }
 
-/** Names the rows of `line` that come from requests: "Overtime · Mileage". */
+/** Names the rows of `line` that come from requests or adjustments: "Overtime · Mileage". */
 export function summarizePayLine(line) {
   return joinDetails(
     ...buildPayslipSections(line)
       .flatMap(section => section.rows)
       .map(row => row.items.length > 0 && row.label),
+    line.adjustmentItems.length > 0 && 'Adjustments',
   );
 }

@@ -6,6 +6,11 @@ import {
   getInstantDate,
 } from '@tallyday/domain/common/format';
 import {buildPayslipSections} from '@tallyday/domain/pay/payslipSections';
+import {
+  listAdjustmentRows,
+  listCorrectionRows,
+  listShortfallRows,
+} from '@tallyday/domain/pay/settlementRows';
 import {joinDetails} from '../common/text';
 import {createStyleElement, html} from './markup';
 import {PAYSLIP_STYLES} from './payslipStyles';
@@ -20,11 +25,23 @@ import {
 // This many single-line rows fit one A4 page with names of the maximum length.
 const MAX_ITEM_ROWS = 12;
 
+// Counts, in item rows, the height that corrections, adjustments and shortfalls take from them.
+function countSettlementRows(line) {
+  return [listCorrectionRows, listAdjustmentRows, listShortfallRows]
+    .map(listRows => listRows(line))
+    .filter(rows => rows.length > 0)
+    .flatMap(rows => [
+      2,
+      ...rows.map(({detail}) => 1 + (detail ?? '').split('\n').length),
+    ])
+    .reduce((total, count) => total + count, 0);
+}
+
 function renderSection(line, section) {
   const rows = section.rows.map(
     row =>
       html`<tr>
-        <td>${row.label}</td>
+        <td><bdi>${row.label}</bdi></td>
         <td class="detail">${row.detail}</td>
         <td class="end">${formatRowAmount(line, section, row)}</td>
       </tr>`,
@@ -56,7 +73,8 @@ function renderItemTable(line, rows) {
   if (itemRows.length === 0) {
     return null;
   }
-  const omittedCount = itemRows.splice(MAX_ITEM_ROWS).length;
+  const maxRowCount = Math.max(0, MAX_ITEM_ROWS - countSettlementRows(line));
+  const omittedCount = itemRows.splice(maxRowCount).length;
   if (omittedCount > 0) {
     const note = `The amounts above include ${formatCount(omittedCount, 'more item')}, listed in the Tallyday app.`;
     itemRows.push(
@@ -82,7 +100,7 @@ function renderItemTable(line, rows) {
 
 function renderDerivations(line, rows) {
   return rows
-    .map(row => describeDerivation(line, row.key))
+    .map(row => describeDerivation(line, row))
     .filter(Boolean)
     .map(
       ({rateLabel, rate, formula, note}) =>
@@ -117,7 +135,9 @@ export function buildPayslipDocument(line) {
           <div class="fill">
             <p class="detail">Employee</p>
             <p class="name"><bdi>${line.employeeName}</bdi></p>
-            <p class="detail email">${line.employeeEmail}</p>
+            <p class="detail email">
+              ${joinDetails(line.staffNumber && `No. ${line.staffNumber}`, line.employeeEmail)}
+            </p>
           </div>
           <div class="net end">
             <p class="detail">Net pay · ${monthText}</p>
@@ -126,7 +146,7 @@ export function buildPayslipDocument(line) {
         </div>
         <table class="amounts">
           <colgroup>
-            <col width="18%" />
+            <col width="30%" />
             <col />
             <col width="22%" />
           </colgroup>

@@ -37,7 +37,8 @@ export const PAYSLIP_STYLES = `
   }
   th, td { border-bottom: 1px solid ${colors.border}; }
   .amounts td { padding: 7px 0; font-weight: 500; vertical-align: baseline; }
-  .amounts td.detail { font-weight: 400; }
+  tr { break-inside: avoid; }
+  .amounts td.detail { padding-left: 12px; font-weight: 400; white-space: pre-line; }
   .amounts .total td {
     padding-top: 10px;
     border-top: 2px solid ${colors.text};
@@ -47,5 +48,6 @@ export const PAYSLIP_STYLES = `
   }
   .items td { padding: 2px 0; font-size: 10px; }
   .items td, .email { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
+  .items td.detail { white-space: normal; }
   footer { margin-top: 16px; color: ${colors.secondary}; font-size: 10px; }
 `;

@@ -44,7 +44,11 @@ export function calculateJuneLine({company, employee, ...input} = {}) {
     company: buildCompany(company),
     employee: buildEmployee(employee),
     sources: [],
-    paidClaimsByMonth: {},
+    holidayDates: [],
+    earlierClaimsByMonth: {},
+    correctionItems: [],
+    adjustments: [],
+    previousShortfall: 0,
     ...input,
   });
 }
@@ -67,7 +71,6 @@ export function createLeaveDay(date, overrides) {
     date,
     days: 1,
     isPaid: false,
-    isHoliday: false,
     ...overrides,
   };
 }

@@ -22,6 +22,8 @@ export const claimHandler = {
     categoryId: idField.nullable(),
     categoryName: z.string().nullable(),
     amount: z.number().nullable(),
+    // The part of `amount` that locked runs paid under the monthly cap.
+    paidAmount: z.number().nullable(),
   },
 
   async prepareSubmission(transaction, {today}, claim) {

@@ -2,7 +2,6 @@ import {getMonthRange} from '@tallyday/domain/common/dates';
 import sql from 'sql-template-tag';
 import {
   buildNameLookup,
-  buildUnpaidRequestSource,
   IS_PENDING_OR_APPROVED,
   selectPaySources,
 } from '../requests/requestFragments.repository.js';
@@ -11,7 +10,7 @@ const CATEGORY_NAME = buildNameLookup('claim_category', 'request.category_id');
 
 export const CLAIM_STORAGE = {
   storedFields: ['categoryId', 'amount'],
-  derivedColumns: sql`${CATEGORY_NAME} AS "categoryName"`,
+  derivedColumns: sql`${CATEGORY_NAME} AS "categoryName", request.paid_amount AS "paidAmount"`,
   monthTotal: {field: 'claimsTotal', column: 'amount'},
   paySources: selectPaySources(
     'claim',
@@ -34,13 +33,19 @@ export async function sumMonthClaims(
   return total;
 }
 
-/** What locked runs paid the `employee` row in scope, for each month that has an unpaid claim. */
-export const SELECT_PAID_CLAIMS = sql`
-  SELECT to_char(month_start, 'YYYY-MM') AS month, (
-    SELECT coalesce(sum(paid_amount), 0) FROM request
-    WHERE employee_id = employee.id AND paid_amount IS NOT NULL
-      AND date >= month_start AND date < month_start + interval '1 month'
-  ) AS total
-  FROM (
-    SELECT DISTINCT date_trunc('month', date::timestamp) AS month_start FROM ${buildUnpaidRequestSource('claim')}
-  ) claim_month`;
+/**
+ * `{month: total}` for the `employee` row in scope: the claims that meet
+ * `isTakenEarlier`, in each month that has a claim which meets `isTaken`.
+ */
+export function selectEarlierClaims(isTaken, isTakenEarlier) {
+  return sql`(
+    SELECT coalesce(json_object_agg(to_char(month_start, 'YYYY-MM'), (
+      SELECT coalesce(sum(amount), 0) FROM request
+      WHERE employee_id = employee.id AND paid_amount IS NOT NULL AND ${isTakenEarlier}
+        AND date >= month_start AND date < month_start + interval '1 month'
+    )), '{}')
+    FROM (
+      SELECT DISTINCT date_trunc('month', date::timestamp) AS month_start FROM request
+      WHERE employee_id = employee.id AND type = 'claim' AND ${isTaken}
+    ) claim_month)`;
+}

@@ -9,6 +9,20 @@ import {z} from 'zod';
 /** Sort key of a list with one row per month. */
 export const MONTH_CURSOR = [monthSchema];
 
+const amountFields = Object.fromEntries(
+  PAY_AMOUNT_FIELDS.map(field => [field, z.number()]),
+);
+
+const salaryFields = {baseSalary: z.number(), monthlyAllowances: z.number()};
+
+const basisFields = {
+  ...salaryFields,
+  monthlyWorkDays: z.int(),
+  dailyWorkMinutes: z.int(),
+  dailyRate: z.number(),
+  hourlyRate: z.number(),
+};
+
 export const payRunSchema = z.object({
   id: z.string(),
   companyId: z.string(),
@@ -22,6 +36,8 @@ export const payRunSchema = z.object({
 });
 
 export const payRunDetailSchema = payRunSchema.extend({
+  totals: z.object(amountFields),
+  previousNetTotal: z.number().nullable(),
   review: z.object({
     pendingRequestCount: z.int(),
     ...Object.fromEntries(
@@ -40,9 +56,48 @@ const payItemSchema = z.object({
   paidAmount: z.number().optional(),
   km: z.number().optional(),
   rate: z.number().optional(),
+  distance: z.number().optional(),
+  distanceUnit: z.string().optional(),
+  rateParts: z
+    .array(
+      z.object({distance: z.number(), rate: z.number(), above: z.number()}),
+    )
+    .optional(),
+  expenses: z
+    .array(z.object({kind: z.string(), amount: z.number()}))
+    .optional(),
   hours: z.number().optional(),
   multiplier: z.number().optional(),
   days: z.number().optional(),
+});
+
+const correctionSchema = z.object({
+  month: z.string(),
+  amount: z.number(),
+  description: z.string(),
+  reasons: z.array(z.string()),
+  // What each amount of the corrected line adds to `amount`.
+  parts: z.array(z.object({field: z.string(), amount: z.number()})),
+  changes: z.array(
+    z.object({
+      reason: z.string(),
+      description: z.string(),
+      actorName: z.string(),
+      date: z.string(),
+    }),
+  ),
+});
+
+const adjustmentItemSchema = z.object({
+  id: z.string(),
+  description: z.string(),
+  amount: z.number(),
+  month: z.string(),
+  endMonth: z.string().nullable(),
+});
+
+export const payAdjustmentSchema = adjustmentItemSchema.extend({
+  employeeId: z.string(),
 });
 
 export const payLineSchema = z.object({
@@ -53,19 +108,24 @@ export const payLineSchema = z.object({
   employeeId: z.string(),
   employeeName: z.string(),
   employeeEmail: z.string(),
+  staffNumber: z.string().nullable(),
   companyName: z.string(),
   currency: z.string(),
   currencySymbol: z.string(),
   currencyDigits: z.int(),
-  baseSalary: z.number(),
-  monthlyAllowances: z.number(),
+  ...basisFields,
+  ...amountFields,
+  isShortfallOwed: z.boolean(),
   proration: z.object({employedDays: z.int(), totalDays: z.int()}).nullable(),
-  monthlyWorkDays: z.int(),
-  dailyWorkMinutes: z.int(),
-  dailyRate: z.number(),
-  hourlyRate: z.number(),
-  ...Object.fromEntries(PAY_AMOUNT_FIELDS.map(field => [field, z.number()])),
+  // Empty unless the salary or the allowances change within the month.
+  salaryParts: z.array(z.object({...salaryFields, days: z.int()})),
   items: z.array(payItemSchema),
+  // The terms of each item whose rate is not the line's.
+  itemRates: z.array(
+    z.object({type: z.string(), date: z.string(), ...basisFields}),
+  ),
+  correctionItems: z.array(correctionSchema),
+  adjustmentItems: z.array(adjustmentItemSchema),
 });
 
 export function presentPayRun(run, zone) {

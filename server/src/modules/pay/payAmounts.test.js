@@ -143,8 +143,9 @@ test('the monthly cap counts what earlier runs paid', async () => {
   });
   await addClaim(40, '2026-06-13');
   expect(await payroll.calculateStaffLine(AUGUST)).toMatchObject({
-    claims: 25,
-    claimsOverCap: 15,
+    corrections: 25,
+    claims: 0,
+    claimsOverCap: 40,
   });
 });
 

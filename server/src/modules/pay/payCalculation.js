@@ -1,84 +1,110 @@
-import {createHash} from 'node:crypto';
-import {filterItemsByType} from '@tallyday/domain/pay/payItems';
+import {addMonths} from '@tallyday/domain/common/dates';
 import {
-  calculatePayLine,
-  exceedsMoneyLimit,
-} from '@tallyday/domain/pay/payLine';
-import {MONEY_LIMIT} from '@tallyday/domain/common/money';
+  buildCorrection,
+  recalculateLockedLine,
+} from '@tallyday/domain/pay/corrections';
+import {calculatePayLine} from '@tallyday/domain/pay/payLine';
 import {createPayPeriod} from '@tallyday/domain/pay/proration';
-import Big from 'big.js';
-import {ValidationError} from '../../lib/errors.js';
-import {findCompany} from '../settings/company.repository.js';
-import {findPayInputs} from './paySources.repository.js';
+import {getFirstUnlockedDate} from '@tallyday/domain/terms/fieldTiming';
+import {
+  disableJit,
+  findCorrectionInputs,
+  findHolidayDates,
+  findPayInputs,
+} from './payInputs.repository.js';
 
-function createLimitError(subject) {
-  return new ValidationError({
-    month: `${subject} is too large to save. Check the salaries, allowances and approved requests.`,
-  });
+// Bounds the memory of a run, and the time for which it blocks the event loop.
+const BATCH_SIZE = 100;
+
+/** Returns, by employee id, `{correction, items}` for each locked line whose facts changed. */
+async function recalculateChangedLines(transaction, context, facts, employees) {
+  const employeesById = new Map(employees.map(row => [row.id, row]));
+  const lines = employees.flatMap(({id, changedMonths}) =>
+    changedMonths.map(month => ({employeeId: id, month})),
+  );
+  const results = new Map(employees.map(({id}) => [id, []]));
+  while (lines.length > 0) {
+    const batch = lines.splice(0, BATCH_SIZE);
+    for (const row of await findCorrectionInputs(transaction, context, batch)) {
+      const line = recalculateLockedLine({
+        ...facts,
+        ...row,
+        employee: employeesById.get(row.employeeId),
+        period: createPayPeriod(row.month),
+      });
+      results.get(row.employeeId).push({
+        correction: buildCorrection(row, line, facts.period.month),
+        items: line.items,
+      });
+    }
+  }
+  return results;
 }
 
-/**
- * Calculates `month` from current data and writes nothing. `onLine` receives the
- * JSON text of each line. Returns the run's `summary` and the `leaveRequestIds`
- * that it read, whether or not it deducted them.
- */
-export async function calculatePayRun(transaction, context, month, onLine) {
-  const period = createPayPeriod(month);
-  const company = await findCompany(transaction, context.actor.companyId);
-  const employees = await findPayInputs(
-    transaction,
-    context,
-    period.dates.at(-1),
-  );
-  const companyFields = {
-    companyName: company.name,
-    currency: company.currency,
-    currencySymbol: company.currencySymbol,
-    currencyDigits: company.currencyDigits,
-  };
-  const hash = createHash('sha256').update(JSON.stringify(companyFields));
-  const leaveRequestIds = new Set();
-  let employeeCount = 0;
-  let netTotal = Big(0);
-  for (const employee of employees) {
-    const sources = JSON.parse(employee.sourcesJson);
-    filterItemsByType(sources, 'leave').forEach(source =>
-      leaveRequestIds.add(source.requestId),
-    );
-    const line = calculatePayLine({
-      period,
-      company,
-      employee,
-      sources,
-      paidClaimsByMonth: employee.paidClaimsByMonth,
-    });
-    if (!line) {
-      continue;
-    }
-    if (exceedsMoneyLimit(line)) {
-      throw createLimitError(`The pay of ${employee.name}`);
-    }
-    netTotal = netTotal.plus(line.net);
-    employeeCount += 1;
-    const lineJson = JSON.stringify({
+function calculateEmployeePay(facts, employee, recalculations = []) {
+  const {sources, earlierClaimsByMonth, adjustments, previousShortfall} =
+    employee;
+  const line = calculatePayLine({
+    ...facts,
+    employee,
+    sources,
+    earlierClaimsByMonth,
+    adjustments,
+    previousShortfall,
+    correctionItems: recalculations.flatMap(({correction}) => correction ?? []),
+  });
+  return {
+    line: line && {
       employeeId: employee.id,
       employeeName: employee.name,
       employeeEmail: employee.email,
+      staffNumber: employee.staffNumber,
       ...line,
-    });
-    hash.update(lineJson);
-    onLine?.(lineJson);
-  }
-  if (netTotal.gte(MONEY_LIMIT)) {
-    throw createLimitError("This month's total");
-  }
-  return {
-    summary: {
-      ...companyFields,
-      employeeCount,
-      netTotal: netTotal.toNumber(),
-      contentHash: hash.digest(),
     },
-    leaveRequestIds: [...leaveRequestIds],
+    items: [line, ...recalculations].flatMap(result => result?.items ?? []),
   };
+}
+
+/**
+ * Calculates `month` from current data under the company's lock, and writes
+ * nothing. Yields `{lines, sources, items}` for each batch of employees, where
+ * `items` also has those of the locked lines that it recalculated.
+ */
+export async function* iteratePayBatches(
+  transaction,
+  context,
+  {company, month, latestLockedMonth},
+) {
+  const [holidayDates] = await Promise.all([
+    findHolidayDates(transaction, company.id),
+    disableJit(transaction),
+  ]);
+  const period = createPayPeriod(month);
+  const facts = {period, company, holidayDates};
+  const previousMonth = addMonths(month, -1);
+  let employees = [];
+  do {
+    employees = await findPayInputs(transaction, context, {
+      period,
+      previousMonth,
+      startDate: getFirstUnlockedDate(latestLockedMonth),
+      lastId: employees.at(-1)?.id,
+      rowCount: BATCH_SIZE,
+    });
+    // Only the run that follows the latest lock pays corrections.
+    const recalculations = await recalculateChangedLines(
+      transaction,
+      context,
+      facts,
+      previousMonth === latestLockedMonth ? employees : [],
+    );
+    const results = employees.map(employee =>
+      calculateEmployeePay(facts, employee, recalculations.get(employee.id)),
+    );
+    yield {
+      lines: results.flatMap(({line}) => line ?? []),
+      sources: employees.flatMap(({sources}) => sources),
+      items: results.flatMap(({items}) => items),
+    };
+  } while (employees.length === BATCH_SIZE);
 }

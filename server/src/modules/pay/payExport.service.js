@@ -1,3 +1,5 @@
+import {sumField} from '@tallyday/domain/common/decimal';
+import {filterItemsByType} from '@tallyday/domain/pay/payItems';
 import {formatProration} from '@tallyday/domain/pay/payslipSections';
 import Big from 'big.js';
 import {EXPORT_PAGE_SIZE} from '../../lib/csv.js';
@@ -6,9 +8,27 @@ import {findPayLines} from './payLines.repository.js';
 import {getLineSortKeys} from './payLines.service.js';
 import {requirePayRun} from './payRuns.service.js';
 
-const createAmountGetter = field => line =>
-  Big(line[field]).toFixed(line.currencyDigits);
+const formatAmount = (amount, line) => Big(amount).toFixed(line.currencyDigits);
 
+// A negative amount stays a number, because text that starts with a minus is escaped as a formula.
+const createAmountGetter = field => line =>
+  line[field] < 0 ? line[field] : formatAmount(line[field], line);
+
+const createQuantityGetter = (type, field) => line =>
+  sumField(filterItemsByType(line.items, type), field);
+
+const createReasonGetter = field => line =>
+  line[field]
+    .map(
+      ({description, amount}) =>
+        `${description} (${formatAmount(amount, line)})`,
+    )
+    .join('; ');
+
+const createShortfallGetter = isOwed => line =>
+  formatAmount(line.isShortfallOwed === isOwed ? line.shortfall : 0, line);
+
+// New columns go last, so that a spreadsheet which reads by position keeps working.
 const CELL_GETTERS = {
   Month: line => line.month,
   Employee: line => line.employeeName,
@@ -23,6 +43,16 @@ const CELL_GETTERS = {
   'Net pay': createAmountGetter('net'),
   'Claims over cap': createAmountGetter('claimsOverCap'),
   Prorated: line => line.proration && formatProration(line.proration),
+  'Staff number': line => line.staffNumber,
+  'Overtime hours': createQuantityGetter('overtime', 'hours'),
+  'Unpaid days': createQuantityGetter('leave', 'days'),
+  Corrections: createAmountGetter('corrections'),
+  'Correction reasons': createReasonGetter('correctionItems'),
+  Adjustments: createAmountGetter('adjustments'),
+  'Adjustment reasons': createReasonGetter('adjustmentItems'),
+  'Shortfall from last month': createAmountGetter('previousShortfall'),
+  'Shortfall to next month': createShortfallGetter(false),
+  'Owed by leaver': createShortfallGetter(true),
 };
 
 /** Returns the options of `sendCsv` for a run. */
@@ -36,7 +66,6 @@ export async function preparePayExport({database, actor}, payRunId) {
     const lines = await findPayLines(database, companyId, payRunId, {
       cursor: lastLine && getLineSortKeys(lastLine),
       rowCount: EXPORT_PAGE_SIZE,
-      includeItems: false,
     });
     const {version} = await requirePayRun(database, companyId, payRunId);
     if (version !== run.version) {

@@ -36,7 +36,7 @@ test('an unpaid half day approved after the lock is carried over', async () => {
   });
 });
 
-test('a date that became a holiday is not deducted, even if the holiday is deleted after the lock', async () => {
+test('a date that became a holiday is not deducted, until the holiday is deleted', async () => {
   const payroll = await createPayrollFixture(backend);
   await payroll.addApprovedRequest(
     payroll.buildLeave('2026-06-08', '2026-06-09'),
@@ -48,7 +48,12 @@ test('a date that became a holiday is not deducted, even if the holiday is delet
   const june = await payroll.lockMonth(JUNE);
   expect((await payroll.getStaffLine(june)).unpaidLeaveDeduction).toBe(115.38);
   await payroll.hr.delete(`/admin/holidays/${holiday.id}`);
-  expect((await payroll.calculateStaffLine(JULY)).items).toEqual([]);
+  expect(await payroll.calculateStaffLine(JULY)).toMatchObject({
+    items: [],
+    correctionItems: [
+      {amount: -115.39, description: 'Correction for June: holiday'},
+    ],
+  });
 });
 
 test('making a leave type unpaid from a date affects leave from that date only', async () => {

@@ -5,26 +5,40 @@ import {
   REVIEW_FLAGS,
 } from '@tallyday/domain/pay/reviewFlags';
 import sql, {empty, join, raw} from 'sql-template-tag';
+import {v5 as createNameBasedId} from 'uuid';
 import {
   buildSearchCondition,
   getColumnName,
   listColumns,
 } from '../../lib/sqlFragments.js';
 
+const CALCULATED_FIELDS_BY_TYPE = {
+  uuid: ['employeeId'],
+  text: ['employeeName', 'employeeEmail', 'staffNumber'],
+  integer: ['monthlyWorkDays', 'dailyWorkMinutes'],
+  numeric: [
+    'baseSalary',
+    'monthlyAllowances',
+    'dailyRate',
+    'hourlyRate',
+    ...PAY_AMOUNT_FIELDS,
+  ],
+  boolean: ['isShortfallOwed'],
+  json: [
+    'proration',
+    'salaryParts',
+    'items',
+    'itemRates',
+    'correctionItems',
+    'adjustmentItems',
+  ],
+};
+const CALCULATED_FIELDS = Object.values(CALCULATED_FIELDS_BY_TYPE).flat();
+
 const LINE_COLUMNS = listColumns('pay_line', [
   'id',
   'payRunId',
-  'employeeId',
-  'employeeName',
-  'employeeEmail',
-  'baseSalary',
-  'monthlyAllowances',
-  'monthlyWorkDays',
-  'dailyWorkMinutes',
-  'dailyRate',
-  'hourlyRate',
-  'proration',
-  ...PAY_AMOUNT_FIELDS,
+  ...CALCULATED_FIELDS,
 ]);
 const RUN_COLUMNS = listColumns('pay_run', [
   'month',
@@ -42,9 +56,9 @@ function buildFlagCondition(flag) {
   return isEqual ? equality : sql`NOT (${equality})`;
 }
 
-function buildLineSelect(companyId, includeItems = true) {
+function buildLineSelect(companyId) {
   return sql`
-    SELECT ${LINE_COLUMNS}, ${RUN_COLUMNS}, locked_at AS "publishedAt" ${includeItems ? sql`, items` : empty}
+    SELECT ${LINE_COLUMNS}, ${RUN_COLUMNS}, locked_at AS "publishedAt"
     FROM pay_line JOIN pay_run ON pay_run.id = pay_run_id
     WHERE pay_run.company_id = ${companyId}`;
 }
@@ -60,10 +74,10 @@ export function findPayLines(
   database,
   companyId,
   payRunId,
-  {search, flag, cursor, rowCount, includeItems},
+  {search, flag, cursor, rowCount},
 ) {
   return database.queryRows(sql`
-    ${buildLineSelect(companyId, includeItems)} AND pay_run_id = ${payRunId}
+    ${buildLineSelect(companyId)} AND pay_run_id = ${payRunId}
       ${flag ? sql`AND ${buildFlagCondition(flag)}` : empty}
       ${buildSearchCondition(sql`employee_name`, search)}
       ${cursor ? sql`AND (lower(employee_name), pay_line.id) > (lower(${cursor[0]}), ${cursor[1]})` : empty}
@@ -77,53 +91,45 @@ export function findPayslips(database, companyId, employeeId, {cursor, limit}) {
     ORDER BY month DESC LIMIT ${limit + 1}`);
 }
 
-export function findLineOwners(transaction, companyId, payRunId) {
+/** Returns the lines of `employeeIds` in a run, by employee id. */
+export function findEmployeeLines(transaction, {id, companyId}, employeeIds) {
   return transaction.queryRows(sql`
-    SELECT id, employee_id AS "employeeId" FROM pay_line
-    WHERE company_id = ${companyId} AND pay_run_id = ${payRunId}`);
+    SELECT line.* FROM unnest(${employeeIds}::uuid[]) owner_id,
+      LATERAL (${buildLineSelect(companyId)} AND pay_run_id = ${id} AND employee_id = owner_id LIMIT 1) line
+    ORDER BY owner_id`);
 }
 
-export function countFlaggedLines(database, companyId, payRunId) {
+/** Returns a run's `totals` of each amount, and its `flagCounts`. */
+export function summarizePayLines(database, {id, companyId}) {
+  const totals = PAY_AMOUNT_FIELDS.map(field =>
+    raw(`'${field}', coalesce(sum(${getColumnName(field)}), 0)`),
+  );
   const counts = REVIEW_FLAGS.map(
     flag =>
-      sql`count(*) FILTER (WHERE ${buildFlagCondition(flag)}) AS "${raw(getFlagCountField(flag))}"`,
+      sql`'${raw(getFlagCountField(flag))}', count(*) FILTER (WHERE ${buildFlagCondition(flag)})`,
   );
   return database.queryRow(sql`
-    SELECT ${join(counts)}
-    FROM pay_line WHERE company_id = ${companyId} AND pay_run_id = ${payRunId}`);
+    SELECT json_build_object(${join(totals)}) AS totals, json_build_object(${join(counts)}) AS "flagCounts"
+    FROM pay_line WHERE company_id = ${companyId} AND pay_run_id = ${id}`);
 }
 
-function encodeJsonArray(encodedValues) {
-  const comma = Buffer.from(',');
-  return Buffer.concat([
-    Buffer.from('['),
-    ...encodedValues.flatMap(value => [comma, value]).slice(1),
-    Buffer.from(']'),
-  ]);
+export async function deletePayLines(transaction, {id, companyId}) {
+  await transaction.queryRows(sql`
+    DELETE FROM pay_line WHERE company_id = ${companyId} AND pay_run_id = ${id}`);
 }
 
-/** `encodedLines` holds each line as UTF-8 JSON. */
-export async function replacePayLines(
-  transaction,
-  companyId,
-  payRunId,
-  encodedLines,
-) {
+/** A line's id is a name-based UUID of its run and its employee, so a rerun keeps it. */
+export async function insertPayLines(transaction, {id, companyId}, lines) {
+  const columns = CALCULATED_FIELDS.map(getColumnName);
+  const definitions = Object.entries(CALCULATED_FIELDS_BY_TYPE).flatMap(
+    ([type, fields]) => fields.map(field => `"${field}" ${type}`),
+  );
+  const rows = lines.map(line => ({
+    ...line,
+    id: createNameBasedId(line.employeeId, id),
+  }));
   await transaction.queryRows(sql`
-    DELETE FROM pay_line WHERE company_id = ${companyId} AND pay_run_id = ${payRunId}`);
-  await transaction.queryRows(sql`
-    INSERT INTO pay_line (
-      id, company_id, pay_run_id,
-      employee_id, employee_name, employee_email, base_salary, monthly_allowances,
-      monthly_work_days, daily_work_minutes, daily_rate, hourly_rate, proration,
-      base, allowances, overtime_pay, claims, claims_over_cap,
-      mileage, unpaid_leave_deduction, net, items
-    )
-    SELECT gen_random_uuid(), ${companyId}, ${payRunId}, line.*
-    FROM json_to_recordset(${encodeJsonArray(encodedLines)}) AS line(
-      "employeeId" uuid, "employeeName" text, "employeeEmail" text, "baseSalary" numeric, "monthlyAllowances" numeric,
-      "monthlyWorkDays" integer, "dailyWorkMinutes" integer, "dailyRate" numeric, "hourlyRate" numeric, proration json,
-      base numeric, allowances numeric, "overtimePay" numeric, claims numeric, "claimsOverCap" numeric,
-      mileage numeric, "unpaidLeaveDeduction" numeric, net numeric, items json
-    )`);
+    INSERT INTO pay_line (company_id, pay_run_id, id, ${raw(columns.join())})
+    SELECT ${companyId}, ${id}, line.*
+    FROM json_to_recordset(${JSON.stringify(rows)}) AS line (id uuid, ${raw(definitions.join())})`);
 }

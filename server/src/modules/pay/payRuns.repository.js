@@ -14,7 +14,6 @@ const RUN_COLUMNS = listColumns('pay_run', [
   'version',
   'employeeCount',
   'netTotal',
-  'contentHash',
   'createdAt',
   'lockedAt',
 ]);
@@ -32,22 +31,47 @@ export function findPayRuns(database, companyId, {month, cursor, limit}) {
     ORDER BY month DESC LIMIT ${limit + 1}`);
 }
 
-/** Returns null before the first lock. */
-/** Creates the draft of `month`, or replaces its `summary` and adds 1 to its version. */
-export function upsertDraftRun(transaction, companyId, month, summary, now) {
+export async function findDraftMonths(database, companyId) {
+  const rows = await database.queryRows(sql`
+    SELECT month FROM pay_run WHERE company_id = ${companyId} AND status = 'draft'`);
+  return rows.map(row => row.month);
+}
+
+/** Creates the draft of `month`, or replaces its `companyFields` and adds 1 to its version. */
+export function upsertDraftRun(
+  transaction,
+  companyId,
+  month,
+  companyFields,
+  now,
+) {
   const insert = buildInsert('pay_run', {
     id: createId(),
     companyId,
     month,
     status: 'draft',
     version: 1,
+    employeeCount: 0,
+    netTotal: 0,
     createdAt: now,
-    ...summary,
+    ...companyFields,
   });
   return transaction.queryRow(sql`
     ${insert} ON CONFLICT (company_id, month)
-    DO UPDATE SET version = pay_run.version + 1, ${listAssignments(summary)}
+    DO UPDATE SET version = pay_run.version + 1, ${listAssignments(companyFields)}
     RETURNING ${RUN_COLUMNS}`);
+}
+
+export function updateRunTotals(transaction, {id, companyId}, totals) {
+  return transaction.queryRow(sql`
+    UPDATE pay_run SET ${listAssignments(totals)} WHERE company_id = ${companyId} AND id = ${id}
+    RETURNING ${RUN_COLUMNS}`);
+}
+
+export async function deletePayRun(transaction, {id, companyId}) {
+  await transaction.queryRows(
+    sql`DELETE FROM pay_run WHERE company_id = ${companyId} AND id = ${id}`,
+  );
 }
 
 export function markRunLocked(transaction, companyId, payRunId, now) {

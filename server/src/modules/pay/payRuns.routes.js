@@ -7,7 +7,11 @@ import {
   createListSchema,
   NAME_CURSOR,
 } from '../../lib/pagination.js';
-import {idParamsSchema, searchSchema} from '../../lib/routeSchemas.js';
+import {
+  idParamsSchema,
+  noContentResponse,
+  searchSchema,
+} from '../../lib/routeSchemas.js';
 import {runCompanyCommand} from '../access/commands.js';
 import {preparePayExport} from './payExport.service.js';
 import {getPayLine, listPayLines} from './payLines.service.js';
@@ -17,10 +21,11 @@ import {
   payRunDetailSchema,
   payRunSchema,
 } from './pay.schemas.js';
+import {lockPayRun} from './payLock.service.js';
 import {
+  discardPayRun,
   getPayRun,
   listPayRuns,
-  lockPayRun,
   runPayMonth,
 } from './payRuns.service.js';
 
@@ -48,11 +53,24 @@ export default async function registerPayRunRoutes(server) {
 
   server.get('/admin/pay-runs/:id', {
     schema: {
-      summary: 'Get a pay run with the counts to review before locking',
+      summary:
+        'Get a pay run with its totals and the counts to review before locking',
       params: idParamsSchema,
       response: {200: payRunDetailSchema},
     },
     handler: ({context, params}) => getPayRun(context, params.id),
+  });
+
+  server.delete('/admin/pay-runs/:id', {
+    schema: {
+      summary: 'Discard a draft run',
+      params: idParamsSchema,
+      response: noContentResponse,
+    },
+    async handler({context, params}, reply) {
+      await runCompanyCommand(context, discardPayRun, params.id);
+      return reply.code(204).send();
+    },
   });
 
   server.get('/admin/pay-runs/:id/lines', {

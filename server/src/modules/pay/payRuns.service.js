@@ -1,129 +1,147 @@
+import {listFieldChanges} from '@tallyday/domain/audit/fieldChanges';
 import {
   addMonths,
   getMonth,
   getMonthRange,
 } from '@tallyday/domain/common/dates';
+import {sumDecimals} from '@tallyday/domain/common/decimal';
 import {formatMonth} from '@tallyday/domain/common/format';
+import {MONEY_LIMIT} from '@tallyday/domain/common/money';
 import {getLockConstraints} from '@tallyday/domain/pay/lockOrder';
+import {exceedsMoneyLimit} from '@tallyday/domain/pay/payLine';
 import {
   ConflictError,
   requireFound,
   ValidationError,
 } from '../../lib/errors.js';
 import {buildPage} from '../../lib/pagination.js';
-import {insertNotifications} from '../notifications/notifications.repository.js';
+import {recordAuditEvents} from '../audit/audit.repository.js';
+import {findCompany} from '../settings/company.repository.js';
 import {findLatestLockedMonth} from '../terms/terms.repository.js';
-import {calculatePayRun} from './payCalculation.js';
-import {
-  countFlaggedLines,
-  findLineOwners,
-  replacePayLines,
-} from './payLines.repository.js';
 import {presentPayRun} from './pay.schemas.js';
+import {iteratePayBatches} from './payCalculation.js';
+import {
+  deletePayLines,
+  insertPayLines,
+  summarizePayLines,
+} from './payLines.repository.js';
 import {
   countPendingRequests,
+  deletePayRun,
+  findDraftMonths,
   findPayRun,
   findPayRuns,
-  markRunLocked,
+  updateRunTotals,
   upsertDraftRun,
 } from './payRuns.repository.js';
-import {settleLeaveDays, assignItemsToPayRun} from './paySources.repository.js';
 
-function checkMonthIsOpen(month, latestLockedMonth) {
-  if (getLockConstraints(month, latestLockedMonth).isClosed) {
-    throw new ConflictError(
-      'pay_run_locked',
-      `Pay is locked up to ${formatMonth(latestLockedMonth)}. Anything approved since then goes into the next run.`,
-    );
-  }
-}
-
-function checkLockOrder(month, latestLockedMonth) {
-  const {isOutOfOrder, openMonth} = getLockConstraints(
-    month,
-    latestLockedMonth,
-  );
-  if (isOutOfOrder) {
-    throw new ConflictError(
-      'pay_run_out_of_order',
-      `Lock ${formatMonth(openMonth)} first.`,
-    );
-  }
-}
-
-function checkDraftIsCurrent(run, version, contentHash) {
-  if (run.version !== version || !run.contentHash.equals(contentHash)) {
-    throw new ConflictError(
-      'pay_run_stale',
-      'Something has changed since you reviewed this run. Run it again and check it before locking.',
-    );
-  }
-}
-
-async function notifyLineOwners(transaction, {id, companyId, month}, now) {
-  const body = `Your payslip for ${formatMonth(month)} is ready to view.`;
-  const lines = await findLineOwners(transaction, companyId, id);
-  const notifications = lines.map(line => ({
-    employeeId: line.employeeId,
-    kind: 'payslip_published',
-    refId: line.id,
-    title: 'Payslip published',
-    body,
-  }));
-  await insertNotifications(transaction, companyId, notifications, now);
+function createLimitError(subject) {
+  return new ValidationError({
+    month: `${subject} is too large to save. Check the salaries, allowances and approved requests.`,
+  });
 }
 
 export async function requirePayRun(database, companyId, payRunId) {
   return requireFound(await findPayRun(database, companyId, payRunId));
 }
 
+/** Returns `{month, company, latestLockedMonth, constraints}`, or throws a 409 if `month` is closed. */
+export async function loadOpenMonth(transaction, {actor, today}, month) {
+  const [company, latestLockedMonth, draftMonths] = await Promise.all([
+    findCompany(transaction, actor.companyId),
+    findLatestLockedMonth(transaction, actor.companyId),
+    findDraftMonths(transaction, actor.companyId),
+  ]);
+  const constraints = getLockConstraints(month, {
+    latestLockedMonth,
+    draftMonths,
+    today,
+  });
+  if (constraints.isClosed) {
+    throw new ConflictError(
+      'pay_run_locked',
+      `Pay is locked up to ${formatMonth(latestLockedMonth)}. Anything approved since then goes into the next run.`,
+    );
+  }
+  return {month, company, latestLockedMonth, constraints};
+}
+
+/** The fields of `company` that a run copies. */
+export function getCompanyFields(company) {
+  const {name, currency, currencySymbol, currencyDigits} = company;
+  return {companyName: name, currency, currencySymbol, currencyDigits};
+}
+
+export function auditPayRun(transaction, context, run, action) {
+  return recordAuditEvents(transaction, context, [
+    {
+      action,
+      subjectType: 'pay run',
+      subjectId: run.id,
+      subjectName: formatMonth(run.month),
+      changes: listFieldChanges(null, run, ['employeeCount', 'netTotal']),
+    },
+  ]);
+}
+
 export async function runPayMonth(transaction, context, month) {
   const {actor, zone, now, today} = context;
-  const {companyId} = actor;
   const maxMonth = addMonths(getMonth(today), 1);
   if (month > maxMonth) {
     throw new ValidationError({
       month: `Choose a month up to ${formatMonth(maxMonth)}.`,
     });
   }
+  const payMonth = await loadOpenMonth(transaction, context, month);
+  const run = await upsertDraftRun(
+    transaction,
+    actor.companyId,
+    month,
+    getCompanyFields(payMonth.company),
+    now,
+  );
+  await deletePayLines(transaction, run);
 
-  checkMonthIsOpen(month, await findLatestLockedMonth(transaction, companyId));
-  // Buffers keep the lines outside the JavaScript heap, at half the size.
-  const encodedLines = [];
-  const {summary} = await calculatePayRun(
+  const totals = {employeeCount: 0, netTotal: 0};
+  for await (const {lines} of iteratePayBatches(
     transaction,
     context,
-    month,
-    lineJson => encodedLines.push(Buffer.from(lineJson)),
-  );
-  const run = await upsertDraftRun(transaction, companyId, month, summary, now);
-  await replacePayLines(transaction, companyId, run.id, encodedLines);
-  return presentPayRun(run, zone);
+    payMonth,
+  )) {
+    const oversizedLine = lines.find(exceedsMoneyLimit);
+    if (oversizedLine) {
+      throw createLimitError(`The pay of ${oversizedLine.employeeName}`);
+    }
+    totals.employeeCount += lines.length;
+    totals.netTotal = sumDecimals([
+      totals.netTotal,
+      ...lines.map(({net}) => net),
+    ]);
+    await insertPayLines(transaction, run, lines);
+  }
+  if (totals.netTotal >= MONEY_LIMIT) {
+    throw createLimitError("This month's total");
+  }
+  return presentPayRun(await updateRunTotals(transaction, run, totals), zone);
 }
 
-/** `version` is that of the draft which HR reviewed. */
-export async function lockPayRun(transaction, context, payRunId, version) {
-  const {actor, zone, now} = context;
-  const {companyId} = actor;
-  const run = await requirePayRun(transaction, companyId, payRunId);
-  const latestLockedMonth = await findLatestLockedMonth(transaction, companyId);
-  checkMonthIsOpen(run.month, latestLockedMonth);
-  checkLockOrder(run.month, latestLockedMonth);
-  const {summary, leaveRequestIds} = await calculatePayRun(
+export async function discardPayRun(transaction, context, payRunId) {
+  const run = await requirePayRun(
     transaction,
-    context,
-    run.month,
+    context.actor.companyId,
+    payRunId,
   );
-  checkDraftIsCurrent(run, version, summary.contentHash);
-
-  const {endDate} = getMonthRange(run.month);
-  await assignItemsToPayRun(transaction, companyId, payRunId);
-  await settleLeaveDays(transaction, companyId, leaveRequestIds, endDate);
-  await notifyLineOwners(transaction, run, now);
-  return presentPayRun(
-    await markRunLocked(transaction, companyId, payRunId, now),
-    zone,
-  );
+  if (run.status === 'locked') {
+    throw new ConflictError(
+      'pay_run_locked',
+      `${formatMonth(run.month)} is locked, and cannot be discarded.`,
+    );
+  }
+  await Promise.all([
+    deletePayLines(transaction, run),
+    deletePayRun(transaction, run),
+    auditPayRun(transaction, context, run, 'discarded'),
+  ]);
 }
 
 export async function listPayRuns({database, actor, zone}, query) {
@@ -138,12 +156,23 @@ export async function listPayRuns({database, actor, zone}, query) {
 export async function getPayRun({database, actor, zone}, payRunId) {
   const {companyId} = actor;
   const run = await requirePayRun(database, companyId, payRunId);
-  const [pendingRequestCount, lineCounts] = await Promise.all([
-    countPendingRequests(database, companyId, getMonthRange(run.month).endDate),
-    countFlaggedLines(database, companyId, payRunId),
-  ]);
+  const [pendingRequestCount, {totals, flagCounts}, [previousRun]] =
+    await Promise.all([
+      countPendingRequests(
+        database,
+        companyId,
+        getMonthRange(run.month).endDate,
+      ),
+      summarizePayLines(database, run),
+      findPayRuns(database, companyId, {
+        month: addMonths(run.month, -1),
+        limit: 1,
+      }),
+    ]);
   return {
     ...presentPayRun(run, zone),
-    review: {pendingRequestCount, ...lineCounts},
+    totals,
+    previousNetTotal: previousRun?.netTotal ?? null,
+    review: {pendingRequestCount, ...flagCounts},
   };
 }

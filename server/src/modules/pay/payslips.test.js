@@ -67,6 +67,16 @@ test('a payslip is a full snapshot that later edits do not change', async () => 
     claimsOverCap: 0,
     mileage: 99.3,
     unpaidLeaveDeduction: 115.38,
+    staffNumber: null,
+    salaryParts: [],
+    itemRates: [],
+    corrections: 0,
+    correctionItems: [],
+    adjustments: 0,
+    adjustmentItems: [],
+    previousShortfall: 0,
+    shortfall: 0,
+    isShortfallOwed: false,
     net: 3227.19,
     items: [
       {

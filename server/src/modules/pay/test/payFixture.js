@@ -39,6 +39,17 @@ export async function createPayrollFixture(backend, options) {
     listLines,
     getStaffLine,
     addApprovedRequest: async body => approveRequest(await submitRequest(body)),
+    editStaff: changes => hr.patch(`/admin/people/${staff.id}`, changes),
+    addAdjustment: (amount, fields) =>
+      hr.post('/admin/pay-adjustments', {
+        employeeId: staff.id,
+        month: JUNE,
+        amount,
+        description: 'Advance',
+        ...fields,
+      }),
+    cancelRequest: ({id}, dates) =>
+      hr.post(`/requests/${id}/cancel`, {reason: 'A mistake', ...dates}),
     getRequest: ({id}) => hr.get(`/requests/${id}`),
     calculateStaffLine: async month => getStaffLine(await runMonth(month)),
     sendRun: month => hr.send('POST', '/admin/pay-runs/run', {month}),
