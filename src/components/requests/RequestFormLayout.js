@@ -16,10 +16,7 @@ export function RequestFormLayout({form, title, total, caption, children}) {
   const {outbox} = useServices();
   const [retryNow, isRetrying] = useAction(outbox.retryNow);
   const entryStatus = form.isSubmitting ? null : form.entry?.status;
-  const isWaiting =
-    entryStatus === 'waiting' &&
-    form.isReadOnly &&
-    form.entry.kind === 'request';
+  const isWaiting = entryStatus === 'waiting' && form.isReadOnly;
   return (
     <FormScreen
       form={form}
@@ -29,7 +26,7 @@ export function RequestFormLayout({form, title, total, caption, children}) {
         !isWaiting && (
           <TextAction
             label="Save draft"
-            isDisabled={form.isSubmitting || form.isReadOnly}
+            isDisabled={form.isSubmitting}
             onPress={() => form.submit({isDraft: true})}
           />
         )

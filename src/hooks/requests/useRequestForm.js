@@ -2,6 +2,7 @@ import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
 import {getFirstName} from '@tallyday/domain/common/format';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {isEntryEditable} from '../../store/outbox/entryState';
+import {showErrorToast} from '../../utils/ui/toast';
 import {useServices} from '../common/useServices';
 import {useValidatedForm} from '../forms/useValidatedForm';
 import {useFormBackup} from './useFormBackup';
@@ -47,6 +48,10 @@ export function useRequestForm({
     isRestored: Boolean(params.restoredValues),
     isReadOnly: Boolean(entry) && !isEntryEditable(entry),
   };
+  // A refusal of what this form itself sent need not outlive the form.
+  const [isRefusalTemporary] = useState(
+    !formState.isReadOnly && entry?.status !== 'refused',
+  );
   const [defaultValues] = useState(() => ({
     ...getValues(
       entry
@@ -65,7 +70,7 @@ export function useRequestForm({
     if (outcome.status === 'refused') {
       // The open form holds the contents, so the outbox need not.
       if (
-        entry?.status !== 'refused' &&
+        isRefusalTemporary &&
         navigation.isFocused() &&
         !hasQueuedPhoto(revision)
       ) {
@@ -115,7 +120,7 @@ export function useRequestForm({
   const dropBackup = useFormBackup(form, formState);
 
   const handleEntryStatus = useEffectEvent(status => {
-    if (status === 'sent' && entry.kind === 'request' && !entry.body.isDraft) {
+    if (status === 'sent' && formState.isReadOnly) {
       const sentences = [
         describeRecipient(descriptor.noun, entry.record),
         describeSubmission?.(entry.record),
@@ -132,7 +137,7 @@ export function useRequestForm({
     if (isFocused) {
       handleEntryStatus(entry?.status);
     }
-  }, [entry?.status, isFocused]);
+  }, [entry?.status, entry?.revision, isFocused]);
 
   return {
     ...form,
@@ -140,7 +145,12 @@ export function useRequestForm({
     entry,
     isPrefilled: Boolean(params.initialFields ?? params.entryId),
     closeScreen,
-    onDiscard: dropBackup,
+    onDiscard() {
+      dropBackup();
+      if (isRefusalTemporary && entry?.status === 'refused') {
+        outbox.discardEntry(entryId).catch(showErrorToast);
+      }
+    },
     async deleteDraft() {
       await submitRevision({
         kind: 'draftDeletion',

@@ -10,6 +10,8 @@ export function isEntryDiscardable(entry) {
 }
 
 /** Whether `entry` may be replaced. The server may already hold any other one. */
-export function isEntryEditable({status, body}) {
-  return status === 'refused' || Boolean(body.isDraft);
+export function isEntryEditable({kind, status, body}) {
+  return (
+    status === 'refused' || kind === 'draftDeletion' || Boolean(body.isDraft)
+  );
 }
