@@ -10,6 +10,13 @@ import {
   recalculateAfterSettingsChange,
 } from '../modules/requests/calendarChanges.service.js';
 import {
+  markPayAfterHolidayChange,
+  markPayAfterLeaveTypeChange,
+  markPayAfterPeopleChange,
+  markPayAfterRequestChange,
+  markPayAfterSettingsChange,
+} from '../modules/pay/payChanges.service.js';
+import {
   reassignAfterPeopleChange,
   reassignRequests,
 } from '../modules/requests/reassignment.service.js';
@@ -27,17 +34,22 @@ export const changeListeners = {
     rederiveAfterPeopleChange,
     reassignAfterPeopleChange,
     recalculateAfterPeopleChange,
+    markPayAfterPeopleChange,
   ],
   // The caller, an HR administrator, has set a password.
   administratorActivation: [reassignRequests],
   // {previous, company, …}
-  settings: [rederiveAfterSettingsChange, recalculateAfterSettingsChange],
+  settings: [
+    rederiveAfterSettingsChange,
+    recalculateAfterSettingsChange,
+    markPayAfterSettingsChange,
+  ],
   // {previous, entry, …}
-  holiday: [recalculateAfterHolidayChange],
+  holiday: [recalculateAfterHolidayChange, markPayAfterHolidayChange],
   // {previous, entry, …}
-  leaveType: [],
+  leaveType: [markPayAfterLeaveTypeChange],
   // The ids of requests whose computed fields changed.
   recalculatedRequests: [refreshPendingCancellations],
   // [{requestId, reason, description, dates}]
-  payFacts: [],
+  payFacts: [markPayAfterRequestChange],
 };
