@@ -30,5 +30,5 @@ export const LEAVE_STORAGE = {
     SELECT request_id AS "requestId", 'leave' AS type, date, leave_type.name AS "catalogName",
       ${LEAVE_DAY_LENGTH} AS days, ${IS_PAID}::boolean AS "isPaid"
     FROM leave_day JOIN leave_type ON leave_type.id = leave_type_id
-    WHERE employee_id = employee.id AND is_approved AND NOT is_settled`,
+    WHERE request.type = 'leave' AND request_id = request.id`,
 };

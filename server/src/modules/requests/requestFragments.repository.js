@@ -67,18 +67,12 @@ export function buildRequestColumns({
   ]);
 }
 
-/** A FROM item with the approved requests of `type`, for the `employee` row in scope, that no locked run has taken. */
-export function buildUnpaidRequestSource(type) {
-  return raw(`request
-    WHERE employee_id = employee.id AND type = '${type}' AND status = 'approved' AND pay_run_id IS NULL`);
-}
-
 /**
- * Builds a handler's `paySources`: the query of its `sources` of `calculatePayLine`
- * for the `employee` row in scope. Each has `requestId`, `type`, `date` and `columns`.
+ * Builds a handler's `paySources`: the query of the `sources` of `calculateEarnings`
+ * for the `request` row in scope. Each has `requestId`, `type`, `date` and `columns`.
  */
 export function selectPaySources(type, columns) {
-  return sql`SELECT id AS "requestId", type, date, ${columns} FROM ${buildUnpaidRequestSource(type)}`;
+  return sql`SELECT request.id AS "requestId", request.type, request.date, ${columns} WHERE request.type = ${type}`;
 }
 
 /** Holds for the requests that count in totals, overlaps and warnings. */
