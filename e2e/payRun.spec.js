@@ -45,7 +45,7 @@ test('acceptance check 10: pay run lock', async ({
 
   await phone.tapButtons('Pay run', 'Lock');
   await expect(phone.activeLayer).toContainText(
-    /Lock June 2026\?.*People3Total net payRM 6,000\.00/,
+    /Lock June 2026\?.*People3Total net payRM\s6,000\.00/,
   );
   await phone.auditScreen('pay-run-lock');
   await phone.tapControl('Lock month');

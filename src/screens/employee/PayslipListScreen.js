@@ -1,6 +1,6 @@
 import {getYear} from '@tallyday/domain/common/dates';
 import {
-  formatDate,
+  formatDateNear,
   formatMoney,
   formatMonthName,
   getInstantDate,
@@ -10,10 +10,12 @@ import {ListRow} from '../../components/ui/ListRow';
 import {PagedList} from '../../components/ui/PagedList';
 import {ScreenLayout} from '../../components/ui/ScreenLayout';
 import {useCachedList} from '../../hooks/common/useCachedQuery';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {payEndpoints} from '../../services/pay.service';
 
 export function PayslipListScreen({navigation}) {
   const list = useCachedList(payEndpoints.listPayslips);
+  const {today} = useCompanyClock();
   return (
     <ScreenLayout title="Payslips" isScrollable={false}>
       <PagedList
@@ -22,7 +24,7 @@ export function PayslipListScreen({navigation}) {
         renderItem={line => (
           <ListRow
             title={formatMonthName(line.month)}
-            subtitle={`Published ${formatDate(getInstantDate(line.publishedAt), 'd MMM')}`}
+            subtitle={`Published ${formatDateNear(getInstantDate(line.publishedAt), today, 'd MMM')}`}
             value={formatMoney(line.net, line)}
             onPress={() => navigation.navigate('Payslip', {id: line.id})}
           />
