@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {getDisplayStatus} from '@tallyday/domain/requests/lifecycle';
-import {describeRequestStatus} from '../../config/requestLabels';
 import {useProfile} from '../../hooks/profile/useProfile';
+import {describeStatusWithPayment} from '../../utils/pay/paymentStatus';
 import {getRequestDescriptor} from '../../utils/requests/requestDescriptors';
 import {AppText} from '../ui/AppText';
 import {InitialsAvatar} from '../ui/InitialsAvatar';
@@ -12,7 +11,7 @@ import {StatusLabel} from '../ui/StatusLabel';
 
 export function RequestHeadline({request, title, caption}) {
   const navigation = useNavigation();
-  const {employee} = useProfile();
+  const {employee, company} = useProfile();
   const {employeeId, employeeName, actions, payslipId} = request;
   const {describeOwner} = getRequestDescriptor(request.type);
   return (
@@ -20,7 +19,7 @@ export function RequestHeadline({request, title, caption}) {
       <Stack padding="lg" gap="xs">
         <Stack isRow isWrapping gap="sm" justify="space-between">
           <AppText variant="headline">{title}</AppText>
-          <StatusLabel {...describeRequestStatus(getDisplayStatus(request))} />
+          <StatusLabel {...describeStatusWithPayment(request, company)} />
         </Stack>
         <AppText variant="detail">{caption}</AppText>
       </Stack>

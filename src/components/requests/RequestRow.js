@@ -1,7 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {getDisplayStatus} from '@tallyday/domain/requests/lifecycle';
 import {memo} from 'react';
-import {describeRequestStatus} from '../../config/requestLabels';
 import {useIsNarrow} from '../../hooks/ui/useIsNarrow';
 import {useRequestFormatting} from '../../hooks/requests/useRequestFormatting';
 import {
@@ -9,6 +7,7 @@ import {
   listEntryBadges,
 } from '../../utils/outbox/entryText';
 import {getRequestRoute} from '../../utils/requests/requestRoutes';
+import {describeStatusWithPayment} from '../../utils/pay/paymentStatus';
 import {getRequestDescriptor} from '../../utils/requests/requestDescriptors';
 import {joinDetails} from '../../utils/common/text';
 import {ListRow} from '../ui/ListRow';
@@ -43,7 +42,7 @@ export const RequestRow = memo(function RequestRow({
       status={
         request.outboxEntry
           ? describeEntryStatus(request.outboxEntry)
-          : describeRequestStatus(getDisplayStatus(request))
+          : describeStatusWithPayment(request, formatting.company)
       }
       hasChevron={false}
       onPress={() => navigation.navigate(...getRequestRoute(request))}
