@@ -3,7 +3,12 @@
 import {millisecondsInHour, secondsInMinute} from 'date-fns/constants';
 import {calculateDistance} from '../common/geo.js';
 import {STOP_RADIUS_M} from './stops.js';
-import {advanceTrack, finishTrack, INITIAL_TRACK} from './track.js';
+import {
+  advanceTrack,
+  finishTrack,
+  INITIAL_TRACK,
+  MIN_MOVE_FROM_REST_M,
+} from './track.js';
 import {calculateSpeed, getElapsedSeconds} from './trackFilter.js';
 
 export const MAX_DRIVE_HOURS = 16;
@@ -69,6 +74,15 @@ function isAfterRest({fix, anchor, moveM}) {
   );
 }
 
+/** Whether the vehicle has rested, although its driver may have walked meanwhile. */
+function isParked({progress: {openLeg}}, fix) {
+  return (
+    openLeg !== null &&
+    getElapsedSeconds({timestampMs: openLeg.endedAtMs}, fix) >= MIN_REST_S &&
+    calculateDistance(openLeg.endPoint, fix) < MIN_MOVE_FROM_REST_M
+  );
+}
+
 /** Returns the `gapSeconds` or `poorSignalM` that `step` adds to its leg. */
 function assessSignal(step) {
   const {fix, previousFix, moveM} = step;
@@ -124,7 +138,8 @@ function applyStep(drive, step) {
   if (step.moveM === 0 && !hasDeparted) {
     return {...drive, origin: getPoint(step.fix)};
   }
-  const nextDrive = isAfterRest(step) ? endLeg(drive) : drive;
+  const nextDrive =
+    isAfterRest(step) || isParked(drive, step.fix) ? endLeg(drive) : drive;
   return step.moveM === null ? nextDrive : extendLeg(nextDrive, step);
 }
 

@@ -79,6 +79,15 @@ describe.each(SPEED_MODES)('with speed %s', (modeName, convertSpeeds) => {
     expectLegDistances(recordDrive(fixes), [3000, 2000]);
   });
 
+  test('a delivery on foot is a stop, although the phone never rests', () => {
+    const {fixes} = createVehicle()
+      .moveTo([3000, 0])
+      .moveTo([3000, -250], 1.3)
+      .moveTo([3000, 0], 1.3)
+      .moveTo([3000, 2000]);
+    expectLegDistances(recordDrive(fixes), [3000, 2000]);
+  });
+
   test('a queue of traffic keeps its distance and is no stop', () => {
     const {fixes} = createVehicle()
       .moveTo([2000, 0])

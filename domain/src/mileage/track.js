@@ -11,34 +11,48 @@ import {
 } from './trackFilter.js';
 
 const MIN_MOVE_M = 15;
-const MIN_MOVE_FROM_REST_M = 100;
+export const MIN_MOVE_FROM_REST_M = 100;
 const ACCURACY_FACTOR = 3;
 const MIN_MOVING_SPEED_MPS = 1.5;
 const MIN_DEPARTURE_SPEED_MPS = 3;
 const MIN_STRAIGHTNESS = 0.8;
 const MIN_STRAIGHT_STEP_COUNT = 5;
 const MIN_STRAIGHT_RUN_M = 30;
+const CHECKPOINT_INTERVAL_M = 100;
 const MIN_FROZEN_POSITION_S = 20;
 
-/** `anchor` is the fix at which the latest move ended. */
+/**
+ * `anchor` is the fix at which the latest move ended, and `checkpoint` an earlier
+ * anchor, up to about `CHECKPOINT_INTERVAL_M` behind it.
+ */
 export const INITIAL_TRACK = {
   filter: INITIAL_FILTER,
   anchor: null,
+  checkpoint: null,
   straightRun: null,
   distanceM: 0,
 };
 
+function isMovingAway(origin, previousFix, fix) {
+  return (
+    calculateDistance(origin, fix) > calculateDistance(origin, previousFix)
+  );
+}
+
 function extendStraightRun(run, previousFix, fix) {
   if (run && calculateSpeed(previousFix, fix) >= MIN_MOVING_SPEED_MPS) {
     const lengthM = run.lengthM + calculateDistance(previousFix, fix);
-    if (calculateDistance(run.firstFix, fix) >= MIN_STRAIGHTNESS * lengthM) {
+    if (
+      isMovingAway(run.firstFix, previousFix, fix) &&
+      calculateDistance(run.firstFix, fix) >= MIN_STRAIGHTNESS * lengthM
+    ) {
       return {...run, lengthM, stepCount: run.stepCount + 1};
     }
   }
   return {firstFix: fix, lengthM: 0, stepCount: 0};
 }
 
-function isMoving({anchor, straightRun, distanceM}, fix) {
+function isMoving({anchor, checkpoint, straightRun, distanceM}, fix) {
   const isStillMoving =
     distanceM > 0 && calculateSpeed(anchor, fix) >= MIN_MOVING_SPEED_MPS;
   // A 0 means rest only on a phone that has also reported another speed.
@@ -50,7 +64,7 @@ function isMoving({anchor, straightRun, distanceM}, fix) {
   }
   // Drift does not keep a direction.
   return (
-    isStillMoving ||
+    (isStillMoving && isMovingAway(checkpoint, anchor, fix)) ||
     (straightRun.stepCount >= MIN_STRAIGHT_STEP_COUNT &&
       straightRun.lengthM >= Math.max(MIN_STRAIGHT_RUN_M, getNoiseRadius(fix)))
   );
@@ -61,10 +75,10 @@ function getNoiseRadius(fix) {
 }
 
 function getMinimumMove(track, fix) {
-  return Math.max(
-    isMoving(track, fix) ? MIN_MOVE_M : MIN_MOVE_FROM_REST_M,
-    getNoiseRadius(fix),
-  );
+  const noiseM = getNoiseRadius(fix);
+  return isMoving(track, fix)
+    ? Math.max(MIN_MOVE_M, noiseM)
+    : Math.max(MIN_MOVE_FROM_REST_M, noiseM + getNoiseRadius(track.anchor));
 }
 
 // In a tunnel, a phone can repeat its last position and then jump to the exit.
@@ -86,9 +100,18 @@ function measureMove(track, fix) {
 }
 
 function applyMove(track, {fix, moveM}) {
-  return moveM === null
-    ? track
-    : {...track, anchor: fix, distanceM: track.distanceM + moveM};
+  if (moveM === null) {
+    return track;
+  }
+  const {anchor, checkpoint, distanceM} = track;
+  const isCheckpointNear =
+    checkpoint && calculateDistance(checkpoint, anchor) < CHECKPOINT_INTERVAL_M;
+  return {
+    ...track,
+    anchor: fix,
+    checkpoint: isCheckpointNear ? checkpoint : anchor,
+    distanceM: distanceM + moveM,
+  };
 }
 
 /**

@@ -96,6 +96,20 @@ describe.each(SPEED_MODES)('with speed %s', (modeName, convertSpeeds) => {
     ),
   );
 
+  test('jitter beyond the stated accuracy does not prolong a move', () => {
+    const {getFraction} = createRandom('jitter');
+    const getOffset = () => (getFraction() - 0.5) * 40;
+    const jitteredFixes = createVehicle({intervalS: 1})
+      .moveTo([5000, 0])
+      .parkFor(30)
+      .fixes.map(fix =>
+        fix.speedMps === 0
+          ? {...fix, ...offsetPoint(fix, getOffset(), getOffset())}
+          : fix,
+      );
+    expectDistance(measureFixes(jitteredFixes), 5000);
+  });
+
   test('order and duplicates change nothing', () => {
     expect(measureFixes([...fixes, ...fixes].reverse())).toBe(
       measureFixes(fixes),

@@ -10,6 +10,9 @@ import {StopNameSheet} from './StopNameSheet';
 const RECORDING_FOOTNOTE =
   'You can lock your phone. Your route stays on it: only the stops and distances that you submit are shared.';
 
+const STOP_NAME_HINT =
+  'Once submitted, it is filled in whenever you stop here.';
+
 function describeStay(arrivingLeg, departingLeg) {
   if (!arrivingLeg) {
     return departingLeg ? `Left ${departingLeg.startTime}` : 'Starting here';
@@ -78,6 +81,7 @@ export function DriveStops({drive, route: {origin, legs, openLeg}, context}) {
       {editedPoint && (
         <StopNameSheet
           name={context.findName(editedPoint)}
+          hint={editedPoint !== origin && STOP_NAME_HINT}
           onSave={name => driveRecorder.nameStop(editedPoint, name)}
           onClose={() => setEditedPoint(null)}
         />

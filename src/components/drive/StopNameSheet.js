@@ -12,7 +12,7 @@ const stopNameSchema = z.object({
   name: createTextSchema(MAX_NAME_LENGTH, 'Enter a name for this place.'),
 });
 
-export function StopNameSheet({name, onSave, onClose}) {
+export function StopNameSheet({name, hint, onSave, onClose}) {
   const form = useValidatedForm({
     defaultValues: {name: name ?? ''},
     schema: stopNameSchema,
@@ -30,7 +30,7 @@ export function StopNameSheet({name, onSave, onClose}) {
         form={form}
         name="name"
         label="Name"
-        hint="Once submitted, it is filled in whenever you stop here."
+        hint={hint}
         autoCapitalize="words"
         returnKeyType="done"
         onSubmitEditing={() => form.submit()}

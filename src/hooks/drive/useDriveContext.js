@@ -1,5 +1,5 @@
+import {formatDecimal} from '@tallyday/domain/common/format';
 import {findStopName} from '@tallyday/domain/mileage/stops';
-import {formatKm} from '@tallyday/domain/mileage/trip';
 import {mileageEndpoints} from '../../services/mileage.service';
 import {useCachedQuery} from '../common/useCachedQuery';
 import {useCompanyClock} from '../profile/useCompanyClock';
@@ -15,7 +15,8 @@ export function useDriveContext(drive) {
     zone,
     lastPurpose,
     convertDistance: distanceM => Math.round(distanceM / 100) / 10,
-    formatDistance: formatKm,
+    // A fixed decimal keeps a growing figure from changing its width.
+    formatDistance: distance => `${formatDecimal(distance, 1)} km`,
     findName: point =>
       findStopName(point, [drive.namedStops, [...sites, ...stops]]),
   };
