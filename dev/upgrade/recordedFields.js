@@ -1,26 +1,55 @@
 const isObject = value =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
+const isCsv = value => typeof value === 'string' && value.startsWith('\uFEFF');
+
+function omitAddedColumns(actual, recorded) {
+  const recordedRows = recorded.split('\r\n');
+  return actual
+    .split('\r\n')
+    .map((row, index) =>
+      row.startsWith(`${recordedRows[index]},`) ? recordedRows[index] : row,
+    )
+    .join('\r\n');
+}
+
 /**
  * Returns one message for each value of `recorded` that `actual` changes or
- * lacks. An object may gain properties; an array keeps its length and order.
+ * lacks. An object may gain properties, and a CSV file columns after its last;
+ * an array keeps its length and order.
+ * `intendedChanges` maps a path to the value that replaces the recorded one.
  */
-export function listDifferences(actual, recorded, path = '$') {
+export function listDifferences(
+  actual,
+  recorded,
+  path = '$',
+  intendedChanges = {},
+) {
   if (Array.isArray(recorded) && Array.isArray(actual)) {
     return actual.length === recorded.length
       ? recorded.flatMap((item, index) =>
-          listDifferences(actual[index], item, `${path}[${index}]`),
+          listDifferences(
+            actual[index],
+            item,
+            `${path}[${index}]`,
+            intendedChanges,
+          ),
         )
       : listDifferences(actual.length, recorded.length, `${path}.length`);
   }
   if (isObject(recorded) && isObject(actual)) {
     return Object.entries(recorded).flatMap(([key, value]) =>
-      listDifferences(actual[key], value, `${path}.${key}`),
+      listDifferences(actual[key], value, `${path}.${key}`, intendedChanges),
     );
   }
-  return actual === recorded
+  const expected = path in intendedChanges ? intendedChanges[path] : recorded;
+  const comparedValue =
+    isCsv(actual) && isCsv(expected)
+      ? omitAddedColumns(actual, expected)
+      : actual;
+  return comparedValue === expected
     ? []
     : [
-        `${path}: expected ${JSON.stringify(recorded)}, received ${JSON.stringify(actual)}`,
+        `${path}: expected ${JSON.stringify(expected)}, received ${JSON.stringify(actual)}`,
       ];
 }

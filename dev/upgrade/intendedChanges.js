@@ -1,0 +1,23 @@
+// The recorded values that a rule of docs/rules/ changes on purpose, by the path
+// that `listDifferences` reports. Each has its new expected value.
+export const INTENDED_CHANGES = {
+  '1.0.0': {
+    // Each date is priced with its own terms. Overtime of 18 May, paid in June:
+    // 2.5 h × 1.75 × 3,300 ÷ 22 ÷ 8.25 h, not × 3,456.78 ÷ 24 ÷ 8.5 h.
+    '$.june.lines[7].overtimePay': 147.33,
+    '$.june.lines[7].net': 3930.15,
+    '$.june.run.netTotal': 34290.54,
+    '$.juneAfterApprovals.lines[7].overtimePay': 215.11,
+    '$.juneAfterApprovals.lines[7].net': 4138.27,
+    // Likewise unpaid leave of 26 May: 2,450 ÷ 22, not ÷ 24.
+    '$.juneAfterApprovals.lines[8].unpaidLeaveDeduction': 111.36,
+    '$.juneAfterApprovals.lines[8].net': 2496.04,
+    '$.juneAfterApprovals.run.netTotal': 34468.74,
+    '$.lockedJune.netTotal': 34468.74,
+
+    // Requests follow the calendar: a holiday was added inside these 3-day requests.
+    'supervisor GET /requests?limit=100 .body.items[3].days': 2,
+    'supervisor GET /requests/01a2f31f-0414-746f-8add-039e9f289291 .body.days': 2,
+    'nightWorker GET /requests/01a2f31f-03fc-7008-af1d-212056c964ef .body.days': 2,
+  },
+};
