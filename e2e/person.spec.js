@@ -85,7 +85,7 @@ test('a leave entitlement is set and cleared for one person and year', async ({
   await phone.tapControl('Save');
   await phone.expectFieldError(
     'Days in 2026',
-    'Ravi Kumar already has 3 days taken or pending in 2026. Enter at least that.',
+    'Ravi Kumar already has 3 days taken or pending in 2026. Enter at least 3.',
   );
   await phone.auditScreen('person-entitlement-sheet');
   await phone.fillInputs({'Days in 2026': '16,5'});

@@ -17,7 +17,7 @@ test('a raise is back-dated past a lock, shows in History and can be removed', a
   await setTime('2026-07-10T10:00:00+08:00');
   await lockJune(hr);
   const phone = await openPhone(hr);
-  await phone.tapButtons('People', 'Ravi Kumar', 'Edit');
+  await phone.tapButtons('People', 'Ravi Kumar', 'Edit', 'Add staff number');
   await phone.fillInputs({'Base salary': '3300', 'Staff number': 'E-017'});
   await phone.pickDateTime('Work ends', '18:00');
   await expect(phone.getControl('From: 1 Jul 2026')).toBeVisible();
@@ -138,6 +138,7 @@ test('a dinar salary of 1,200 asks which number is meant', async ({
   await expect(phone.getAllByText(/^Do you mean/)).toHaveText([
     'Do you mean 1200 or 1.2?',
   ]);
+  await phone.getControl('1200').scrollIntoViewIfNeeded();
   await phone.auditScreen('ambiguous-number');
   await phone.tapButtons('1200', 'Save');
   await phone.expectText('Changes saved');

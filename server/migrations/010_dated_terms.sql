@@ -96,6 +96,11 @@ UPDATE employee SET
         datemultirange(daterange(join_date, NULL) * daterange(NULL, termination_date, '[]')) - (
           SELECT coalesce(range_agg(daterange("startDate", "endDate", '[]')), '{}')
           FROM jsonb_to_recordset(employment_gaps) AS gap ("startDate" date, "endDate" date)
+          -- A last day inside a gap corrected the previous one. The gap stays if a locked run left it unpaid.
+          WHERE (termination_date BETWEEN "startDate" AND "endDate") IS NOT TRUE OR EXISTS (
+            SELECT FROM pay_run
+            WHERE company_id = employee.company_id AND status = 'locked' AND month >= to_char("startDate", 'YYYY-MM')
+          )
         )
       ) period
     ),

@@ -86,6 +86,7 @@ const FIELDS = {
   month: ['Month', formatMonth],
   endMonth: ['Last month', formatMonth],
   amount: ['Amount', formatMoney],
+  employeeCount: ['People'],
   netTotal: ['Total', formatMoney],
 };
 

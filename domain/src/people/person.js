@@ -68,10 +68,10 @@ export const createPersonSchema = memoize(currencyDigits =>
 export const createPersonChangesSchema = memoize(currencyDigits =>
   createPersonSchema(currencyDigits)
     .extend({
-      active: flagSchema,
       terminationDate: dateSchema.nullable(),
       employmentPeriods: employmentPeriodsSchema,
       successorId: createIdSchema('Choose who takes their reports.').nullable(),
+      active: flagSchema,
       effectiveDate: dateSchema.nullable(),
     })
     .partial(),

@@ -13,12 +13,12 @@ import {
   withDecimalFields,
 } from '../../utils/forms/formValues';
 import {EmailInput} from '../forms/EmailInput';
-import {FormInput} from '../forms/FormInput';
 import {FormScreen} from '../forms/FormScreen';
 import {FormGroup} from '../forms/FormGroup';
 import {MoneyInput} from '../forms/MoneyInput';
 import {EffectiveDateInput} from '../terms/EffectiveDateInput';
 import {JoinDateInput} from './JoinDateInput';
+import {NameInputs} from './NameInputs';
 import {PersonalScheduleInputs} from './PersonalScheduleInputs';
 import {RoleInput} from './RoleInput';
 import {SupervisorPicker} from './SupervisorPicker';
@@ -91,14 +91,7 @@ export function PersonEditor({person}) {
       form={form}
       title={person ? 'Edit person' : 'Add person'}
       submitLabel={person ? 'Save' : 'Send invitation'}>
-      <FormInput
-        form={form}
-        name="name"
-        label="Name"
-        autoComplete="off"
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+      <NameInputs form={form} />
       <EmailInput form={form} autoComplete="off" />
       <RoleInput form={form} />
       <SupervisorPicker
@@ -109,15 +102,6 @@ export function PersonEditor({person}) {
         initialName={person?.supervisorName}
       />
       <JoinDateInput form={form} />
-      <FormInput
-        form={form}
-        name="staffNumber"
-        label="Staff number"
-        placeholder="Optional"
-        autoComplete="off"
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
       <FormGroup
         title="Monthly pay"
         description="Only this person and HR can see it.">
