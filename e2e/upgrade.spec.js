@@ -44,6 +44,30 @@ function restoreStorage({page}, storage) {
   }, storage);
 }
 
+/** Punches and requests have separate queues, so only the order within each is defined. */
+function groupByQueue(submissions) {
+  return {
+    punches: submissions.filter(({url}) => url === '/attendance'),
+    requests: submissions.filter(({url}) => url !== '/attendance'),
+  };
+}
+
+/** Converts recorded calls to the current ones: a punch has no photo, and /submit carries the draft's edits. */
+function convertRecordedSubmissions(submissions) {
+  return submissions
+    .filter(({url}) => !url.endsWith('/submit'))
+    .map(submission => {
+      const {method, url} = submission;
+      const body = {...submission.body};
+      delete body.photoUrl;
+      return {
+        ...submission,
+        body,
+        ...(method === 'PATCH' && {method: 'POST', url: `${url}/submit`}),
+      };
+    });
+}
+
 for (const release of RELEASES) {
   const test = createReleaseTest(release);
 
@@ -100,8 +124,8 @@ for (const release of RELEASES) {
     await phone.expectText('2 items not sent');
     expect(
       listDifferences(
-        maskGeneratedIds(release, submissions),
-        recorded.submissions,
+        groupByQueue(maskGeneratedIds(release, submissions)),
+        groupByQueue(convertRecordedSubmissions(recorded.submissions)),
       ),
     ).toEqual([]);
 
