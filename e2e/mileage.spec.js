@@ -58,7 +58,7 @@ test('without a rate the form explains and shows no amount', async ({
     /^Ask HR to add one/,
     /^No mileage rate is set/,
   );
-  await phone.expectNoText(/RM \d/);
+  await phone.expectNoText(/RM\s\d/);
   await phone.auditScreen('mileage-form-no-rate');
 });
 
@@ -213,7 +213,7 @@ test('the log totals a month, links paid trips to their payslip, and exports CSV
   await phone.auditScreen('mileage-export');
   const [download] = await Promise.all([
     phone.page.waitForEvent('download'),
-    phone.tapControl('My trips June 2026'),
+    phone.tapControl('Trips in June 2026'),
   ]);
   const csv = await readFile(await download.path(), 'utf8');
   expect(download.suggestedFilename()).toBe('mileage-2026-06.csv');

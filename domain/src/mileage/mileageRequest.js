@@ -1,6 +1,15 @@
 import {formatMoney} from '../common/format.js';
+import {memoize} from '../common/memoize.js';
 import {mileagePay} from './mileagePay.js';
-import {formatRoute, mileageDraftSchema, mileageFieldsSchema} from './trip.js';
+import {formatRoute} from './route.js';
+import {createTripDraftSchema, createTripFieldsSchema} from './trip.js';
+
+const getUnitSchemas = memoize(distanceUnit =>
+  memoize(currencyDigits => ({
+    draft: createTripDraftSchema({currencyDigits, distanceUnit}),
+    submission: createTripFieldsSchema({currencyDigits, distanceUnit}),
+  })),
+);
 
 export const mileageRequest = {
   type: 'mileage',
@@ -8,10 +17,8 @@ export const mileageRequest = {
   label: 'Trip',
   describeRequest: (trip, currency) =>
     `${formatRoute(trip)}, ${formatMoney(trip.amount, currency)}`,
-  getSchemas: () => ({
-    draft: mileageDraftSchema,
-    submission: mileageFieldsSchema,
-  }),
+  getSchemas: (currencyDigits, distanceUnit = 'km') =>
+    getUnitSchemas(distanceUnit)(currencyDigits),
   cancellation: {noun: 'trip'},
   pay: mileagePay,
 };

@@ -49,6 +49,11 @@ export function sumExpenses({expenses = []}, kind) {
   );
 }
 
+/** The part of a priced trip's `amount` that pays for its distance. */
+export function getDistanceAmount(trip) {
+  return Big(trip.amount).minus(sumExpenses(trip)).toNumber();
+}
+
 /** Sums the claimed distance of the `entries` that are dated in a period. */
 export function sumPeriodDistance(entries, {startDate, endDate}) {
   return sumDecimals(

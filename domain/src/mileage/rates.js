@@ -5,12 +5,14 @@ import {isSameValue} from '../audit/fieldChanges.js';
 import {RATE_DIGITS} from '../common/money.js';
 import {
   createDecimalSchema,
+  createIdSchema,
   createOptionalSchema,
   dateSchema,
 } from '../common/validation.js';
 import {findEffectiveEntry, setDatedValue} from '../terms/history.js';
 import {getTerm} from '../terms/terms.js';
 import {createDistanceSchema} from './distance.js';
+import {VEHICLE_TYPE_MESSAGE} from './vehicleType.js';
 
 export const MAX_TIER_COUNT = 10;
 
@@ -60,6 +62,13 @@ export const rateTableSchema = z.object({
         }
       });
     }),
+});
+
+/** `date` selects the period, and 0 removes its opening distance. */
+export const openingDistanceSchema = z.object({
+  vehicleTypeId: createIdSchema(VEHICLE_TYPE_MESSAGE),
+  date: createOptionalSchema(dateSchema),
+  distance: createDistanceSchema({requiredMessage: 'Enter a distance, or 0.'}),
 });
 
 /** A null `rate` gives no table. */

@@ -1,158 +1,168 @@
-import Big from 'big.js';
 import {z} from 'zod';
-import {formatDecimal} from '../common/format.js';
-import {roundMoney} from '../common/money.js';
+import {MONEY_LIMIT} from '../common/money.js';
 import {
   addFieldIssues,
   addRules,
+  createIdSchema,
+  createMoneySchema,
   createOptionalSchema,
-  findFutureDateError,
-  optionalFlagSchema,
-  optionalNoteSchema,
-  createDecimalSchema,
   createOptionalTextSchema,
   createTextSchema,
   dateSchema,
+  findFutureDateError,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
+  optionalFlagSchema,
+  optionalNoteSchema,
 } from '../common/validation.js';
+import {createDistanceSchema} from './distance.js';
+import {draftLegsSchema, legsSchema} from './legs.js';
+import {priceTrip} from './pricing.js';
+import {createFlatTable} from './rates.js';
+import {
+  deriveDistanceFields,
+  findDistanceErrors,
+  resolveDistance,
+} from './tripDistance.js';
+import {VEHICLE_TYPE_MESSAGE} from './vehicleType.js';
 
-export const DISTANCE_DIGITS = 2;
-const MAX_TRIP_KM = 1000;
+export const MAX_EXPENSE_COUNT = 20;
+
 const MISSING_RATE_MESSAGE =
   'No mileage rate is set yet. HR can add one in Settings.';
+const EXPENSE_MESSAGE = 'Choose toll or parking, and enter its amount.';
 
-const MAX_ODOMETER_READING = 99_999_999;
-const DISTANCE_FIELDS = ['km', 'odometerStart', 'odometerEnd'];
+const DISTANCE_FIELDS = [
+  'legs',
+  'distance',
+  'km',
+  'odometerStart',
+  'odometerEnd',
+  'commuteDistance',
+];
 
-/** Returns null until both `km` and `rate` are known. */
-export function calculateMileageAmount(km, rate, currencyDigits) {
-  return km == null || rate == null
-    ? null
-    : roundMoney(Big(km).times(rate), currencyDigits);
-}
+const distanceSchema = createDistanceSchema();
 
-export function calculateTotalKm(oneWayKm, isRoundTrip) {
-  return isRoundTrip ? Big(oneWayKm).times(2).toNumber() : oneWayKm;
-}
-
-export function calculateOneWayKm(totalKm, isRoundTrip) {
-  return isRoundTrip ? Big(totalKm).div(2).toNumber() : totalKm;
-}
-
-export function calculateOdometerKm(odometerStart, odometerEnd) {
-  return Big(odometerEnd).minus(odometerStart).toNumber();
-}
-
-/** Returns a key that is equal for places that differ in case or spacing only. */
-export function normalizePlace(place) {
-  // Upper case first folds ß and ς. Lower case leaves a combining dot on İ.
-  return place
-    .trim()
-    .replace(/\s+/g, ' ')
-    .toUpperCase()
-    .toLowerCase()
-    .replace(/i\u0307/g, 'i')
-    .normalize('NFC');
-}
-
-/** "12.5 km". */
-export function formatKm(km) {
-  return `${formatDecimal(km)} km`;
-}
-
-/** "Head office → Port Klang". */
-export function formatRoute({fromPlace, toPlace}) {
-  return `${fromPlace} → ${toPlace}`;
-}
-
-function describeExcessDistance(km) {
-  return `This trip comes to ${formatKm(km)}. The most for one trip is ${formatKm(MAX_TRIP_KM)}.`;
-}
-
-function findKmErrors({km}) {
-  if (km === null) {
-    return {km: 'Enter the distance.'};
-  }
-  if (km === 0) {
-    return {km: 'Enter more than 0.'};
-  }
-  return km > MAX_TRIP_KM ? {km: describeExcessDistance(km)} : null;
-}
-
-function findOdometerErrors({km, odometerStart, odometerEnd}) {
-  if (odometerStart === null) {
-    return {odometerStart: 'Enter the reading at the start.'};
-  }
-  if (odometerEnd === null) {
-    return {odometerEnd: 'Enter the reading at the end.'};
-  }
-  const odometerKm = calculateOdometerKm(odometerStart, odometerEnd);
-  if (odometerKm <= 0) {
-    return {odometerEnd: 'Enter a higher reading than at the start.'};
-  }
-  if (odometerKm > MAX_TRIP_KM) {
-    return {odometerEnd: describeExcessDistance(odometerKm)};
-  }
-  return km === null || km === odometerKm
-    ? null
-    : {km: `The odometer readings come to ${formatKm(odometerKm)}.`};
-}
-
-function checkDistance(trip, context) {
-  const hasReading = trip.odometerStart !== null || trip.odometerEnd !== null;
-  addFieldIssues(
-    context,
-    hasReading ? findOdometerErrors(trip) : findKmErrors(trip),
+function createFields(currencyDigits, {isDraft}) {
+  const amountSchema = createMoneySchema(currencyDigits, {isPositive: true});
+  const expenseSchema = z.object(
+    {
+      kind: z.enum(['toll', 'parking'], EXPENSE_MESSAGE),
+      amount: isDraft ? createOptionalSchema(amountSchema) : amountSchema,
+    },
+    EXPENSE_MESSAGE,
   );
-}
-
-function hasParsedDistance({issues}) {
-  return issues.every(
-    ({path}) => path?.length > 0 && !DISTANCE_FIELDS.includes(path[0]),
-  );
-}
-
-const distanceSchema = createOptionalSchema(
-  createDecimalSchema({
-    fractionDigits: DISTANCE_DIGITS,
-    max: MAX_ODOMETER_READING,
-  }),
-);
-
-export const mileageDraftSchema = z.object({
-  date: createOptionalSchema(dateSchema),
-  fromPlace: createOptionalTextSchema(MAX_NAME_LENGTH),
-  toPlace: createOptionalTextSchema(MAX_NAME_LENGTH),
-  km: distanceSchema,
-  isRoundTrip: optionalFlagSchema,
-  odometerStart: distanceSchema,
-  odometerEnd: distanceSchema,
-  purpose: optionalNoteSchema,
-});
-
-/** The checks of a submission that depend on nothing else. Readings fill `km`. */
-export const mileageFieldsSchema = mileageDraftSchema
-  .extend({
-    date: dateSchema,
-    fromPlace: createTextSchema(MAX_NAME_LENGTH, 'Enter where you started.'),
-    toPlace: createTextSchema(MAX_NAME_LENGTH, 'Enter where you went.'),
-    purpose: createTextSchema(MAX_NOTE_LENGTH, 'Say what the trip was for.'),
-  })
-  .superRefine(checkDistance, {when: hasParsedDistance})
-  .transform(trip => ({
-    ...trip,
-    km: trip.km ?? calculateOdometerKm(trip.odometerStart, trip.odometerEnd),
-  }));
-
-/** `rate` is the company's mileage rate, or null. */
-export function findTripErrors(trip, {today, rate}) {
   return {
-    ...(rate === null && {mileageRate: MISSING_RATE_MESSAGE}),
-    ...findFutureDateError(trip.date, today),
+    date: createOptionalSchema(dateSchema),
+    vehicleTypeId: createOptionalSchema(createIdSchema(VEHICLE_TYPE_MESSAGE)),
+    fromPlace: createOptionalTextSchema(MAX_NAME_LENGTH),
+    toPlace: createOptionalTextSchema(MAX_NAME_LENGTH),
+    legs: isDraft ? draftLegsSchema : legsSchema,
+    distance: distanceSchema.nullish(),
+    km: distanceSchema.nullish(),
+    isRoundTrip: optionalFlagSchema,
+    odometerStart: createOptionalSchema(distanceSchema),
+    odometerEnd: createOptionalSchema(distanceSchema),
+    commuteDistance: createOptionalSchema(distanceSchema),
+    expenses: z
+      .array(expenseSchema, EXPENSE_MESSAGE)
+      .max(MAX_EXPENSE_COUNT, `Add at most ${MAX_EXPENSE_COUNT} of these.`)
+      .nullish()
+      .transform(expenses => expenses ?? []),
+    purpose: optionalNoteSchema,
   };
 }
 
-export function createMileageSchema(options) {
-  return addRules(mileageFieldsSchema, trip => findTripErrors(trip, options));
+/** Options for a refinement that runs once `fields` have parsed, whatever else failed. */
+function requireParsedFields(fields) {
+  return {
+    when: ({issues}) =>
+      issues.every(({path}) => path?.length > 0 && !fields.includes(path[0])),
+  };
 }
+
+function findDestinationError({toPlace, legs}) {
+  return toPlace === null && legs.length === 0
+    ? {toPlace: 'Enter where you went.'}
+    : null;
+}
+
+function findCommuteError({distance, commuteDistance}) {
+  return commuteDistance >= distance
+    ? {commuteDistance: 'The commute must be shorter than the trip.'}
+    : null;
+}
+
+export function createTripDraftSchema({currencyDigits, distanceUnit}) {
+  return z
+    .object(createFields(currencyDigits, {isDraft: true}))
+    .transform(trip => ({
+      ...deriveDistanceFields(trip, distanceUnit),
+      distanceUnit,
+    }));
+}
+
+/** The checks of a submission that depend on nothing stored. */
+export function createTripFieldsSchema({currencyDigits, distanceUnit}) {
+  return z
+    .object({
+      ...createFields(currencyDigits, {isDraft: false}),
+      date: dateSchema,
+      fromPlace: createTextSchema(MAX_NAME_LENGTH, 'Enter where you started.'),
+      purpose: createTextSchema(MAX_NOTE_LENGTH, 'Say what the trip was for.'),
+    })
+    .superRefine(
+      (trip, context) => addFieldIssues(context, findDestinationError(trip)),
+      requireParsedFields(['toPlace', 'legs']),
+    )
+    .superRefine(
+      (trip, context) =>
+        addFieldIssues(
+          context,
+          findDistanceErrors(trip, distanceUnit) ??
+            findCommuteError(resolveDistance(trip, distanceUnit)),
+        ),
+      requireParsedFields(DISTANCE_FIELDS),
+    )
+    .transform(trip => ({
+      ...resolveDistance(trip, distanceUnit),
+      distanceUnit,
+    }));
+}
+
+/**
+ * `tiers` is the rate table for the trip's date: null if there is none, and
+ * undefined if its vehicle type is unknown.
+ */
+export function findTripErrors(trip, {today, tiers, currencyDigits}) {
+  const dateError = findFutureDateError(trip.date, today);
+  if (tiers === undefined) {
+    return {vehicleTypeId: VEHICLE_TYPE_MESSAGE, ...dateError};
+  }
+  if (tiers === null) {
+    return {mileageRate: MISSING_RATE_MESSAGE, ...dateError};
+  }
+  // Repricing can move the whole trip into any tier.
+  const {amount: maxAmount} = priceTrip(trip, {
+    tiers: createFlatTable(Math.max(...tiers.map(tier => tier.rate))),
+    currencyDigits,
+  });
+  return maxAmount >= MONEY_LIMIT
+    ? {expenses: 'These amounts are too large.'}
+    : dateError;
+}
+
+/** The whole schema of a submission. `getTiers(trip)` returns the `tiers` of `findTripErrors`. */
+export function createTripSchema(company, {today, getTiers}) {
+  const {currencyDigits} = company;
+  return addRules(createTripFieldsSchema(company), trip =>
+    findTripErrors(trip, {today, tiers: getTiers(trip), currencyDigits}),
+  );
+}
+
+export const formatKm = km => `${km} km`;
+
+export const calculateMileageAmount = (distance, rate, currencyDigits) =>
+  distance &&
+  rate &&
+  priceTrip({distance}, {tiers: createFlatTable(rate), currencyDigits}).amount;

@@ -1,53 +1,75 @@
 import Big from 'big.js';
 import {formatDate, formatDecimal} from '../common/format.js';
 import {
-  calculateOneWayKm,
-  calculateTotalKm,
-  DISTANCE_DIGITS,
-  formatKm,
-} from './trip.js';
+  calculateTotalDistance,
+  formatDistance,
+  roundDistance,
+} from './distance.js';
 
 const MIN_COMPARABLE_TRIP_COUNT = 3;
 const OUTLIER_RATIO = 0.2;
-const OUTLIER_MARGIN_KM = 2;
+const OUTLIER_MARGINS = {km: 2, mi: 1.24};
 
-function isDistanceOutlier({km, isRoundTrip}, {routeTripCount, medianKm}) {
+function isDistanceOutlier({distance, routeTripCount, medianDistance}, unit) {
   if (routeTripCount < MIN_COMPARABLE_TRIP_COUNT) {
     return false;
   }
-  const excessKm = Big(calculateOneWayKm(km, isRoundTrip)).minus(medianKm);
+  const excess = Big(distance).minus(medianDistance);
   return (
-    excessKm.gt(OUTLIER_MARGIN_KM) &&
-    excessKm.gt(Big(medianKm).times(OUTLIER_RATIO))
+    excess.gt(OUTLIER_MARGINS[unit]) &&
+    excess.gt(Big(medianDistance).times(OUTLIER_RATIO))
   );
 }
 
-function buildOutlierWarning({km, isRoundTrip}, {routeTripCount, medianKm}) {
-  const usualDistance = formatKm(
-    Big(calculateTotalKm(medianKm, isRoundTrip)).round(DISTANCE_DIGITS),
+const describeLeg = ({fromPlace, toPlace}) => `from ${fromPlace} to ${toPlace}`;
+
+function buildOutlierWarning({distanceUnit, isRoundTrip}, legs) {
+  const outliers = legs.filter(leg => isDistanceOutlier(leg, distanceUnit));
+  const formatTotal = distance =>
+    formatDistance(
+      roundDistance(calculateTotalDistance(distance, isRoundTrip)),
+      distanceUnit,
+    );
+  const hasStops = legs.length > 1;
+  return (
+    outliers.length > 0 && {
+      code: 'distance_outlier',
+      title: 'Longer than usual',
+      label: hasStops
+        ? 'A leg is longer than usual'
+        : `Usually ${formatTotal(outliers[0].medianDistance)}`,
+      message: outliers
+        .map(
+          leg =>
+            `The ${formatDecimal(leg.routeTripCount)} approved trips ${hasStops ? describeLeg(leg) : 'on this route'} were about ${formatTotal(leg.medianDistance)}${isRoundTrip ? ' there and back' : ''}. This one is ${formatTotal(leg.distance)}.`,
+        )
+        .join(' '),
+    }
   );
-  return {
-    code: 'distance_outlier',
-    title: 'Longer than usual',
-    label: `Usually ${usualDistance}`,
-    message: `The ${formatDecimal(routeTripCount)} approved trips on this route were about ${usualDistance}${isRoundTrip ? ' there and back' : ''}. This one is ${formatKm(km)}.`,
-  };
 }
 
-/**
- * `history` describes the owner's other records: `isDuplicate`,
- * `hasOdometerOverlap`, `isOnLeave`, and the `routeTripCount` and one-way
- * `medianKm` of the approved trips between the same two places.
- */
-export function listMileageWarnings(trip, history) {
-  return [
-    history.isDuplicate && {
+function buildDuplicateWarning({date}, legs) {
+  const duplicates = legs.filter(leg => leg.isDuplicate);
+  return (
+    duplicates.length > 0 && {
       code: 'duplicate_trip',
       title: 'Possible duplicate',
       label: 'Same trip that day',
-      message: `Another trip from ${trip.fromPlace} to ${trip.toPlace} was already submitted for ${formatDate(trip.date)}.`,
-    },
-    isDistanceOutlier(trip, history) && buildOutlierWarning(trip, history),
+      message: `Another trip ${[...new Set(duplicates.map(describeLeg))].join(' and ')} was already submitted for ${formatDate(date)}.`,
+    }
+  );
+}
+
+/**
+ * `history` describes the owner's other records: `hasOdometerOverlap`,
+ * `isOnLeave`, and `legs`. Each of those is a result of `listRouteLegs` with
+ * `isDuplicate`, and the `routeTripCount` and `medianDistance` of the approved
+ * legs between the same two places.
+ */
+export function listMileageWarnings(trip, history) {
+  return [
+    buildDuplicateWarning(trip, history.legs),
+    buildOutlierWarning(trip, history.legs),
     history.hasOdometerOverlap && {
       code: 'odometer_overlap',
       title: 'Odometer readings overlap',

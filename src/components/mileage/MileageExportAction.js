@@ -2,55 +2,63 @@ import {getMonthRange, getYear} from '@tallyday/domain/common/dates';
 import {formatMonth} from '@tallyday/domain/common/format';
 import {useState} from 'react';
 import {useAction} from '../../hooks/common/useAction';
-import {useProfile} from '../../hooks/profile/useProfile';
 import {useServices} from '../../hooks/common/useServices';
+import {useProfile} from '../../hooks/profile/useProfile';
 import {shareCsvExport} from '../../services/export.service';
+import {fetchMileageStatement} from '../../services/mileage.service';
+import {buildStatementDocument} from '../../utils/mileage/statementDocument';
 import {IconAction} from '../ui/IconAction';
 import {OptionSheet} from '../ui/OptionSheet';
 
-function listOwners(permissions, employeeId) {
-  if (employeeId) {
-    return [{label: 'Their trips', icon: 'user', params: {employeeId}}];
-  }
-  const teamLabel = permissions.includes('administer')
-    ? "The company's trips"
-    : "My team's trips";
-  return [
-    {label: 'My trips', icon: 'user'},
-    ...(permissions.includes('viewTeam')
-      ? [{label: teamLabel, icon: 'users', params: {scope: 'team'}}]
-      : []),
-  ];
-}
-
-function listOptions(owners, month) {
+function listOptions(month, scope) {
   const year = getYear(month);
-  const periods = [
-    {name: month, label: formatMonth(month), range: getMonthRange(month)},
+  const csvOption = {icon: 'grid', subtitle: 'CSV, with a row for each trip'};
+  return [
+    !scope && {
+      value: 'statement',
+      icon: 'file-text',
+      label: `Statement for ${formatMonth(month)}`,
+      subtitle: 'PDF, for tax records',
+    },
     {
-      name: year,
-      label: `All of ${year}`,
+      ...csvOption,
+      value: month,
+      label: `Trips in ${formatMonth(month)}`,
+      range: getMonthRange(month),
+    },
+    {
+      ...csvOption,
+      value: year,
+      label: `Trips in all of ${year}`,
       range: {startDate: `${year}-01-01`, endDate: `${year}-12-31`},
     },
-  ];
-  return owners.flatMap(({label, icon, params}) =>
-    periods.map(period => ({
-      value: `${params?.scope ? 'team-' : ''}mileage-${period.name}.csv`,
-      label,
-      icon,
-      subtitle: period.label,
-      params: {...params, ...period.range},
-    })),
-  );
+  ].filter(Boolean);
 }
 
-/** The header button that shares a month or a year of trips as CSV. */
-export function MileageExportAction({month, employeeId}) {
+/** The header button that shares the trips of the caller, of `employeeId`, or with `scope` "team" of their team. */
+export function MileageExportAction({month, employeeId, scope}) {
   const services = useServices();
-  const {permissions} = useProfile();
+  const {company} = useProfile();
   const [isOpen, setIsOpen] = useState(false);
-  const [exportTrips, isExporting] = useAction((fileName, {params}) =>
-    shareCsvExport(services, {url: '/mileage/export', params, fileName}),
+
+  async function shareStatement() {
+    const statement = await fetchMileageStatement(services, {
+      month,
+      employeeId,
+    });
+    await services.platform.documentExporter.sharePdf(
+      buildStatementDocument(statement, company),
+    );
+  }
+
+  const [exportTrips, isExporting] = useAction((periodName, {range}) =>
+    range
+      ? shareCsvExport(services, {
+          url: '/mileage/export',
+          params: {employeeId, scope, ...range},
+          fileName: `${scope ? 'team-' : ''}mileage-${periodName}.csv`,
+        })
+      : shareStatement(),
   );
   return (
     <>
@@ -64,8 +72,8 @@ export function MileageExportAction({month, employeeId}) {
       />
       {isOpen && (
         <OptionSheet
-          title="Export as CSV"
-          options={listOptions(listOwners(permissions, employeeId), month)}
+          title="Export"
+          options={listOptions(month, scope)}
           onSelect={exportTrips}
           onClose={() => setIsOpen(false)}
         />

@@ -1,84 +1,72 @@
 import {formatMoney} from '@tallyday/domain/common/format';
-import {
-  calculateMileageAmount,
-  createMileageSchema,
-  mileageDraftSchema,
-} from '@tallyday/domain/mileage/trip';
-import {useWatch} from 'react-hook-form';
+import {formatRateParts} from '@tallyday/domain/mileage/priceText';
+import {isTiered} from '@tallyday/domain/mileage/rates';
+import {useTripForm} from '../../hooks/mileage/useTripForm';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {formatShortPrice, hasSinglePart} from '../../utils/mileage/tripText';
+import {RecordDriveRow} from '../drive/RecordDriveRow';
 import {DateInput} from '../forms/DateInput';
 import {FormInput} from '../forms/FormInput';
-import {DistanceFields} from './DistanceFields';
-import {RecentRoutes} from './RecentRoutes';
-import {RouteFields} from './RouteFields';
 import {RequestFormLayout} from '../requests/RequestFormLayout';
 import {SetupNeededBanner} from '../requests/SetupNeededBanner';
-import {useCachedQuery} from '../../hooks/common/useCachedQuery';
-import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
-import {useRefreshedProfile} from '../../hooks/profile/useProfile';
-import {useRequestForm} from '../../hooks/requests/useRequestForm';
-import {mileageEndpoints} from '../../services/mileage.service';
-import {withValueConversion} from '../../utils/forms/formValues';
-import {formatTripPrice} from '../../utils/mileage/tripText';
-import {
-  convertTripValues,
-  getEnteredKm,
-  getTripValues,
-} from '../../utils/mileage/tripValues';
+import {Footnote} from '../ui/Footnote';
+import {OdometerFields} from './OdometerFields';
+import {RecentRoutes} from './RecentRoutes';
+import {RouteFields} from './RouteFields';
+import {TripExtras} from './TripExtras';
+import {VehicleRow} from './VehicleRow';
 
-function describeTotal(km, rate, company) {
-  if (rate === null) {
+function describeTotal({tiers, pricedTrip}, company) {
+  if (pricedTrip) {
+    return {
+      total: formatMoney(pricedTrip.amount, company),
+      caption: formatShortPrice(pricedTrip, company),
+    };
+  }
+  if (!tiers) {
     return {caption: 'No amount without a rate'};
   }
-  if (km === null) {
-    return {caption: `${formatMoney(rate, company)} per km`};
-  }
   return {
-    total: formatMoney(
-      calculateMileageAmount(km, rate, company.currencyDigits),
-      company,
-    ),
-    caption: formatTripPrice({km, rate}, company),
+    caption: isTiered(tiers)
+      ? 'No distance yet'
+      : `${formatMoney(tiers[0].rate, company)} per ${company.distanceUnit}`,
   };
 }
 
 export function MileageForm({descriptor}) {
-  const {company, settings, sites} = useRefreshedProfile();
+  const {company, vehicleTypes} = useProfile();
   const {today} = useCompanyClock();
-  const {places = [], lastOdometer} =
-    useCachedQuery(mileageEndpoints.getMileageSuggestions).data ?? {};
-  const rate = settings.mileageRate;
-  const form = useRequestForm({
-    descriptor,
-    getValues: trip => getTripValues(trip, today),
-    getSchema: ({isDraft}) =>
-      withValueConversion(
-        isDraft ? mileageDraftSchema : createMileageSchema({today, rate}),
-        convertTripValues,
-      ),
-  });
-  const values = useWatch({control: form.control});
+  const form = useTripForm(descriptor);
+  const {pricedTrip} = form;
   return (
     <RequestFormLayout
       form={form}
       title="Log a trip"
-      {...describeTotal(getEnteredKm(values), rate, company)}>
-      {rate === null && (
+      {...describeTotal(form, company)}>
+      {!form.tiers && (
         <SetupNeededBanner noun="mileage rate" route={['MileageSettings']} />
       )}
-      {!form.isPrefilled && <RecentRoutes form={form} values={values} />}
+      {!form.isPrefilled && (
+        <>
+          <RecordDriveRow />
+          <RecentRoutes form={form} />
+        </>
+      )}
       <DateInput form={form} name="date" label="Date" maximum={today} />
-      <RouteFields
-        form={form}
-        values={values}
-        places={[...places, ...sites.map(site => site.name)]}
-      />
-      <DistanceFields form={form} values={values} lastOdometer={lastOdometer} />
+      {vehicleTypes.length > 1 && <VehicleRow form={form} />}
+      <RouteFields form={form} />
+      {form.values.usesOdometer && <OdometerFields form={form} />}
       <FormInput
         form={form}
         name="purpose"
         label="Purpose"
         placeholder="What the trip was for"
       />
+      <TripExtras form={form} />
+      {pricedTrip && !hasSinglePart(pricedTrip) && (
+        <Footnote>{formatRateParts(pricedTrip, company)}</Footnote>
+      )}
     </RequestFormLayout>
   );
 }

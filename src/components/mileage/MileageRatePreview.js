@@ -1,34 +1,57 @@
-import {parseDecimalInput} from '@tallyday/domain/common/decimal';
 import {formatMoney} from '@tallyday/domain/common/format';
-import {calculateMileageAmount} from '@tallyday/domain/mileage/trip';
-import {RATE_DIGITS} from '@tallyday/domain/common/money';
-import {useWatch} from 'react-hook-form';
+import {formatDistance, roundDistance} from '@tallyday/domain/mileage/distance';
+import {formatRateParts} from '@tallyday/domain/mileage/priceText';
+import {priceTrip} from '@tallyday/domain/mileage/pricing';
+import {isTiered} from '@tallyday/domain/mileage/rates';
 import {useProfile} from '../../hooks/profile/useProfile';
-import {KeyValueRow} from '../ui/KeyValueRow';
+import {ListRow} from '../ui/ListRow';
 import {ListSection} from '../ui/ListSection';
 
-const EXAMPLE_DISTANCES_KM = [25, 100];
+const SHORT_DISTANCE = 25;
+const LONG_DISTANCE = 100;
 
-/** Prices example trips at the `mileageRate` typed in `form`. */
-export function MileageRatePreview({form}) {
+// With tiers, one long trip crosses each limit.
+function listExamples(tiers) {
+  const priorDistances = isTiered(tiers)
+    ? tiers
+        .slice(0, -1)
+        .map(({upTo}) => Math.max(0, roundDistance(upTo - SHORT_DISTANCE)))
+    : [0];
+  return [
+    {distance: SHORT_DISTANCE, priorDistance: 0},
+    ...priorDistances.map(priorDistance => ({
+      distance: LONG_DISTANCE,
+      priorDistance,
+    })),
+  ];
+}
+
+/** Prices example trips with `tiers`, a valid rate table or null. */
+export function MileageRatePreview({tiers}) {
   const {company} = useProfile();
-  const rateText = useWatch({control: form.control, name: 'mileageRate'});
-  const rate = parseDecimalInput(rateText, RATE_DIGITS).value;
-  if (!Number.isFinite(rate) || rate <= 0) {
-    return null;
+  const {currencyDigits, distanceUnit} = company;
+
+  function renderExample({distance, priorDistance}, index) {
+    const price = priceTrip({distance}, {tiers, priorDistance, currencyDigits});
+    const suffix =
+      priorDistance > 0
+        ? ` after ${formatDistance(priorDistance, distanceUnit)}`
+        : '';
+    return (
+      <ListRow
+        key={index}
+        title={`A ${formatDistance(distance, distanceUnit)} trip${suffix}`}
+        subtitle={
+          isTiered(tiers) && formatRateParts({...price, distanceUnit}, company)
+        }
+        value={formatMoney(price.amount, company)}
+      />
+    );
   }
+
   return (
-    <ListSection title="At this rate">
-      {EXAMPLE_DISTANCES_KM.map(km => (
-        <KeyValueRow
-          key={km}
-          label={`A ${km} km trip`}
-          value={formatMoney(
-            calculateMileageAmount(km, rate, company.currencyDigits),
-            company,
-          )}
-        />
-      ))}
+    <ListSection title={isTiered(tiers) ? 'At these rates' : 'At this rate'}>
+      {tiers && listExamples(tiers).map(renderExample)}
     </ListSection>
   );
 }

@@ -1,96 +1,131 @@
-// The mileage form holds the one-way distance as text; the API takes the total.
+// The trip form's values. Every trip is a list of `legs` here, and numbers are text
+// as typed. A leg's `distance` is one way, and null until the driver types one.
 import {hasAtMostDigits} from '@tallyday/domain/common/decimal';
 import {
-  calculateOdometerKm,
-  calculateOneWayKm,
-  calculateTotalKm,
+  calculateOneWayDistance,
   DISTANCE_DIGITS,
-  normalizePlace,
-} from '@tallyday/domain/mileage/trip';
-import {formatDecimalInput, parseDecimalFields} from '../forms/formValues';
+} from '@tallyday/domain/mileage/distance';
+import {isRecordedLeg, omitRecording} from '@tallyday/domain/mileage/legs';
+import {formatDecimalInput} from '../forms/formValues';
 
-const MAX_SUGGESTION_COUNT = 6;
+export const EMPTY_LEG = {toPlace: '', distance: null, recording: null};
 
-/** Returns the form values of a route or an earlier trip. */
-export function getRouteValues({fromPlace, toPlace, km, isRoundTrip, purpose}) {
-  const oneWayKm = km == null ? null : calculateOneWayKm(km, isRoundTrip);
-  // Half of 84.05 km has more decimals than the field takes, so the total is shown.
-  const isHalvable =
-    oneWayKm === null || hasAtMostDigits(oneWayKm, DISTANCE_DIGITS);
+function formatOptionalInput(value) {
+  return value == null ? null : formatDecimalInput(value);
+}
+
+/** Whether `values` are a trip from one place to another that was not recorded. */
+export function isDirectTrip({legs}) {
+  return legs.length === 1 && !legs[0].recording;
+}
+
+function getLegValues({toPlace, distance, ...recording}) {
   return {
-    fromPlace: fromPlace ?? '',
     toPlace: toPlace ?? '',
-    purpose: purpose ?? '',
-    isRoundTrip: Boolean(isRoundTrip) && isHalvable,
-    km: formatDecimalInput(isHalvable ? oneWayKm : km),
-    usesOdometer: false,
+    distance: formatOptionalInput(distance),
+    recording: isRecordedLeg(recording) ? recording : null,
   };
 }
 
-export function getTripValues(trip, today) {
-  const usesOdometer = trip.odometerStart != null || trip.odometerEnd != null;
+function getRouteValues(trip) {
+  const {toPlace, distance = null, isRoundTrip} = trip;
+  const fromPlace = trip.fromPlace ?? '';
+  if (trip.legs?.length > 0) {
+    return {fromPlace, isRoundTrip: false, legs: trip.legs.map(getLegValues)};
+  }
+  const oneWayDistance =
+    distance && calculateOneWayDistance(distance, isRoundTrip);
+  // Half of 84.05 km has more decimals than the field takes, so the total is shown.
+  const isHalvable = hasAtMostDigits(oneWayDistance ?? 0, DISTANCE_DIGITS);
   return {
-    ...getRouteValues(usesOdometer ? {...trip, km: null} : trip),
+    fromPlace,
+    isRoundTrip: Boolean(isRoundTrip) && isHalvable,
+    legs: [
+      getLegValues({toPlace, distance: isHalvable ? oneWayDistance : distance}),
+    ],
+  };
+}
+
+/** Returns the form values for the API's fields of `trip`, any of which may be missing. */
+export function getTripValues(trip, {today, currencyDigits}) {
+  const usesOdometer = trip.odometerStart != null || trip.odometerEnd != null;
+  const distance = usesOdometer ? null : (trip.distance ?? trip.km);
+  return {
+    ...getRouteValues({...trip, distance}),
     date: trip.date ?? today,
+    vehicleTypeId: trip.vehicleTypeId ?? null,
     usesOdometer,
     odometerStart: formatDecimalInput(trip.odometerStart),
     odometerEnd: formatDecimalInput(trip.odometerEnd),
+    purpose: trip.purpose ?? '',
+    commuteDistance: formatOptionalInput(trip.commuteDistance),
+    expenses: (trip.expenses ?? []).map(({kind, amount}) => ({
+      kind,
+      amount: formatDecimalInput(amount, currencyDigits),
+    })),
+    attachments: trip.photos ?? [],
   };
 }
 
-/** Converts form values to the API's fields: `{values, errors}`. */
-export function convertTripValues(formValues) {
-  if (formValues.usesOdometer) {
-    return parseDecimalFields(
-      {...formValues, km: null},
-      {odometerStart: DISTANCE_DIGITS, odometerEnd: DISTANCE_DIGITS},
-    );
-  }
-  const {values, errors} = parseDecimalFields(formValues, {
-    km: DISTANCE_DIGITS,
-  });
-  const km = values.km && calculateTotalKm(values.km, values.isRoundTrip);
+/**
+ * Returns the values that a tap on a recent `route` sets. What the driver typed
+ * stays; what the `previousRoute` filled in is replaced.
+ */
+export function getRecentRouteValues(route, values, previousRoute) {
+  const hasTypedPurpose =
+    values.purpose.trim() !== '' && values.purpose !== previousRoute?.purpose;
+  const hasTypedCommute =
+    values.commuteDistance !==
+    formatOptionalInput(previousRoute?.commuteDistance);
   return {
-    values: {...values, km, odometerStart: null, odometerEnd: null},
-    errors,
+    ...getRouteValues(route),
+    ...(!hasTypedPurpose && {purpose: route.purpose}),
+    ...(!hasTypedCommute && {
+      commuteDistance: formatOptionalInput(route.commuteDistance),
+    }),
   };
 }
 
-/** Returns the total distance entered so far, or null. */
-export function getEnteredKm(formValues) {
-  const {km, odometerStart, odometerEnd} = convertTripValues(formValues).values;
-  const totalKm =
-    odometerStart === null || odometerEnd === null
-      ? km
-      : calculateOdometerKm(odometerStart, odometerEnd);
-  return totalKm > 0 ? totalKm : null;
+/**
+ * Returns the values without the leg at `index`. A recorded leg was really driven,
+ * so the others keep their distances. After a typed one, the next distance is unknown.
+ */
+export function removeLeg({fromPlace, legs}, index) {
+  const {recording, toPlace} = legs[index];
+  return {
+    fromPlace: recording && index === 0 ? toPlace : fromPlace,
+    legs: legs
+      .map((leg, legIndex) =>
+        legIndex === index + 1 && toPlace && !recording && !leg.recording
+          ? {...leg, distance: null}
+          : leg,
+      )
+      .filter((_, legIndex) => legIndex !== index),
+  };
 }
 
-/** The same trip again, today. */
+/** The same route again, today, without the readings, recording and expenses of that day. */
 export function buildRepeatTrip(trip) {
-  return {...trip, date: null, odometerStart: null, odometerEnd: null};
+  return {
+    type: trip.type,
+    vehicleTypeId: trip.vehicleTypeId,
+    fromPlace: trip.fromPlace,
+    toPlace: trip.toPlace,
+    legs: trip.legs.map(omitRecording),
+    distance: trip.distance,
+    isRoundTrip: trip.isRoundTrip,
+    commuteDistance: trip.commuteDistance,
+    purpose: trip.purpose,
+  };
 }
 
 /** A trip that starts where, and on the day that, `trip` ended. */
-export function buildNextLeg({type, date, toPlace, odometerEnd}) {
+export function buildNextLeg(trip) {
   return {
-    type,
-    date,
-    fromPlace: toPlace,
-    odometerStart: odometerEnd,
+    type: trip.type,
+    date: trip.date,
+    vehicleTypeId: trip.vehicleTypeId,
+    fromPlace: trip.isRoundTrip ? trip.fromPlace : trip.toPlace,
+    odometerStart: trip.odometerEnd,
   };
-}
-
-/** Returns the distinct `places` that contain `text` without being it. */
-export function filterPlaces(places, text) {
-  const typedKey = normalizePlace(text);
-  const keys = places.map(normalizePlace);
-  return places
-    .filter(
-      (_, index) =>
-        keys[index] !== typedKey &&
-        keys[index].includes(typedKey) &&
-        keys.indexOf(keys[index]) === index,
-    )
-    .slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -1,55 +1,52 @@
 import {getMonth} from '@tallyday/domain/common/dates';
-import {
-  calculateMileageAmount,
-  findTripErrors,
-  normalizePlace,
-} from '@tallyday/domain/mileage/trip';
-import {listMileageWarnings} from '@tallyday/domain/mileage/warnings';
+import {VEHICLE_TYPE_MESSAGE} from '@tallyday/domain/mileage/vehicleType';
 import {z} from 'zod';
-import {assertNoFieldErrors} from '../../lib/errors.js';
+import {getRequestRoles} from '../access/policy.js';
 import {findMonthToDateTotals, TRIP_STORAGE} from './mileage.repository.js';
-import {findTripHistory} from './tripHistory.repository.js';
+import {distanceTotalsSchema, tripFields} from './mileage.schemas.js';
+import {applyTripTransition, prepareTrip} from './trip.service.js';
 
 export const mileageHandler = {
   type: 'mileage',
   ...TRIP_STORAGE,
 
-  responseFields: {
-    fromPlace: z.string().nullable(),
-    toPlace: z.string().nullable(),
-    km: z.number().nullable(),
-    isRoundTrip: z.boolean().nullable(),
-    odometerStart: z.number().nullable(),
-    odometerEnd: z.number().nullable(),
-    rate: z.number().nullable(),
-    amount: z.number().nullable(),
-    purpose: z.string().nullable(),
+  constraintErrors: {
+    request_vehicle_type_fkey: {vehicleTypeId: VEHICLE_TYPE_MESSAGE},
   },
 
-  presentFields: trip => ({purpose: trip.reason}),
+  responseFields: tripFields,
 
-  mapToStoredFields: ({purpose, ...trip}) => ({...trip, reason: purpose}),
-
-  async prepareSubmission(transaction, {today}, trip) {
-    const placeKeys = {
-      fromKey: normalizePlace(trip.fromPlace),
-      toKey: normalizePlace(trip.toPlace),
-    };
-    const history = await findTripHistory(transaction, trip, placeKeys);
-    const {rate, currencyDigits} = history;
-    assertNoFieldErrors(findTripErrors(trip, {today, rate}));
+  presentFields(trip, zone, actor) {
+    const {owner: isOwner} = getRequestRoles(actor, trip);
     return {
-      ...placeKeys,
-      rate,
-      amount: calculateMileageAmount(trip.km, rate, currencyDigits),
-      warnings: listMileageWarnings(trip, history),
+      purpose: trip.reason,
+      rateParts: trip.rateParts ?? [],
+      legs: trip.legs.map((leg, index) => {
+        const endPoint = isOwner && trip.legEndPoints[index];
+        return endPoint ? {...leg, endPoint} : leg;
+      }),
     };
   },
+
+  mapToStoredFields: ({purpose, legs = [], ...trip}) => ({
+    ...trip,
+    reason: purpose,
+    legs: legs.map(leg => ({...leg, endPoint: undefined})),
+    legEndPoints: legs.map(leg => leg.endPoint ?? null),
+    hasStops: legs.length > 1,
+  }),
+
+  // Both state the same length, so either replaces both.
+  expandDraftChanges: changes =>
+    'km' in changes || 'distance' in changes
+      ? {km: null, distance: null, ...changes}
+      : changes,
+
+  prepareSubmission: prepareTrip,
+  applyTransition: applyTripTransition,
 
   detailFields: {
-    monthSoFar: z
-      .object({month: z.string(), tripCount: z.int(), km: z.number()})
-      .nullable(),
+    monthSoFar: distanceTotalsSchema.extend({month: z.string()}).nullable(),
   },
 
   async loadDetail(

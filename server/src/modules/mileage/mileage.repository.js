@@ -1,92 +1,112 @@
 import {getMonthRange} from '@tallyday/domain/common/dates';
 import sql, {empty} from 'sql-template-tag';
-import {listColumns} from '../../lib/sqlFragments.js';
+import {buildNameCursorCondition, listColumns} from '../../lib/sqlFragments.js';
 import {
+  buildNameLookup,
   IS_PENDING_OR_APPROVED,
   selectPaySources,
 } from '../requests/requestFragments.repository.js';
 
-const PAY_FIELDS = ['fromPlace', 'toPlace', 'km', 'rate', 'amount'];
+const PAY_FIELDS = [
+  'fromPlace',
+  'toPlace',
+  'legs',
+  'distance',
+  'distanceUnit',
+  'km',
+  'expenses',
+  'rate',
+  'rateParts',
+  'amount',
+];
 
 export const TRIP_STORAGE = {
-  storedFields: [...PAY_FIELDS, 'isRoundTrip', 'odometerStart', 'odometerEnd'],
-  writeOnlyFields: ['fromKey', 'toKey'],
+  storedFields: [
+    ...PAY_FIELDS,
+    'vehicleTypeId',
+    'legEndPoints',
+    'hasStops',
+    'isRoundTrip',
+    'odometerStart',
+    'odometerEnd',
+    'commuteDistance',
+  ],
+  writeOnlyFields: ['fromKey', 'toKey', 'tariff', 'submissionNumber'],
+  derivedColumns: [
+    sql`${buildNameLookup('vehicle_type', 'request.vehicle_type_id')} AS "vehicleTypeName"`,
+  ],
   monthTotal: {field: 'mileageTotal', column: 'amount'},
   paySources: selectPaySources('mileage', listColumns('request', PAY_FIELDS)),
 };
 
-const MAX_SUGGESTED_PLACE_COUNT = 100;
+const TOTAL_COLUMNS = sql`count(*) AS "tripCount", coalesce(sum(distance), 0) AS distance,
+  coalesce(sum(km), 0) AS km, coalesce(sum(amount), 0) AS amount,
+  coalesce(sum(amount) FILTER (WHERE status = 'pending'), 0) AS "pendingAmount"`;
 
-function buildMonthSource(companyId, employeeId, month) {
+function buildMonthSource(companyId, month) {
   const {startDate, endDate} = getMonthRange(month);
   return sql`request
-    WHERE company_id = ${companyId} AND employee_id = ${employeeId} AND type = 'mileage'
-      AND date BETWEEN ${startDate} AND ${endDate}`;
+    WHERE request.company_id = ${companyId} AND type = 'mileage' AND date BETWEEN ${startDate} AND ${endDate}`;
 }
 
 /** Returns a row for each of `pending`, `approved`, `paid` and `rejected` that has trips. */
 export function findMonthTotals(database, companyId, employeeId, month) {
   return database.queryRows(sql`
-    SELECT CASE WHEN pay_run_id IS NULL THEN status ELSE 'paid' END AS "displayStatus",
-      count(*) AS "tripCount", sum(km) AS km, sum(amount) AS amount
-    FROM ${buildMonthSource(companyId, employeeId, month)} AND status IN ('pending', 'approved', 'rejected')
+    SELECT CASE WHEN pay_run_id IS NULL THEN status ELSE 'paid' END AS "displayStatus", ${TOTAL_COLUMNS}
+    FROM ${buildMonthSource(companyId, month)}
+      AND employee_id = ${employeeId} AND status IN ('pending', 'approved', 'rejected')
     GROUP BY "displayStatus"`);
 }
 
-/** Returns `{month, tripCount, km}` of the pending and approved trips. */
+/** Returns `month` with the totals of the pending and approved trips. */
 export function findMonthToDateTotals(database, companyId, employeeId, month) {
   return database.queryRow(sql`
-    SELECT ${month}::text AS month, count(*) AS "tripCount", coalesce(sum(km), 0) AS km
-    FROM ${buildMonthSource(companyId, employeeId, month)} AND ${IS_PENDING_OR_APPROVED}`);
+    SELECT ${month}::text AS month, ${TOTAL_COLUMNS}
+    FROM ${buildMonthSource(companyId, month)} AND employee_id = ${employeeId} AND ${IS_PENDING_OR_APPROVED}`);
 }
 
-/**
- * Builds a FROM item with each distinct `route` of an employee and its `latest`
- * trip. `suffix` follows the GROUP BY clause of the routes.
- */
-function buildRouteSource(companyId, employeeId, suffix = empty) {
-  return sql`(
-    SELECT count(*) AS trip_count, max(date) AS last_date, from_key, to_key FROM request
-    WHERE company_id = ${companyId} AND employee_id = ${employeeId}
-      AND from_key IS NOT NULL AND ${IS_PENDING_OR_APPROVED}
-    GROUP BY from_key, to_key ${suffix}
-  ) route, LATERAL (
-    SELECT from_place, to_place, km, is_round_trip, reason, submitted_at, id FROM request
-    WHERE employee_id = ${employeeId} AND from_key = route.from_key AND to_key = route.to_key
-      AND ${IS_PENDING_OR_APPROVED} AND date = route.last_date
-    ORDER BY submitted_at DESC, id DESC LIMIT 1
-  ) latest`;
+function buildTeamCondition(supervisorId) {
+  return supervisorId
+    ? sql`AND employee_id IN (SELECT id FROM employee WHERE supervisor_id = ${supervisorId})`
+    : empty;
 }
 
-export function findRoutes(database, companyId, employeeId, {cursor, limit}) {
-  const orderClause = sql`ORDER BY trip_count DESC, last_date DESC, from_key DESC, to_key DESC`;
-  const pageClause = sql`
-    ${cursor ? sql`HAVING (count(*), max(date), from_key, to_key) < (${cursor[0]}, ${cursor[1]}, ${cursor[2]}, ${cursor[3]})` : empty}
-    ${orderClause} LIMIT ${limit + 1}`;
+function buildTeamSource(companyId, {month, supervisorId}) {
+  return sql`${buildMonthSource(companyId, month)} AND ${IS_PENDING_OR_APPROVED} ${buildTeamCondition(supervisorId)}`;
+}
+
+/** `filter` is `{month, supervisorId}`; a null `supervisorId` means the company. */
+export function findTeamTotals(database, companyId, filter) {
+  return database.queryRow(
+    sql`SELECT ${TOTAL_COLUMNS} FROM ${buildTeamSource(companyId, filter)}`,
+  );
+}
+
+/** Returns a page of `findTeamTotals` for each person who has trips, by name. */
+export function findPersonTotals(database, companyId, filter) {
   return database.queryRows(sql`
-    SELECT from_place AS "fromPlace", to_place AS "toPlace", km, is_round_trip AS "isRoundTrip",
-      reason AS purpose, trip_count AS "tripCount",
-      json_build_array(trip_count, last_date, from_key, to_key) AS "sortKeys"
-    FROM ${buildRouteSource(companyId, employeeId, pageClause)} ${orderClause}`);
+    SELECT employee.id, employee.id AS "employeeId", employee.name AS "employeeName", totals.*
+    FROM (
+      SELECT employee_id, ${TOTAL_COLUMNS} FROM ${buildTeamSource(companyId, filter)} GROUP BY employee_id
+    ) totals
+    JOIN employee ON employee.id = totals.employee_id ${buildNameCursorCondition('employee', filter.cursor)}
+    ORDER BY lower(employee.name), employee.id LIMIT ${filter.limit + 1}`);
 }
 
-/** Returns the places of an employee's trips, most used first, as last spelled. */
-export async function findPlaces(database, companyId, employeeId) {
-  const rows = await database.queryRows(sql`
-    SELECT (array_agg(place.name ORDER BY last_date DESC, submitted_at DESC, id DESC))[1] AS name
-    FROM ${buildRouteSource(companyId, employeeId)},
-      LATERAL (VALUES (from_key, from_place), (to_key, to_place)) place (key, name)
-    GROUP BY place.key
-    ORDER BY sum(trip_count) DESC, max(last_date) DESC, place.key LIMIT ${MAX_SUGGESTED_PLACE_COUNT}`);
-  return rows.map(row => row.name);
+/** Returns the names that head a statement. */
+export function findStatementHeading(database, companyId, employeeId) {
+  return database.queryRow(sql`
+    SELECT company.name AS "companyName", employee.name AS "employeeName", staff_number AS "staffNumber"
+    FROM employee JOIN company ON company.id = employee.company_id
+    WHERE company_id = ${companyId} AND employee.id = ${employeeId}`);
 }
 
-/** The latest date comes first, so a change of vehicle takes effect at once. */
-export async function findLastOdometer(database, companyId, employeeId) {
-  const trip = await database.queryRow(sql`
-    SELECT odometer_end AS "odometerEnd" FROM request
-    WHERE company_id = ${companyId} AND employee_id = ${employeeId}
-      AND odometer_end IS NOT NULL AND ${IS_PENDING_OR_APPROVED}
-    ORDER BY date DESC, odometer_end DESC LIMIT 1`);
-  return trip?.odometerEnd ?? null;
+/** Whether any trip of the company has stops, expenses, a commute, tiers or a second vehicle type. */
+export async function hasItemizedTrips(database, companyId) {
+  const {isItemized} = await database.queryRow(sql`
+    SELECT EXISTS (
+      SELECT FROM request WHERE company_id = ${companyId} AND status <> 'draft' AND (
+        vehicle_type_id <> company_id OR has_stops OR expenses <> '[]' OR commute_distance > 0 OR tariff IS NOT NULL)
+    ) AS "isItemized"`);
+  return isItemized;
 }

@@ -11,30 +11,20 @@ import {
   NAME_CURSOR,
 } from '../../lib/pagination.js';
 import {ownerFilterFields} from '../requests/requests.schemas.js';
+import {totalsSchema} from './mileage.schemas.js';
 import {
+  getMonthReport,
   getMonthSummary,
-  getSuggestions,
-  listRoutes,
+  getStatement,
 } from './mileage.service.js';
 import {prepareMileageExport} from './mileageExport.service.js';
 
-const [placeKeySchema] = NAME_CURSOR;
-const ROUTE_CURSOR = [z.int(), dateSchema, placeKeySchema, placeKeySchema];
-
-const routeSchema = z.object({
-  fromPlace: z.string(),
-  toPlace: z.string(),
-  km: z.number(),
-  isRoundTrip: z.boolean(),
-  purpose: z.string(),
-  tripCount: z.int(),
+const personMonthSchema = z.object({
+  month: monthSchema.optional(),
+  employeeId: idSchema.optional(),
 });
 
-const totalsSchema = z.object({
-  tripCount: z.int(),
-  km: z.number(),
-  amount: z.number(),
-});
+const reportTotalsSchema = totalsSchema.extend({pendingAmount: z.number()});
 
 const exportQuerySchema = z
   .object({
@@ -47,36 +37,11 @@ const exportQuerySchema = z
     {path: ['endDate'], error: 'The end date cannot be before the start date.'},
   );
 
-export default async function registerMileageRoutes(server) {
-  server.get('/mileage/routes', {
-    schema: {
-      summary: "List the caller's routes, most used first",
-      querystring: createListQuerySchema(ROUTE_CURSOR),
-      response: {200: createListSchema(routeSchema)},
-    },
-    handler: ({context, query}) => listRoutes(context, query),
-  });
-
-  server.get('/mileage/suggestions', {
-    schema: {
-      summary: "Get the caller's places and last odometer reading",
-      response: {
-        200: z.object({
-          places: z.array(z.string()),
-          lastOdometer: z.number().nullable(),
-        }),
-      },
-    },
-    handler: ({context}) => getSuggestions(context),
-  });
-
+export default async function registerMileageRoutes(server, {requestRegistry}) {
   server.get('/mileage/summary', {
     schema: {
       summary: "Total a person's trips of one month by status",
-      querystring: z.object({
-        month: monthSchema.optional(),
-        employeeId: idSchema.optional(),
-      }),
+      querystring: personMonthSchema,
       response: {
         200: z.object({
           month: z.string(),
@@ -88,6 +53,46 @@ export default async function registerMileageRoutes(server) {
       },
     },
     handler: ({context, query}) => getMonthSummary(context, query),
+  });
+
+  server.get('/mileage/statement', {
+    schema: {
+      summary:
+        "Get a person's pending and approved trips of one month, by date",
+      querystring: personMonthSchema,
+      response: {
+        200: z.object({
+          month: z.string(),
+          issueDate: z.string(),
+          companyName: z.string(),
+          employeeName: z.string(),
+          staffNumber: z.string().nullable(),
+          trips: z.array(requestRegistry.schemas.request),
+        }),
+      },
+    },
+    handler: ({context, query}) => getStatement(context, query),
+  });
+
+  server.get('/mileage/report', {
+    schema: {
+      summary:
+        "Total a month's pending and approved trips for each person in the caller's team",
+      querystring: createListQuerySchema(NAME_CURSOR, {
+        month: monthSchema.optional(),
+      }),
+      response: {
+        200: createListSchema(
+          reportTotalsSchema.extend({
+            id: z.string(),
+            employeeId: z.string(),
+            employeeName: z.string(),
+          }),
+          {month: z.string(), totals: reportTotalsSchema},
+        ),
+      },
+    },
+    handler: ({context, query}) => getMonthReport(context, query),
   });
 
   server.get('/mileage/export', {

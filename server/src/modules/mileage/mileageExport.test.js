@@ -7,7 +7,9 @@ import {
   buildTrip,
   createDecidedRequest,
   readAllIds,
+  REJECTION,
   sendDecision,
+  sendWithdrawal,
   useRequestTeam,
 } from '../requests/test/fixtures.js';
 
@@ -104,4 +106,40 @@ test('a trip in a locked pay run shows as paid and links to the payslip', async 
   expect(
     (await supervisor.get(`/requests/${paidTrip.id}`)).payslipId,
   ).toBeNull();
+});
+
+test("the CSV's amounts, the statement and the report add up to the log's total", async () => {
+  const {staff, supervisor, hr} = team;
+  await team.postRequest('mileage', {km: 10});
+  await createDecidedRequest(team, 'mileage', {km: 20});
+  await createDecidedRequest(team, 'mileage', {km: 40}, REJECTION);
+  await sendWithdrawal(staff, await team.postRequest('mileage', {km: 80}));
+  await supervisor.post('/requests', buildTrip({km: 100}));
+
+  expect(
+    (await readRows(staff)).map(row => row.split(',').slice(9, 11)),
+  ).toEqual([
+    ['6.00', 'Pending'],
+    ['12.00', 'Approved'],
+    ['', 'Rejected'],
+    ['', 'Withdrawn'],
+  ]);
+  expect(await staff.get('/mileage/statement')).toMatchObject({
+    companyName: 'Selat Logistics',
+    employeeName: 'Ravi Kumar',
+    trips: [{amount: 6}, {amount: 12}],
+  });
+  const totals = {tripCount: 2, distance: 30, amount: 18, pendingAmount: 6};
+  expect(await supervisor.get('/mileage/report')).toMatchObject({
+    totals,
+    items: [{employeeId: staff.id, ...totals}],
+  });
+  const page = await hr.get('/mileage/report?limit=1');
+  expect(page).toMatchObject({
+    totals: {amount: 78},
+    items: [{employeeName: 'Aisha Rahman'}],
+  });
+  expect(
+    (await hr.get(`/mileage/report?cursor=${page.nextCursor}`)).items,
+  ).toMatchObject([totals]);
 });

@@ -103,6 +103,7 @@ test('on_leave needs a whole day of approved leave that is not a holiday', async
   expect(await sampleWarningCodes()).toEqual(['on_leave']);
 
   const date = '2026-05-29';
+  await team.hr.patch(`/admin/people/${team.staff.id}`, {joinDate: date});
   await createDecidedRequest(team, 'leave', {startDate: date, endDate: date});
   expect(await sampleWarningCodes({date})).toEqual(['on_leave']);
   await team.hr.post('/admin/holidays', {date, name: 'Company day'});

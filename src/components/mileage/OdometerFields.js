@@ -1,33 +1,17 @@
 import {View} from 'react-native';
-import {formatDecimalInput} from '../../utils/forms/formValues';
+import {useProfile} from '../../hooks/profile/useProfile';
 import {DecimalInput} from '../forms/DecimalInput';
 import {SectionHeading} from '../ui/SectionHeading';
 import {Stack} from '../ui/Stack';
 
-/** The distance, or two odometer readings that start from `lastOdometer`. */
-export function DistanceFields({form, values, lastOdometer}) {
-  if (!values.usesOdometer) {
-    const odometerStart =
-      values.odometerStart || formatDecimalInput(lastOdometer);
-    return (
-      <DecimalInput
-        form={form}
-        name="km"
-        label={values.isRoundTrip ? 'Distance, one way' : 'Distance'}
-        unit="km"
-        action={{
-          label: 'Use odometer',
-          onPress: () => form.setValues({usesOdometer: true, odometerStart}),
-        }}
-      />
-    );
-  }
+export function OdometerFields({form}) {
+  const {distanceUnit} = useProfile().company;
   return (
     <View>
       <SectionHeading
-        title="Odometer, in km"
+        title={`Odometer, in ${distanceUnit}`}
         action={
-          !form.isReadOnly && {
+          form.isEditable && {
             label: 'Use distance',
             onPress: () => form.setValues({usesOdometer: false}),
           }

@@ -1,0 +1,52 @@
+import {formatDate, formatMoney} from '@tallyday/domain/common/format';
+import {repriceTrips} from '@tallyday/domain/mileage/pricing';
+import {formatRoute} from '@tallyday/domain/mileage/route';
+import {publishChange} from '../../lib/changes.js';
+import {insertRequestEvents} from '../requests/events.repository.js';
+import {findCountEntries, updatePrices} from './tiers.repository.js';
+
+/**
+ * Prices again the tiered trips whose period contains `scope.date`, after the count
+ * of `scope.employeeId` for `scope.vehicleTypeId` has changed. Their `version`
+ * stays, and `cause` goes into their timelines. Needs the owner's lock.
+ */
+export async function repricePeriod(transaction, context, scope, cause) {
+  const {actor} = context;
+  const repricings = repriceTrips(
+    await findCountEntries(transaction, scope),
+    actor.currencyDigits,
+  );
+  if (repricings.length === 0) {
+    return;
+  }
+  const changes = repricings.filter(
+    ({trip, price}) => price.amount !== trip.amount,
+  );
+  await Promise.all([
+    updatePrices(
+      transaction,
+      scope.companyId,
+      repricings.map(({trip, price}) => ({id: trip.id, ...price})),
+    ),
+    insertRequestEvents(
+      transaction,
+      context,
+      changes.map(({trip, price}) => ({
+        requestId: trip.id,
+        kind: 'repriced',
+        status: trip.status,
+        details: {oldAmount: trip.amount, newAmount: price.amount, cause},
+      })),
+    ),
+  ]);
+  const payFacts = changes
+    .filter(({trip}) => trip.status === 'approved')
+    .map(({trip, price}) => ({
+      requestId: trip.id,
+      reason: 'mileage rate',
+      description: `${formatRoute(trip)}, ${formatDate(trip.date, 'd MMM')}: ${formatMoney(trip.amount, actor)} → ${formatMoney(price.amount, actor)}`,
+    }));
+  if (payFacts.length > 0) {
+    await publishChange(transaction, context, 'payFacts', payFacts);
+  }
+}

@@ -1,0 +1,67 @@
+import {MAX_TIER_COUNT} from '@tallyday/domain/mileage/rates';
+import {useFieldArray} from 'react-hook-form';
+import {useProfile} from '../../hooks/profile/useProfile';
+import {EMPTY_TIER} from '../../utils/mileage/rateValues';
+import {DecimalInput} from '../forms/DecimalInput';
+import {Stack} from '../ui/Stack';
+import {TextAction} from '../ui/TextAction';
+
+/** The `tiers` of `form`: a rate for each, and a limit for all but the last. */
+export function TierFields({form}) {
+  const {currencySymbol, distanceUnit} = useProfile().company;
+  const {fields, append, remove} = useFieldArray({
+    control: form.control,
+    name: 'tiers',
+  });
+  const lastIndex = fields.length - 1;
+  const rateUnit = `${currencySymbol} / ${distanceUnit}`;
+
+  function removeLastTier() {
+    remove(lastIndex);
+    form.clearErrors(`tiers.${lastIndex - 1}.upTo`);
+  }
+
+  return (
+    <>
+      {fields.slice(0, -1).map(({id}, index) => (
+        <Stack key={id} isRow gap="md" align="flex-start">
+          <DecimalInput
+            isStretched
+            form={form}
+            name={`tiers.${index}.rate`}
+            label={`Rate ${index + 1}`}
+            unit={currencySymbol}
+          />
+          <DecimalInput
+            isStretched
+            form={form}
+            name={`tiers.${index}.upTo`}
+            label="Up to"
+            aria-label={`Rate ${index + 1} up to`}
+            unit={distanceUnit}
+          />
+        </Stack>
+      ))}
+      <DecimalInput
+        key={fields[lastIndex].id}
+        form={form}
+        name={`tiers.${lastIndex}.rate`}
+        label={lastIndex > 0 ? 'Rate after that' : `Rate per ${distanceUnit}`}
+        unit={rateUnit}
+        action={
+          lastIndex > 0 && {label: 'Remove tier', onPress: removeLastTier}
+        }
+      />
+      {fields.length < MAX_TIER_COUNT && (
+        <TextAction
+          label="+ Another rate above a distance"
+          isDisabled={form.isSubmitting}
+          onPress={() =>
+            append(EMPTY_TIER, {focusName: `tiers.${lastIndex}.upTo`})
+          }
+          style={{alignSelf: 'flex-start'}}
+        />
+      )}
+    </>
+  );
+}
