@@ -13,6 +13,9 @@ import {PeopleScreen} from '../screens/admin/PeopleScreen';
 import {PersonFormScreen} from '../screens/admin/PersonFormScreen';
 import {PersonScreen} from '../screens/admin/PersonScreen';
 import {SettingsOverviewScreen} from '../screens/admin/SettingsOverviewScreen';
+import {VehicleRatesScreen} from '../screens/admin/VehicleRatesScreen';
+import {VehicleTypeScreen} from '../screens/admin/VehicleTypeScreen';
+import {VehicleTypesScreen} from '../screens/admin/VehicleTypesScreen';
 import {WorkHoursSettingsScreen} from '../screens/admin/WorkHoursSettingsScreen';
 
 export const adminRoutes = {
@@ -27,6 +30,9 @@ export const adminRoutes = {
   CompanySettings: CompanySettingsScreen,
   WorkHoursSettings: WorkHoursSettingsScreen,
   MileageSettings: MileageSettingsScreen,
+  VehicleTypes: VehicleTypesScreen,
+  VehicleType: VehicleTypeScreen,
+  VehicleRates: VehicleRatesScreen,
   OvertimeSettings: OvertimeSettingsScreen,
   PaySettings: PaySettingsScreen,
   Catalog: CatalogScreen,

@@ -47,6 +47,9 @@ const PARAM_LOADERS = {
     title: 'Trips',
     filters: {scope: 'team', type: 'mileage'},
   }),
+  VehicleRates: async () => ({
+    vehicleType: (await fetchAsHr('/me')).vehicleTypes[0],
+  }),
 };
 
 // React Native rejects these strings, but the test renderer accepts them.
