@@ -177,8 +177,13 @@ export async function submitDraft(transaction, context, requestId, changes) {
     return presentRequest(context, stored);
   }
   const input = mergeDraftChanges(context, stored, changes);
+  // The edit is a version of its own, as with PATCH. A refusal rolls it back.
+  const draft =
+    Object.keys(changes).length > 0
+      ? await storeDraft(transaction, context, stored, input)
+      : stored;
   return presentRequest(
     context,
-    await storeSubmission(transaction, context, stored, input),
+    await storeSubmission(transaction, context, draft, input),
   );
 }
