@@ -2,6 +2,7 @@ import {useDispatch} from 'react-redux';
 import {ActionButton} from '../../components/ui/ActionButton';
 import {ActivationControl} from '../../components/people/ActivationControl';
 import {EntitlementSection} from '../../components/leave/EntitlementSection';
+import {OpeningDistanceSection} from '../../components/mileage/OpeningDistanceSection';
 import {InvitationRow} from '../../components/people/InvitationRow';
 import {PersonDetails} from '../../components/people/PersonDetails';
 import {getPersonStatus} from '../../utils/people/personStatus';
@@ -62,6 +63,7 @@ export function PersonScreen({navigation, route}) {
             </ListSection>
             <PersonDetails person={person} />
             <EntitlementSection employeeId={id} />
+            <OpeningDistanceSection employeeId={id} />
             <HistorySection
               employeeId={id}
               subjects={listPersonSubjects(person)}

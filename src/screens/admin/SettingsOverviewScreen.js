@@ -12,6 +12,7 @@ import {QueryBoundary} from '../../components/ui/QueryBoundary';
 import {ScreenLayout} from '../../components/ui/ScreenLayout';
 import {useCachedQuery} from '../../hooks/common/useCachedQuery';
 import {accountEndpoints} from '../../services/account.service';
+import {summarizeRates} from '../../utils/mileage/tripText';
 import {formatSchedule} from '../../utils/schedules/scheduleLabels';
 import {formatTimeZone, joinDetails} from '../../utils/common/text';
 import {listCompanySubjects} from '../../utils/terms/datedValues';
@@ -67,11 +68,7 @@ export function SettingsOverviewScreen({navigation}) {
               <ListRow
                 icon="navigation"
                 title="Mileage rate"
-                subtitle={
-                  settings.mileageRate === null
-                    ? 'Not set yet'
-                    : `${formatMoney(settings.mileageRate, settings)} / km`
-                }
+                subtitle={summarizeRates(query.data) ?? 'Not set yet'}
                 onPress={() => navigation.navigate('MileageSettings')}
               />
               <CatalogRow catalog="claimCategories" />
