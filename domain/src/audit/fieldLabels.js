@@ -76,7 +76,7 @@ const FIELDS = {
   isProrated: ['Prorated'],
   allowHalfDay: ['Half days'],
   requiresAttachment: ['Photo required'],
-  entitled: ['Entitlement', formatDays, INHERITED],
+  entitled: ['Entitlement', formatDays, 'No limit'],
   year: ['Year', String],
   capPerClaim: ['Cap per claim', formatMoney, 'No cap'],
   lat: ['Latitude'],
