@@ -10,7 +10,7 @@ import {
   readFixtureText,
 } from './fixtureFiles.js';
 
-async function restoreDatabase(databaseUrl, release, migrationCount) {
+async function restoreDatabase(databaseUrl, release, migrationCount, setUpSql) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   try {
@@ -31,7 +31,7 @@ async function restoreDatabase(databaseUrl, release, migrationCount) {
       );
     // The triggers reject inserts into a locked pay run. Foreign keys stay enforced.
     await alterTables('DISABLE TRIGGER USER');
-    await client.query(readFixtureText(release, 'database.sql'));
+    await client.query(readFixtureText(release, 'database.sql') + setUpSql);
     await alterTables('ENABLE TRIGGER USER');
   } finally {
     await client.end();
@@ -42,8 +42,9 @@ async function restoreDatabase(databaseUrl, release, migrationCount) {
  * `startTestServer` on a copy of the database and uploads that `release` wrote,
  * with the clock at the instant of the recording. Adds `index`, the content of
  * `index.json`, and `clients`, an API client for each key of `index.people`.
+ * `setUpSql` changes the copy before it is upgraded.
  */
-export async function startUpgradedServer(release) {
+export async function startUpgradedServer(release, {setUpSql = ''} = {}) {
   const index = readFixtureJson(release, 'index.json');
   const environment = await createTestEnvironment();
   const {DATABASE_URL, UPLOAD_DIRECTORY} = environment.variables;
@@ -53,6 +54,7 @@ export async function startUpgradedServer(release) {
       DATABASE_URL,
       release,
       Object.keys(index.migrationHashes).length,
+      setUpSql,
     );
     await cp(getFixturePath(release, 'uploads'), UPLOAD_DIRECTORY, {
       recursive: true,
