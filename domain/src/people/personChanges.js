@@ -130,7 +130,8 @@ export function buildPersonChange(previous, input, changeContext) {
     ...employment,
     terms,
   };
-  if (getEmploymentDates(person).terminationDate === null) {
+  const hasLeft = !previous.active && !person.active;
+  if (hasLeft || getEmploymentDates(person).terminationDate === null) {
     person.successorId = null;
   }
   return {...buildChange(previous, person, fieldChanges), errors};

@@ -60,9 +60,10 @@ export function PersonEditor({person}) {
   };
   const form = useRecordForm({
     record: person,
+    // Pay is sent last, so that a refusal of anything else has saved nothing.
     termFields: {
-      payDate: PAY_TERM_FIELDS,
       scheduleDate: PERSONAL_SCHEDULE_FIELDS,
+      payDate: PAY_TERM_FIELDS,
     },
     decimalDigits,
     defaultValues: getDefaultValues(person, {currencyDigits, today}),
