@@ -101,6 +101,15 @@ test('23 stops become trips of 20 and 3 legs', async () => {
   expect(listUnsentTrips(app.getDrive())).toEqual([trips[1]]);
 });
 
+test('a drive of over 1,000 km becomes two trips', () => {
+  const trips = listUnsentTrips({
+    endReason: 'finished',
+    legs: Array(3).fill({distanceM: 400_000}),
+    sentEntryIds: [],
+  });
+  expect(trips.map(({legs}) => legs.length)).toEqual([2, 1]);
+});
+
 test('a start replaces a finished drive only once the outbox holds it', async () => {
   const app = await recordFixes(generateFixes(1));
   const drive = await app.recorder.finishDrive();

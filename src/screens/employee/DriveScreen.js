@@ -78,7 +78,7 @@ export function DriveScreen({navigation}) {
       {trips.length > 1 && (
         <Banner
           title={`This drive is sent as ${trips.length} trips`}
-          message={`A trip holds ${trips[0].legs.length} stops. The rest wait on Home.`}
+          message="It is too long for one. After you submit a trip, the rest waits on Home."
         />
       )}
       <DriveHeadline driveState={driveState} route={route} context={context} />

@@ -1,12 +1,22 @@
 import {sumDecimals} from '@tallyday/domain/common/decimal';
-import {hasPoorSignal} from '@tallyday/domain/mileage/drive';
+import {MAX_TRIP_KM} from '@tallyday/domain/mileage/distance';
+import {getDriveDistance, hasPoorSignal} from '@tallyday/domain/mileage/drive';
+import {MAX_LEG_COUNT} from '@tallyday/domain/mileage/legs';
 import {secondsInMinute} from 'date-fns/constants';
 
-const MAX_LEG_COUNT = 20;
+// Rounding can lengthen each leg by less than 0.1 km.
+const MAX_TRIP_M = (MAX_TRIP_KM - MAX_LEG_COUNT * 0.1) * 1000;
 const COORDINATE_DIGITS = 5;
 
 export function isRecording(drive) {
   return drive?.endReason === null;
+}
+
+function canAddLeg(trip, leg) {
+  return (
+    trip.legs.length < MAX_LEG_COUNT &&
+    getDriveDistance(trip) + leg.distanceM <= MAX_TRIP_M
+  );
 }
 
 /**
@@ -20,12 +30,15 @@ export function listUnsentTrips(drive, outboxEntries = []) {
   }
   const {id, origin, legs, sentEntryIds} = drive;
   const trips = [];
-  for (let index = 0; index < legs.length; index += MAX_LEG_COUNT) {
-    trips.push({
-      entryId: `${id}-${index}`,
-      origin: legs[index - 1]?.endPoint ?? origin,
-      legs: legs.slice(index, index + MAX_LEG_COUNT),
-    });
+  for (const [index, leg] of legs.entries()) {
+    if (index === 0 || !canAddLeg(trips.at(-1), leg)) {
+      trips.push({
+        entryId: `${id}-${index}`,
+        origin: legs[index - 1]?.endPoint ?? origin,
+        legs: [],
+      });
+    }
+    trips.at(-1).legs.push(leg);
   }
   const submittedIds = [
     ...sentEntryIds,
