@@ -5,10 +5,11 @@ import {api, defineListEndpoint} from './api';
 const NOT_MODIFIED = 304;
 
 // Responses are `no-store`, so the ETag is kept with the data that it describes.
-async function fetchDashboard(argument, {getState}, options, sendQuery) {
-  const snapshot = selectSnapshot(getState(), 'getDashboard');
+async function fetchDashboard(params, {getState}, options, sendQuery) {
+  const snapshot = selectSnapshot(getState(), 'getDashboard', params);
   const {data, error, meta} = await sendQuery({
     url: '/dashboard',
+    params,
     headers: {'If-None-Match': snapshot?.data.etag},
     validateStatus: status => status === 200 || status === NOT_MODIFIED,
   });
@@ -29,6 +30,14 @@ export const {endpoints: dashboardEndpoints} = api.injectEndpoints({
     getDashboard: builder.query({
       queryFn: fetchDashboard,
       providesTags: ['Attendance', 'Request'],
+    }),
+    listMonthReport: defineListEndpoint(builder, {
+      query: params => ({url: '/timesheet', params}),
+      providesTags: ['Attendance', 'Person'],
+    }),
+    listExceptions: defineListEndpoint(builder, {
+      query: params => ({url: '/timesheet/exceptions', params}),
+      providesTags: ['Attendance', 'Person'],
     }),
     listTeam: defineListEndpoint(builder, {
       query: params => ({url: '/team', params}),

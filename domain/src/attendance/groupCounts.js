@@ -1,26 +1,27 @@
 // Status counts over groups of people with equal status inputs. The cost depends on the
 // number of groups, not on the `employeeCount` of each.
 import {addDays} from '../common/dates.js';
-import {getWorkDate} from './punches.js';
+import {getCurrentWorkDate} from './clockState.js';
 import {buildStatusInput, getStatus, isDue} from './status.js';
 import {addStatusCount, createStatusCounts} from './totals.js';
 
 /**
  * Counts the people of `groups` by their status on their own work date at `now`.
- * A group is `{attendanceCalendar, employeeCount, arrivals, leaveParts, openSince}`. Both
- * arrays hold the previous, current and next calendar date, and `openSince` is
- * the open "in" of the previous date, or null.
+ * A group has `attendanceCalendar`, `employeeCount`, the `clockedInDate` and `breakDate`
+ * of `getCurrentWorkDate`, and `arrivals` and `leaveParts`, which hold the previous,
+ * current and next calendar date.
  */
 export function countTodayStatuses({groups, holidayDates}, today, now) {
   const dates = [addDays(today, -1), today, addDays(today, 1)];
-  const counts = {headcount: 0, notClockedInCount: 0, ...createStatusCounts()};
+  const counts = {
+    headcount: 0,
+    clockedInCount: 0,
+    notClockedInCount: 0,
+    ...createStatusCounts(),
+  };
   for (const group of groups) {
-    const {attendanceCalendar, employeeCount, openSince} = group;
-    const openPunch =
-      openSince === null
-        ? null
-        : {workDate: dates[0], kind: 'in', timestamp: openSince};
-    const date = getWorkDate(attendanceCalendar, now, openPunch);
+    const {attendanceCalendar, employeeCount} = group;
+    const date = getCurrentWorkDate(attendanceCalendar, group, {today, now});
     const dateIndex = dates.indexOf(date);
     const statusInput = buildStatusInput(attendanceCalendar, date, {
       isHoliday: holidayDates.includes(date),
@@ -30,6 +31,9 @@ export function countTodayStatuses({groups, holidayDates}, today, now) {
     const status = getStatus(statusInput, now);
     addStatusCount(counts, status, employeeCount);
     counts.headcount += employeeCount;
+    if (group.clockedInDate) {
+      counts.clockedInCount += employeeCount;
+    }
     if (status === null && isDue(statusInput)) {
       counts.notClockedInCount += employeeCount;
     }
@@ -90,4 +94,17 @@ export function countDailyStatuses(
     moveGroup(date, statusInput, {arrival}, employeeCount);
   }
   return {...totals, dailyCounts: [...countsByDate.values()]};
+}
+
+/** Returns those of `dates` on which a person with no punch and no full day of leave is absent. */
+export function listAbsenceDates(
+  {attendanceCalendar, holidayDates},
+  dates,
+  now,
+) {
+  return dates.filter(date => {
+    const isHoliday = holidayDates.includes(date);
+    const statusInput = buildStatusInput(attendanceCalendar, date, {isHoliday});
+    return getStatus(statusInput, now) === 'absent';
+  });
 }

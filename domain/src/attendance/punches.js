@@ -1,107 +1,124 @@
-// A punch is `{timestamp, isVoided}`; derivation adds `workDate` and `kind`.
-// Both depend only on the calendar and on the previous punch that is not voided.
-import {millisecondsInHour, millisecondsInMinute} from 'date-fns/constants';
-import {addDays} from '../common/dates.js';
-import {isOvernight} from '../schedules/schedule.js';
-import {getCutOff, getSchedule} from './attendanceCalendar.js';
+// A punch is `{timestamp, isVoided, isKindStated, kind}`. derivation.js adds
+// `workDate`, `isDuplicate` and, unless it is stated, `kind`.
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+} from 'date-fns/constants';
 
-/** The longest time for which an "in" extends its work date past midnight. */
-export const MAX_OPEN_INTERVAL_MS = 16 * millisecondsInHour;
+/** The longest time after an "in" at which an "out" still closes it. */
+export const MAX_SHIFT_MS = millisecondsInDay;
+
+export const DUPLICATE_WINDOW_MS = millisecondsInHour;
 
 export function getEpochMinute(timestamp) {
   return Math.floor(timestamp / millisecondsInMinute);
+}
+
+/** Converts an API record to a punch. */
+export function parseRecord(record) {
+  return {...record, timestamp: Date.parse(record.deviceTime)};
+}
+
+/** Creates a punch at the Date or ISO `instant`. Without a `kind`, it alternates. */
+export function createPunch(instant, kind) {
+  return {
+    timestamp: +new Date(instant),
+    kind,
+    isKindStated: Boolean(kind),
+    isVoided: false,
+  };
 }
 
 export function excludeVoided(punches) {
   return punches.filter(punch => !punch.isVoided);
 }
 
-/** Kinds alternate within a work date. `previousKind` is undefined for its first punch. */
-export function getNextPunchKind(previousKind) {
-  return previousKind === 'in' ? 'out' : 'in';
-}
-
-/** Returns the work date of a punch at `timestamp`; `previousPunch` is optional. */
-export function getWorkDate(attendanceCalendar, timestamp, previousPunch) {
-  const date = attendanceCalendar.zone.getDate(timestamp);
-  if (timestamp >= getCutOff(attendanceCalendar, date)) {
-    const nextDate = addDays(date, 1);
-    return timestamp >= getCutOff(attendanceCalendar, nextDate)
-      ? nextDate
-      : date;
-  }
-  const previousDate = addDays(date, -1);
-  const isPreviousDateOpen =
-    previousPunch?.workDate === previousDate &&
-    previousPunch.kind === 'in' &&
-    timestamp - previousPunch.timestamp <= MAX_OPEN_INTERVAL_MS;
-  return isPreviousDateOpen ||
-    isOvernight(getSchedule(attendanceCalendar, previousDate))
-    ? previousDate
-    : date;
-}
-
-/** Returns a person's "today" from their derived `punches`, in time order. */
-export function getCurrentWorkDate(attendanceCalendar, punches, now) {
-  const date = attendanceCalendar.zone.getDate(now);
-  const earlierPunches = punches.filter(punch => punch.workDate < date);
-  return getWorkDate(
-    attendanceCalendar,
-    +now,
-    excludeVoided(earlierPunches).at(-1),
+/** Whether `punch` states the kind of `previousPunch` again within an hour. Either can be missing. */
+export function isRepetition(previousPunch, punch) {
+  return Boolean(
+    punch?.isKindStated &&
+    punch.kind === previousPunch?.kind &&
+    punch.timestamp - previousPunch.timestamp <= DUPLICATE_WINDOW_MS,
   );
 }
 
 /**
- * Returns `punches` in time order, each with its `workDate` and `kind`. Equal
- * timestamps keep their input order, voided last. A voided punch gets the values
- * that it would have if restored, and affects no other punch.
- * `precedingPunch` is the derived punch before all of `punches`, if any.
+ * Returns the "in" that an "out" at `timestamp` would close, or undefined.
+ * `earlierPunches` are in time order and not voided.
  */
-export function derivePunches(attendanceCalendar, punches, precedingPunch) {
-  let previousPunch = precedingPunch;
-  return [...punches]
-    .sort(
-      (left, right) =>
-        left.timestamp - right.timestamp || left.isVoided - right.isVoided,
-    )
-    .map(punch => {
-      const workDate = getWorkDate(
-        attendanceCalendar,
-        punch.timestamp,
-        previousPunch,
-      );
-      const kind = getNextPunchKind(
-        previousPunch?.workDate === workDate ? previousPunch.kind : undefined,
-      );
-      const derivedPunch = {...punch, workDate, kind};
-      if (!punch.isVoided) {
-        previousPunch = derivedPunch;
-      }
-      return derivedPunch;
-    });
+export function findOpenPunch(earlierPunches, timestamp) {
+  const punch = earlierPunches.findLast(
+    (candidate, index) => !isRepetition(earlierPunches[index - 1], candidate),
+  );
+  return punch?.kind === 'in' && timestamp - punch.timestamp <= MAX_SHIFT_MS
+    ? punch
+    : undefined;
 }
 
 /**
- * Summarizes the derived `punches` of one work date. `firstIn`, `lastOut` and
- * `openSince`, the "in" that has no "out", are timestamps or null.
+ * Returns `punches` in time order. At one timestamp, a stated kind that continues
+ * the sequence precedes the other, voided punches come last, and the rest keep their order.
+ */
+export function sortPunches(punches) {
+  const compareTimes = (left, right) =>
+    left.timestamp - right.timestamp || left.isVoided - right.isVoided;
+  function breaksSequence({timestamp, kind, isKindStated}) {
+    const earlierPunches = excludeVoided(punches)
+      .filter(punch => punch.timestamp < timestamp)
+      .sort(compareTimes);
+    const nextKind = findOpenPunch(earlierPunches, timestamp) ? 'out' : 'in';
+    return Boolean(isKindStated) && kind !== nextKind;
+  }
+  return [...punches].sort(
+    (left, right) =>
+      compareTimes(left, right) || breaksSequence(left) - breaksSequence(right),
+  );
+}
+
+/**
+ * Pairs the sorted, derived `punches` of one work date. `firstIn` and `lastOut` are
+ * timestamps or null. `openPunch` is a last "in" that has no "out" yet, or null,
+ * and `unpairedPunches` are the others that lack their counterpart.
  */
 export function summarizePunches(punches) {
   let firstIn = null;
   let lastOut = null;
-  let openSince = null;
+  let openPunch = null;
   let workedMinutes = 0;
-  const countedPunches = excludeVoided(punches);
-  for (const {kind, timestamp} of countedPunches) {
+  let previousPunch;
+  const unpairedPunches = [];
+  for (const punch of excludeVoided(punches)) {
+    const {kind, timestamp} = punch;
+    if (
+      openPunch &&
+      punch.isKindStated &&
+      !isRepetition(previousPunch, punch) &&
+      timestamp - openPunch.timestamp > MAX_SHIFT_MS
+    ) {
+      unpairedPunches.push(openPunch);
+      openPunch = null;
+    }
+    previousPunch = punch;
+    if (punch.isDuplicate) {
+      continue;
+    }
     if (kind === 'in') {
+      if (openPunch) {
+        unpairedPunches.push(openPunch);
+      }
       firstIn ??= timestamp;
-      openSince = timestamp;
+      openPunch = punch;
     } else {
-      workedMinutes += getEpochMinute(timestamp) - getEpochMinute(openSince);
+      if (openPunch) {
+        workedMinutes +=
+          getEpochMinute(timestamp) - getEpochMinute(openPunch.timestamp);
+      } else {
+        unpairedPunches.push(punch);
+      }
       lastOut = timestamp;
-      openSince = null;
+      openPunch = null;
     }
   }
-  const nextPunchKind = getNextPunchKind(countedPunches.at(-1)?.kind);
-  return {firstIn, lastOut, openSince, workedMinutes, nextPunchKind};
+  return {firstIn, lastOut, openPunch, unpairedPunches, workedMinutes};
 }

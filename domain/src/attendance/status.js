@@ -1,16 +1,22 @@
 // The status of a date is a function of its `statusInput`, which calendars build for
 // one person and the dashboard for a group of people:
-//   arrival       an `ARRIVAL` value, or null with no punch
-//   scheduledEnd  the result of `getScheduledEnd`
-//   leavePart     'full', 'first' or 'second' for approved leave, else null
+//   arrival    an `ARRIVAL` value, or null with no punch
+//   leavePart  'full', 'first' or 'second' for approved leave, else null
+//   scheduledStart, scheduledEnd  those of `getDueInterval`, or null
 //   isHoliday, isTracked
 import {isTrackedOn} from '../people/employment.js';
-import {getScheduledInterval, isWorkDay} from '../schedules/schedule.js';
-import {getSchedule, getScheduledEnd} from './attendanceCalendar.js';
+import {isWorkDay} from '../schedules/schedule.js';
+import {
+  getDayTerms,
+  getDueInterval,
+  getSchedule,
+} from './attendanceCalendar.js';
 import {getEpochMinute} from './punches.js';
 
 // These values are stored. They exclude holidays and leave, which change later.
 const ARRIVAL = {onTime: 0, afterStart: 1, afterMidpoint: 2};
+
+const getMidpoint = (start, end) => (start + end) / 2;
 
 /** Counts the minutes from the end of the grace period to the timestamp `firstIn`. */
 export function countMinutesAfterGrace(
@@ -19,24 +25,15 @@ export function countMinutesAfterGrace(
   firstIn,
   leavePart,
 ) {
-  const schedule = getSchedule(attendanceCalendar, date);
-  const {start, end} = getScheduledInterval(
-    attendanceCalendar.zone,
-    schedule,
-    date,
-  );
-  const expectedStart = leavePart === 'first' ? (start + end) / 2 : start;
-  return (
-    getEpochMinute(firstIn) -
-    getEpochMinute(expectedStart) -
-    schedule.graceMinutes
-  );
+  const {start, end, graceMinutes} = getDayTerms(attendanceCalendar, date);
+  const expectedStart = leavePart === 'first' ? getMidpoint(start, end) : start;
+  return getEpochMinute(firstIn) - getEpochMinute(expectedStart) - graceMinutes;
 }
 
-/** Returns the `arrival` value; a null `firstIn` gives null. */
-export function classifyArrival(attendanceCalendar, date, firstIn) {
+/** Returns the `arrival` of a result of `summarizePunches`. A missing clock-in is not late. */
+export function classifyArrival(attendanceCalendar, date, {firstIn, lastOut}) {
   if (firstIn === null) {
-    return null;
+    return lastOut === null ? null : ARRIVAL.onTime;
   }
   if (
     countMinutesAfterGrace(attendanceCalendar, date, firstIn, null) <= 0 ||
@@ -54,9 +51,11 @@ export function buildStatusInput(
   date,
   {isHoliday, arrival = null, leavePart = null},
 ) {
+  const dueInterval = getDueInterval(attendanceCalendar, date);
   return {
     arrival,
-    scheduledEnd: getScheduledEnd(attendanceCalendar, date),
+    scheduledStart: dueInterval?.start ?? null,
+    scheduledEnd: dueInterval?.end ?? null,
     leavePart,
     isHoliday,
     isTracked: isTrackedOn(attendanceCalendar, date),
@@ -80,6 +79,13 @@ export function isDue(statusInput) {
   return statusInput.scheduledEnd !== null && !isExcused(statusInput);
 }
 
+function isInDueHalf({leavePart, scheduledStart, scheduledEnd}, now) {
+  const midpoint = getMidpoint(scheduledStart, scheduledEnd);
+  return leavePart === 'first'
+    ? now >= midpoint
+    : now >= scheduledStart && now < midpoint;
+}
+
 export function getStatus(statusInput, now) {
   if (statusInput.arrival !== null) {
     return isLate(statusInput) ? 'late' : 'present';
@@ -90,8 +96,13 @@ export function getStatus(statusInput, now) {
   if (statusInput.scheduledEnd === null) {
     return null;
   }
-  if (statusInput.leavePart !== null) {
+  if (statusInput.leavePart === 'full') {
     return 'leave';
   }
-  return now >= statusInput.scheduledEnd ? 'absent' : null;
+  if (now >= statusInput.scheduledEnd) {
+    return 'absent';
+  }
+  return statusInput.leavePart === null || isInDueHalf(statusInput, now)
+    ? null
+    : 'leave';
 }

@@ -1,58 +1,52 @@
+import {getClockState} from './clockState.js';
+import {applyPunchChanges} from './derivation.js';
 import {
-  derivePunches,
-  excludeVoided,
-  getCurrentWorkDate,
+  createPunch,
   getEpochMinute,
+  parseRecord,
   summarizePunches,
 } from './punches.js';
 
 /**
- * Returns the caller's state at `now` from a cached `GET /home` response of any
- * age and the ISO `queuedDeviceTimes` of unsent punches:
- *   date            the current work date
- *   punches         its punches that are not voided, in time order: the cached
- *                   records, and `{deviceTime, kind, isQueued: true}`
- *   nextPunchKind   'in' or 'out'
- *   clockedInSince  the instant of the open "in", or null
- *   workedMinutes   the closed intervals, plus the open one up to `now`
+ * Returns cached API `records` and the `unlistedPunches`, which have a `deviceTime`
+ * and any stated `kind`, as the server derives them once it has all of them.
  */
-export function deriveTodayState(
-  {today, schedule, scheduleHistory = [schedule]},
-  queuedDeviceTimes,
-  zone,
-  now,
-) {
-  const attendanceCalendar = {zone, scheduleHistory};
-  const storedPunches = today.records.map(record => ({
-    ...record,
-    timestamp: Date.parse(record.deviceTime),
-    isQueued: false,
-  }));
-  // A punch whose response was lost is both stored and queued.
-  const queuedPunches = queuedDeviceTimes
-    .map(deviceTime => Date.parse(deviceTime))
-    .filter(timestamp =>
-      storedPunches.every(punch => punch.timestamp !== timestamp),
-    )
-    .map(timestamp => ({
-      deviceTime: zone.formatInstant(timestamp),
-      timestamp,
-      isVoided: false,
-      isQueued: true,
-    }));
-  const allPunches = derivePunches(attendanceCalendar, [
-    ...excludeVoided(storedPunches),
-    ...queuedPunches,
-  ]);
-  const date = getCurrentWorkDate(attendanceCalendar, allPunches, now);
+export function mergePunches(attendanceCalendar, records, unlistedPunches) {
+  return applyPunchChanges(attendanceCalendar, records.map(parseRecord), {
+    addedPunches: unlistedPunches.map(punch => ({
+      ...createPunch(punch.deviceTime, punch.kind),
+      ...punch,
+    })),
+  });
+}
+
+export function listHomeRecords({today, recentRecords}) {
+  return [...recentRecords, ...today.records];
+}
+
+/**
+ * Returns the caller's `getClockState` at `now`, from a cached `GET /home` response
+ * of any age and the `unlistedPunches` of `mergePunches`, with:
+ *   punches        those of the current work date
+ *   workedMinutes  the closed intervals, plus a shift in progress up to `now`
+ */
+export function deriveTodayState(home, unlistedPunches, zone, now) {
+  const attendanceCalendar = {zone, scheduleHistory: home.scheduleHistory};
+  const allPunches = mergePunches(
+    attendanceCalendar,
+    listHomeRecords(home),
+    unlistedPunches,
+  );
+  const clockState = getClockState(attendanceCalendar, allPunches, now);
+  const {date, nextPunchKind, openPunch} = clockState;
   const punches = allPunches.filter(punch => punch.workDate === date);
-  const {openSince, workedMinutes, nextPunchKind} = summarizePunches(punches);
-  const openMinutes = getEpochMinute(now) - getEpochMinute(openSince ?? now);
+  const openMinutes =
+    nextPunchKind === 'out'
+      ? Math.max(0, getEpochMinute(now) - getEpochMinute(openPunch.timestamp))
+      : 0;
   return {
-    date,
+    ...clockState,
     punches,
-    nextPunchKind,
-    clockedInSince: zone.formatInstant(openSince),
-    workedMinutes: workedMinutes + Math.max(0, openMinutes),
+    workedMinutes: summarizePunches(punches).workedMinutes + openMinutes,
   };
 }

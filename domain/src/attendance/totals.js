@@ -7,6 +7,13 @@ export const COUNT_FIELD_BY_FILTER = {
   notClockedIn: 'notClockedInCount',
 };
 
+const SUMMED_FIELDS = [
+  'workedMinutes',
+  'lateMinutes',
+  'leaveDays',
+  'missingPunchCount',
+];
+
 export function createStatusCounts() {
   return {presentCount: 0, lateCount: 0, absentCount: 0, onLeaveCount: 0};
 }
@@ -25,12 +32,14 @@ export function addStatusCount(counts, status, dayCount) {
   }
 }
 
-/** Returns the four status counts and the `workedMinutes` of `attendanceDays`. */
+/** Returns the four status counts of `attendanceDays`, and the sums of their `SUMMED_FIELDS`. */
 export function calculateMonthTotals(attendanceDays) {
-  const totals = {...createStatusCounts(), workedMinutes: 0};
-  for (const {status, workedMinutes} of attendanceDays) {
+  const totals = createStatusCounts();
+  for (const {status} of attendanceDays) {
     addStatusCount(totals, status, 1);
-    totals.workedMinutes += workedMinutes;
+  }
+  for (const field of SUMMED_FIELDS) {
+    totals[field] = attendanceDays.reduce((sum, day) => sum + day[field], 0);
   }
   return totals;
 }

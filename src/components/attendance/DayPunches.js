@@ -1,93 +1,68 @@
-import {formatDateNear, formatDuration} from '@tallyday/domain/common/format';
 import {useState} from 'react';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
-import {
-  describeDayStatus,
-  describeTimeOff,
-} from '../../utils/attendance/attendanceLabels';
-import {joinDetails} from '../../utils/common/text';
+import {describeMissingPunch} from '../../utils/attendance/attendanceLabels';
 import {ActionButton} from '../ui/ActionButton';
 import {Banner} from '../ui/Banner';
-import {KeyValueRow} from '../ui/KeyValueRow';
-import {ListRow} from '../ui/ListRow';
-import {ListSection} from '../ui/ListSection';
-import {AddPunchSheet} from './AddPunchSheet';
-import {PunchRow} from './PunchRow';
+import {CorrectDaySheet} from './CorrectDaySheet';
+import {DayRecords} from './DayRecords';
 import {VoidPunchSheet} from './VoidPunchSheet';
 
 /**
- * One `day` of an `attendance` month, with its corrections.
- * `onSelectDate(date)` gets the work date of an added punch.
+ * One `day` of `timesheet`, which the caller corrects if they `canCorrect`, and else
+ * asks to correct. `onSelectDate(date)` gets the work date of an added punch.
  */
-export function DayPunches({employeeId, attendance, day, onSelectDate}) {
+export function DayPunches({
+  employeeId,
+  canCorrect,
+  timesheet,
+  day,
+  pendingCorrection,
+  onSelectDate,
+}) {
   const {today} = useCompanyClock();
-  const [isAdding, setIsAdding] = useState(false);
+  const [isCorrecting, setIsCorrecting] = useState(false);
   const [punchToVoid, setPunchToVoid] = useState(null);
-  const {canCorrect, utcOffsets} = attendance;
-  const status = describeDayStatus(day);
-  const hasPunches = day.records.length > 0;
-  const absenceHint =
-    day.status === 'absent' && !canCorrect
-      ? 'If you worked, ask your supervisor or HR to add them.'
-      : null;
   return (
     <>
-      <ListSection
-        title={joinDetails(
-          formatDateNear(day.date, today),
-          day.status === 'late'
-            ? `Late by ${formatDuration(day.lateMinutes)}`
-            : status?.label,
-        )}
-        footnote={hasPunches && describeTimeOff(day)}>
-        {day.records.map(punch => (
-          <PunchRow
-            key={punch.id}
-            punch={punch}
-            onVoid={canCorrect && setPunchToVoid}
-          />
-        ))}
-        {!hasPunches && (
-          <ListRow
-            icon={status?.icon ?? 'calendar'}
-            iconTone={status?.tone}
-            title="No punches"
-            subtitle={describeTimeOff(day) ?? absenceHint}
-          />
-        )}
-        {day.workedMinutes > 0 && (
-          <KeyValueRow
-            label="Time worked"
-            value={formatDuration(day.workedMinutes)}
-          />
-        )}
-      </ListSection>
-      {day.isMissingClockOut && (
+      <DayRecords day={day} onVoid={canCorrect && setPunchToVoid} />
+      {pendingCorrection && (
+        <Banner
+          icon="edit-3"
+          title="Correction requested"
+          message={pendingCorrection.statusText}
+          action={{label: 'View', onPress: pendingCorrection.openRequest}}
+        />
+      )}
+      {!pendingCorrection && day.missingPunchCount > 0 && (
         <Banner
           tone="warning"
-          title="Missing clock-out"
-          message={`The time after the last clock-in is not counted. ${canCorrect ? 'Add the missed punch below.' : 'Ask your supervisor or HR to add the missed punch.'}`}
+          title={describeMissingPunch(day)}
+          message="Time counts only between a clock-in and its clock-out."
         />
       )}
-      {canCorrect && (day.date <= today || hasPunches) && (
+      {(day.date <= today || day.records.length > 0) && (
         <ActionButton
           variant="secondary"
-          icon="plus"
-          label="Add a missed punch"
-          onPress={() => setIsAdding(true)}
+          icon={canCorrect ? 'plus' : 'edit-3'}
+          label={canCorrect ? 'Add a missed punch' : 'Ask for a correction'}
+          onPress={() => setIsCorrecting(true)}
         />
       )}
-      {isAdding && (
-        <AddPunchSheet
-          employeeId={employeeId}
-          workDate={day.date}
-          utcOffsets={utcOffsets}
-          onAdded={record => onSelectDate(record.workDate)}
-          onClose={() => setIsAdding(false)}
+      {isCorrecting && (
+        <CorrectDaySheet
+          timesheet={timesheet}
+          date={day.date}
+          employeeId={canCorrect ? employeeId : undefined}
+          onDone={date => {
+            setIsCorrecting(false);
+            onSelectDate(date);
+          }}
+          onClose={() => setIsCorrecting(false)}
         />
       )}
       {punchToVoid && (
         <VoidPunchSheet
+          timesheet={timesheet}
           punch={punchToVoid}
           onClose={() => setPunchToVoid(null)}
         />

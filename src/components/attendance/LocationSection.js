@@ -1,6 +1,9 @@
-import {findNearestSite} from '@tallyday/domain/common/geo';
+import {locatePunch} from '@tallyday/domain/attendance/punchLocation';
 import {useProfile} from '../../hooks/profile/useProfile';
-import {formatSiteDistance} from '../../utils/attendance/attendanceLabels';
+import {
+  FLAG_BADGES,
+  formatSiteDistance,
+} from '../../utils/attendance/punchEvidence';
 import {ListRow} from '../ui/ListRow';
 import {ListSection} from '../ui/ListSection';
 import {Spinner} from '../ui/Spinner';
@@ -34,23 +37,35 @@ const ROWS_WITHOUT_LOCATION = {
 };
 
 function describeNearestSite(sites, location) {
-  const {nearest, containing} = findNearestSite(sites, location);
-  if (!nearest) {
+  if (sites.length === 0) {
     return {
       title: 'No work sites yet',
       subtitle: 'Punches save without a site.',
     };
   }
-  const {site, distanceM} = containing ?? nearest;
-  const status = containing
+  const {siteName, nearestSiteName, siteDistanceM, isApproximate} = locatePunch(
+    sites,
+    location,
+  );
+  const row = {
+    title: siteName ?? nearestSiteName,
+    subtitle: `${formatSiteDistance(siteDistanceM)} away`,
+  };
+  if (isApproximate) {
+    return {
+      ...row,
+      badges: [FLAG_BADGES.isApproximate],
+      footnote: `Your position is only accurate to ${formatSiteDistance(location.accuracyM)}. You can still punch.`,
+    };
+  }
+  const status = siteName
     ? {label: 'Inside site', tone: 'success'}
-    : {label: 'Outside site', tone: 'warning'};
+    : FLAG_BADGES.outsideSite;
   return {
+    ...row,
     iconTone: status.tone,
-    title: site.name,
-    subtitle: `${formatSiteDistance(distanceM)} away`,
     status,
-    footnote: containing ? null : 'You can still punch. It gets this label.',
+    footnote: siteName ? null : 'You can still punch. It gets this label.',
   };
 }
 

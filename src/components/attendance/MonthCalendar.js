@@ -1,13 +1,14 @@
 import {getIsoWeekday} from '@tallyday/domain/common/dates';
 import {formatDate, formatFullDate} from '@tallyday/domain/common/format';
+import {WEEKDAY_NAMES} from '@tallyday/domain/schedules/weekdays';
 import {daysInWeek} from 'date-fns/constants';
 import styled from 'styled-components/native';
 import {
   DAY_STATUSES,
   describeDayStatus,
-  WAITING_BADGE,
+  describeMissingPunch,
 } from '../../utils/attendance/attendanceLabels';
-import {WEEKDAY_NAMES} from '../../utils/schedules/scheduleLabels';
+import {FLAG_BADGES} from '../../utils/attendance/punchEvidence';
 import {AppText} from '../ui/AppText';
 import {FeatherIcon} from '../ui/FeatherIcon';
 import {ListSection} from '../ui/ListSection';
@@ -39,15 +40,16 @@ function splitIntoWeeks(days) {
   );
 }
 
-function findMarker({records, isMissingClockOut}) {
+function findMarker(day) {
+  const {records, missingPunchCount} = day;
   if (records.some(punch => punch.errorMessage)) {
     return {label: 'Not sent', icon: 'alert-circle'};
   }
   if (records.some(punch => punch.isWaiting)) {
-    return {label: WAITING_BADGE.label, icon: 'upload-cloud'};
+    return {label: FLAG_BADGES.isWaiting.label, icon: 'upload-cloud'};
   }
-  return isMissingClockOut
-    ? {label: 'Missing clock-out', icon: 'alert-triangle'}
+  return missingPunchCount > 0
+    ? {label: describeMissingPunch(day), icon: 'alert-triangle'}
     : null;
 }
 

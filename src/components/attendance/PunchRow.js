@@ -1,15 +1,16 @@
 import {
-  formatDate,
+  formatDateNear,
   formatInstantTime,
   getFirstName,
   getInstantDate,
 } from '@tallyday/domain/common/format';
 import styled from 'styled-components/native';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {describePunchKind} from '../../utils/attendance/attendanceLabels';
 import {
-  describePunchKind,
+  listEvidence,
   listFlagBadges,
-} from '../../utils/attendance/attendanceLabels';
-import {isCounted} from '../../utils/attendance/outboxPunches';
+} from '../../utils/attendance/punchEvidence';
 import {joinDetails} from '../../utils/common/text';
 import {AppText} from '../ui/AppText';
 import {IconAction} from '../ui/IconAction';
@@ -30,8 +31,11 @@ const Time = styled(AppText)`
 
 function listBadges(punch) {
   return [
-    punch.errorMessage && {label: 'Not sent', tone: 'danger'},
-    punch.isVoided && {label: 'Voided', tone: 'danger'},
+    punch.isVoided && {
+      label: punch.errorMessage ? 'Not sent' : 'Voided',
+      tone: 'danger',
+    },
+    punch.isDuplicate && {label: 'Repeated, not counted', tone: 'neutral'},
     punch.addedByName && {
       label: `Added by ${getFirstName(punch.addedByName)}`,
       tone: 'accent',
@@ -40,25 +44,30 @@ function listBadges(punch) {
   ].filter(Boolean);
 }
 
-function listNotes(punch) {
+function listNotes(punch, today) {
   return [
-    punch.errorMessage,
+    ...listEvidence(punch, today),
     punch.note && `“${punch.note}”`,
     punch.addedReason && `${punch.addedByName}: ${punch.addedReason}`,
-    punch.isVoided && `${punch.correctedByName}: ${punch.correctionReason}`,
+    punch.isVoided &&
+      (punch.errorMessage ??
+        `${punch.correctedByName}: ${punch.correctionReason}`),
   ].filter(Boolean);
 }
 
-/** An API record or an outbox punch. With `onVoid`, a counted one offers Void. */
+/** An API record or an outbox punch. With `onVoid`, a stored one offers Void. */
 export function PunchRow({punch, hasDate, onVoid}) {
-  // The kind of a voided punch is hypothetical, and changes with later corrections.
+  const {today} = useCompanyClock();
+  // Unless it was stated, the kind of a voided punch is hypothetical.
   const {resultLabel, icon} = describePunchKind(
-    punch.isVoided ? null : punch.kind,
+    punch.isVoided && !punch.isKindStated ? null : punch.kind,
   );
   const time = formatInstantTime(punch.deviceTime);
   const calendarDate = getInstantDate(punch.deviceTime);
-  const color = isCounted(punch) ? 'text' : 'tertiary';
-  const notes = listNotes(punch);
+  const {workDate = calendarDate} = punch;
+  const isCounted = !punch.isVoided && !punch.isDuplicate;
+  const color = isCounted ? 'text' : 'tertiary';
+  const notes = listNotes(punch, today);
   const photos = punch.photoUrl
     ? [{url: punch.photoUrl}]
     : (punch.photos ?? []);
@@ -69,14 +78,14 @@ export function PunchRow({punch, hasDate, onVoid}) {
         title={resultLabel}
         titleColor={color}
         subtitle={joinDetails(
-          (hasDate || calendarDate !== punch.workDate) &&
-            formatDate(calendarDate),
+          (hasDate || calendarDate !== workDate) &&
+            formatDateNear(calendarDate, today),
           punch.siteName,
         )}
         badges={listBadges(punch)}
         trailing={
           <>
-            {onVoid && isCounted(punch) && !punch.isWaiting && (
+            {onVoid && !punch.isVoided && !punch.isWaiting && (
               <IconAction
                 label={`Void the ${time} punch`}
                 onPress={() => onVoid(punch)}>
@@ -85,7 +94,7 @@ export function PunchRow({punch, hasDate, onVoid}) {
                 </AppText>
               </IconAction>
             )}
-            <Time variant="strong" color={color} $isCounted={isCounted(punch)}>
+            <Time variant="strong" color={color} $isCounted={isCounted}>
               {time}
             </Time>
           </>

@@ -10,9 +10,10 @@ import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {attendanceEndpoints} from '../../services/attendance.service';
 import {
   describeDayStatus,
+  describeMissingPunch,
   describeTimeOff,
-  listFlagBadges,
 } from '../../utils/attendance/attendanceLabels';
+import {listFlagBadges} from '../../utils/attendance/punchEvidence';
 import {formatRelativeDate} from '../../utils/common/relativeDate';
 import {joinDetails} from '../../utils/common/text';
 import {ListRow} from '../ui/ListRow';
@@ -23,7 +24,9 @@ const RECENT_DAY_COUNT = 7;
 
 function describeHours(day) {
   if (!day.firstIn) {
-    return describeTimeOff(day);
+    return day.lastOut
+      ? `Out ${formatInstantTime(day.lastOut)}`
+      : describeTimeOff(day);
   }
   const startTime = formatInstantTime(day.firstIn);
   return excludeVoided(day.records).at(-1).kind === 'in'
@@ -34,10 +37,10 @@ function describeHours(day) {
       );
 }
 
-function listBadges({records, isMissingClockOut}) {
-  const badges = listFlagBadges(excludeVoided(records));
-  return isMissingClockOut
-    ? [{label: 'Missing clock-out', tone: 'warning'}, ...badges]
+function listBadges(day) {
+  const badges = listFlagBadges(excludeVoided(day.records));
+  return day.missingPunchCount > 0
+    ? [{label: describeMissingPunch(day), tone: 'warning'}, ...badges]
     : badges;
 }
 

@@ -1,11 +1,13 @@
+import {formatCount} from '@tallyday/domain/common/format';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {formatRelativeDate} from '../../utils/common/relativeDate';
 import {listCountMetrics} from '../../utils/attendance/statusCounts';
+import {ListRow} from '../ui/ListRow';
 import {ListSection} from '../ui/ListSection';
 import {MetricPanel} from '../ui/MetricPanel';
 
 /** Today's counts. "Absent" takes the place of "Not in yet" once everyone's hours have ended. */
-export function TeamCounts({summary, onSelectStatus}) {
+export function TeamCounts({summary, missingPunchPeopleCount, onSelectStatus}) {
   const {today} = useCompanyClock();
   const hasAbsences = summary.absentCount > 0;
   const statuses = [
@@ -20,6 +22,14 @@ export function TeamCounts({summary, onSelectStatus}) {
       <MetricPanel
         metrics={listCountMetrics(summary, statuses, onSelectStatus)}
       />
+      {missingPunchPeopleCount > 0 && (
+        <ListRow
+          icon="clock"
+          iconTone="warning"
+          title={`${formatCount(missingPunchPeopleCount, 'person has', 'people have')} a missing punch`}
+          onPress={() => onSelectStatus('missingPunch')}
+        />
+      )}
     </ListSection>
   );
 }

@@ -1,53 +1,80 @@
 import {useNavigation} from '@react-navigation/native';
 import {excludeVoided} from '@tallyday/domain/attendance/punches';
-import {formatDate, formatInstantTime} from '@tallyday/domain/common/format';
+import {
+  formatDateNear,
+  formatInstantTime,
+} from '@tallyday/domain/common/format';
 import {memo} from 'react';
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {useIsNarrow} from '../../hooks/ui/useIsNarrow';
 import {
   describeDayStatus,
   describePunch,
   describeTimeOff,
-  listFlagBadges,
 } from '../../utils/attendance/attendanceLabels';
+import {listFlagBadges} from '../../utils/attendance/punchEvidence';
 import {STATUS_FILTERS} from '../../utils/attendance/statusCounts';
 import {InitialsAvatar} from '../ui/InitialsAvatar';
 import {ListRow} from '../ui/ListRow';
 
-function describeMemberDay({today, workStart, isDueToday, leaveEndDate}) {
-  const lastPunch = excludeVoided(today.records).at(-1);
-  if (lastPunch) {
-    const arrival = `In ${formatInstantTime(today.firstIn)}`;
-    return lastPunch.deviceTime === today.firstIn
-      ? describePunch('In', lastPunch)
-      : describePunch(
-          `${arrival}, ${lastPunch.kind === 'in' ? 'back' : 'out'}`,
-          lastPunch,
-        );
+function describePunches({firstIn}, lastPunch) {
+  if (!firstIn) {
+    return describePunch('Out', lastPunch);
   }
-  if (leaveEndDate > today.date) {
-    return `${today.leaveTypeName} until ${formatDate(leaveEndDate)}`;
+  if (lastPunch.kind === 'in' && lastPunch.deviceTime === firstIn) {
+    return describePunch('In', lastPunch);
   }
-  if (today.status === 'absent') {
-    return `Was due at ${workStart}`;
-  }
-  return (
-    describeTimeOff(today) ??
-    (isDueToday ? `Starts at ${workStart}` : 'Not due today')
+  const arrival = `In ${formatInstantTime(firstIn)}`;
+  return describePunch(
+    `${arrival}, ${lastPunch.kind === 'in' ? 'back' : 'out'}`,
+    lastPunch,
   );
+}
+
+function describeMemberDay(
+  {today: day, workStart, isDueToday, leaveEndDate},
+  today,
+) {
+  const lastPunch = excludeVoided(day.records).findLast(
+    punch => !punch.isDuplicate,
+  );
+  if (lastPunch) {
+    return describePunches(day, lastPunch);
+  }
+  if (leaveEndDate > day.date) {
+    return `${day.leaveTypeName} until ${formatDateNear(leaveEndDate, today)}`;
+  }
+  const dueText = day.status === 'absent' ? 'Was due' : 'Due';
+  return (
+    describeTimeOff(day) ??
+    (isDueToday ? `${dueText} at ${workStart}` : 'Not due today')
+  );
+}
+
+function listBadges({today: day, missingPunchDates: dates}, today) {
+  const label =
+    dates.length === 1
+      ? `Missing punch, ${formatDateNear(dates[0], today, 'd MMM')}`
+      : `Missing punches, ${dates.length} days`;
+  return [
+    ...listFlagBadges(excludeVoided(day.records)),
+    ...(dates.length > 0 ? [{label, tone: 'warning'}] : []),
+  ];
 }
 
 /** An item of `GET /team`, which opens that person. */
 export const TeamRow = memo(function TeamRow({member}) {
   const navigation = useNavigation();
-  const {id, name, today, isDueToday} = member;
+  const {today} = useCompanyClock();
+  const {id, name, today: day, isDueToday} = member;
   return (
     <ListRow
       leading={<InitialsAvatar name={name} />}
       title={name}
-      subtitle={describeMemberDay(member)}
-      badges={listFlagBadges(excludeVoided(today.records))}
+      subtitle={describeMemberDay(member, today)}
+      badges={listBadges(member, today)}
       status={
-        describeDayStatus(today) ??
+        describeDayStatus(day) ??
         (isDueToday ? STATUS_FILTERS.notClockedIn : {label: 'Off'})
       }
       hasChevron={!useIsNarrow()}

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {formatDuration} from '@tallyday/domain/common/format';
+import {formatDateTime, formatDuration} from '@tallyday/domain/common/format';
 import {isWorkDay} from '@tallyday/domain/schedules/schedule';
 import styled from 'styled-components/native';
 import {useTodayState} from '../../hooks/attendance/useTodayState';
@@ -8,9 +8,8 @@ import {
   describePunch,
   describePunchKind,
   describeTimeOff,
-  WAITING_BADGE,
 } from '../../utils/attendance/attendanceLabels';
-import {isCounted} from '../../utils/attendance/outboxPunches';
+import {FLAG_BADGES} from '../../utils/attendance/punchEvidence';
 import {ActionButton} from '../ui/ActionButton';
 import {AppText} from '../ui/AppText';
 import {Banner} from '../ui/Banner';
@@ -34,7 +33,9 @@ const ButtonArea = styled.View`
 
 function summarizeToday({day, punches, workedMinutes}, homeQuery) {
   const {data: home, error, isFetching} = homeQuery;
-  const lastPunch = punches.filter(isCounted).at(-1);
+  const lastPunch = punches.findLast(
+    punch => !punch.isVoided && !punch.isDuplicate,
+  );
   if (home && lastPunch) {
     const storedStatus = day?.firstIn && describeDayStatus(day);
     return {
@@ -44,7 +45,7 @@ function summarizeToday({day, punches, workedMinutes}, homeQuery) {
         lastPunch,
       ),
       status: punches.some(punch => punch.isWaiting)
-        ? WAITING_BADGE
+        ? FLAG_BADGES.isWaiting
         : storedStatus,
     };
   }
@@ -70,6 +71,35 @@ function summarizeToday({day, punches, workedMinutes}, homeQuery) {
   };
 }
 
+function PunchButtons({todayState}) {
+  const navigation = useNavigation();
+  const {nextPunchKind, hasKindChoice, openPunch} = todayState;
+  const kinds = hasKindChoice ? ['in', 'out'] : [nextPunchKind];
+  return (
+    <Stack gap="sm">
+      <Stack isRow gap="sm" align="stretch">
+        {kinds.map(kind => (
+          <ActionButton
+            key={kind}
+            isStretched
+            variant={kind === nextPunchKind ? 'primary' : 'secondary'}
+            label={describePunchKind(kind).actionLabel}
+            icon={hasKindChoice ? undefined : describePunchKind(kind).icon}
+            onPress={() =>
+              navigation.navigate('Punch', hasKindChoice ? {kind} : {})
+            }
+          />
+        ))}
+      </Stack>
+      {hasKindChoice && nextPunchKind === 'in' && (
+        <AppText variant="caption">
+          {`Clock out only if you have worked since ${formatDateTime(openPunch.deviceTime)}.`}
+        </AppText>
+      )}
+    </Stack>
+  );
+}
+
 /** The caller's day and its punch button, under the load state of `homeQuery`. */
 export function TodayCard({homeQuery}) {
   const navigation = useNavigation();
@@ -79,7 +109,6 @@ export function TodayCard({homeQuery}) {
     todayState,
     homeQuery,
   );
-  const {actionLabel, icon} = describePunchKind(todayState.nextPunchKind);
   return (
     <>
       {home && <QueryBoundary query={homeQuery}>{() => null}</QueryBoundary>}
@@ -108,11 +137,7 @@ export function TodayCard({homeQuery}) {
           <AppText variant="detail">{detail}</AppText>
         </Summary>
         <ButtonArea>
-          <ActionButton
-            label={actionLabel}
-            icon={icon}
-            onPress={() => navigation.navigate('Punch')}
-          />
+          <PunchButtons todayState={todayState} />
         </ButtonArea>
       </Card>
     </>

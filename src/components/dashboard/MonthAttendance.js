@@ -40,7 +40,7 @@ export function MonthAttendance({monthName, summary}) {
 
   if (days.length === 0) {
     return (
-      <ListSection title={monthName}>
+      <ListSection title="Attendance">
         <EmptyPlaceholder
           icon="bar-chart-2"
           title="No attendance yet"
@@ -52,9 +52,9 @@ export function MonthAttendance({monthName, summary}) {
   return (
     <>
       <ListSection
-        title={monthName}
+        title="Attendance"
         action={{label: 'By day', onPress: openSheet}}
-        footnote="Everyone's days so far. Present includes late.">
+        footnote="Everyone's days. Present includes late.">
         <Stack>
           <DailyChart days={days} />
           <StatusLegend items={STATUS_SERIES} />

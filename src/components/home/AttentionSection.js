@@ -5,11 +5,13 @@ import {
   getInstantDate,
 } from '@tallyday/domain/common/format';
 import {useSelector} from 'react-redux';
+import {useMissingPunches} from '../../hooks/attendance/useMissingPunches';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {isEntryStuck} from '../../store/outbox/entryState';
 import {selectOutboxEntries} from '../../store/outbox/outboxSlice';
 import {ListRow} from '../ui/ListRow';
 import {ListSection} from '../ui/ListSection';
+import {MissingPunchRow} from './MissingPunchRow';
 
 const OUTBOX_ROWS = [
   {
@@ -28,10 +30,12 @@ const OUTBOX_ROWS = [
   },
 ];
 
-export function AttentionSection({home}) {
+export function AttentionSection({homeQuery}) {
+  const home = homeQuery.data;
   const navigation = useNavigation();
   const {today} = useCompanyClock();
   const outboxEntries = useSelector(selectOutboxEntries);
+  const {days, timesheet} = useMissingPunches(homeQuery);
   const oldestDate =
     home?.pendingApprovalCount > 0 &&
     getInstantDate(home.oldestPendingApprovalAt);
@@ -63,15 +67,8 @@ export function AttentionSection({home}) {
           onPress={() => navigation.navigate('Approvals')}
         />
       )}
-      {home?.missingClockOutDates.map(date => (
-        <ListRow
-          key={date}
-          icon="log-out"
-          iconTone="warning"
-          title="Missing clock-out"
-          subtitle={formatDateNear(date, today)}
-          onPress={() => navigation.navigate('AttendanceHistory', {date})}
-        />
+      {days.map(day => (
+        <MissingPunchRow key={day.date} day={day} timesheet={timesheet} />
       ))}
     </ListSection>
   );

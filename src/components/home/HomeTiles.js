@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {formatDate, formatMoney} from '@tallyday/domain/common/format';
+import {formatDate} from '@tallyday/domain/common/format';
 import {useState} from 'react';
 import styled from 'styled-components/native';
 import {useIsNarrow} from '../../hooks/ui/useIsNarrow';
 import {useProfile} from '../../hooks/profile/useProfile';
+import {summarizeRates} from '../../utils/mileage/tripText';
 import {AppText} from '../ui/AppText';
 import {IconTile} from '../ui/IconTile';
 import {PressTarget} from '../ui/PressTarget';
@@ -20,8 +21,30 @@ const Tile = styled(PressTarget)`
   background-color: ${({theme}) => theme.colors.surface};
 `;
 
+const OWN_RECORD_TILES = [
+  {
+    title: 'Attendance',
+    icon: 'calendar',
+    route: ['AttendanceHistory'],
+    detail: 'This month',
+  },
+  {
+    title: 'Mileage log',
+    icon: 'map',
+    route: ['MileageLog'],
+    detail: 'Your trips',
+  },
+];
+
+function describePresence({clockedInCount, headcount}) {
+  return clockedInCount === 0
+    ? 'Nobody is in'
+    : `${clockedInCount} of ${headcount} in`;
+}
+
 /** Until `home` loads, each tile describes its screen instead of giving a count. */
-function listTiles({permissions, company, settings}, home) {
+function listTiles(profile, home) {
+  const {permissions} = profile;
   const actionTile = permissions.includes('decideRequests')
     ? {
         title: 'Approvals',
@@ -30,46 +53,27 @@ function listTiles({permissions, company, settings}, home) {
         detail: home ? `${home.pendingApprovalCount} waiting` : 'Your queue',
       }
     : {title: 'New request', icon: 'plus', detail: 'Any type'};
-  const overviewTiles = permissions.includes('viewTeam')
-    ? [
-        {
-          title: 'Team',
-          icon: 'users',
-          route: ['Team'],
-          detail: home?.team
-            ? `${home.team.presentCount} of ${home.team.headcount} in`
-            : 'Today',
-        },
-        {
-          title: 'Dashboard',
-          icon: 'bar-chart-2',
-          route: ['Dashboard'],
-          detail: 'Live',
-        },
-      ]
-    : [
-        {
-          title: 'Attendance',
-          icon: 'calendar',
-          route: ['AttendanceHistory'],
-          detail: 'This month',
-        },
-        {
-          title: 'Mileage log',
-          icon: 'map',
-          route: ['MileageLog'],
-          detail: 'Your trips',
-        },
-      ];
+  const hasTeam = permissions.includes('viewTeam');
+  const teamTiles = [
+    {
+      title: 'Team',
+      icon: 'users',
+      route: ['Team'],
+      detail: home?.team ? describePresence(home.team) : 'Today',
+    },
+    {
+      title: 'Dashboard',
+      icon: 'bar-chart-2',
+      route: ['Dashboard'],
+      detail: 'Live',
+    },
+  ];
   return [
     {
       title: 'Log a trip',
       icon: 'navigation',
       route: ['RequestForm', {type: 'mileage'}],
-      detail:
-        settings.mileageRate === null
-          ? 'No rate yet'
-          : `${formatMoney(settings.mileageRate, company)} / km`,
+      detail: summarizeRates(profile) ?? 'No rate yet',
     },
     {
       title: 'Requests',
@@ -78,7 +82,7 @@ function listTiles({permissions, company, settings}, home) {
       detail: home ? `${home.pendingRequestCount} pending` : 'All of yours',
     },
     actionTile,
-    ...overviewTiles,
+    ...(hasTeam ? teamTiles : OWN_RECORD_TILES),
     {
       title: 'Payslips',
       icon: 'credit-card',
@@ -87,6 +91,7 @@ function listTiles({permissions, company, settings}, home) {
         ? `${formatDate(`${home.latestPayslipMonth}-01`, 'MMM')} is ready`
         : 'By month',
     },
+    ...(hasTeam ? OWN_RECORD_TILES : []),
   ];
 }
 

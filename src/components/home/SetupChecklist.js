@@ -5,6 +5,7 @@ import {
   hideChecklist,
   selectIsChecklistHidden,
 } from '../../store/preferencesSlice';
+import {summarizeRates} from '../../utils/mileage/tripText';
 import {ListRow} from '../ui/ListRow';
 import {ListSection} from '../ui/ListSection';
 
@@ -19,7 +20,7 @@ function listSteps(profile, home) {
     {
       title: 'Set the mileage rate',
       icon: 'navigation',
-      isDone: profile.settings.mileageRate !== null,
+      isDone: summarizeRates(profile) !== null,
       route: ['MileageSettings'],
     },
     createCatalogStep('leaveTypes', {title: 'Add a leave type', icon: 'sun'}),

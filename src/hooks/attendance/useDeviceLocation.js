@@ -29,7 +29,7 @@ function expireLocation(location, isRequestSlow) {
 /**
  * Tracks the device's `location` while the screen is focused. Its status is
  * 'locating' or one of the location provider's. `getCoordinates()` returns a
- * recent `{lat, lng}` or null, and never waits.
+ * recent `{lat, lng, accuracyM, isMocked}` or null, and never waits.
  */
 export function useDeviceLocation() {
   const {locationProvider} = useServices().platform;
@@ -79,10 +79,11 @@ export function useDeviceLocation() {
     };
   }, [isTracking, locationProvider]);
 
+  const {lat, lng, accuracyM, isMocked} = location;
   return {
     location,
     getCoordinates: () =>
-      isFresh(location) ? {lat: location.lat, lng: location.lng} : null,
+      isFresh(location) ? {lat, lng, accuracyM, isMocked} : null,
     retryLocation: () => setLocation(LOCATING),
   };
 }

@@ -1,9 +1,9 @@
-import {deriveTodayState} from '@tallyday/domain/attendance/todayState';
-import {useEffect, useRef} from 'react';
 import {
-  listCountedTimes,
-  mergeDayPunches,
-} from '../../utils/attendance/outboxPunches';
+  deriveTodayState,
+  listHomeRecords,
+} from '@tallyday/domain/attendance/todayState';
+import {getInstantDate} from '@tallyday/domain/common/format';
+import {useEffect, useRef} from 'react';
 import {useCompanyClock} from '../profile/useCompanyClock';
 import {useOutboxPunches} from './useOutboxPunches';
 
@@ -13,31 +13,26 @@ function buildTodayState(home, outboxPunches, {now, zone, today}) {
       date: today,
       day: null,
       nextPunchKind: null,
-      punches: outboxPunches.filter(punch => punch.workDate === today),
+      punches: outboxPunches.filter(
+        punch => getInstantDate(punch.deviceTime) === today,
+      ),
     };
   }
-  const state = deriveTodayState(
-    home,
-    listCountedTimes(outboxPunches),
-    zone,
-    now,
-  );
-  const day = home.today.date === state.date ? home.today : null;
-  return {
-    ...state,
-    day,
-    punches: mergeDayPunches(state.date, day?.records ?? [], outboxPunches),
-  };
+  const state = deriveTodayState(home, outboxPunches, zone, now);
+  return {...state, day: home.today.date === state.date ? home.today : null};
 }
 
 /**
  * Returns the result of `deriveTodayState` for `homeQuery` and the outbox.
- * `punches` also has the voided and refused ones. `day` is the server's day, or
- * null if the cache is from another date. With no cache, `nextPunchKind` is null.
+ * `day` is the server's day, or null if the cache is from another date.
+ * With no cache, `nextPunchKind` is null.
  */
 export function useTodayState(homeQuery) {
   const {data: home, refetch} = homeQuery;
-  const outboxPunches = useOutboxPunches(homeQuery, home?.today.records);
+  const outboxPunches = useOutboxPunches(
+    homeQuery,
+    home && listHomeRecords(home),
+  );
   const state = buildTodayState(home, outboxPunches, useCompanyClock());
 
   const previousDateRef = useRef(state.date);

@@ -23,16 +23,18 @@ function useIsRecent(timestamp = 0) {
   return timestamp !== expiredTimestamp && Date.now() < expiresAt;
 }
 
-/**
- * Polls the dashboard while the screen is focused and the app is in the
- * foreground. `isLive` is true while the polls succeed.
- */
-export function usePolledDashboard() {
-  const {getDashboard} = dashboardEndpoints;
-  const query = useCachedQuery(getDashboard, undefined, {
+/** Returns the query options that poll while the screen is focused and the app is in the foreground. */
+export function usePollingOptions() {
+  return {
     pollingInterval: useIsFocused() ? POLLING_INTERVAL_MS : 0,
     skipPollingIfUnfocused: true,
-  });
+  };
+}
+
+/** Polls the dashboard. `isLive` is true while the polls succeed. */
+export function usePolledDashboard() {
+  const {getDashboard} = dashboardEndpoints;
+  const query = useCachedQuery(getDashboard, undefined, usePollingOptions());
   const isRecent = useIsRecent(getDashboard.useQueryState().fulfilledTimeStamp);
   const isOnline = useSelector(selectIsOnline);
   return {query, isLive: isRecent && isOnline && !query.error};

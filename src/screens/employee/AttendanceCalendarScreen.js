@@ -8,37 +8,32 @@ import {ListSection} from '../../components/ui/ListSection';
 import {MonthStepper} from '../../components/ui/MonthStepper';
 import {QueryBoundary} from '../../components/ui/QueryBoundary';
 import {ScreenLayout} from '../../components/ui/ScreenLayout';
-import {useCachedQuery} from '../../hooks/common/useCachedQuery';
+import {useAttendanceMonth} from '../../hooks/attendance/useAttendanceMonth';
+import {usePendingCorrections} from '../../hooks/attendance/usePendingCorrections';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
-import {useOutboxPunches} from '../../hooks/attendance/useOutboxPunches';
 import {useProfile} from '../../hooks/profile/useProfile';
-import {attendanceEndpoints} from '../../services/attendance.service';
-import {applyOutboxPunches} from '../../utils/attendance/outboxPunches';
 
-export function AttendanceCalendarScreen({route}) {
+function getDefaultDate(today, month = getMonth(today)) {
+  return month === getMonth(today) ? today : getMonthRange(month).startDate;
+}
+
+/** The route's optional params are an `employeeId`, and a `date` or a `month`. */
+export function AttendanceCalendarScreen({route: {params}}) {
   const {employee} = useProfile();
   const {today} = useCompanyClock();
-  const employeeId = route.params?.employeeId ?? employee.id;
+  const employeeId = params?.employeeId ?? employee.id;
   const isOwn = employeeId === employee.id;
-  const [selectedDate, setSelectedDate] = useState(route.params?.date ?? today);
+  const [selectedDate, setSelectedDate] = useState(
+    params?.date ?? getDefaultDate(today, params?.month),
+  );
   const month = getMonth(selectedDate);
-  const query = useCachedQuery(attendanceEndpoints.getAttendanceMonth, {
+  const {query, outboxPunches, timesheet, days} = useAttendanceMonth({
     employeeId,
     month,
+    isOwn,
   });
-  const storedDays = query.data?.attendanceDays ?? [];
-  const ownPunches = useOutboxPunches(
-    query,
-    storedDays.flatMap(day => day.records),
-  );
-  const outboxPunches = isOwn ? ownPunches : [];
-  const days = storedDays.map(day => applyOutboxPunches(day, outboxPunches));
-
-  function selectMonth(newMonth) {
-    setSelectedDate(
-      newMonth === getMonth(today) ? today : getMonthRange(newMonth).startDate,
-    );
-  }
+  const pendingCorrections = usePendingCorrections(query, {isOwn});
+  const isSelected = ({date}) => date === selectedDate;
 
   return (
     <ScreenLayout
@@ -48,7 +43,7 @@ export function AttendanceCalendarScreen({route}) {
         month={month}
         // A shift that starts at midnight has tomorrow as its work date.
         maxMonth={getMonth(addDays(today, 1))}
-        onChange={selectMonth}
+        onChange={value => setSelectedDate(getDefaultDate(today, value))}
       />
       <QueryBoundary query={query}>
         {attendance => (
@@ -61,8 +56,10 @@ export function AttendanceCalendarScreen({route}) {
             <MonthTotals days={days} />
             <DayPunches
               employeeId={employeeId}
-              attendance={attendance}
-              day={days.find(day => day.date === selectedDate)}
+              canCorrect={attendance.canCorrect}
+              timesheet={timesheet}
+              day={days.find(isSelected)}
+              pendingCorrection={pendingCorrections.find(isSelected)}
               onSelectDate={setSelectedDate}
             />
           </>

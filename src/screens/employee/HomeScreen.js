@@ -27,7 +27,7 @@ export function HomeScreen({navigation}) {
       <DriveBanner />
       <TodayCard homeQuery={homeQuery} />
       <UnfinishedForms />
-      <AttentionSection home={home} />
+      <AttentionSection homeQuery={homeQuery} />
       {home && permissions.includes('administer') && (
         <SetupChecklist home={home} />
       )}

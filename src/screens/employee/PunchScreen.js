@@ -13,11 +13,14 @@ import {useDeviceLocation} from '../../hooks/attendance/useDeviceLocation';
 import {usePunchForm} from '../../hooks/attendance/usePunchForm';
 import {describePunchKind} from '../../utils/attendance/attendanceLabels';
 
-export function PunchScreen({navigation}) {
+export function PunchScreen({navigation, route}) {
   const {location, getCoordinates, retryLocation} = useDeviceLocation();
-  const {form, entryId, todayState} = usePunchForm(getCoordinates);
-  const {date, punches, nextPunchKind} = todayState;
-  const {actionLabel, icon} = describePunchKind(nextPunchKind);
+  const {form, todayState, kind} = usePunchForm(
+    getCoordinates,
+    route.params?.kind,
+  );
+  const {date, punches} = todayState;
+  const {actionLabel, icon} = describePunchKind(kind);
   return (
     <ScreenLayout
       title={actionLabel}
@@ -58,7 +61,6 @@ export function PunchScreen({navigation}) {
         name="photos"
         limit={1}
         buttonLabels={{camera: 'Add a photo'}}
-        entryId={entryId}
       />
       <DiscardGuard form={form} />
     </ScreenLayout>

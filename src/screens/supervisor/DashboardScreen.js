@@ -1,7 +1,6 @@
 import {getMonth} from '@tallyday/domain/common/dates';
-import {formatDecimal, formatMonthName} from '@tallyday/domain/common/format';
-import {ApprovedTotals} from '../../components/dashboard/ApprovedTotals';
-import {MonthAttendance} from '../../components/dashboard/MonthAttendance';
+import {formatDecimal} from '@tallyday/domain/common/format';
+import {MonthSection} from '../../components/dashboard/MonthSection';
 import {TodaySummary} from '../../components/dashboard/TodaySummary';
 import {ListRow} from '../../components/ui/ListRow';
 import {ListSection} from '../../components/ui/ListSection';
@@ -16,8 +15,7 @@ export function DashboardScreen({navigation}) {
   const {query, isLive} = usePolledDashboard();
   const scope = permissions.includes('administer') ? 'company' : 'assigned';
 
-  function renderDashboard({todaySummary, monthSummary, pendingApprovalCount}) {
-    const month = getMonth(todaySummary.date);
+  function renderDashboard({todaySummary, pendingApprovalCount}) {
     return (
       <>
         <TodaySummary
@@ -36,11 +34,10 @@ export function DashboardScreen({navigation}) {
             }
           />
         </ListSection>
-        <MonthAttendance
-          monthName={formatMonthName(month)}
-          summary={monthSummary}
+        <MonthSection
+          currentMonth={getMonth(todaySummary.date)}
+          currentQuery={query}
         />
-        <ApprovedTotals month={month} summary={monthSummary} />
       </>
     );
   }

@@ -7,6 +7,7 @@ import {SearchInput} from '../../components/ui/SearchInput';
 import {TextAction} from '../../components/ui/TextAction';
 import {useCachedList, useCachedQuery} from '../../hooks/common/useCachedQuery';
 import {useSearchText} from '../../hooks/common/useSearchText';
+import {usePollingOptions} from '../../hooks/dashboard/usePolledDashboard';
 import {dashboardEndpoints} from '../../services/dashboard.service';
 import {STATUS_FILTERS} from '../../utils/attendance/statusCounts';
 
@@ -37,8 +38,10 @@ export function TeamScreen({navigation, route}) {
   const status = route.params?.status;
   const statusLabel = STATUS_FILTERS[status]?.label;
   const {searchText, setSearchText, search} = useSearchText();
-  const list = useCachedList(dashboardEndpoints.listTeam, {status, search});
-  const countsQuery = useCachedQuery(dashboardEndpoints.getDashboard);
+  const pollingOptions = usePollingOptions();
+  const {listTeam, getDashboard} = dashboardEndpoints;
+  const list = useCachedList(listTeam, {status, search}, pollingOptions);
+  const countsQuery = useCachedQuery(getDashboard, undefined, pollingOptions);
 
   function toggleStatus(value) {
     navigation.setParams({status: value === status ? undefined : value});
@@ -64,6 +67,9 @@ export function TeamScreen({navigation, route}) {
             {countsQuery.data && (
               <TeamCounts
                 summary={countsQuery.data.todaySummary}
+                missingPunchPeopleCount={
+                  list.data?.pages[0].missingPunchPeopleCount
+                }
                 onSelectStatus={toggleStatus}
               />
             )}

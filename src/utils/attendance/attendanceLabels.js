@@ -1,11 +1,8 @@
 import {
-  formatDecimal,
   formatDuration,
   formatInstantTime,
 } from '@tallyday/domain/common/format';
 import {formatIdentifier, joinDetails} from '../common/text';
-
-const METRES_PER_KILOMETRE = 1000;
 
 export const DAY_STATUSES = {
   present: {label: 'Present', tone: 'success', icon: 'check'},
@@ -16,8 +13,18 @@ export const DAY_STATUSES = {
 };
 
 const PUNCH_KINDS = {
-  in: {actionLabel: 'Clock in', resultLabel: 'Clocked in', icon: 'log-in'},
-  out: {actionLabel: 'Clock out', resultLabel: 'Clocked out', icon: 'log-out'},
+  in: {
+    actionLabel: 'Clock in',
+    resultLabel: 'Clocked in',
+    shortLabel: 'In',
+    icon: 'log-in',
+  },
+  out: {
+    actionLabel: 'Clock out',
+    resultLabel: 'Clocked out',
+    shortLabel: 'Out',
+    icon: 'log-out',
+  },
 };
 
 const UNKNOWN_PUNCH_KIND = {
@@ -26,21 +33,12 @@ const UNKNOWN_PUNCH_KIND = {
   icon: 'clock',
 };
 
-export const WAITING_BADGE = {label: 'Waiting to send', tone: 'neutral'};
-
-const FLAG_BADGES = {
-  noLocation: {label: 'No location', tone: 'warning'},
-  outsideSite: {label: 'Outside site', tone: 'warning'},
-  isDelayed: {label: 'Sent later', tone: 'neutral'},
-  isWaiting: WAITING_BADGE,
-};
-
 export function describePunchKind(kind) {
   return PUNCH_KINDS[kind] ?? UNKNOWN_PUNCH_KIND;
 }
 
 /** Returns `{label, tone, icon}` for a day with a status, else null. */
-export function describeDayStatus({status, lateMinutes}) {
+export function describeDayStatus({status, lateMinutes, leavePart}) {
   if (!status) {
     return null;
   }
@@ -51,16 +49,14 @@ export function describeDayStatus({status, lateMinutes}) {
   };
   const labels = {
     late: `Late ${formatDuration(lateMinutes)}`,
+    absent: leavePart ? 'Absent half day' : 'Absent',
     leave: 'On leave',
   };
   return {...description, label: labels[status] ?? description.label};
 }
 
-/** Returns one badge for each flag that any of `punches` has. */
-export function listFlagBadges(punches) {
-  return Object.keys(FLAG_BADGES)
-    .filter(flag => punches.some(punch => punch[flag]))
-    .map(flag => FLAG_BADGES[flag]);
+export function describeMissingPunch({isMissingClockOut}) {
+  return isMissingClockOut ? 'Missing clock-out' : 'Missing clock-in';
 }
 
 /** Returns the name of a day's holiday or leave, or null. */
@@ -73,12 +69,4 @@ export function describeTimeOff({holidayName, leaveTypeName, leavePart}) {
 /** "In since 08:52 · Head office", for the `prefix` "In since". */
 export function describePunch(prefix, {deviceTime, siteName}) {
   return joinDetails(`${prefix} ${formatInstantTime(deviceTime)}`, siteName);
-}
-
-/** "35 m", "1.2 km". */
-export function formatSiteDistance(distanceM) {
-  const metres = Math.round(distanceM);
-  return metres < METRES_PER_KILOMETRE
-    ? `${metres} m`
-    : `${formatDecimal((metres / METRES_PER_KILOMETRE).toFixed(1))} km`;
 }

@@ -8,6 +8,7 @@ export const STATUS_FILTERS = {
   absent: {label: 'Absent', tone: 'danger'},
   leave: {label: 'On leave', tone: 'info'},
   notClockedIn: {label: 'Not in yet'},
+  missingPunch: {label: 'Missing punch'},
 };
 
 /** The parts of a stacked bar; `field` is a key of the result of `addOnTimeCount`. */

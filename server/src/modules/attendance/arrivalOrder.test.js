@@ -58,7 +58,11 @@ function deliverConcurrently(clients, punches) {
 /** Returns a new person's calendar, and the dashboard that counts only them. */
 async function collectOutcome(team, schedule, deliver, punches) {
   const {hr, supervisor, addPerson} = team;
-  const employee = await addPerson({...schedule, supervisorId: supervisor.id});
+  const employee = await addPerson({
+    ...schedule,
+    joinDate: '2026-06-01',
+    supervisorId: supervisor.id,
+  });
   await deliver({hr, employee}, punches);
   const {attendanceDays} = await employee.get('/attendance');
   const dashboard = await supervisor.get('/dashboard');

@@ -1,21 +1,28 @@
 import {
   correctionSchema,
-  punchSchema,
   voidSchema,
-} from '@tallyday/domain/attendance/punchInput';
+} from '@tallyday/domain/attendance/correction';
+import {punchSchema} from '@tallyday/domain/attendance/punchInput';
 import {idSchema, monthSchema} from '@tallyday/domain/common/validation';
+import {uploadUrlSchema} from '@tallyday/domain/uploads/upload';
 import {z} from 'zod';
 import {createAdditionHandler} from '../../lib/idempotency.js';
-import {idParamsSchema} from '../../lib/routeSchemas.js';
+import {idParamsSchema, noContentResponse} from '../../lib/routeSchemas.js';
 import {runEmployeeCommand} from '../access/commands.js';
-import {daySchema, recordSchema} from './attendance.schemas.js';
+import {scheduleHistorySchema} from '../schedules/schedules.schemas.js';
+import {
+  daySchema,
+  pendingCorrectionsSchema,
+  recordSchema,
+  utcOffsetsSchema,
+} from './attendance.schemas.js';
 import {
   addMissedPunch,
   getPunchOwnerId,
   voidPunch,
 } from './corrections.service.js';
 import {getAttendanceMonth} from './history.service.js';
-import {recordPunch} from './punches.service.js';
+import {attachPhoto, recordPunch} from './punches.service.js';
 
 export default async function registerAttendanceRoutes(server) {
   server.post('/attendance', {
@@ -25,6 +32,23 @@ export default async function registerAttendanceRoutes(server) {
       response: {200: recordSchema, 201: recordSchema},
     },
     handler: createAdditionHandler(recordPunch),
+  });
+
+  server.put('/attendance/:id/photo', {
+    schema: {
+      summary: "Attach the photo of the caller's punch or correction request",
+      params: idParamsSchema,
+      body: z.object({photoUrl: uploadUrlSchema}),
+      response: noContentResponse,
+    },
+    handler: ({context, params, body}) =>
+      runEmployeeCommand(
+        context,
+        context.actor.id,
+        attachPhoto,
+        params.id,
+        body.photoUrl,
+      ),
   });
 
   server.get('/attendance', {
@@ -38,9 +62,9 @@ export default async function registerAttendanceRoutes(server) {
           month: z.string(),
           employeeName: z.string(),
           canCorrect: z.boolean(),
-          utcOffsets: z.array(
-            z.object({startTime: z.string(), offsetMinutes: z.number()}),
-          ),
+          utcOffsets: utcOffsetsSchema,
+          scheduleHistory: scheduleHistorySchema,
+          pendingCorrections: pendingCorrectionsSchema,
           attendanceDays: z.array(daySchema),
         }),
       },

@@ -1,25 +1,36 @@
+import {punchKindSchema} from '@tallyday/domain/attendance/punchInput';
 import {getUploadUrl} from '@tallyday/domain/uploads/upload';
 import {z} from 'zod';
 import {dateField, idField, instantField} from '../../lib/routeSchemas.js';
 
 const nullableText = z.string().nullable();
 
-export const punchKindSchema = z.enum(['in', 'out']);
+export const LOCATION_FIELDS = {
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  accuracyM: z.number().nullable(),
+  siteId: idField.nullable(),
+  siteName: nullableText,
+  nearestSiteName: nullableText,
+  siteDistanceM: z.int().nullable(),
+  outsideSite: z.boolean(),
+  isApproximate: z.boolean(),
+  isMocked: z.boolean(),
+};
 
 export const recordSchema = z.object({
   id: idField,
   employeeId: idField,
   kind: punchKindSchema,
+  isKindStated: z.boolean(),
+  isDuplicate: z.boolean(),
   workDate: dateField,
   deviceTime: instantField,
   serverTime: instantField,
-  lat: z.number().nullable(),
-  lng: z.number().nullable(),
-  siteId: idField.nullable(),
-  siteName: nullableText,
+  ...LOCATION_FIELDS,
   noLocation: z.boolean(),
-  outsideSite: z.boolean(),
   isDelayed: z.boolean(),
+  clockOffsetMinutes: z.int().nullable(),
   isVoided: z.boolean(),
   note: nullableText,
   photoUrl: nullableText,
@@ -39,11 +50,35 @@ export const daySchema = z.object({
   workedMinutes: z.int(),
   lateMinutes: z.int(),
   isMissingClockOut: z.boolean(),
+  missingPunchCount: z.int(),
   holidayName: nullableText,
   leaveTypeName: nullableText,
   leavePart: z.enum(['full', 'first', 'second']).nullable(),
   records: z.array(recordSchema),
 });
+
+export const utcOffsetsSchema = z.array(
+  z.object({startTime: z.string(), offsetMinutes: z.number()}),
+);
+
+export const pendingCorrectionsSchema = z.array(
+  z.object({id: idField, date: dateField}),
+);
+
+export function presentLocation(location) {
+  return {
+    lat: location.lat ?? null,
+    lng: location.lng ?? null,
+    accuracyM: location.accuracyM ?? null,
+    siteId: location.siteId ?? null,
+    siteName: location.siteName ?? null,
+    nearestSiteName: location.nearestSiteName ?? null,
+    siteDistanceM: location.siteDistanceM ?? null,
+    outsideSite: location.outsideSite ?? false,
+    isApproximate: location.isApproximate ?? false,
+    isMocked: location.isMocked ?? false,
+  };
+}
 
 /** The `corrected…` fields describe the latest correction: the voiding, else the addition. */
 export function presentRecord(record, zone) {
@@ -52,16 +87,14 @@ export function presentRecord(record, zone) {
     id: record.id,
     employeeId: record.employeeId,
     kind: record.kind,
+    isKindStated: record.isKindStated,
+    isDuplicate: record.isDuplicate,
     workDate: record.workDate,
     deviceTime: zone.formatInstant(record.timestamp),
     serverTime: zone.formatInstant(record.serverTimestamp),
-    lat: record.lat ?? null,
-    lng: record.lng ?? null,
-    siteId: record.siteId ?? null,
-    siteName: record.siteName ?? null,
     noLocation: record.noLocation,
-    outsideSite: record.outsideSite,
     isDelayed: record.isDelayed,
+    clockOffsetMinutes: record.clockOffsetMinutes ?? null,
     isVoided: record.isVoided,
     note: record.note ?? null,
     photoUrl: getUploadUrl(record.photoId),
@@ -71,6 +104,7 @@ export function presentRecord(record, zone) {
     addedByName: record.addition?.actorName ?? null,
     addedReason: record.addition?.reason ?? null,
     idempotencyKey: record.idempotencyKey,
+    ...presentLocation(record),
   };
 }
 

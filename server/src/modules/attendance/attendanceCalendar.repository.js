@@ -34,3 +34,16 @@ export function createAttendanceCalendar(company, employee = company) {
     addedDate,
   };
 }
+
+/** The `storedTerms` of the `employee` row in scope, for the days that meet `dateCondition`. */
+export function selectStoredTerms(dateCondition) {
+  return sql`(
+    SELECT coalesce(json_object_agg(date, attendance_day.terms), '{}') FROM attendance_day
+    WHERE employee_id = employee.id AND ${dateCondition} AND attendance_day.terms IS NOT NULL
+  ) AS "storedTerms"`;
+}
+
+/** Builds one person's calendar from the columns of `ATTENDANCE_CALENDAR` and `selectStoredTerms`. */
+export function parseAttendanceCalendar({attendanceCalendar, storedTerms}) {
+  return {storedTerms, ...createAttendanceCalendar(attendanceCalendar)};
+}

@@ -1,9 +1,14 @@
 import {
-  findCorrectionTimeError,
+  findCorrectionErrors,
+  listAddedPunches,
+  listReplacedIds,
+  MAX_DAILY_RECORD_COUNT,
   UNKNOWN_EMPLOYEE_MESSAGE,
-} from '@tallyday/domain/attendance/punchInput';
+} from '@tallyday/domain/attendance/correction';
+import {addDays} from '@tallyday/domain/common/dates';
 import {formatDateTime} from '@tallyday/domain/common/format';
 import {
+  assertNoFieldErrors,
   ForbiddenError,
   requireFound,
   ValidationError,
@@ -11,10 +16,81 @@ import {
 import {canCorrectPunches, requireVisibleEmployee} from '../access/policy.js';
 import {insertNotifications} from '../notifications/notifications.repository.js';
 import {presentRecord} from './attendance.schemas.js';
-import {lockAttendance, markRecordVoided} from './punches.repository.js';
+import {lockAttendance, markRecordsVoided} from './punches.repository.js';
 import {storePunch} from './punches.service.js';
 import {rederiveAttendance} from './rederivation.service.js';
-import {findEmployeeApprover, findRecord} from './timesheets.repository.js';
+import {
+  findEmployeeApprover,
+  findRecord,
+  findTimesheet,
+} from './timesheets.repository.js';
+
+/** Reads the timesheet of every work date that `correction` can change. */
+export function findCorrectionTimesheet(
+  database,
+  {actor, zone},
+  employeeId,
+  correction,
+) {
+  const date = zone.getDate(new Date(correction.deviceTime));
+  return findTimesheet(database, actor.companyId, employeeId, {
+    startDate: addDays(date, -3),
+    endDate: addDays(date, 2),
+  });
+}
+
+/** Returns whether any of `recordIds` was not yet voided. Needs `lockAttendance`. */
+async function voidRecords(transaction, context, {reason, ...records}) {
+  const {actor, zone} = context;
+  const timestamps = await markRecordsVoided(transaction, actor.companyId, {
+    ...records,
+    voidedById: actor.id,
+    voidedReason: reason,
+  });
+  if (timestamps.length > 0) {
+    await rederiveAttendance(transaction, actor.companyId, {
+      employeeIds: [records.employeeId],
+      zone,
+      startTimestamp: Math.min(...timestamps),
+    });
+  }
+  return timestamps.length > 0;
+}
+
+/**
+ * Adds and voids the punches of `correction` as the caller. `firstPunch` has the
+ * `id`, `body` and `buildDetails` of `storePunch` for the first added punch, whose
+ * result is returned. Needs `lockAttendance`.
+ */
+export async function saveCorrection(
+  transaction,
+  context,
+  correction,
+  firstPunch,
+) {
+  const {actor} = context;
+  const {employeeId, reason} = correction;
+  const addition = {actorId: actor.id, actorName: actor.name, reason};
+  const addPunch = (punch, {id, body, buildDetails} = {}) =>
+    storePunch(transaction, context, {
+      employeeId,
+      punch: {...punch, id},
+      body,
+      dailyLimit: MAX_DAILY_RECORD_COUNT,
+      buildDetails: () => ({...buildDetails?.(), addition}),
+    });
+  const [punch, clockOut] = listAddedPunches(correction);
+  const result = await addPunch(punch, firstPunch);
+  if (result.isRepeat) {
+    return result;
+  }
+  if (clockOut) {
+    await addPunch(clockOut);
+  }
+  const recordIds = listReplacedIds(correction);
+  await voidRecords(transaction, context, {employeeId, recordIds, reason});
+  return result;
+}
 
 async function beginCorrection(transaction, {actor}, employeeId) {
   const employee = await findEmployeeApprover(
@@ -30,71 +106,75 @@ async function beginCorrection(transaction, {actor}, employeeId) {
       'You cannot correct your own punches. Ask your supervisor or HR.',
     );
   }
-  await lockAttendance(transaction, actor.companyId, employeeId);
+  await lockAttendance(transaction, actor.companyId, [employeeId]);
 }
 
-function notifyEmployee(transaction, {actor, now}, record) {
+function notifyEmployee(transaction, {actor, now}, record, action) {
   const notification = {
     employeeId: record.employeeId,
     kind: 'punch_corrected',
     refId: record.id,
     refDate: record.workDate,
-    title: `${actor.name} ${record.isVoided ? 'voided' : 'added'} a punch`,
+    title: `${actor.name} ${action}`,
     body: `${formatDateTime(record.deviceTime)} · ${record.correctionReason}`,
   };
   return insertNotifications(transaction, actor.companyId, [notification], now);
 }
 
-/** Returns `{record, isRepeat}`. */
-export async function addMissedPunch(transaction, context, body) {
-  const {actor} = context;
-  const {employeeId, reason} = body;
-  await beginCorrection(transaction, context, employeeId);
-  const result = await storePunch(transaction, context, {
-    employeeId,
-    body,
-    findTimeError: findCorrectionTimeError,
-    buildDetails: () => ({
-      noLocation: false,
-      outsideSite: false,
-      isDelayed: false,
-      addition: {actorId: actor.id, actorName: actor.name, reason},
-    }),
-  });
-  if (!result.isRepeat) {
-    await notifyEmployee(transaction, context, result.record);
-  }
-  return result;
+async function getRecord(database, {actor, zone}, recordId) {
+  return presentRecord(
+    requireFound(await findRecord(database, actor.companyId, recordId)),
+    zone,
+  );
 }
 
-export async function getPunchOwnerId({database, actor}, recordId) {
-  return requireFound(await findRecord(database, actor.companyId, recordId))
-    .employeeId;
+/** Returns `{record, isRepeat}`, with the first added punch. */
+export async function addMissedPunch(transaction, context, body) {
+  const {employeeId} = body;
+  await beginCorrection(transaction, context, employeeId);
+  const timesheet = await findCorrectionTimesheet(
+    transaction,
+    context,
+    employeeId,
+    body,
+  );
+  const {record: addedRecord, isRepeat} = await saveCorrection(
+    transaction,
+    context,
+    body,
+    {
+      body,
+      buildDetails: () =>
+        assertNoFieldErrors(findCorrectionErrors(body, timesheet, context.now)),
+    },
+  );
+  const record = await getRecord(transaction, context, addedRecord.id);
+  if (!isRepeat) {
+    const action =
+      body.clockOutTime || body.replacesRecordId
+        ? 'corrected your punches'
+        : 'added a punch';
+    await notifyEmployee(transaction, context, record, action);
+  }
+  return {record, isRepeat};
+}
+
+export async function getPunchOwnerId(context, recordId) {
+  return (await getRecord(context.database, context, recordId)).employeeId;
 }
 
 /** Voiding a voided punch changes nothing, so a retry is safe. */
 export async function voidPunch(transaction, context, recordId, reason) {
-  const {actor, zone} = context;
-  const {companyId} = actor;
-  const {employeeId, timestamp} = requireFound(
-    await findRecord(transaction, companyId, recordId),
-  );
+  const {employeeId} = await getRecord(transaction, context, recordId);
   await beginCorrection(transaction, context, employeeId);
-  const isChanged = await markRecordVoided(transaction, companyId, {
-    id: recordId,
-    voidedById: actor.id,
-    voidedReason: reason,
-  });
-  await rederiveAttendance(transaction, companyId, {
+  const isChanged = await voidRecords(transaction, context, {
     employeeId,
-    startTime: new Date(timestamp),
+    recordIds: [recordId],
+    reason,
   });
-  const record = presentRecord(
-    await findRecord(transaction, companyId, recordId),
-    zone,
-  );
+  const record = await getRecord(transaction, context, recordId);
   if (isChanged) {
-    await notifyEmployee(transaction, context, record);
+    await notifyEmployee(transaction, context, record, 'voided a punch');
   }
   return record;
 }

@@ -122,7 +122,7 @@ test('HR corrects their own punches only as their own approver', async () => {
 });
 
 test('a correction needs a reason and a time that has passed', async () => {
-  const {hr, staff} = await setUpTeam();
+  const {hr, staff} = await setUpTeam({staff: {joinDate: '1950-01-01'}});
   const record = await sendPunch(staff, '06-01 08:00');
   expectFieldError(await sendVoid(hr, record, ' '), 'reason');
   expectFieldError(await sendCorrection(hr, staff, {reason: ' '}), 'reason');

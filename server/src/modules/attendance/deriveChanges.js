@@ -1,64 +1,77 @@
-import {getScheduledEnd} from '@tallyday/domain/attendance/attendanceCalendar';
 import {
-  derivePunches,
-  excludeVoided,
-} from '@tallyday/domain/attendance/punches';
+  getDayTerms,
+  getDueInterval,
+} from '@tallyday/domain/attendance/attendanceCalendar';
+import {summarizeWorkDate} from '@tallyday/domain/attendance/day';
+import {derivePunches} from '@tallyday/domain/attendance/derivation';
+import {excludeVoided} from '@tallyday/domain/attendance/punches';
 import {classifyArrival} from '@tallyday/domain/attendance/status';
 
-// Only a log's preceding punch has a `firstIn`: that of its work date.
-function groupTimesByDate(punches) {
-  const timesByDate = new Map();
-  for (const {workDate, kind, timestamp, firstIn = timestamp} of punches) {
-    timesByDate.set(workDate, {
-      firstIn: timesByDate.get(workDate)?.firstIn ?? firstIn,
-      openSince: kind === 'in' ? timestamp : null,
-    });
-  }
-  return timesByDate;
+const DERIVED_FIELDS = [
+  'workDate',
+  'kind',
+  'isDuplicate',
+  'calendarDate',
+  'scheduledDate',
+];
+
+/** Returns the `attendance_day` row of `date`. Its `arrival` is null if it has no punch. */
+function buildStoredDay({employeeId, attendanceCalendar}, punches, date) {
+  const summary = summarizeWorkDate(attendanceCalendar, punches, date);
+  return {
+    employeeId,
+    date,
+    terms: getDayTerms(attendanceCalendar, date),
+    arrival: classifyArrival(attendanceCalendar, date, summary),
+    // The dashboard subtracts this day from a count that knows no stored terms.
+    scheduledEnd: getDueInterval({...attendanceCalendar, storedTerms: {}}, date)
+      ?.end,
+    firstIn: summary.firstIn,
+    lastPunchTime: excludeVoided(summary.records).at(-1)?.timestamp,
+    openSince: summary.openPunch?.timestamp,
+    openUntil: summary.openUntil,
+    workedMinutes: summary.workedMinutes,
+    unpairedCount: summary.unpairedPunches.length,
+  };
 }
 
 /**
  * Derives a punch log, with `newPunch` added if given. Returns that punch as
- * `derivedPunch`, the stored `changedPunches` whose work date or kind differs,
+ * `derivedPunch`, the stored `changedPunches` whose derived fields differ,
  * the `changedDays` to store and the `emptyDays` to delete.
  */
 export function deriveChanges(log, newPunch) {
-  const {employeeId, attendanceCalendar, precedingPunch, punches} = log;
+  const {attendanceCalendar, punches, startTimestamp} = log;
   const storedPunches = new Map(punches.map(punch => [punch.id, punch]));
   const derivedPunches = derivePunches(
     attendanceCalendar,
     newPunch ? [...punches, newPunch] : punches,
-    precedingPunch,
+    startTimestamp,
   );
-  const changedPunches = derivedPunches.filter(({id, workDate, kind}) => {
-    const stored = storedPunches.get(id);
-    return stored && (stored.workDate !== workDate || stored.kind !== kind);
+  const changedPunches = derivedPunches.filter(punch => {
+    const stored = storedPunches.get(punch.id);
+    return stored && DERIVED_FIELDS.some(name => stored[name] !== punch[name]);
   });
 
-  const timesByDate = groupTimesByDate(
-    excludeVoided(
-      precedingPunch ? [precedingPunch, ...derivedPunches] : derivedPunches,
-    ),
+  const precedingPunch = excludeVoided(derivedPunches).findLast(
+    punch => punch.timestamp < startTimestamp,
   );
   const affectedDates = new Set(
-    [...punches, ...derivedPunches].map(punch => punch.workDate),
+    [...punches, ...derivedPunches]
+      .filter(
+        punch =>
+          punch.timestamp >= startTimestamp ||
+          (punch === precedingPunch && punch.kind === 'in'),
+      )
+      .map(punch => punch.workDate),
   );
-  const changedDays = [];
-  const emptyDays = [];
-  for (const date of affectedDates) {
-    const times = timesByDate.get(date);
-    if (times) {
-      changedDays.push({
-        employeeId,
-        date,
-        arrival: classifyArrival(attendanceCalendar, date, times.firstIn),
-        scheduledEnd: getScheduledEnd(attendanceCalendar, date),
-        ...times,
-      });
-    } else {
-      emptyDays.push({employeeId, date});
-    }
-  }
-  const derivedPunch = derivedPunches.find(({id}) => id === newPunch?.id);
-  return {derivedPunch, changedPunches, changedDays, emptyDays};
+  const days = [...affectedDates].map(date =>
+    buildStoredDay(log, derivedPunches, date),
+  );
+  return {
+    derivedPunch: derivedPunches.find(({id}) => id === newPunch?.id),
+    changedPunches,
+    changedDays: days.filter(day => day.arrival !== null),
+    emptyDays: days.filter(day => day.arrival === null),
+  };
 }

@@ -23,6 +23,8 @@ export async function getAttendanceMonth(
     employeeName: timesheet.name,
     canCorrect: canCorrectPunches(actor, timesheet),
     utcOffsets: listUtcOffsets(zone, range),
+    scheduleHistory: timesheet.attendanceCalendar.scheduleHistory,
+    pendingCorrections: timesheet.pendingCorrections,
     attendanceDays: listDates(range.startDate, range.endDate).map(date =>
       presentDay(buildDay(timesheet, date, +now), zone),
     ),

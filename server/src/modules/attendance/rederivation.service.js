@@ -1,3 +1,4 @@
+import {refreshStoredTerms} from '@tallyday/domain/attendance/storedTerms';
 import {addDays} from '@tallyday/domain/common/dates';
 import {findStartDate} from '@tallyday/domain/terms/termChanges';
 import {COMPANY_CALENDAR_FIELDS} from './attendanceCalendar.repository.js';
@@ -5,23 +6,30 @@ import {saveChanges} from './changes.repository.js';
 import {deriveChanges} from './deriveChanges.js';
 import {findPunchLogs, lockAttendance} from './punches.repository.js';
 
-// Bounds memory use when whole histories are derived.
-const EMPLOYEE_BATCH_SIZE = 20;
+// The people per batch, which bounds memory use: for a long history, and for the last few days.
+const HISTORY_BATCH_SIZE = 20;
+const RECENT_BATCH_SIZE = 250;
+const RECENT_DAY_COUNT = 7;
 
 /**
- * Derives the stored work dates, kinds and days again: for `employeeId` or the
- * whole company, and from the Date `startTime` or the first punch.
+ * Derives the stored work dates, kinds and days again from `startTimestamp`, for
+ * `employeeIds` or the whole company. `prepareLog(log)` can change each punch log first.
  */
 export async function rederiveAttendance(
   transaction,
   companyId,
-  {employeeId, startTime} = {},
+  {
+    employeeIds,
+    batchSize = HISTORY_BATCH_SIZE,
+    prepareLog = log => log,
+    ...start
+  },
 ) {
-  const employeeIds = await lockAttendance(transaction, companyId, employeeId);
-  while (employeeIds.length > 0) {
-    const batch = employeeIds.splice(0, EMPLOYEE_BATCH_SIZE);
-    const logs = await findPunchLogs(transaction, companyId, batch, startTime);
-    const results = logs.map(log => deriveChanges(log));
+  const lockedIds = await lockAttendance(transaction, companyId, employeeIds);
+  while (lockedIds.length > 0) {
+    const batch = lockedIds.splice(0, batchSize);
+    const logs = await findPunchLogs(transaction, companyId, batch, start);
+    const results = logs.map(log => deriveChanges(prepareLog(log)));
     await saveChanges(transaction, companyId, {
       changedPunches: results.flatMap(result => result.changedPunches),
       changedDays: results.flatMap(result => result.changedDays),
@@ -32,30 +40,55 @@ export async function rederiveAttendance(
 
 /** A punch locks attendance, then the employee row; the same order avoids a deadlock. */
 export function lockBeforePersonChange(transaction, context, {previous}) {
-  return lockAttendance(transaction, previous.companyId, previous.id);
+  return lockAttendance(transaction, previous.companyId, [previous.id]);
 }
 
-async function rederiveFrom(transaction, {actor, zone}, startDate, employeeId) {
-  if (startDate === null) {
+async function rederiveFrom(
+  transaction,
+  {actor, zone, today},
+  {startDate, fieldChanges, employeeIds},
+) {
+  if (startDate === null || startDate > addDays(today, 1)) {
     return;
   }
-  // The cut-off of a date can fall on the previous calendar date.
-  const startTime = new Date(
-    zone.getTimestamp(addDays(startDate, -1), '00:00'),
-  );
   await rederiveAttendance(transaction, actor.companyId, {
-    employeeId,
-    startTime,
+    employeeIds,
+    zone,
+    // The cut-off of a date can fall on the previous calendar date.
+    startTimestamp: zone.getTimestamp(addDays(startDate, -1), '00:00'),
+    batchSize:
+      startDate > addDays(today, -RECENT_DAY_COUNT)
+        ? RECENT_BATCH_SIZE
+        : HISTORY_BATCH_SIZE,
+    prepareLog: log => ({
+      ...log,
+      ...refreshStoredTerms(log, fieldChanges, today),
+    }),
   });
 }
 
 export async function rederiveAfterPeopleChange(transaction, context, changes) {
+  const employmentChanges = [];
   for (const change of changes.filter(({previous}) => previous)) {
-    const startDate = change.changedFields.includes('employmentPeriods')
-      ? change.startDate
-      : findStartDate(change.fieldChanges, COMPANY_CALENDAR_FIELDS);
-    await rederiveFrom(transaction, context, startDate, change.person.id);
+    const {person, fieldChanges, changedFields} = change;
+    await rederiveFrom(transaction, context, {
+      startDate: findStartDate(fieldChanges, COMPANY_CALENDAR_FIELDS),
+      fieldChanges,
+      employeeIds: [person.id],
+    });
+    if (changedFields.includes('employmentPeriods')) {
+      employmentChanges.push(change);
+    }
   }
+  // An import can change thousands of join dates, but no schedule.
+  const [startDate = null] = employmentChanges
+    .map(change => change.startDate)
+    .sort();
+  await rederiveFrom(transaction, context, {
+    startDate,
+    fieldChanges: [],
+    employeeIds: employmentChanges.map(({person}) => person.id),
+  });
 }
 
 export function rederiveAfterSettingsChange(
@@ -63,9 +96,6 @@ export function rederiveAfterSettingsChange(
   context,
   {fieldChanges},
 ) {
-  return rederiveFrom(
-    transaction,
-    context,
-    findStartDate(fieldChanges, COMPANY_CALENDAR_FIELDS),
-  );
+  const startDate = findStartDate(fieldChanges, COMPANY_CALENDAR_FIELDS);
+  return rederiveFrom(transaction, context, {startDate, fieldChanges});
 }

@@ -1,3 +1,4 @@
+import {sortPunches} from '@tallyday/domain/attendance/punches';
 import {addDays} from '@tallyday/domain/common/dates';
 import sql, {empty, raw} from 'sql-template-tag';
 import {
@@ -8,9 +9,11 @@ import {
   selectTimestamp,
 } from '../../lib/sqlFragments.js';
 import {APPROVER_ID} from '../access/requestPolicy.repository.js';
+import {buildNameLookup} from '../requests/requestFragments.repository.js';
 import {
   ATTENDANCE_CALENDAR,
-  createAttendanceCalendar,
+  parseAttendanceCalendar,
+  selectStoredTerms,
 } from './attendanceCalendar.repository.js';
 
 /** Aggregates the `leave_day` rows of one person and date: two halves are a full day. */
@@ -24,49 +27,67 @@ function selectCorrection(columnPrefix) {
     'reason', ${raw(`${columnPrefix}_reason`)}) END`;
 }
 
+/** The fields of a record that are its columns. */
+export const RECORD_FIELDS = [
+  'id',
+  'employeeId',
+  'kind',
+  'isKindStated',
+  'isDuplicate',
+  'workDate',
+  'lat',
+  'lng',
+  'accuracyM',
+  'siteId',
+  'siteDistanceM',
+  'noLocation',
+  'outsideSite',
+  'isApproximate',
+  'isMocked',
+  'isDelayed',
+  'clockOffsetMinutes',
+  'note',
+  'photoId',
+  'idempotencyKey',
+];
+
 const RECORD_COLUMNS = sql`
-  ${listColumns('attendance_record', [
-    'id',
-    'employeeId',
-    'kind',
-    'workDate',
-    'lat',
-    'lng',
-    'siteId',
-    'noLocation',
-    'outsideSite',
-    'isDelayed',
-    'note',
-    'photoId',
-    'idempotencyKey',
-  ])},
+  ${listColumns('attendance_record', RECORD_FIELDS)},
   ${selectTimestamp('device_time')} AS timestamp,
   ${selectTimestamp('server_time')} AS "serverTimestamp",
   voided_by_id IS NOT NULL AS "isVoided",
-  (SELECT name FROM work_site WHERE work_site.id = site_id) AS "siteName",
+  ${buildNameLookup('work_site', 'site_id')} AS "siteName",
+  ${buildNameLookup('work_site', 'nearest_site_id')} AS "nearestSiteName",
   ${selectCorrection('added')} AS addition,
   ${selectCorrection('voided')} AS voiding`;
 
 /** `employeeClause` continues the WHERE clause that selects the employees. */
 function selectTimesheets(companyId, {startDate, endDate}, employeeClause) {
   // The index is on `device_time`. These bounds contain the work dates in any zone.
+  // A punch of the following date shows that the last date's clock-out is missing.
   const startTime = `${addDays(startDate, -1)}T00:00Z`;
-  const endTime = `${addDays(endDate, 3)}T00:00Z`;
+  const endTime = `${addDays(endDate, 7)}T00:00Z`;
   return sql`
-    SELECT employee.id, employee.name, employee.supervisor_id AS "supervisorId",
+    SELECT employee.id, employee.name, employee.staff_number AS "staffNumber", employee.supervisor_id AS "supervisorId",
       ${APPROVER_ID} AS "approverId", ${ATTENDANCE_CALENDAR} AS "attendanceCalendar",
       ${selectJsonRows(sql`
         SELECT ${RECORD_COLUMNS} FROM attendance_record
         WHERE employee_id = employee.id AND device_time BETWEEN ${startTime} AND ${endTime}
-          AND work_date BETWEEN ${startDate} AND ${endDate}
-        ORDER BY device_time, "isVoided", sequence_number`)} AS punches,
+          AND work_date BETWEEN ${startDate} AND ${addDays(endDate, 1)}
+        ORDER BY device_time, sequence_number`)} AS punches,
+      ${selectStoredTerms(sql`date BETWEEN ${startDate} AND ${endDate}`)},
+      ${selectJsonRows(sql`
+        SELECT id, date FROM request
+        WHERE employee_id = employee.id AND status = 'pending' AND type = 'punch_correction'
+          AND date BETWEEN ${startDate} AND ${endDate}
+        ORDER BY date, id`)} AS "pendingCorrections",
       ${selectJsonRows(sql`
         SELECT date, name FROM holiday
         WHERE company_id = company.id AND date BETWEEN ${startDate} AND ${endDate}`)} AS holidays,
       ${selectJsonRows(sql`
         SELECT date, ${LEAVE_PART} AS part,
           string_agg(DISTINCT (SELECT name FROM leave_type WHERE id = leave_type_id), ', ') AS "leaveTypeName",
-          max((SELECT end_date FROM request WHERE id = request_id)) AS "endDate"
+          max((SELECT max(date) FROM leave_day requested WHERE requested.request_id = leave_day.request_id)) AS "endDate"
         FROM leave_day
         WHERE employee_id = employee.id AND is_approved AND date BETWEEN ${startDate} AND ${endDate}
         GROUP BY date`)} AS "leaveDays"
@@ -77,7 +98,8 @@ function selectTimesheets(companyId, {startDate, endDate}, employeeClause) {
 function parseTimesheet(row) {
   return {
     ...row,
-    attendanceCalendar: createAttendanceCalendar(row.attendanceCalendar),
+    attendanceCalendar: parseAttendanceCalendar(row),
+    punches: sortPunches(row.punches),
   };
 }
 
@@ -89,16 +111,15 @@ export async function findTimesheet(database, companyId, employeeId, range) {
   return row && parseTimesheet(row);
 }
 
-/** Lists active people by name. `supervisorId` and `employeeIds` are optional filters. */
+/** Lists by name the people who meet the SQL `condition`. `employeeIds` is an optional filter. */
 export async function findTimesheets(
   database,
   companyId,
-  {supervisorId, employeeIds, search, cursor, limit},
+  {condition, employeeIds, search, cursor, limit},
   range,
 ) {
   const pageClause = sql`
-    AND employee.active
-      ${supervisorId ? sql`AND employee.supervisor_id = ${supervisorId}` : empty}
+    AND ${condition}
       ${employeeIds ? sql`AND employee.id = ANY (${employeeIds}::uuid[])` : empty}
       ${buildSearchCondition(sql`employee.name`, search)}
       ${buildNameCursorCondition('employee', cursor)}

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {
   addPunch,
+  addStatedPunch,
   createLeaveBooker,
   MIDNIGHT_SCHEDULE,
   NIGHT_SCHEDULE,
@@ -33,7 +34,8 @@ const scheduleArbitrary = fc.constantFrom(
 );
 
 const ACTIONS = {
-  punch: ({hr, employee, punchTime}) => addPunch(hr, employee, punchTime),
+  punch: ({hr, employee, kind, punchTime}) =>
+    addStatedPunch(hr, employee, kind, punchTime),
   void: async ({hr, employee, punchTime}) =>
     voidPunch(hr, await addPunch(hr, employee, punchTime)),
   leave: ({bookLeave, employee, punchTime, halfDayPart}) =>
@@ -42,7 +44,11 @@ const ACTIONS = {
     hr.post('/admin/holidays', {date: `2026-${day}`, name: 'Festival'}),
   companySchedule: ({hr, schedule, ageHours}) =>
     hr.patch('/admin/settings', {...schedule, graceMinutes: ageHours * 5}),
-  personalSchedule: ({editPerson, schedule}) => editPerson(schedule),
+  personalSchedule: ({editPerson, schedule, day, isDated}) =>
+    editPerson({
+      ...schedule,
+      effectiveDate: isDated ? `2026-${day}` : undefined,
+    }),
   joinDate: ({editPerson, day}) => editPerson({joinDate: `2026-${day}`}),
   deactivate: ({editPerson, day}) =>
     editPerson({active: false, terminationDate: `2026-${day}`}),
@@ -60,6 +66,8 @@ const stepArbitrary = fc.record({
   ageHours: fc.nat(20),
   day: dayArbitrary,
   schedule: scheduleArbitrary,
+  isDated: fc.boolean(),
+  kind: fc.constantFrom(undefined, 'in', 'out'),
   halfDayPart: fc.constantFrom(undefined, 'first', 'second'),
 });
 
@@ -86,13 +94,39 @@ function countStatuses(days) {
   };
 }
 
+const sumField = (items, field) =>
+  items.reduce((sum, item) => sum + item[field], 0);
+
+async function expectReportToMatchDays(viewer, days) {
+  const {items, totals} = await viewer.get('/timesheet');
+  const {onLeaveCount, ...statusCounts} = countStatuses(days);
+  expect(totals).toEqual({
+    ...statusCounts,
+    workedMinutes: sumField(days, 'workedMinutes'),
+    missingPunchCount: sumField(days, 'missingPunchCount'),
+  });
+  for (const [field, total] of Object.entries(totals)) {
+    expect(sumField(items, field), field).toBe(total);
+  }
+  for (const {needsReview, absentCount, missingPunchCount} of items) {
+    expect(needsReview).toBe(absentCount + missingPunchCount > 0);
+  }
+  expect((await viewer.get('/timesheet/exceptions')).counts).toEqual({
+    absence: totals.absentCount,
+    missingPunch: totals.missingPunchCount,
+    workedLeave: days.filter(
+      day => day.leavePart === 'full' && day.status !== 'leave',
+    ).length,
+  });
+}
+
 async function expectMonthToMatchCalendars(viewer, employees, dashboard) {
   const calendars = await Promise.all(
     employees.map(({id}) => viewer.get(`/attendance?employeeId=${id}`)),
   );
-  const days = calendars
-    .flatMap(calendar => calendar.attendanceDays)
-    .filter(day => day.date <= dashboard.todaySummary.date);
+  const monthDays = calendars.flatMap(calendar => calendar.attendanceDays);
+  await expectReportToMatchDays(viewer, monthDays);
+  const days = monthDays.filter(day => day.date <= dashboard.todaySummary.date);
   expect(dashboard.monthSummary).toMatchObject({
     ...countStatuses(days),
     dailyCounts: [...new Set(days.map(day => day.date))].map(date => ({
@@ -186,7 +220,7 @@ test.each([
   ['America/Toronto', 2],
   ['Pacific/Kiritimati', 3],
 ])(
-  "in %s, the dashboard's counts equal the sum of the calendars and of the team list",
+  'in %s, the dashboard and the report equal the sum of the calendars and of the team list',
   async (timeZone, seed) => {
     const coverage = {acceptedActions: [], dashboards: []};
     await fc.assert(

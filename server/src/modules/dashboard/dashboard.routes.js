@@ -1,4 +1,5 @@
 import etag from '@fastify/etag';
+import {monthSchema} from '@tallyday/domain/common/validation';
 import {z} from 'zod';
 import {getDashboard} from './dashboard.service.js';
 
@@ -14,6 +15,7 @@ const dailyCountsSchema = statusCountsSchema.extend({date: z.string()});
 const dashboardSchema = z.object({
   todaySummary: dailyCountsSchema.extend({
     headcount: z.int(),
+    clockedInCount: z.int(),
     notClockedInCount: z.int(),
   }),
   monthSummary: statusCountsSchema.extend({
@@ -31,9 +33,10 @@ export default async function registerDashboardRoutes(server) {
   server.get('/dashboard', {
     schema: {
       summary:
-        "Get today's and the month's figures; a matching If-None-Match answers 304",
+        "Get today's and a month's figures; a matching If-None-Match answers 304",
+      querystring: z.object({month: monthSchema.optional()}),
       response: {200: dashboardSchema},
     },
-    handler: ({context}) => getDashboard(context),
+    handler: ({context, query}) => getDashboard(context, query),
   });
 }

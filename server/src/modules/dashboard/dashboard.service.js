@@ -19,26 +19,30 @@ export async function getTeamScope(context) {
   };
 }
 
-export async function summarizeToday({database, today, now}, scope) {
-  const todayGroups = await findTodayGroups(database, scope, {today, now});
+export async function summarizeToday(context, scope) {
+  const {today, now} = context;
+  const todayGroups = await findTodayGroups(context, scope);
   return {date: today, ...countTodayStatuses(todayGroups, today, +now)};
 }
 
-export async function getDashboard(context) {
+export async function getDashboard(context, query) {
   const {today, now} = context;
+  const {month = getMonth(today)} = query;
   const scope = await getTeamScope(context);
-  const monthRange = getMonthRange(getMonth(today));
-  const dates = listDates(monthRange.startDate, today);
-  const [todaySummary, month] = await Promise.all([
+  const monthRange = getMonthRange(month);
+  const {startDate, endDate} = monthRange;
+  const elapsedRange = {startDate, endDate: endDate < today ? endDate : today};
+  const [todaySummary, monthGroups] = await Promise.all([
     summarizeToday(context, scope),
-    findMonthGroups(context, scope, monthRange),
+    findMonthGroups(context, scope, {monthRange, elapsedRange}),
   ]);
+  const dates = listDates(startDate, elapsedRange.endDate);
   return {
     todaySummary,
     monthSummary: {
-      ...countDailyStatuses(month, dates, +now),
-      ...month.requestTotals,
+      ...countDailyStatuses(monthGroups, dates, +now),
+      ...monthGroups.requestTotals,
     },
-    pendingApprovalCount: month.pendingApprovalCount,
+    pendingApprovalCount: monthGroups.pendingApprovalCount,
   };
 }

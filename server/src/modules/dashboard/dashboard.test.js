@@ -37,6 +37,7 @@ test('the dashboard answers 304 until someone clocks in', async () => {
   await sendPunch(staff, '06-01 09:30');
   expect((await pollDashboard()).body.todaySummary).toEqual({
     date: '2026-06-01',
+    clockedInCount: 1,
     headcount: 3,
     presentCount: 1,
     lateCount: 1,
@@ -93,6 +94,7 @@ test('a team row shows current leave and no pay', async () => {
   expect((await supervisor.get('/team?status=leave')).items).toEqual([
     {
       id: staff.id,
+      missingPunchDates: [],
       name: 'Ravi Kumar',
       today: expect.objectContaining({leaveTypeName: 'Annual leave'}),
       workStart: '09:00',

@@ -6,32 +6,14 @@ import {
 } from '../../lib/sqlFragments.js';
 import {createAttendanceCalendar} from '../attendance/attendanceCalendar.repository.js';
 import {
-  buildEmployeeCondition,
   buildOwnerCondition,
-  JOIN_COHORT_CALENDAR,
+  COHORT_COLUMNS,
+  COHORT_KEY,
   listCompanyColumns,
   selectApprovedLeave,
+  selectCohorts,
+  selectPeople,
 } from './scope.repository.js';
-
-// A cohort is the people whose calendars are equal within the range.
-const COHORT_COLUMNS = sql`calendar_hash, tracking_start`;
-const COHORT_KEY = sql`concat_ws(' ', ${COHORT_COLUMNS}) AS "cohortKey"`;
-
-function selectPeople(scope, {startDate}) {
-  return sql`
-    SELECT id AS employee_id, calendar_hash, greatest(join_date, added_date, ${startDate}) AS tracking_start
-    FROM employee
-    WHERE ${buildEmployeeCondition(scope)} AND (active OR termination_date >= ${startDate})`;
-}
-
-function selectCohorts(scope, range) {
-  return sql`
-    SELECT ${COHORT_KEY}, attendance_calendar.*, count AS "employeeCount"
-    FROM (
-      SELECT ${COHORT_COLUMNS}, count(*), (array_agg(employee_id))[1] AS sample_employee_id
-      FROM (${selectPeople(scope, range)}) person GROUP BY ${COHORT_COLUMNS}
-    ) cohort ${JOIN_COHORT_CALENDAR}`;
-}
 
 function selectPunchGroups(scope, {startDate, endDate}) {
   return sql`
@@ -73,15 +55,14 @@ function selectPendingCount(scope) {
 }
 
 /**
- * Returns the first argument of `countDailyStatuses` for `monthRange` up to
- * `today`, the whole month's `requestTotals`, and `pendingApprovalCount`.
+ * Returns the first argument of `countDailyStatuses` for `elapsedRange`, the
+ * `requestTotals` of `monthRange`, and `pendingApprovalCount`.
  */
 export async function findMonthGroups(
-  {database, requestRegistry, today},
+  {database, requestRegistry},
   scope,
-  monthRange,
+  {monthRange, elapsedRange: range},
 ) {
-  const range = {startDate: monthRange.startDate, endDate: today};
   const month = await database.queryRow(sql`
     SELECT ${listCompanyColumns(range)},
       ${selectJsonRows(selectCohorts(scope, range))} AS cohorts,

@@ -13,6 +13,10 @@ export function buildEmployeeCondition({companyId, supervisorId}) {
     ${supervisorId ? sql`AND employee.supervisor_id = ${supervisorId}` : empty}`;
 }
 
+export function buildActiveEmployeeCondition(scope) {
+  return sql`${buildEmployeeCondition(scope)} AND employee.active`;
+}
+
 /** The condition on a table with `company_id` and `employee_id` that selects the rows in `scope`. */
 export function buildOwnerCondition(scope) {
   return scope.supervisorId
@@ -48,3 +52,23 @@ export const JOIN_COHORT_CALENDAR = sql`
     FROM employee WHERE id = cohort.sample_employee_id AND cohort.calendar_hash IS NOT NULL
     LIMIT 1
   ) attendance_calendar`;
+
+// A cohort is the people whose calendars are equal within the range.
+export const COHORT_COLUMNS = sql`calendar_hash, tracking_start`;
+export const COHORT_KEY = sql`concat_ws(' ', ${COHORT_COLUMNS}) AS "cohortKey"`;
+
+export function selectPeople(scope, {startDate}) {
+  return sql`
+    SELECT id AS employee_id, calendar_hash, greatest(join_date, added_date, ${startDate}) AS tracking_start
+    FROM employee
+    WHERE ${buildEmployeeCondition(scope)} AND (active OR termination_date >= ${startDate})`;
+}
+
+export function selectCohorts(scope, range) {
+  return sql`
+    SELECT ${COHORT_KEY}, attendance_calendar.*, count AS "employeeCount"
+    FROM (
+      SELECT ${COHORT_COLUMNS}, count(*), (array_agg(employee_id))[1] AS sample_employee_id
+      FROM (${selectPeople(scope, range)}) person GROUP BY ${COHORT_COLUMNS}
+    ) cohort ${JOIN_COHORT_CALENDAR}`;
+}

@@ -9,7 +9,7 @@ import {searchSchema} from '../../lib/routeSchemas.js';
 import {daySchema} from '../attendance/attendance.schemas.js';
 import {listTeam} from './team.service.js';
 
-const STATUS_FILTERS = Object.keys(COUNT_FIELD_BY_FILTER);
+const STATUS_FILTERS = [...Object.keys(COUNT_FIELD_BY_FILTER), 'missingPunch'];
 
 const teamMemberSchema = z.object({
   id: z.string(),
@@ -18,6 +18,7 @@ const teamMemberSchema = z.object({
   workStart: z.string(),
   isDueToday: z.boolean(),
   leaveEndDate: z.string().nullable(),
+  missingPunchDates: z.array(z.string()),
 });
 
 export default async function registerTeamRoutes(server) {
@@ -30,7 +31,11 @@ export default async function registerTeamRoutes(server) {
           .enum(STATUS_FILTERS, `Use one of ${STATUS_FILTERS.join(', ')}.`)
           .optional(),
       }),
-      response: {200: createListSchema(teamMemberSchema)},
+      response: {
+        200: createListSchema(teamMemberSchema, {
+          missingPunchPeopleCount: z.int(),
+        }),
+      },
     },
     handler: ({context, query}) => listTeam(context, query),
   });

@@ -1,5 +1,11 @@
+import {punchKindSchema} from '@tallyday/domain/attendance/punchInput';
 import {z} from 'zod';
-import {daySchema, punchKindSchema} from '../attendance/attendance.schemas.js';
+import {
+  daySchema,
+  pendingCorrectionsSchema,
+  recordSchema,
+  utcOffsetsSchema,
+} from '../attendance/attendance.schemas.js';
 import {leaveBalanceSchema} from '../leave/leave.schemas.js';
 import {
   scheduleHistorySchema,
@@ -10,9 +16,12 @@ import {getHome} from './home.service.js';
 const homeSchema = z.object({
   today: daySchema,
   nextPunchKind: punchKindSchema,
+  recentRecords: z.array(recordSchema),
   schedule: scheduleSchema,
   scheduleHistory: scheduleHistorySchema,
+  utcOffsets: utcOffsetsSchema,
   missingClockOutDates: z.array(z.string()),
+  pendingCorrections: pendingCorrectionsSchema,
   leaveBalances: z.array(leaveBalanceSchema),
   pendingRequestCount: z.int(),
   pendingApprovalCount: z.int(),
@@ -21,7 +30,13 @@ const homeSchema = z.object({
   supervisor: z
     .object({id: z.string(), name: z.string(), isPresent: z.boolean()})
     .nullable(),
-  team: z.object({presentCount: z.int(), headcount: z.int()}).nullable(),
+  team: z
+    .object({
+      presentCount: z.int(),
+      clockedInCount: z.int(),
+      headcount: z.int(),
+    })
+    .nullable(),
   latestPayslipMonth: z.string().nullable(),
   peopleCount: z.int().nullable(),
 });

@@ -1,40 +1,62 @@
 import {getSchedule} from '@tallyday/domain/attendance/attendanceCalendar';
+import {getTodayRange} from '@tallyday/domain/attendance/clockState';
 import {
   buildDay,
   buildToday,
-  getTodayRange,
+  MISSING_PUNCH_DAY_COUNT,
 } from '@tallyday/domain/attendance/day';
 import {addDays, getYear, listDates} from '@tallyday/domain/common/dates';
 import {hasReports} from '../access/access.repository.js';
 import {isAdministrator} from '../access/policy.js';
-import {presentDay} from '../attendance/attendance.schemas.js';
+import {presentDay, presentRecord} from '../attendance/attendance.schemas.js';
 import {findTimesheet} from '../attendance/timesheets.repository.js';
+import {listUtcOffsets} from '../attendance/utcOffsets.js';
 import {summarizeToday} from '../dashboard/dashboard.service.js';
 import {findLeaveBalances} from '../leave/leaveBalances.repository.js';
 import {summarizeApprovalQueue} from '../approvals/approvals.repository.js';
 import {findPersonalSummary} from './home.repository.js';
 
-const RECENT_DAY_COUNT = 14;
-
 async function getOwnAttendance({database, actor, zone, today, now}) {
   const todayRange = getTodayRange(today);
-  const startDate = addDays(today, -RECENT_DAY_COUNT);
-  const timesheet = await findTimesheet(database, actor.companyId, actor.id, {
-    startDate,
+  const range = {
+    startDate: addDays(today, -MISSING_PUNCH_DAY_COUNT),
     endDate: todayRange.endDate,
-  });
+  };
+  const timesheet = await findTimesheet(
+    database,
+    actor.companyId,
+    actor.id,
+    range,
+  );
+  const {attendanceCalendar, punches, pendingCorrections} = timesheet;
   const day = buildToday(timesheet, +now);
+  const incompleteDays = listDates(range.startDate, range.endDate)
+    .map(date => buildDay(timesheet, date, +now))
+    .filter(({missingPunchCount}) => missingPunchCount > 0)
+    .reverse();
+  // With these, an offline phone derives its next punch and previews a correction.
+  const recentDates = new Set([
+    ...incompleteDays.map(({date}) => date),
+    ...listDates(addDays(today, -2), todayRange.endDate),
+  ]);
   return {
     today: presentDay(day, zone),
     nextPunchKind: day.nextPunchKind,
-    schedule: getSchedule(timesheet.attendanceCalendar, day.date),
+    recentRecords: punches
+      .filter(
+        ({workDate}) => workDate !== day.date && recentDates.has(workDate),
+      )
+      .map(record => presentRecord(record, zone)),
+    schedule: getSchedule(attendanceCalendar, day.date),
     scheduleHistory: [todayRange.startDate, today].map(effectiveDate => ({
-      ...getSchedule(timesheet.attendanceCalendar, effectiveDate),
+      ...getSchedule(attendanceCalendar, effectiveDate),
       effectiveDate,
     })),
-    missingClockOutDates: listDates(startDate, today)
-      .filter(date => buildDay(timesheet, date, +now).isMissingClockOut)
-      .reverse(),
+    utcOffsets: listUtcOffsets(zone, range),
+    missingClockOutDates: incompleteDays
+      .filter(({isMissingClockOut}) => isMissingClockOut)
+      .map(({date}) => date),
+    pendingCorrections,
   };
 }
 

@@ -100,7 +100,7 @@ test("yesterday's response and a queued punch give the offline state", async () 
   expect(
     deriveTodayState(
       await staff.get('/home'),
-      [toInstant('06-02 06:00')],
+      [{deviceTime: toInstant('06-02 06:00'), kind: 'out'}],
       createZone(() => 480),
       new Date(toInstant('06-02 07:00')),
     ),

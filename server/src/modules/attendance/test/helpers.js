@@ -19,6 +19,31 @@ export function addPunch(actor, employee, time, reason = 'Phone was flat') {
   });
 }
 
+/** Adds a punch of `kind` as the supervisor or HR `actor`. */
+export function addStatedPunch(actor, employee, kind, time, fields) {
+  return actor.post('/attendance/corrections', {
+    employeeId: employee.id,
+    ...buildCorrection(kind, time, fields),
+  });
+}
+
+export function buildCorrection(kind, time, fields) {
+  return {
+    type: 'punch_correction',
+    kind,
+    deviceTime: toInstant(time),
+    reason: 'Forgot to punch',
+    ...fields,
+  };
+}
+
+export function approveRequest(approver, {id, version}) {
+  return approver.post(`/requests/${id}/decide`, {
+    version,
+    decision: 'approve',
+  });
+}
+
 export function voidPunch(actor, record, reason = 'Tapped by mistake') {
   return actor.post(`/attendance/${record.id}/void`, {reason});
 }
@@ -39,17 +64,29 @@ export function useAttendanceServer() {
   afterAll(() => vi.unstubAllEnvs());
   const backend = useTestServer();
   const setTime = time => backend.clock.set(toInstant(time));
+
+  /** Moves the clock to `serverTime` and sends a punch made at `time`. */
+  function sendPunch(employee, time, {serverTime = time, ...fields} = {}) {
+    setTime(serverTime);
+    return employee.post('/attendance', {
+      deviceTime: toInstant(time),
+      ...fields,
+    });
+  }
+
   return {
     setTime,
     setUpTeam: options => createTeam(backend, options),
+    sendPunch,
 
-    /** Moves the clock to `serverTime` and sends a punch made at `time`. */
-    sendPunch(employee, time, {serverTime = time, ...fields} = {}) {
-      setTime(serverTime);
-      return employee.post('/attendance', {
-        deviceTime: toInstant(time),
-        ...fields,
-      });
+    /** Sends each `<kind> MM-DD HH:mm` of `punches` at its time, and returns the records. */
+    async sendStatedPunches(employee, ...punches) {
+      const records = [];
+      for (const punch of punches) {
+        const [kind, ...time] = punch.split(' ');
+        records.push(await sendPunch(employee, time.join(' '), {kind}));
+      }
+      return records;
     },
   };
 }
@@ -62,7 +99,7 @@ export async function createLeaveBooker(hr) {
   });
   return async (employee, startDay, options = {}) => {
     const {endDay = startDay, halfDayPart, isPending} = options;
-    const {id, version} = await employee.post('/requests', {
+    const request = await employee.post('/requests', {
       type: 'leave',
       leaveTypeId: leaveType.id,
       startDate: `2026-${startDay}`,
@@ -71,7 +108,8 @@ export async function createLeaveBooker(hr) {
       halfDayPart,
     });
     if (!isPending) {
-      await hr.post(`/requests/${id}/decide`, {version, decision: 'approve'});
+      await approveRequest(hr, request);
     }
+    return request;
   };
 }
