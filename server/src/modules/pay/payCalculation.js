@@ -108,3 +108,48 @@ export async function* iteratePayBatches(
     };
   } while (employees.length === BATCH_SIZE);
 }
+
+/**
+ * Returns one employee's lines for the unlocked `months`, in order, and writes
+ * nothing. Each takes the sources up to its end that the previous one did not.
+ */
+export async function previewEmployeeLines(
+  transaction,
+  context,
+  {company, employeeId, months, latestLockedMonth},
+) {
+  const [holidayDates] = await Promise.all([
+    findHolidayDates(transaction, company.id),
+    disableJit(transaction),
+  ]);
+  const lines = [];
+  let previousEndDate = '';
+  for (const month of months) {
+    const period = createPayPeriod(month);
+    const facts = {period, company, holidayDates};
+    const previousMonth = addMonths(month, -1);
+    const [employee] = await findPayInputs(transaction, context, {
+      period,
+      previousMonth,
+      startDate: getFirstUnlockedDate(latestLockedMonth),
+      employeeId,
+      rowCount: 1,
+    });
+    const recalculations = await recalculateChangedLines(
+      transaction,
+      context,
+      facts,
+      previousMonth === latestLockedMonth ? [employee] : [],
+    );
+    const sources = employee.sources.filter(({date}) => date > previousEndDate);
+    lines.push(
+      calculateEmployeePay(
+        facts,
+        {...employee, sources},
+        recalculations.get(employeeId),
+      ).line,
+    );
+    previousEndDate = period.dates.at(-1);
+  }
+  return lines.filter(Boolean);
+}

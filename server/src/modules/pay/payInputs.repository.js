@@ -70,7 +70,14 @@ function buildSourceColumns(requestRegistry, {isTaken, startDate, endDate}) {
 export function findPayInputs(
   transaction,
   {requestRegistry, actor: {companyId}},
-  {period: {month, dates}, startDate, previousMonth, lastId, rowCount},
+  {
+    period: {month, dates},
+    startDate,
+    previousMonth,
+    employeeId,
+    lastId,
+    rowCount,
+  },
 ) {
   const sourceColumns = buildSourceColumns(requestRegistry, {
     isTaken: sql`pay_month IS NULL AND type = ANY (${PAYABLE_TYPES.map(({type}) => type)}) AND date <= ${dates.at(-1)}`,
@@ -94,6 +101,7 @@ export function findPayInputs(
         WHERE company_id = ${companyId} AND employee_id = employee.id ORDER BY month
       ) AS "changedMonths"
     FROM employee WHERE company_id = ${companyId} ${lastId ? sql`AND id > ${lastId}` : empty}
+      ${employeeId ? sql`AND id = ${employeeId}` : empty}
     ORDER BY id LIMIT ${rowCount}`);
 }
 
