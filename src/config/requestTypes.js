@@ -1,5 +1,6 @@
 // One line per request type. utils/requests/requestDescriptors.js lists the properties.
 export {cancellationDescriptor} from '../components/cancellation/cancellationDescriptor';
+export {punchCorrectionDescriptor} from '../components/attendance/punchCorrectionDescriptor';
 export {claimDescriptor} from '../components/claims/claimDescriptor';
 export {leaveDescriptor} from '../components/leave/leaveDescriptor';
 export {mileageDescriptor} from '../components/mileage/mileageDescriptor';

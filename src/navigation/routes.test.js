@@ -28,6 +28,7 @@ const PARAM_LOADERS = {
   Cancellation: async () => ({
     id: await fetchFirstId('/requests?scope=team&type=leave&status=approved'),
   }),
+  AttendanceExceptions: () => ({month: '2026-06', kind: 'absence'}),
   Catalog: () => ({catalog: 'sites'}),
   CatalogEntry: () => ({catalog: 'sites'}),
   Employment: async () => ({

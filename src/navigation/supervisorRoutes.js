@@ -1,5 +1,7 @@
 import {ApprovalsScreen} from '../screens/supervisor/ApprovalsScreen';
+import {AttendanceExceptionsScreen} from '../screens/supervisor/AttendanceExceptionsScreen';
 import {DashboardScreen} from '../screens/supervisor/DashboardScreen';
+import {MonthReportScreen} from '../screens/supervisor/MonthReportScreen';
 import {TeamMemberScreen} from '../screens/supervisor/TeamMemberScreen';
 import {TeamRequestsScreen} from '../screens/supervisor/TeamRequestsScreen';
 import {TeamScreen} from '../screens/supervisor/TeamScreen';
@@ -11,4 +13,6 @@ export const teamRoutes = {
   Team: TeamScreen,
   TeamMember: TeamMemberScreen,
   Dashboard: DashboardScreen,
+  MonthReport: MonthReportScreen,
+  AttendanceExceptions: AttendanceExceptionsScreen,
 };
