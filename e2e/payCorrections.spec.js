@@ -64,7 +64,8 @@ test('HR adds, changes and removes adjustments on a draft line', async ({
   await phone.tapControl('Save');
   await phone.expectText('RM 3,500.00');
 
-  await phone.tapButtons('Add', 'Deduct from pay');
+  await phone.tapControl('Add');
+  await phone.tapControl('Deduct from pay', 'radio');
   await phone.fillInputs({Amount: '3900,50', Description: 'Advance'});
   await phone.tapButtons('Repeat', 'Until September 2026');
   await phone.expectText(
@@ -129,7 +130,7 @@ test('a capped claim says how much of it was paid', async ({
   }
   await team.lockMonth('2026-06');
   const phone = await openPhone(team.staff);
-  await phone.tapControl('My requests');
+  await phone.tapControl('Requests');
   await phone.expectText('Paid 49.50 of 79.90', 'Not paid: over the cap');
   await phone.auditScreen('requests-capped');
   await phone.tapButtons('Back', 'Payslips', 'June', 'Claims');

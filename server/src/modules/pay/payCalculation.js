@@ -6,6 +6,7 @@ import {
 import {calculatePayLine} from '@tallyday/domain/pay/payLine';
 import {createPayPeriod} from '@tallyday/domain/pay/proration';
 import {getFirstUnlockedDate} from '@tallyday/domain/terms/fieldTiming';
+import {EARLIEST_DATE} from '@tallyday/domain/terms/history';
 import {
   disableJit,
   findCorrectionInputs,
@@ -68,12 +69,19 @@ function calculateEmployeePay(facts, employee, recalculations = []) {
 /**
  * Calculates `month` from current data under the company's lock, and writes
  * nothing. Yields `{lines, sources, items}` for each batch of employees, where
- * `items` also has those of the locked lines that it recalculated.
+ * `items` also has those of the locked lines that it recalculated. The optional
+ * `employeeId` and `firstSourceDate` limit the calculation.
  */
 export async function* iteratePayBatches(
   transaction,
   context,
-  {company, month, latestLockedMonth},
+  {
+    company,
+    month,
+    latestLockedMonth,
+    employeeId,
+    firstSourceDate = EARLIEST_DATE,
+  },
 ) {
   const [holidayDates] = await Promise.all([
     findHolidayDates(transaction, company.id),
@@ -88,6 +96,7 @@ export async function* iteratePayBatches(
       period,
       previousMonth,
       startDate: getFirstUnlockedDate(latestLockedMonth),
+      employeeId,
       lastId: employees.at(-1)?.id,
       rowCount: BATCH_SIZE,
     });
@@ -99,7 +108,14 @@ export async function* iteratePayBatches(
       previousMonth === latestLockedMonth ? employees : [],
     );
     const results = employees.map(employee =>
-      calculateEmployeePay(facts, employee, recalculations.get(employee.id)),
+      calculateEmployeePay(
+        facts,
+        {
+          ...employee,
+          sources: employee.sources.filter(({date}) => date >= firstSourceDate),
+        },
+        recalculations.get(employee.id),
+      ),
     );
     yield {
       lines: results.flatMap(({line}) => line ?? []),
@@ -116,40 +132,18 @@ export async function* iteratePayBatches(
 export async function previewEmployeeLines(
   transaction,
   context,
-  {company, employeeId, months, latestLockedMonth},
+  {months, ...options},
 ) {
-  const [holidayDates] = await Promise.all([
-    findHolidayDates(transaction, company.id),
-    disableJit(transaction),
-  ]);
   const lines = [];
-  let previousEndDate = '';
-  for (const month of months) {
-    const period = createPayPeriod(month);
-    const facts = {period, company, holidayDates};
-    const previousMonth = addMonths(month, -1);
-    const [employee] = await findPayInputs(transaction, context, {
-      period,
-      previousMonth,
-      startDate: getFirstUnlockedDate(latestLockedMonth),
-      employeeId,
-      rowCount: 1,
-    });
-    const recalculations = await recalculateChangedLines(
-      transaction,
-      context,
-      facts,
-      previousMonth === latestLockedMonth ? [employee] : [],
-    );
-    const sources = employee.sources.filter(({date}) => date > previousEndDate);
-    lines.push(
-      calculateEmployeePay(
-        facts,
-        {...employee, sources},
-        recalculations.get(employeeId),
-      ).line,
-    );
-    previousEndDate = period.dates.at(-1);
+  for (const [index, month] of months.entries()) {
+    const firstSourceDate = index === 0 ? EARLIEST_DATE : `${month}-01`;
+    for await (const batch of iteratePayBatches(transaction, context, {
+      ...options,
+      month,
+      firstSourceDate,
+    })) {
+      lines.push(...batch.lines);
+    }
   }
-  return lines.filter(Boolean);
+  return lines;
 }
