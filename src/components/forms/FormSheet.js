@@ -12,6 +12,7 @@ export function FormSheet({
   submitLabel,
   submitVariant,
   isSubmitDisabled,
+  offlineMessage = 'This needs a connection.',
   onClose,
   children,
 }) {
@@ -42,7 +43,7 @@ export function FormSheet({
           </Stack>
         </>
       }>
-      <OfflineBanner message="This needs a connection." />
+      <OfflineBanner message={offlineMessage} />
       {children}
     </BottomSheet>
   );

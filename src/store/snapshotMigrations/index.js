@@ -1,5 +1,6 @@
 import {DATED_TERMS} from './datedTerms';
 import {LEAVE_POLICY} from './leavePolicy';
+import {STATED_PUNCHES} from './statedPunches';
 import {TRIP_DETAILS} from './tripDetails';
 import {VERSION_2} from './version2';
 
@@ -9,7 +10,13 @@ import {VERSION_2} from './version2';
  * `profile` is the cached `GET /me` before the step. Add one when a screen
  * starts to rely on a field that a released version did not cache.
  */
-const STEPS = [VERSION_2, DATED_TERMS, LEAVE_POLICY, TRIP_DETAILS];
+const STEPS = [
+  VERSION_2,
+  DATED_TERMS,
+  LEAVE_POLICY,
+  TRIP_DETAILS,
+  STATED_PUNCHES,
+];
 
 export const SNAPSHOT_VERSION = STEPS.length + 1;
 
