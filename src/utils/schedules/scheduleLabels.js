@@ -1,7 +1,5 @@
 import {formatWorkDays} from '@tallyday/domain/schedules/weekdays';
 
-export {WEEKDAY_NAMES} from '@tallyday/domain/schedules/weekdays';
-
 /** "Mon–Fri, 09:00–17:00". */
 export function formatSchedule({workDays, workStart, workEnd}) {
   return `${formatWorkDays(workDays)}, ${workStart}–${workEnd}`;
