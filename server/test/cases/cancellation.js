@@ -40,6 +40,17 @@ export default [
       },
     },
   ),
+  defineCase('GET /requests/:id/cancellation-effect', OWNER_AND_MANAGERS, {
+    buildCall: targetRecord(grantLeave),
+    fields: RANGE_FIELDS,
+  }),
+  defineCase(
+    'GET /requests/:id/cancellation-effect of a cancellation',
+    OWNER_AND_MANAGERS,
+    {
+      buildCall: targetRecord(requestCancellation),
+    },
+  ),
   defineCase('GET /requests/:id of a cancellation', OWNER_AND_MANAGERS, {
     buildCall: targetRecord(requestCancellation),
   }),

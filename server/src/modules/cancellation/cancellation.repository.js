@@ -32,3 +32,11 @@ export function findVisibleCancellations(context, {id, companyId}) {
     WHERE company_id = ${companyId} AND target_request_id = ${id} AND ${buildViewerCondition(context)}
     ORDER BY created_at, id`);
 }
+
+/** Returns the result of `callback`, and undoes what it wrote in `transaction`. */
+export async function runAndRollBack(transaction, callback) {
+  await transaction.queryRows(sql`SAVEPOINT preview`);
+  const result = await callback();
+  await transaction.queryRows(sql`ROLLBACK TO SAVEPOINT preview`);
+  return result;
+}

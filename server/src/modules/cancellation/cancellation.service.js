@@ -24,14 +24,12 @@ import {
 import {findPendingCancellations} from './cancellation.repository.js';
 import {loadCancelledPart} from './cancellationPart.js';
 
-export async function loadTarget(transaction, context, targetId) {
-  const target = await loadVisibleRequest(transaction, context, targetId);
-  if (!getRequestRoles(context.actor, target).canceller) {
+export function assertCanceller(actor, target) {
+  if (!getRequestRoles(actor, target).canceller) {
     throw new ForbiddenError(
       `Only ${target.employeeName}, their supervisor or HR can cancel this.`,
     );
   }
-  return target;
 }
 
 function assertCancellable({actor}, target, range) {
@@ -101,7 +99,8 @@ export async function prepareCancellation(transaction, context, target, input) {
 export async function createCancellation(transaction, context, targetId, body) {
   const {requestRegistry, actor} = context;
   const {idempotencyKey} = body;
-  const target = await loadTarget(transaction, context, targetId);
+  const target = await loadVisibleRequest(transaction, context, targetId);
+  assertCanceller(actor, target);
   const draft = buildNewRequest(
     context,
     {id: target.employeeId, name: target.employeeName},

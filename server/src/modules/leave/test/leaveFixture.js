@@ -6,7 +6,9 @@ import {
 } from '../../requests/test/fixtures.js';
 
 /** `createRequestTeam` with people who joined on 1 June 2026, and the clock on 17 June. */
-async function createLeaveTeam(backend) {
+export async function createLeaveTeam(backend) {
+  const setToday = date => backend.clock.set(`${date}T12:00:00+08:00`);
+  setToday('2026-06-01');
   const team = await createRequestTeam(backend);
   const {hr, staff, leaveType} = team;
   const unpaidType = await hr.post('/admin/leave-types', {
@@ -14,7 +16,6 @@ async function createLeaveTeam(backend) {
     yearlyDays: null,
     isPaid: false,
   });
-  const setToday = date => backend.clock.set(`${date}T12:00:00+08:00`);
   const runMonth = month => hr.post('/admin/pay-runs/run', {month});
   setToday('2026-06-17');
   return {
