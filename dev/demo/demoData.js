@@ -13,7 +13,7 @@ export const SITES = [
 ];
 
 export const LEAVE_TYPES = [
-  {name: 'Annual leave', yearlyDays: 14},
+  {name: 'Annual leave', yearlyDays: 14, carryOverLimit: 5},
   {name: 'Medical leave', yearlyDays: 14},
   {name: 'Family leave', yearlyDays: 5, allowHalfDay: false},
   {name: 'Unpaid leave', yearlyDays: null, isPaid: false},
