@@ -1,3 +1,24 @@
+// Three hours after a night shift, the worker's day is the coming night.
+function listNightWorkerChanges(
+  caller,
+  teamIndex,
+  {presentCount, notClockedInCount},
+) {
+  const todayPath = `${caller} GET /team .body.items[${teamIndex}].today`;
+  const summaryPath = `${caller} GET /dashboard .body.todaySummary`;
+  return {
+    [`${caller} GET /home .body.team.presentCount`]: presentCount,
+    [`${summaryPath}.presentCount`]: presentCount,
+    [`${summaryPath}.notClockedInCount`]: notClockedInCount,
+    [`${todayPath}.date`]: '2026-06-17',
+    [`${todayPath}.status`]: null,
+    [`${todayPath}.firstIn`]: null,
+    [`${todayPath}.lastOut`]: null,
+    [`${todayPath}.workedMinutes`]: 0,
+    [`${todayPath}.records.length`]: 0,
+  };
+}
+
 // The recorded values that a rule of docs/rules/ changes on purpose, by the path
 // that `listDifferences` reports. Each has its new expected value.
 export const INTENDED_CHANGES = {
@@ -14,6 +35,15 @@ export const INTENDED_CHANGES = {
     '$.juneAfterApprovals.lines[8].net': 2496.04,
     '$.juneAfterApprovals.run.netTotal': 34468.74,
     '$.lockedJune.netTotal': 34468.74,
+
+    ...listNightWorkerChanges('hr', 9, {presentCount: 2, notClockedInCount: 8}),
+    ...listNightWorkerChanges('supervisor', 3, {
+      presentCount: 1,
+      notClockedInCount: 3,
+    }),
+    // Half a day of leave excuses that half only.
+    'hr GET /attendance?employeeId=01a2f31e-ff88-74eb-8421-4ff4ff16f062&month=2026-04 .body.attendanceDays[23].status':
+      'absent',
 
     // Requests follow the calendar: a holiday was added inside these 3-day requests.
     'supervisor GET /requests?limit=100 .body.items[3].days': 2,

@@ -35,7 +35,12 @@ export function listDifferences(
             intendedChanges,
           ),
         )
-      : listDifferences(actual.length, recorded.length, `${path}.length`);
+      : listDifferences(
+          actual.length,
+          recorded.length,
+          `${path}.length`,
+          intendedChanges,
+        );
   }
   if (isObject(recorded) && isObject(actual)) {
     return Object.entries(recorded).flatMap(([key, value]) =>

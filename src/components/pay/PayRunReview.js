@@ -4,14 +4,16 @@ import {
   getFlagCountField,
   REVIEW_FLAGS,
 } from '@tallyday/domain/pay/reviewFlags';
+import {useAttendanceChecks} from '../../hooks/attendance/useAttendanceChecks';
 import {LINE_FLAGS} from '../../utils/pay/lineFlags';
 import {Banner} from '../ui/Banner';
 import {ListRow} from '../ui/ListRow';
 import {ListSection} from '../ui/ListSection';
 
 /** The counts in a draft's `review`, or the explanation of the selected `flag`. */
-export function PayRunReview({review, flag, onChangeFlag}) {
+export function PayRunReview({month, review, flag, onChangeFlag}) {
   const navigation = useNavigation();
+  const attendanceChecks = useAttendanceChecks(month);
   if (flag) {
     const {title, icon, tone, explanation} = LINE_FLAGS[flag];
     return (
@@ -53,6 +55,9 @@ export function PayRunReview({review, flag, onChangeFlag}) {
           )
         );
       })}
+      {attendanceChecks.map(row => (
+        <ListRow key={row.title} {...row} />
+      ))}
     </ListSection>
   );
 }

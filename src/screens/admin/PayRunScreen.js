@@ -68,7 +68,12 @@ function PayMonthView({runList, navigation}) {
       )}
       {run && !searchText && <PayRunSummary run={run} />}
       {run && canRun && (Boolean(flag) || !searchText) && (
-        <PayRunReview review={run.review} flag={flag} onChangeFlag={setFlag} />
+        <PayRunReview
+          month={run.month}
+          review={run.review}
+          flag={flag}
+          onChangeFlag={setFlag}
+        />
       )}
       {run?.employeeCount > 0 && (
         <SearchInput
