@@ -93,6 +93,7 @@ test('a recorded leg can be deleted or edited, and the approver sees the edit', 
   const phone = await openPhone(staff);
   await phone.tapButtons('Requests', 'Home → 2 stops → IOI Mall');
   await phone.expectText('Signal lost for 3 min: check this');
+  await phone.page.emulateMedia({colorScheme: 'dark'});
   await phone.auditScreen('trip-recorded');
   await phone.tapControl('Delete stop 1');
   await phone.fillInputs({'Distance to stop 2': '13.4'});

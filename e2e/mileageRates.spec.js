@@ -108,6 +108,10 @@ test('an opening distance reprices a trip, and the payslip shows both parts', as
   const phone = await openPhone(hr);
   await phone.tapButtons('People', /Ravi Kumar/, 'Car');
   await phone.fillInputs({'Opening distance': '480'});
+  await phone.expectText(
+    'This reprices 1 trip',
+    /^From RM\s85\.00 to RM\s77\.00/,
+  );
   await phone.auditScreen('opening-distance');
   await phone.tapControl('Save');
   await phone.expectText('580 km in all in June');

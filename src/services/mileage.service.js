@@ -31,6 +31,13 @@ export const {endpoints: mileageEndpoints} = api.injectEndpoints({
       }),
       providesTags,
     }),
+    previewOpeningDistance: builder.query({
+      query: ({employeeId, ...data}) => ({
+        method: 'POST',
+        url: `/admin/people/${employeeId}/opening-distances/preview`,
+        data,
+      }),
+    }),
     setOpeningDistance: builder.mutation({
       query: ({employeeId, ...data}) => ({
         method: 'PUT',

@@ -17,6 +17,21 @@ const TIERS = [{upTo: null, rate: 0.3}];
 const addVehicleType = ({hr}) =>
   hr.post('/admin/vehicle-types', {name: `Vehicle ${createUniqueDate()}`});
 
+const OPENING_DISTANCE_CALL = {
+  buildCall: targetRecord(
+    ({owner}) => owner,
+    async fixture => ({
+      vehicleTypeId: (await addVehicleType(fixture)).id,
+      distance: 100,
+    }),
+  ),
+  fields: {
+    vehicleTypeId: rules.ID,
+    date: rules.allowMissing(rules.DATE),
+    distance: rules.matchNumber(0, 99_999_999),
+  },
+};
+
 export default [
   ...defineRequestTypeCases('mileage', {
     isPaid: true,
@@ -99,20 +114,16 @@ export default [
     buildCall: targetRecord(({owner}) => owner),
     fields: {date: rules.DATE},
   }),
-  defineCase('PUT /admin/people/:id/opening-distances', allowOwnHr(200), {
-    buildCall: targetRecord(
-      ({owner}) => owner,
-      async fixture => ({
-        vehicleTypeId: (await addVehicleType(fixture)).id,
-        distance: 100,
-      }),
-    ),
-    fields: {
-      vehicleTypeId: rules.ID,
-      date: rules.allowMissing(rules.DATE),
-      distance: rules.matchNumber(0, 99_999_999),
-    },
-  }),
+  defineCase(
+    'PUT /admin/people/:id/opening-distances',
+    allowOwnHr(200),
+    OPENING_DISTANCE_CALL,
+  ),
+  defineCase(
+    'POST /admin/people/:id/opening-distances/preview',
+    allowOwnHr(200),
+    OPENING_DISTANCE_CALL,
+  ),
   ...defineTeamCases('GET /mileage/export', {
     startDate: rules.DATE,
     endDate: rules.DATE,

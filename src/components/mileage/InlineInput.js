@@ -61,7 +61,7 @@ export function InlineInput({
           aria-label={label}
           aria-invalid={Boolean(error)}
           value={value ?? defaultText ?? ''}
-          selectTextOnFocus={value === null}
+          selectTextOnFocus={value === null && Boolean(defaultText)}
           readOnly={isReadOnly}
           autoComplete="off"
           onChangeText={setValue}

@@ -1,5 +1,7 @@
+import {formatCount, formatMoney} from '@tallyday/domain/common/format';
 import {DISTANCE_DIGITS} from '@tallyday/domain/mileage/distance';
 import {openingDistanceSchema} from '@tallyday/domain/mileage/rates';
+import {useWatch} from 'react-hook-form';
 import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {mileageEndpoints} from '../../services/mileage.service';
@@ -11,6 +13,11 @@ import {formatPeriod} from '../../utils/mileage/tripText';
 import {showSuccessToast} from '../../utils/ui/toast';
 import {DecimalInput} from '../forms/DecimalInput';
 import {FormSheet} from '../forms/FormSheet';
+import {Banner} from '../ui/Banner';
+
+const schema = withDecimalFields(openingDistanceSchema, {
+  distance: DISTANCE_DIGITS,
+});
 
 export function OpeningDistanceSheet({
   employeeId,
@@ -18,23 +25,27 @@ export function OpeningDistanceSheet({
   total,
   onClose,
 }) {
-  const {distanceUnit} = useProfile().company;
+  const {company} = useProfile();
   const [setOpeningDistance] =
     mileageEndpoints.setOpeningDistance.useMutation();
   const form = useValidatedForm({
     defaultValues: {
       vehicleTypeId: vehicleType.id,
-      distance: formatDecimalInput(total.openingDistance),
+      distance: formatDecimalInput(total.openingDistance || null),
     },
-    schema: withDecimalFields(openingDistanceSchema, {
-      distance: DISTANCE_DIGITS,
-    }),
+    schema,
     onSubmit: fields => setOpeningDistance({employeeId, ...fields}).unwrap(),
     onSuccess() {
       showSuccessToast('Opening distance saved');
       onClose();
     },
   });
+  const {data: opening} = schema.safeParse(useWatch({control: form.control}));
+  const {currentData: preview} =
+    mileageEndpoints.previewOpeningDistance.useQuery(
+      {employeeId, ...opening},
+      {skip: !opening},
+    );
   return (
     <FormSheet
       form={form}
@@ -42,13 +53,19 @@ export function OpeningDistanceSheet({
       submitLabel="Save"
       onClose={onClose}>
       <DecimalInput
-        selectTextOnFocus
         form={form}
         name="distance"
         label="Opening distance"
-        unit={distanceUnit}
-        hint={`What they claimed outside Tallyday ${formatPeriod(vehicleType, total)}. It counts first towards the tiers, so their trips of this period are repriced. For a paid trip, the next pay run has the difference.`}
+        unit={company.distanceUnit}
+        hint={`What they claimed outside Tallyday ${formatPeriod(vehicleType, total)}. It counts first towards the tiers.`}
       />
+      {preview?.tripCount > 0 && (
+        <Banner
+          tone="warning"
+          title={`This reprices ${formatCount(preview.tripCount, 'trip')}`}
+          message={`From ${formatMoney(preview.oldAmount, company)} to ${formatMoney(preview.newAmount, company)}. For a paid trip, the next pay run has the difference.`}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -9,10 +9,11 @@ import {runCompanyCommand, runEmployeeCommand} from '../access/commands.js';
 import {CATALOGS} from '../settings/catalogs.js';
 import {periodTotalSchema} from './mileage.schemas.js';
 import {
-  addRateTable,
   listOpeningDistances,
+  previewOpeningDistance,
   setOpeningDistance,
-} from './rates.service.js';
+} from './openingDistances.service.js';
+import {addRateTable} from './rates.service.js';
 
 export default async function registerRateRoutes(server) {
   server.post('/admin/vehicle-types/:id/rates', {
@@ -35,6 +36,23 @@ export default async function registerRateRoutes(server) {
     },
     handler: ({context, params, query}) =>
       listOpeningDistances(context, params.id, query.date),
+  });
+
+  server.post('/admin/people/:id/opening-distances/preview', {
+    schema: {
+      summary: 'Total the trips that an opening distance would reprice',
+      params: idParamsSchema,
+      body: openingDistanceSchema,
+      response: {
+        200: z.object({
+          tripCount: z.int(),
+          oldAmount: z.number(),
+          newAmount: z.number(),
+        }),
+      },
+    },
+    handler: ({context, params, body}) =>
+      previewOpeningDistance(context, params.id, body),
   });
 
   server.put('/admin/people/:id/opening-distances', {

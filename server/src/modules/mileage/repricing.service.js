@@ -3,7 +3,11 @@ import {repriceTrips} from '@tallyday/domain/mileage/pricing';
 import {formatRoute} from '@tallyday/domain/mileage/route';
 import {publishChange} from '../../lib/changes.js';
 import {insertRequestEvents} from '../requests/events.repository.js';
-import {findCountEntries, updatePrices} from './tiers.repository.js';
+import {
+  findCountedTrips,
+  findOpeningDistances,
+  updatePrices,
+} from './tiers.repository.js';
 
 /**
  * Prices again the tiered trips whose period contains `scope.date`, after the count
@@ -12,8 +16,12 @@ import {findCountEntries, updatePrices} from './tiers.repository.js';
  */
 export async function repricePeriod(transaction, context, scope, cause) {
   const {actor} = context;
+  const [openings, trips] = await Promise.all([
+    findOpeningDistances(transaction, scope),
+    findCountedTrips(transaction, scope),
+  ]);
   const repricings = repriceTrips(
-    await findCountEntries(transaction, scope),
+    [...openings, ...trips],
     actor.currencyDigits,
   );
   if (repricings.length === 0) {

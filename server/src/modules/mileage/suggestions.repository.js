@@ -107,11 +107,11 @@ export function findLastTrip(database, actor) {
  * Returns the last `{vehicleTypeId, date, reading}` of each type, drafts included.
  * The latest date comes first, so a change of vehicle takes effect at once.
  */
-export function findOdometers(database, actor, {today, firstVehicleTypeId}) {
+export function findOdometers(database, actor, firstVehicleTypeId) {
   return database.queryRows(sql`
     SELECT DISTINCT ON ("vehicleTypeId") * FROM (
       SELECT coalesce(vehicle_type_id, ${firstVehicleTypeId}) AS "vehicleTypeId",
-        coalesce(date, ${today}) AS date, odometer_end AS reading
+        coalesce(date, created_at::date) AS date, odometer_end AS reading
       FROM request
       WHERE company_id = ${actor.companyId} AND employee_id = ${actor.id}
         AND odometer_end IS NOT NULL AND (status = 'draft' OR ${IS_PENDING_OR_APPROVED})

@@ -74,14 +74,14 @@ async function listRecentPeriodTotals({database, actor, today}) {
 }
 
 export async function getSuggestions(context) {
-  const {database, actor, today} = context;
+  const {database, actor} = context;
   const firstVehicleTypeId = getFirstVehicleTypeId(actor.companyId);
   const [places, knownDistances, stops, odometers, lastTrip, periodTotals] =
     await Promise.all([
       findPlaces(database, actor),
       findKnownDistances(database, actor),
       findStops(database, actor),
-      findOdometers(database, actor, {today, firstVehicleTypeId}),
+      findOdometers(database, actor, firstVehicleTypeId),
       findLastTrip(database, actor),
       listRecentPeriodTotals(context),
     ]);

@@ -41,31 +41,36 @@ export function findPeriodTotals(database, {companyId, employeeId}, periods) {
       ) claimed (total)`);
 }
 
-/** Returns the `entries` of `repriceTrips` for the periods that contain `date`. Trips of other periods have no `tariff`. */
-export async function findCountEntries(transaction, scope) {
-  const {companyId, employeeId, vehicleTypeId, date} = scope;
-  const isOwn = sql`company_id = ${companyId} AND employee_id = ${employeeId} AND vehicle_type_id = ${vehicleTypeId}`;
-  const [openings, trips] = await Promise.all([
-    transaction.queryRows(
-      sql`SELECT date, distance FROM opening_distance WHERE ${isOwn}`,
-    ),
-    transaction.queryRows(sql`
-      SELECT ${REPRICING_COLUMNS}
-      FROM (
-        SELECT min("startDate"), max("endDate")
-        FROM request, jsonb_to_record(tariff) AS period("startDate" date, "endDate" date)
-        WHERE ${isOwn} AND tariff IS NOT NULL AND ${IS_PENDING_OR_APPROVED}
-          AND date > ${date}::date - ${MAX_PERIOD_DAYS}::integer AND ${date} BETWEEN "startDate" AND "endDate"
-      ) span (first_date, last_date), request
-      WHERE ${isOwn} AND type = 'mileage' AND ${IS_PENDING_OR_APPROVED} AND date BETWEEN first_date AND last_date
-      ORDER BY submission_number NULLS FIRST`),
-  ]);
+function buildScopeCondition({companyId, employeeId, vehicleTypeId}) {
+  return sql`company_id = ${companyId} AND employee_id = ${employeeId} AND vehicle_type_id = ${vehicleTypeId}`;
+}
+
+export function findOpeningDistances(database, scope) {
+  return database.queryRows(
+    sql`SELECT date, distance FROM opening_distance WHERE ${buildScopeCondition(scope)}`,
+  );
+}
+
+/**
+ * Returns, in submission order, the trips whose `tariff` covers `scope.date`, and
+ * with a null `tariff` the others that count towards their tiers.
+ */
+export async function findCountedTrips(database, scope) {
+  const {date} = scope;
+  const isCounted = sql`${buildScopeCondition(scope)} AND ${IS_PENDING_OR_APPROVED}`;
+  const trips = await database.queryRows(sql`
+    SELECT ${REPRICING_COLUMNS}
+    FROM (
+      SELECT min("startDate"), max("endDate")
+      FROM request, jsonb_to_record(tariff) AS period("startDate" date, "endDate" date)
+      WHERE ${isCounted} AND tariff IS NOT NULL
+        AND date > ${date}::date - ${MAX_PERIOD_DAYS}::integer AND ${date} BETWEEN "startDate" AND "endDate"
+    ) span (first_date, last_date), request
+    WHERE ${isCounted} AND type = 'mileage' AND date BETWEEN first_date AND last_date
+    ORDER BY submission_number NULLS FIRST`);
   const isAffected = ({tariff}) =>
     tariff && tariff.startDate <= date && date <= tariff.endDate;
-  return [
-    ...openings,
-    ...trips.map(trip => (isAffected(trip) ? trip : {...trip, tariff: null})),
-  ];
+  return trips.map(trip => (isAffected(trip) ? trip : {...trip, tariff: null}));
 }
 
 /** `prices` are results of `priceTrip`, each with the `id` of its trip. */

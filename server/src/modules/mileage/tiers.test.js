@@ -111,6 +111,13 @@ test('an opening distance counts first, in its period only', async () => {
   const setOpening = distance =>
     team.hr.send('PUT', url, {vehicleTypeId: van.id, distance});
   const trip = await van.submitTrip(100);
+  expect(
+    await team.hr.post(`${url}/preview`, {
+      vehicleTypeId: van.id,
+      distance: 480,
+    }),
+  ).toEqual({tripCount: 1, oldAmount: 85, newAmount: 77});
+  expect((await readTrip(trip)).amount).toBe(85);
   await setOpening(480);
   expect((await readTrip(trip)).amount).toBe(77);
   expect((await van.submitTrip(100, {date: '2026-05-31'})).amount).toBe(85);
