@@ -20,8 +20,6 @@ import {
   sumLeaveDaysByYear,
 } from './leaveDays.js';
 
-export {HALF_DAY_LENGTH} from './leaveDays.js';
-
 export const MAX_LEAVE_RANGE_DAYS = 366;
 export const LEAVE_TYPE_MESSAGE = 'Choose a leave type from the list.';
 

@@ -8,6 +8,19 @@ import {
 import {LeaveForm} from './LeaveForm';
 import {RequestBalances} from './RequestBalances';
 
+function describeDates(leave, {formatDay, today}) {
+  const {startDate, endDate, cancelledRanges} = leave;
+  if (cancelledRanges) {
+    return {
+      Dates: formatRemainingDates(leave, today),
+      'Shortened by': formatRanges(cancelledRanges, today),
+    };
+  }
+  return startDate === endDate
+    ? {Date: formatDay(startDate)}
+    : {'First day': formatDay(startDate), 'Last day': formatDay(endDate)};
+}
+
 export const leaveDescriptor = {
   type: 'leave',
   sortOrder: 20,
@@ -29,20 +42,13 @@ export const leaveDescriptor = {
     ],
     quantity: leave.days == null ? null : formatCount(leave.days, 'day'),
   }),
-  describeFields: (leave, {formatDay, today}) => ({
+  describeFields: (leave, formatting) => ({
     caption: joinDetails(
       leave.leaveTypeName,
       leave.days === 0 && 'No working day is left in these dates',
     ),
     fields: {
-      ...(leave.startDate === leave.endDate
-        ? {Date: formatDay(leave.startDate)}
-        : {
-            'First day': formatDay(leave.startDate),
-            'Last day': formatDay(leave.endDate),
-          }),
-      Except:
-        leave.cancelledRanges && formatRanges(leave.cancelledRanges, today),
+      ...describeDates(leave, formatting),
       'Half day': HALF_DAY_LABELS[leave.halfDayPart],
       Reason: leave.reason,
     },
