@@ -3,6 +3,7 @@ import {useTestServer} from '@tallyday/dev/testing/useTestServer.js';
 import {addMonths} from '@tallyday/domain/common/dates';
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
+import {sendCancellation} from '../cancellation/test/cancellationCalls.js';
 import {
   REJECTION,
   sendDecision,
@@ -48,7 +49,7 @@ const schemeArbitrary = fc.record({
 
 const stepArbitrary = fc.record({
   action: fc.constantFrom(
-    ...'submit submit submit submit approve approve reject withdraw lock'.split(
+    ...'submit submit submit submit approve approve reject withdraw cancel lock'.split(
       ' ',
     ),
   ),
@@ -57,6 +58,25 @@ const stepArbitrary = fc.record({
   date: fc.constantFrom(...DATES),
   tripIndex: fc.nat(),
 });
+
+/** Cancels up to two approved trips, each by its owner, the supervisor and HR at once. */
+async function cancelConcurrently({staff, supervisor, hr}, tripIndex) {
+  const {items} = await staff.get('/requests?type=mileage&status=approved');
+  const cancelTrip = async trip => {
+    const responses = await Promise.all(
+      [staff, supervisor, hr].map(client => sendCancellation(client, trip)),
+    );
+    expect(
+      responses.filter(({body}) => body.status === 'approved'),
+    ).toHaveLength(1);
+  };
+  await Promise.all(
+    items
+      .slice(tripIndex % items.length)
+      .slice(0, 2)
+      .map(cancelTrip),
+  );
+}
 
 /** Returns the counted `trips` and the locked pay `lines` after `steps` and a last lock. */
 async function runSteps({limits, rates}, steps) {
@@ -86,6 +106,8 @@ async function runSteps({limits, rates}, steps) {
           commuteDistance: commute / 100,
         }),
       );
+    } else if (action === 'cancel') {
+      await cancelConcurrently(team, tripIndex);
     } else if (action === 'lock') {
       lines.push(await lockMonth(team, month));
       month = addMonths(month, 1);
@@ -95,9 +117,12 @@ async function runSteps({limits, rates}, steps) {
       expect((await closers[action](trip)).status).toBe(200);
     }
   }
-  const {items} = await team.staff.get('/requests?limit=200');
+  const {items} = await team.staff.get('/requests?type=mileage&limit=200');
   return {
-    trips: items.filter(({status}) => ['pending', 'approved'].includes(status)),
+    trips: items.filter(
+      ({status, isCancelled}) =>
+        ['pending', 'approved'].includes(status) && !isCancelled,
+    ),
     lines,
   };
 }
