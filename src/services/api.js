@@ -3,7 +3,7 @@ import {createApi} from '@reduxjs/toolkit/query/react';
 async function sendBaseQuery(config, {extra}) {
   const meta = {
     requestedAt: Date.now(),
-    isPersistable: !config.isPublic && !config.params?.search,
+    isPersistable: !config.isPublic && !config.data && !config.params?.search,
   };
   try {
     const {data, status, headers} = await extra.httpClient.sendRequest(config);
