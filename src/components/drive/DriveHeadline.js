@@ -1,5 +1,5 @@
 import {formatDateNear, formatMoney} from '@tallyday/domain/common/format';
-import {calculateMileageAmount} from '@tallyday/domain/mileage/trip';
+import {useTripPricing} from '../../hooks/mileage/useTripPricing';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {END_REASON_TEXTS} from '../../utils/drive/driveText';
@@ -30,15 +30,12 @@ function describeSignal({drive, failure, signal}, now) {
 
 /** The distance, amount and signal of `route`. `driveState` is the result of `useDrive`. */
 export function DriveHeadline({driveState, route, context}) {
-  const {company, settings} = useProfile();
+  const {company} = useProfile();
+  const {priceTrip} = useTripPricing();
   const {now, zone, today} = useCompanyClock();
   const {drive} = driveState;
   const distance = sumRouteDistance(route, context);
-  const amount = calculateMileageAmount(
-    distance,
-    settings.mileageRate,
-    company.currencyDigits,
-  );
+  const amount = priceTrip({distance})?.amount;
   const {startedAtMs} = route.legs[0] ?? route.openLeg ?? drive;
   const details = [
     isRecording(drive)

@@ -1,22 +1,23 @@
 import {formatDecimal} from '@tallyday/domain/common/format';
+import {convertMetres} from '@tallyday/domain/mileage/distance';
 import {findStopName} from '@tallyday/domain/mileage/stops';
-import {mileageEndpoints} from '../../services/mileage.service';
-import {useCachedQuery} from '../common/useCachedQuery';
+import {useTripSuggestions} from '../mileage/useTripSuggestions';
 import {useCompanyClock} from '../profile/useCompanyClock';
 import {useProfile} from '../profile/useProfile';
 
 /** Returns what presents `drive` in the company's unit, time zone and place names. */
 export function useDriveContext(drive) {
-  const {sites} = useProfile();
+  const {company, sites} = useProfile();
   const {zone} = useCompanyClock();
-  const {stops = [], lastPurpose} =
-    useCachedQuery(mileageEndpoints.getMileageSuggestions).data ?? {};
+  const {stops, lastPurpose} = useTripSuggestions();
   return {
     zone,
     lastPurpose,
-    convertDistance: distanceM => Math.round(distanceM / 100) / 10,
+    convertDistance: distanceM =>
+      convertMetres(distanceM, company.distanceUnit),
     // A fixed decimal keeps a growing figure from changing its width.
-    formatDistance: distance => `${formatDecimal(distance, 1)} km`,
+    formatDistance: distance =>
+      `${formatDecimal(distance, 1)} ${company.distanceUnit}`,
     findName: point =>
       findStopName(point, [drive.namedStops, [...sites, ...stops]]),
   };
