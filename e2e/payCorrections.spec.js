@@ -2,7 +2,7 @@ import {expect, test} from './support/fixtures.js';
 import {createPayTeam} from './support/payFixtures.js';
 
 const CORRECTION_TEXT =
-  /Correction for June: salary\s*3,000\.00 → 3,300\.00 from 1 Jun\sChanged by Hana on 10 Jul\sBase pay \+300\.00 · Overtime \+4\.33\s*RM\s304\.33/;
+  /Correction for June: salaryRM\s304\.333,000\.00 → 3,300\.00 from 1 Jun\sChanged by Hana on 10 Jul\sBase pay \+300\.00 · Overtime \+4\.33/;
 
 test('HR back-dates a raise past a lock, and the employee reads the correction', async ({
   backend,
@@ -67,7 +67,8 @@ test('HR adds, changes and removes adjustments on a draft line', async ({
   await phone.tapControl('Add');
   await phone.tapControl('Deduct from pay', 'radio');
   await phone.fillInputs({Amount: '3900,50', Description: 'Advance'});
-  await phone.tapButtons('Repeat', 'Until September 2026');
+  await phone.tapControl('Repeat');
+  await phone.tapControl('Until September 2026', 'radio');
   await phone.expectText(
     'June’s net pay becomes RM 0.00, with a shortfall of RM 400.50.',
   );

@@ -127,6 +127,50 @@ test('the PDF stays one A4 page with many items and long names, and keeps input 
   }
 });
 
+test('the PDF gives the reasons for corrections, adjustments and a shortfall', async ({
+  backend,
+  setTime,
+  openPhone,
+}) => {
+  const {hr, staff, ...team} = await createPayTeam(
+    {backend, setTime},
+    {staff: {baseSalary: 300000, staffNumber: 'A-17'}},
+  );
+  const editStaff = changes => hr.patch(`/admin/people/${staff.id}`, changes);
+  await team.lockMonth('2026-05');
+  await editStaff({baseSalary: 420000, effectiveDate: '2026-05-01'});
+  await editStaff({baseSalary: 431000, effectiveDate: '2026-06-17'});
+  await team.addApprovedRequest('overtime');
+  for (let index = 0; index < 12; index += 1) {
+    await team.addApprovedRequest('mileage');
+  }
+  await hr.post('/admin/pay-adjustments', {
+    employeeId: staff.id,
+    month: '2026-06',
+    amount: -600000,
+    description: '<i>Car</i> loan',
+  });
+  await team.lockMonth('2026-06');
+  const phone = await openPhone(staff);
+  await phone.tapButtons('Payslips', 'June');
+  await phone.expectText('12 days at 420,000.00 · 10 days at 431,000.00');
+  await phone.auditScreen('payslip-settlements');
+
+  const {text, pageSizes} = await printPayslip(phone, 'payslip-settlements');
+  expect(pageSizes).toEqual([[210, 297]]);
+  for (const expectedText of [
+    'No. A-17',
+    'Correction for May: salary 300,000.00 → 420,000.00 from 1 May Changed by Hana on 29 Jun RM 120,000.00',
+    '<i>Car</i> loan − RM 600,000.00',
+    'Moved to July',
+  ]) {
+    expect(text).toContain(expectedText);
+  }
+  await phone.tapControl('Overtime');
+  await phone.expectText(/RM\s2,019\.2308 an hour/);
+  await phone.auditScreen('pay-items-rates');
+});
+
 test('the list is empty until a lock, and a listed payslip opens offline', async ({
   backend,
   setTime,
@@ -144,6 +188,7 @@ test('the list is empty until a lock, and a listed payslip opens offline', async
 
   await team.lockMonth('2026-06');
   await team.addApprovedRequest('mileage', {date: '2026-06-22'});
+  await setTime('2026-07-01T10:00:00+08:00');
   await team.lockMonth('2026-07');
   await phone.tapButtons('Back', 'Payslips');
   await phone.expectText('RM 3,015.00', 'RM 1,500.00');

@@ -26,3 +26,17 @@ test.each([
     message,
   );
 });
+
+test.each([
+  ['\uFEFFa,b,c\r\n1,2,3\r\n', 0],
+  ['\uFEFFa,b,c\r\n1,25,3\r\n', 1],
+  ['\uFEFFc,a,b\r\n3,1,2\r\n', 1],
+])('the CSV %j has %d differences', (actual, count) => {
+  expect(listDifferences(actual, '\uFEFFa,b\r\n1,2\r\n')).toHaveLength(count);
+});
+
+test('an intended change replaces the recorded value', () => {
+  expect(listDifferences({net: 1}, {net: 1}, '$', {'$.net': 2})).toEqual([
+    '$.net: expected 2, received 1',
+  ]);
+});

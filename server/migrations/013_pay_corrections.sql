@@ -93,8 +93,14 @@ UPDATE request SET pay_month = coalesce(
     WHERE company_id = request.company_id AND status = 'locked' AND month >= to_char(request.date, 'YYYY-MM')
   )
 )
-WHERE type = 'leave'
-  AND (pay_run_id IS NOT NULL OR EXISTS (SELECT FROM leave_day WHERE request_id = request.id AND is_settled));
+WHERE type = 'leave' AND status = 'approved' AND NOT EXISTS (
+  SELECT FROM leave_day JOIN pay_run USING (company_id)
+  WHERE request_id = request.id AND NOT is_settled
+    AND pay_run.status = 'locked' AND month >= to_char(leave_day.date, 'YYYY-MM')
+) AND EXISTS (
+  SELECT FROM pay_run
+  WHERE company_id = request.company_id AND status = 'locked' AND month >= to_char(request.date, 'YYYY-MM')
+);
 
 -- A taken request may follow the calendar, be repriced or be cancelled: a correction pays the difference.
 CREATE TRIGGER request_payment_guard BEFORE UPDATE OF employee_id, type, hours, amount, pay_month, pay_run_id ON request

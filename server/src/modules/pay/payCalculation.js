@@ -68,9 +68,10 @@ function calculateEmployeePay(facts, employee, recalculations = []) {
 
 /**
  * Calculates `month` from current data under the company's lock, and writes
- * nothing. Yields `{lines, sources, items}` for each batch of employees, where
- * `items` also has those of the locked lines that it recalculated. The optional
- * `employeeId` and `firstSourceDate` limit the calculation.
+ * nothing. Yields `{lines, items, alwaysTakenIds}` for each batch of employees.
+ * `items` also has those of the locked lines that it recalculated, and
+ * `alwaysTakenIds` are the requests that a lock takes even without an item.
+ * The optional `employeeId` and `firstSourceDate` limit the calculation.
  */
 export async function* iteratePayBatches(
   transaction,
@@ -119,7 +120,7 @@ export async function* iteratePayBatches(
     );
     yield {
       lines: results.flatMap(({line}) => line ?? []),
-      sources: employees.flatMap(({sources}) => sources),
+      alwaysTakenIds: employees.flatMap(employee => employee.alwaysTakenIds),
       items: results.flatMap(({items}) => items),
     };
   } while (employees.length === BATCH_SIZE);

@@ -111,6 +111,38 @@ test.each([
   },
 );
 
+test('a later last day brings back the unpaid leave that it had cut off', async () => {
+  const payroll = await createPayrollFixture(backend);
+  await payroll.addApprovedRequest(payroll.buildLeave('2026-06-25'));
+  await payroll.editStaff({terminationDate: '2026-06-15'});
+  await payroll.lockMonth(JUNE);
+  await payroll.editStaff({terminationDate: '2026-06-30'});
+  expect(await payroll.calculateStaffLine(JULY)).toMatchObject({
+    corrections: 1384.62,
+    net: 1384.62,
+  });
+});
+
+test('a company larger than a batch has one line and one correction for each person', async () => {
+  const {hr, ...payroll} = await createPayrollFixture(backend);
+  await payroll.lockMonth(JUNE);
+  for (let index = 0; index < 110; index += 1) {
+    await hr.post('/admin/people', {
+      name: 'Driver',
+      email: `${index}.${hr.email}`,
+      baseSalary: 2200,
+      joinDate: '2026-06-30',
+    });
+  }
+  const {id} = await payroll.lockMonth(JULY);
+  expect(await hr.get(`/admin/pay-runs/${id}`)).toMatchObject({
+    employeeCount: 113,
+    netTotal: 6000 + 110 * 2300,
+    totals: {corrections: 110 * 100},
+    review: {correctedCount: 110},
+  });
+});
+
 test('a holiday added in a locked month corrects leave and overtime', async () => {
   const {hr, ...payroll} = await createPayrollFixture(backend);
   await payroll.addApprovedRequest(payroll.buildLeave('2026-06-08'));

@@ -79,13 +79,19 @@ export function findPayInputs(
     rowCount,
   },
 ) {
+  const buildUntakenCondition = descriptors => sql`
+    pay_month IS NULL AND type = ANY (${descriptors.map(({type}) => type)}) AND date <= ${dates.at(-1)}`;
   const sourceColumns = buildSourceColumns(requestRegistry, {
-    isTaken: sql`pay_month IS NULL AND type = ANY (${PAYABLE_TYPES.map(({type}) => type)}) AND date <= ${dates.at(-1)}`,
+    isTaken: buildUntakenCondition(PAYABLE_TYPES),
     startDate: sql`${startDate}::date`,
     endDate: dates.at(-1),
   });
   return transaction.queryRows(sql`
     SELECT ${EMPLOYEE_COLUMNS}, ${sourceColumns},
+      ARRAY(
+        SELECT id FROM request WHERE employee_id = employee.id AND status = 'approved'
+          AND ${buildUntakenCondition(PAYABLE_TYPES.filter(({pay}) => pay.isTakenWithoutItem))}
+      ) AS "alwaysTakenIds",
       ${selectJsonRows(sql`
         SELECT id, description, amount, month, end_month AS "endMonth" FROM pay_adjustment
         WHERE company_id = ${companyId} AND employee_id = employee.id

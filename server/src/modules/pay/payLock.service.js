@@ -50,13 +50,10 @@ function matchesStoredLine(line, storedLine) {
   );
 }
 
-function listTakenRequests({sources, items}) {
-  const requests = new Map();
-  for (const {requestId, type} of sources) {
-    if (getPayDescriptor(type).isTakenWithoutItem) {
-      requests.set(requestId, {requestId, hasItem: false});
-    }
-  }
+function listTakenRequests({alwaysTakenIds, items}) {
+  const requests = new Map(
+    alwaysTakenIds.map(requestId => [requestId, {requestId, hasItem: false}]),
+  );
   for (const {requestId, paidAmount} of items) {
     requests.set(requestId, {requestId, hasItem: true, paidAmount});
   }

@@ -193,7 +193,10 @@ export async function createPaySimulation(backend) {
     async lockMonth() {
       const month = MONTHS[lockedRuns.length];
       for (const request of staff.requests) {
-        const [firstDate] = listCountedDates(company, staff, request);
+        const [firstDate] =
+          request.type === 'leave'
+            ? request.dates
+            : listCountedDates(company, staff, request);
         if (request.status === 'approved' && firstDate?.slice(0, 7) <= month) {
           request.takenMonth ??= month;
         }
