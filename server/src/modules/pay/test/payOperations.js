@@ -88,7 +88,7 @@ export async function createPaySimulation(backend) {
     return hr.patch('/admin/settings', {[field]: value, effectiveDate});
   }
   const createStatusChange =
-    (oldStatus, newStatus, sendChange) =>
+    (oldStatus, sendChange) =>
     async ({choice}) => {
       const request = selectEntry(
         staff.requests.filter(({status}) => status === oldStatus),
@@ -100,10 +100,32 @@ export async function createPaySimulation(backend) {
         (request.type !== 'leave' ||
           listCountedDates(company, staff, request).length > 0)
       ) {
-        await sendChange({id: request.id, version: 1});
-        request.status = newStatus;
+        request.status = await sendChange(request, choice);
       }
     };
+
+  // Sends three overlapping cancellations at once. For leave, they may select a part.
+  async function cancelConcurrently(request, choice) {
+    const dates = listCountedDates(company, staff, request);
+    const isPartial = request.type === 'leave' && choice & 16;
+    const startDates = [5, 5, 9].map(shift =>
+      isPartial ? selectEntry(dates, choice >> shift) : request.dates[0],
+    );
+    await Promise.all(
+      [hr, payroll.supervisor, hr].map((client, index) =>
+        client.send('POST', `/requests/${request.id}/cancel`, {
+          reason: 'Mistake',
+          startDate: startDates[index],
+        }),
+      ),
+    );
+    const isRemaining = date => startDates.every(startDate => date < startDate);
+    if (!dates.some(isRemaining)) {
+      return 'cancelled';
+    }
+    request.dates = request.dates.filter(isRemaining);
+    return 'approved';
+  }
 
   const operations = {
     changeSalary: createPersonChange('baseSalary'),
@@ -127,14 +149,9 @@ export async function createPaySimulation(backend) {
       ),
     approveRequest: createStatusChange(
       'pending',
-      'approved',
-      payroll.approveRequest,
+      async ({id}) => (await payroll.approveRequest({id, version: 1})).status,
     ),
-    cancelRequest: createStatusChange(
-      'approved',
-      'cancelled',
-      payroll.cancelRequest,
-    ),
+    cancelRequest: createStatusChange('approved', cancelConcurrently),
     async toggleHoliday({choice}) {
       const date = selectEntry(
         selectEntry(staff.requests.slice(0, 6), choice).dates,
