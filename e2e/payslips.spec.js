@@ -1,8 +1,6 @@
-import path from 'node:path';
+import {printDocument} from './support/documents.js';
 import {expect, test} from './support/fixtures.js';
 import {createPayTeam} from './support/payFixtures.js';
-
-const MILLIMETRES_PER_POINT = 25.4 / 72;
 
 /** Locks May, then a June that has one row of each kind. */
 async function publishPayslips(team) {
@@ -14,26 +12,9 @@ async function publishPayslips(team) {
   await team.lockMonth('2026-06');
 }
 
-/** Exports the open payslip and prints it. Returns its text and each page's size in mm. */
 async function printPayslip(phone, name) {
   await phone.tapControl('Export PDF');
-  const html = await phone.page.locator('#print-frame').getAttribute('srcdoc');
-  const page = await phone.page.context().newPage();
-  await page.setContent(html);
-  const outputDirectory = process.env.SCREENSHOT_DIRECTORY;
-  const pdf = await page.pdf({
-    preferCSSPageSize: true,
-    path: outputDirectory && path.join(outputDirectory, `${name}.pdf`),
-  });
-  const mediaBoxes = pdf
-    .toString('latin1')
-    .matchAll(/\/MediaBox \[0 0 (\S+) (\S+)\]/g);
-  return {
-    text: (await page.locator('body').innerText()).replace(/\s+/g, ' '),
-    pageSizes: [...mediaBoxes].map(([, ...sides]) =>
-      sides.map(points => Math.round(points * MILLIMETRES_PER_POINT)),
-    ),
-  };
+  return printDocument(phone, name);
 }
 
 test('a payslip opens from its notification, down to its items, and exports', async ({
