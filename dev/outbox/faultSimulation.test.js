@@ -8,6 +8,7 @@ import {
   SERVER_ERROR,
   useFaultyServer,
 } from './faultyServer.js';
+import {setPhoneClock} from './simulatedPhone.js';
 import {DRAFT_STEPS} from './simulation/draftModel.js';
 import {createPersonModel} from './simulation/personModel.js';
 import {getSignedInApp} from './simulation/phoneActions.js';
@@ -121,6 +122,15 @@ async function expectFinalState(
   await app.outbox.retryNow();
   await drafts.discardRefusal();
   await app.outbox.retryNow();
+  expect(
+    app.shownEntries.filter(({status}) => status !== 'sent'),
+  ).toMatchObject(
+    refusedIds.map(id => ({
+      id,
+      status: 'refused',
+      error: {code: 'validation_failed'},
+    })),
+  );
 
   const {stuckIds} = phone;
   const rows = await findStoredRows(person.id);
@@ -131,15 +141,6 @@ async function expectFinalState(
     {orderedRows: requestRows, otherRows: drafts.rows, stuckIds},
   );
   expect(rows.map(({type}) => type)).toContain('punch_correction');
-  expect(
-    app.shownEntries.filter(({status}) => status !== 'sent'),
-  ).toMatchObject(
-    refusedIds.map(id => ({
-      id,
-      status: 'refused',
-      error: {code: 'validation_failed'},
-    })),
-  );
 }
 
 test(
@@ -178,6 +179,7 @@ test(
       if (drawFault('revokedSession')) {
         await backend.database.queryRows(sql`DELETE FROM session`);
       }
+      setPhoneClock(backend.clock.now());
       const [model] = models;
       // A form does not wait while the app is offline, so a backlog forms and
       // the next action overlaps a send.

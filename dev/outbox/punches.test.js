@@ -1,7 +1,8 @@
-import {expect, onTestFinished, test, vi} from 'vitest';
+import {expect, test} from 'vitest';
 import {DEFAULT_INSTANT} from '../testing/testServer.js';
 import {TRIP} from '../testing/trip.js';
 import {LOST_RESPONSE, SERVER_ERROR, useFaultyServer} from './faultyServer.js';
+import {setPhoneClock} from './simulatedPhone.js';
 
 const PHOTOS = [{uri: 'photo.jpg'}];
 const UNKNOWN_UPLOAD_URL = '/uploads/01890a5d-ac96-774b-bcce-b302099a8057';
@@ -34,11 +35,6 @@ async function listRequests(client) {
 async function sendPunchesAndPhotos({outbox}) {
   await outbox.retryNow();
   await outbox.retryNow();
-}
-
-function setPhoneClock(instant) {
-  vi.useFakeTimers({toFake: ['Date'], now: new Date(instant)});
-  onTestFinished(() => vi.useRealTimers());
 }
 
 test('both punches arrive while uploads answer 500, and the photo follows after a restart', async () => {

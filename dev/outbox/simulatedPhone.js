@@ -162,3 +162,12 @@ export function createPhone(apiUrl, gallery) {
   onTestFinished(() => phone.app.killApp());
   return phone;
 }
+
+/** Sets `Date` for the current test. The server has a clock of its own. */
+export function setPhoneClock(instant) {
+  if (!vi.isFakeTimers()) {
+    vi.useFakeTimers({toFake: ['Date']});
+    onTestFinished(() => vi.useRealTimers());
+  }
+  vi.setSystemTime(instant);
+}
