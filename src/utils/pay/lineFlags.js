@@ -42,7 +42,7 @@ export const LINE_FLAGS = {
     icon: 'trending-down',
     tone: 'warning',
     explanation:
-      'The deductions are more than the pay. The rest moves to the next run, or is owed if the person has left.',
+      'What pay cannot cover moves to the next run. A leaver owes it.',
     getBadgeLabel: line =>
       `${formatMoney(line.shortfall, line)} ${line.isShortfallOwed ? 'owed' : 'short'}`,
   },

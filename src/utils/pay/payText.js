@@ -42,11 +42,15 @@ export function describeNetChange(line, change) {
   return `${formatMonthName(line.month)}’s net pay becomes ${formatMoney(Math.max(0, balance), line)}${shortfallText}.`;
 }
 
-function describeItemRate(line, {type, date}) {
-  const basis = line.itemRates.find(
+function findItemBasis(line, {type, date}) {
+  return line.itemRates.find(
     entry => entry.type === type && entry.date === date,
   );
-  const {rateField} = (basis && getRequestType(type)?.pay) ?? {};
+}
+
+function describeItemRate(line, item) {
+  const basis = findItemBasis(line, item);
+  const {rateField} = (basis && getRequestType(item.type)?.pay) ?? {};
   return (
     rateField &&
     `${formatMoney(basis[rateField], line)} ${rateField === 'hourlyRate' ? 'an hour' : 'a day'}`
@@ -78,7 +82,7 @@ export function listUngroupedItems(line, sections) {
 
 function describeDeduction(line, items) {
   const formulaAmount = calculateFormulaDeduction(items, {
-    getBasis: date => line.itemRates.find(entry => entry.date === date) ?? line,
+    getBasis: date => findItemBasis(line, {...items[0], date}) ?? line,
     currencyDigits: line.currencyDigits,
   });
   if (line.unpaidLeaveDeduction > formulaAmount) {
@@ -95,20 +99,23 @@ function describeDeduction(line, items) {
 
 /** Returns `{rateLabel, rate, formula, note}`, or undefined if `row` uses no salary rate. */
 export function describeDerivation(line, row) {
-  const dailyFormula = `${formatMoney(line.baseSalary, line)} ÷ ${formatCount(line.monthlyWorkDays, 'day')}`;
-  const rateNote = row.items.some(item => describeItemRate(line, item))
-    ? ' A date that had another rate shows it.'
-    : '';
+  const bases = row.items.map(item => findItemBasis(line, item) ?? line);
+  const basis = bases.includes(line) ? line : (bases.at(-1) ?? line);
+  const dailyFormula = `${formatMoney(basis.baseSalary, line)} ÷ ${formatCount(basis.monthlyWorkDays, 'day')}`;
+  const rateNote =
+    new Set(row.items.map(item => describeItemRate(line, item))).size > 1
+      ? ' A date that had another rate shows it.'
+      : '';
   return {
     overtimePay: () => ({
       rateLabel: 'Hourly rate',
-      rate: formatMoney(line.hourlyRate, line),
-      formula: `${dailyFormula} ÷ ${formatDuration(line.dailyWorkMinutes)}`,
+      rate: formatMoney(basis.hourlyRate, line),
+      formula: `${dailyFormula} ÷ ${formatDuration(basis.dailyWorkMinutes)}`,
       note: `Overtime is hours × multiplier × the exact hourly rate, rounded once.${rateNote}`,
     }),
     unpaidLeaveDeduction: () => ({
       rateLabel: 'Daily rate',
-      rate: formatMoney(line.dailyRate, line),
+      rate: formatMoney(basis.dailyRate, line),
       formula: dailyFormula,
       note: describeDeduction(line, row.items) + rateNote,
     }),

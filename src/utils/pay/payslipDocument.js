@@ -6,11 +6,6 @@ import {
   getInstantDate,
 } from '@tallyday/domain/common/format';
 import {buildPayslipSections} from '@tallyday/domain/pay/payslipSections';
-import {
-  listAdjustmentRows,
-  listCorrectionRows,
-  listShortfallRows,
-} from '@tallyday/domain/pay/settlementRows';
 import {joinDetails} from '../common/text';
 import {createStyleElement, html} from './markup';
 import {PAYSLIP_STYLES} from './payslipStyles';
@@ -23,19 +18,8 @@ import {
 } from './payText';
 
 // This many single-line rows fit one A4 page with names of the maximum length.
+// Corrections and adjustments are never left out, and can start a second page.
 const MAX_ITEM_ROWS = 12;
-
-// Counts, in item rows, the height that corrections, adjustments and shortfalls take from them.
-function countSettlementRows(line) {
-  return [listCorrectionRows, listAdjustmentRows, listShortfallRows]
-    .map(listRows => listRows(line))
-    .filter(rows => rows.length > 0)
-    .flatMap(rows => [
-      2,
-      ...rows.map(({detail}) => 1 + (detail ?? '').split('\n').length),
-    ])
-    .reduce((total, count) => total + count, 0);
-}
 
 function renderSection(line, section) {
   const rows = section.rows.map(
@@ -73,8 +57,7 @@ function renderItemTable(line, rows) {
   if (itemRows.length === 0) {
     return null;
   }
-  const maxRowCount = Math.max(0, MAX_ITEM_ROWS - countSettlementRows(line));
-  const omittedCount = itemRows.splice(maxRowCount).length;
+  const omittedCount = itemRows.splice(MAX_ITEM_ROWS).length;
   if (omittedCount > 0) {
     const note = `The amounts above include ${formatCount(omittedCount, 'more item')}, listed in the Tallyday app.`;
     itemRows.push(

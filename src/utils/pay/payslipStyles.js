@@ -4,7 +4,8 @@ const {colors, tones} = lightTheme;
 
 // The margins are body padding, so they do not depend on a renderer's @page support.
 export const PAYSLIP_STYLES = `
-  @page { size: A4; margin: 0; }
+  @page { size: A4; margin: 44px 0 0; }
+  @page :first { margin: 0; }
   * { box-sizing: border-box; margin: 0; padding: 0; }
   body {
     padding: 44px 52px 0;
