@@ -159,10 +159,3 @@ export function createTripSchema(company, {today, getTiers}) {
     findTripErrors(trip, {today, tiers: getTiers(trip), currencyDigits}),
   );
 }
-
-export const formatKm = km => `${km} km`;
-
-export const calculateMileageAmount = (distance, rate, currencyDigits) =>
-  distance &&
-  rate &&
-  priceTrip({distance}, {tiers: createFlatTable(rate), currencyDigits}).amount;
