@@ -19,6 +19,9 @@ function listNightWorkerChanges(
   };
 }
 
+const clearUnclaimedAmounts = csv =>
+  csv.replace(/,[\d.]+,(Rejected|Withdrawn),/g, ',,$1,');
+
 // The recorded values that a rule of docs/rules/ changes on purpose, by the path
 // that `listDifferences` reports. Each has its new expected value.
 export const INTENDED_CHANGES = {
@@ -44,6 +47,14 @@ export const INTENDED_CHANGES = {
     // Half a day of leave excuses that half only.
     'hr GET /attendance?employeeId=01a2f31e-ff88-74eb-8421-4ff4ff16f062&month=2026-04 .body.attendanceDays[23].status':
       'absent',
+
+    // A route offers the median of its approved legs: 36.7, 42 and 43.5 km.
+    'staff GET /mileage/routes .body.items[0].km': 42,
+    // The amounts of an export sum to what is claimed.
+    'staff GET /mileage/export?startDate=2026-04-01&endDate=2026-06-30 .body':
+      clearUnclaimedAmounts,
+    'hr GET /mileage/export?startDate=2026-04-01&endDate=2026-06-30&scope=team .body':
+      clearUnclaimedAmounts,
 
     // Requests follow the calendar: a holiday was added inside these 3-day requests.
     'supervisor GET /requests?limit=100 .body.items[3].days': 2,

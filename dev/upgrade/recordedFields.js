@@ -17,7 +17,8 @@ function omitAddedColumns(actual, recorded) {
  * Returns one message for each value of `recorded` that `actual` changes or
  * lacks. An object may gain properties, and a CSV file columns after its last;
  * an array keeps its length and order.
- * `intendedChanges` maps a path to the value that replaces the recorded one.
+ * `intendedChanges` maps a path to the value that replaces the recorded one, or to
+ * a function that derives it from the recorded one.
  */
 export function listDifferences(
   actual,
@@ -47,7 +48,8 @@ export function listDifferences(
       listDifferences(actual[key], value, `${path}.${key}`, intendedChanges),
     );
   }
-  const expected = path in intendedChanges ? intendedChanges[path] : recorded;
+  const change = path in intendedChanges ? intendedChanges[path] : recorded;
+  const expected = typeof change === 'function' ? change(recorded) : change;
   const comparedValue =
     isCsv(actual) && isCsv(expected)
       ? omitAddedColumns(actual, expected)
