@@ -1,6 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
 import {formatMonth} from '@tallyday/domain/common/format';
-import {getPayDescriptor} from '@tallyday/domain/pay/payItems';
 import {ConflictError} from '../../lib/errors.js';
 import {insertNotifications} from '../notifications/notifications.repository.js';
 import {presentPayRun} from './pay.schemas.js';
