@@ -70,6 +70,7 @@ export function findCurrencyUsage(transaction, companyId) {
   return transaction.queryRow(sql`
     SELECT
       EXISTS (SELECT FROM pay_run WHERE company_id = ${companyId})
+        OR EXISTS (SELECT FROM pay_adjustment WHERE company_id = ${companyId})
         OR EXISTS (SELECT FROM request WHERE company_id = ${companyId} AND amount IS NOT NULL)
         AS "isCurrencyLocked",
       greatest(
