@@ -62,7 +62,7 @@ export function createClaim(amount, date = '2026-06-02') {
 }
 
 export function createTrip(km, amount, date = '2026-06-02') {
-  return {type: 'mileage', date, km, amount};
+  return {type: 'mileage', date, km, rate: 0.6, amount};
 }
 
 export function createLeaveDay(date, overrides) {
