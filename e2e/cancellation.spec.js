@@ -50,6 +50,7 @@ test('approved leave is shortened after its effect is shown to both sides', asyn
   const phone = await openPhone(supervisor);
   await phone.tapControl('Approvals');
   await phone.expectText('Cancel leave');
+  await phone.expectNoText(/without warnings/);
   await phone.auditScreen('approvals-cancellation');
   await phone.tapControl('Cancel leave');
   await phone.expectText('1 day given back', 'Pay goes up');
@@ -57,7 +58,11 @@ test('approved leave is shortened after its effect is shown to both sides', asyn
   await phone.tapControl('Approve');
   await phone.expectText('Cancellation approved');
   await phone.tapControl('View the leave');
-  await phone.expectText('Shortened', 'Wed, 24 Jun cancelled by Aisha Rahman');
+  await phone.expectText(
+    'Shortened',
+    'Shortened by',
+    'Wed, 24 Jun cancelled by Aisha Rahman',
+  );
   await expect(phone.getControl('Taken: 2', 'group')).toBeVisible();
   await phone.auditScreen('request-shortened');
 

@@ -3,4 +3,5 @@ export const cancellationRequest = {
   sortOrder: 90,
   label: 'Cancellation',
   describeRequest: ({targetSummary}) => targetSummary,
+  needsReview: () => true,
 };

@@ -1,3 +1,4 @@
+import {addDays} from '@tallyday/domain/common/dates';
 import {
   allowOwnHr,
   attachBody,
@@ -15,6 +16,12 @@ export default [
     isPaid: true,
     // A leave type belongs to one company.
     access: defineAccess(201, 201, 201, 201, 422),
+    // Only the owner was employed on the fixture's past dates.
+    buildBody(fixture) {
+      const leave = REQUEST_BODIES.leave(fixture);
+      const date = addDays(leave.startDate, 3650);
+      return {...leave, startDate: date, endDate: date};
+    },
     fields: {
       leaveTypeId: rules.ID,
       startDate: rules.DATE,

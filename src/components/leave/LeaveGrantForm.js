@@ -3,6 +3,7 @@ import {getYear} from '@tallyday/domain/common/dates';
 import {getFirstName} from '@tallyday/domain/common/format';
 import {resolveScheduleHistory} from '@tallyday/domain/schedules/schedule';
 import {createWorkCalendar} from '@tallyday/domain/schedules/workCalendar';
+import {getTerm} from '@tallyday/domain/terms/terms';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
@@ -19,6 +20,7 @@ import {
   getValueFacts,
 } from '../../utils/leave/leaveValues';
 import {FormScreen} from '../forms/FormScreen';
+import {LockedMonthBanner} from '../terms/LockedMonthBanner';
 import {ActionButton} from '../ui/ActionButton';
 import {AppText} from '../ui/AppText';
 import {InitialsAvatar} from '../ui/InitialsAvatar';
@@ -97,6 +99,13 @@ export function LeaveGrantForm({title, person, date}) {
           subtitle={`Approved at once. ${ownerName} is notified.`}
         />
       </ListSection>
+      {facts.leaveType &&
+        !getTerm(facts.leaveType.terms, 'isPaid', values.startDate) && (
+          <LockedMonthBanner
+            date={values.startDate}
+            message="These unpaid days are deducted in the next pay run."
+          />
+        )}
       <LeaveFields form={form} values={values} facts={facts} />
     </FormScreen>
   );

@@ -1,4 +1,5 @@
 import {MAX_BULK_APPROVAL_COUNT} from '@tallyday/domain/requests/lifecycle';
+import {getRequestType} from '@tallyday/domain/requests/requestTypes';
 import {useMemo, useState} from 'react';
 import {requestEndpoints} from '../../services/requests.service';
 import {groupByEmployee} from '../../utils/approvals/approvalQueue';
@@ -23,7 +24,11 @@ export function useApprovalQueue({scope, type}) {
     groups,
     totalCount: summary.data?.totalCount,
     requestsWithoutWarnings: items
-      .filter(({warnings}) => warnings.length === 0)
+      .filter(
+        request =>
+          request.warnings.length === 0 &&
+          !getRequestType(request.type)?.needsReview?.(request),
+      )
       .slice(0, MAX_BULK_APPROVAL_COUNT),
     hideRequests: requests =>
       setHiddenIds(ids => [...ids, ...requests.map(({id}) => id)]),
