@@ -133,6 +133,7 @@ test('the queue pages oldest first, filters by type and is counted', async () =>
     oldestSubmittedAt: '2026-06-01T08:00:00.000+08:00',
     countsByType: {
       cancellation: 0,
+      punch_correction: 0,
       mileage: 3,
       leave: 1,
       claim: 1,

@@ -41,6 +41,11 @@ export async function createRequestTeam(backend, options) {
   const defaultsByType = {
     mileage: buildTrip(),
     overtime: buildOvertime(),
+    punch_correction: {
+      deviceTime: '2026-06-01T07:30:00.000+08:00',
+      kind: 'in',
+      reason: 'No signal at the gate',
+    },
     leave: {
       leaveTypeId: leaveType.id,
       startDate: '2026-06-10',
