@@ -3,7 +3,7 @@ import {offsetPoint} from '@tallyday/dev/fakes/generatedDrive.js';
 export const DEPOT = {name: 'Depot', lat: 3.0733, lng: 101.5185, radiusM: 150};
 
 const SPEED_MPS = 20;
-const STEP_M = 1000;
+const STEP_M = 250;
 
 /** Converts `[eastM, northM]` from the depot to coordinates. */
 export const getPoint = position => offsetPoint(DEPOT, ...position);
@@ -39,22 +39,20 @@ export function createDriver({phone, backend, setTime}) {
   }
 
   return {
-    /** Without `hasSignal`, the phone gets only the first and the last two positions. */
-    async driveTo(target, {hasSignal = true} = {}) {
+    /** The phone gets no position for `outageMinutes` after the second step. */
+    async driveTo(target, {outageMinutes = 0} = {}) {
       const start = position;
       const lengthM = Math.hypot(target[0] - start[0], target[1] - start[1]);
       const stepCount = Math.round(lengthM / STEP_M);
       for (let stepNumber = 1; stepNumber <= stepCount; stepNumber++) {
+        const outageS = ((stepNumber - 2) * STEP_M) / SPEED_MPS;
         await moveTo(
           start.map(
             (startM, axis) =>
               startM + ((target[axis] - startM) * stepNumber) / stepCount,
           ),
           STEP_M / SPEED_MPS,
-          {
-            hasSignal:
-              hasSignal || stepNumber === 1 || stepNumber >= stepCount - 1,
-          },
+          {hasSignal: outageS <= 0 || outageS >= outageMinutes * 60},
         );
       }
     },
