@@ -17,6 +17,7 @@ async function migrateVersion1(employee, dataByKey) {
       joinDate: '2026-01-05',
       ...employee,
     },
+    company: {id: '01a2f31e-fd3d-7489-bac3-cfcca5141673'},
     settings: SCHEDULE,
   };
   const {entries} = await migrateSnapshots({
