@@ -115,11 +115,13 @@ test('a forgotten clock-out is flagged, and the next punch is an "in"', async ({
   const phone = await openPhone(staff, {colorScheme: 'dark'});
   await phone.tapButtons('Clock in', 'Clock in');
   await phone.expectText(/^In since 08:5/);
-  await phone.tapControl('Missing clock-out');
-  await phone.expectText(
-    'Wed, 3 Jun · Present',
-    /Ask your supervisor or HR to add the missed punch/,
+  await phone.expectText('Missing clock-out');
+  await phone.tapControl('Attendance');
+  await phone.tapControl(
+    'Wednesday, 3 June, Present, Missing clock-out',
+    'radio',
   );
+  await phone.expectText('Wed, 3 Jun · Present', 'Ask for a correction');
   await phone.expectNoText(/^(Add a missed punch|Void)$/);
   await phone.auditScreen('history-missing-dark');
 });
@@ -147,4 +149,61 @@ test('an absent day becomes present when its queued punch arrives', async ({
   await phone.page.unroute('**/api/attendance');
   await phone.setOffline(false);
   await phone.expectText('Mon, 1 Jun · Present', '08:58');
+});
+
+test('a supervisor sees why a punch is doubtful, and half a day of absence', async ({
+  backend,
+  openPhone,
+}) => {
+  const {hr, staff, supervisor} = await createTeam(backend);
+  await hr.post('/admin/sites', HEAD_OFFICE);
+  await createApprovedLeave(hr, staff, '2026-06-01', '2026-06-01', {
+    halfDay: true,
+    halfDayPart: 'second',
+  });
+  backend.clock.set(getJuneInstant(2, '10:30'));
+  const staffPhone = await openPhone(staff, {
+    permissions: ['geolocation', 'camera'],
+    geolocation: {
+      latitude: 3.15249,
+      longitude: HEAD_OFFICE.lng,
+      accuracy: 2000,
+    },
+  });
+  await staffPhone.page.clock.setSystemTime(
+    new Date(getJuneInstant(2, '08:55')),
+  );
+  await staffPhone.tapControl('Clock in');
+  await staffPhone.expectText('Approximate location');
+  await staffPhone.auditScreen('punch-approximate');
+  await staffPhone.tapControl('Clock in');
+  await staffPhone.expectText('Present');
+  await postPunch(backend, staff, getJuneInstant(2, '17:00'), {
+    kind: 'out',
+    isMocked: true,
+  });
+  await postPunch(backend, staff, getJuneInstant(2, '17:02'), {kind: 'out'});
+
+  const phone = await openPhone(supervisor);
+  await phone.tapControl('Team');
+  await phone.expectText(
+    'Wrong phone clock',
+    'Mocked location',
+    'Approximate location',
+  );
+  await phone.tapButtons('Ravi Kumar', 'Today');
+  await phone.expectText(
+    '1.5 km from Head office · accurate to 2 km',
+    'Arrived Tue, 2 Jun, 10:30',
+    "The phone's clock was 1 h 35 min behind",
+    'Repeated, not counted',
+  );
+  await phone.expectNoText(/^(Outside site|Sent later)$/);
+  await phone.getControl('Add a missed punch').scrollIntoViewIfNeeded();
+  await phone.auditScreen('history-evidence');
+  await phone.tapControl('Monday, 1 June', 'radio');
+  await phone.expectText(
+    'Mon, 1 Jun · Absent half day',
+    'Annual leave, second half',
+  );
 });

@@ -38,7 +38,7 @@ test("the team list shows today's statuses, filters them and opens a person", as
     'Annual leave until Fri, 5 Jun',
     'In 09:15 · Head office',
     'Late 5 min',
-    'Starts at 09:00',
+    'Due at 09:00',
     'Outside site',
     'Sent later',
   );
@@ -93,7 +93,7 @@ test('a supervisor corrects a night shift that spans a daylight-saving change', 
   await phone.expectText('Voided', 'Aisha Rahman: Tapped by mistake');
 
   await phone.tapControl('Add a missed punch');
-  await phone.pickDateTime('Time', '22:00');
+  await phone.tapControl('Clock-in', 'radio');
   await phone.fillInputs({Reason: 'Phone was flat'});
   await phone.tapControl('Add punch');
   await phone.expectText(
@@ -104,13 +104,12 @@ test('a supervisor corrects a night shift that spans a daylight-saving change', 
   );
 
   await phone.tapControl('Add a missed punch');
-  await phone.pickDateTime('Date', '2026-11-01');
-  await phone.pickDateTime('Time', '18:00');
+  await phone.pickDateTime('Clocked out', '18:00');
   await phone.fillInputs({Reason: 'Still flat'});
   await phone.tapControl('Add punch');
   await phone.expectText('Choose a time that has passed.');
   await phone.auditScreen('add-punch');
-  await phone.pickDateTime('Time', '06:00');
+  await phone.pickDateTime('Clocked out', '06:00');
   await phone.tapControl('Add punch');
   await phone.expectText('Clock-out added to Sat, 31 Oct', '06:00', '9 h');
   await phone.getControl('Add a missed punch').scrollIntoViewIfNeeded();
@@ -134,4 +133,41 @@ test('HR sees the whole company and can open a deactivated person', async ({
   );
   await phone.expectNoText('Not available');
   await phone.auditScreen('team-member-empty');
+});
+
+test('Team follows punches while it is open, and lists missing ones', async ({
+  backend,
+  openPhone,
+}) => {
+  const {supervisor, staff, addPerson} = await createTeam(backend);
+  const nightWorker = await addPerson({
+    name: LONG_NAME,
+    supervisorId: supervisor.id,
+    workStart: '22:00',
+    workEnd: '06:00',
+  });
+  await postPunch(backend, nightWorker, getJuneInstant(5, '22:00'), {
+    kind: 'in',
+  });
+  await postPunch(backend, staff, getJuneInstant(8, '09:00'), {kind: 'in'});
+  backend.clock.set(getJuneInstant(8, '17:45'));
+  const phone = await openPhone(supervisor);
+  await phone.expectText('1 of 2 in');
+  await phone.tapControl('Team');
+  await phone.expectText('In 09:00', 'Due at 22:00', 'Missing punch, 5 Jun');
+
+  await postPunch(backend, staff, getJuneInstant(8, '17:45'), {kind: 'out'});
+  await expect(phone.getAllByText('In 09:00, out 17:45')).toBeVisible({
+    timeout: 10_000,
+  });
+  await phone.auditScreen('team-missing-punch');
+  await phone.tapControl('1 person has a missing punch');
+  await phone.expectNoText('Ravi Kumar');
+  await phone.expectText(LONG_NAME);
+
+  await phone.tapControl('Back');
+  await phone.expectText('Nobody is in');
+  await phone.auditScreen('home-nobody-in');
+  await phone.tapButtons('Mileage log', 'Back', 'Attendance');
+  await phone.expectText('Mon, 8 Jun · Absent');
 });

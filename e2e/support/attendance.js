@@ -35,7 +35,13 @@ export async function createApprovedRequest(hr, employee, body) {
   await decideRequest(hr, await employee.post('/requests', body));
 }
 
-export async function createApprovedLeave(hr, employee, startDate, endDate) {
+export async function createApprovedLeave(
+  hr,
+  employee,
+  startDate,
+  endDate,
+  fields,
+) {
   const leaveType = await hr.post('/admin/leave-types', {
     name: 'Annual leave',
     yearlyDays: 14,
@@ -45,5 +51,6 @@ export async function createApprovedLeave(hr, employee, startDate, endDate) {
     leaveTypeId: leaveType.id,
     startDate,
     endDate,
+    ...fields,
   });
 }
