@@ -8,7 +8,6 @@ import {
   SERVER_ERROR,
   useFaultyServer,
 } from './faultyServer.js';
-import {setPhoneClock} from './simulatedPhone.js';
 import {DRAFT_STEPS} from './simulation/draftModel.js';
 import {createPersonModel} from './simulation/personModel.js';
 import {getSignedInApp} from './simulation/phoneActions.js';
@@ -179,7 +178,6 @@ test(
       if (drawFault('revokedSession')) {
         await backend.database.queryRows(sql`DELETE FROM session`);
       }
-      setPhoneClock(backend.clock.now());
       const [model] = models;
       // A form does not wait while the app is offline, so a backlog forms and
       // the next action overlaps a send.

@@ -89,7 +89,7 @@ export function useFaultyServer() {
     /** Creates a company, and a phone on which its `hr` is signed in. */
     async openApp() {
       const company = await createCompany(backend);
-      const phone = createPhone(apiUrl, {
+      const phone = createPhone(apiUrl, () => backend.clock.now(), {
         'photo.jpg': await createJpeg(),
         'damaged.jpg': 'not an image',
       });

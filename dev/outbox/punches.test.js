@@ -2,7 +2,6 @@ import {expect, test} from 'vitest';
 import {DEFAULT_INSTANT} from '../testing/testServer.js';
 import {TRIP} from '../testing/trip.js';
 import {LOST_RESPONSE, SERVER_ERROR, useFaultyServer} from './faultyServer.js';
-import {setPhoneClock} from './simulatedPhone.js';
 
 const PHOTOS = [{uri: 'photo.jpg'}];
 const UNKNOWN_UPLOAD_URL = '/uploads/01890a5d-ac96-774b-bcce-b302099a8057';
@@ -135,8 +134,8 @@ test.each([
 ])(
   'a punch in the future becomes a correction request when the clock %s',
   async (_, phoneTime, expectedTime) => {
-    const {app, hr} = await openApp();
-    setPhoneClock(`2026-06-01T${phoneTime}:00+08:00`);
+    const {app, phone, hr} = await openApp();
+    phone.readClock = () => new Date(`2026-06-01T${phoneTime}:00+08:00`);
     const body = {deviceTime: '2026-06-01T10:30:00.000+08:00', kind: 'in'};
     expect(await app.outbox.submitEntry({...CLOCK_IN, body})).toMatchObject({
       status: 'sent',

@@ -105,6 +105,7 @@ function createApp(phone) {
     ...platform,
     httpClient: addCheckpoints(httpClient, passCheckpoint),
     listener,
+    readClock: () => phone.readClock(),
   });
   const app = {
     platform,
@@ -130,12 +131,13 @@ function createApp(phone) {
 /**
  * Creates the durable state of a phone for the current test. `gallery` maps the
  * uri of a photo to its bytes. A test injects faults by replacing
- * `isStorageFull`, `shouldFailRead` or `shouldKillApp`.
+ * `readClock`, `isStorageFull`, `shouldFailRead` or `shouldKillApp`.
  */
-export function createPhone(apiUrl, gallery) {
+export function createPhone(apiUrl, readClock, gallery) {
   const phone = {
     apiUrl,
     gallery,
+    readClock,
     tokens: null,
     items: new Map(),
     files: new Map(),
@@ -161,13 +163,4 @@ export function createPhone(apiUrl, gallery) {
   };
   onTestFinished(() => phone.app.killApp());
   return phone;
-}
-
-/** Sets `Date` for the current test. The server has a clock of its own. */
-export function setPhoneClock(instant) {
-  if (!vi.isFakeTimers()) {
-    vi.useFakeTimers({toFake: ['Date']});
-    onTestFinished(() => vi.useRealTimers());
-  }
-  vi.setSystemTime(instant);
 }

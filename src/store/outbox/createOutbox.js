@@ -20,6 +20,7 @@ export function createOutbox({
   fileStorage,
   httpClient,
   listener,
+  readClock = () => new Date(),
 }) {
   let activeEmployeeId = null;
   let isOnline = true;
@@ -38,6 +39,7 @@ export function createOutbox({
     fileStorage,
     httpClient,
     listener,
+    readClock,
     onEntryQueued: entry => getQueue(entry).flushQueue(),
   });
   const queues = QUEUE_NAMES.map(name =>

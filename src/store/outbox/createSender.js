@@ -13,6 +13,7 @@ export function createSender({
   fileStorage,
   httpClient,
   listener,
+  readClock,
   onEntryQueued,
 }) {
   async function sendRequest(employeeId, config) {
@@ -44,6 +45,7 @@ export function createSender({
       entry.kind
     ].sendEntry(entry, {
       fileStorage,
+      readClock,
       saveChanges: changes => saveChanges(employeeId, entry, changes),
       sendRequest: config => sendRequest(employeeId, config),
       reportProgress: progress =>

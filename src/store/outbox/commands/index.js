@@ -13,7 +13,7 @@ import {requestCommand} from './requestCommand';
  * - `sendEntry(entry, transport)` is safe to repeat. It returns the stored `record`,
  *   and optionally a `nextEntry` to queue and a `notice` or `warning` for the user.
  *   `transport` has `sendRequest(config)`, `saveChanges(changes)`, which returns the
- *   changed entry, `fileStorage` and `reportProgress(progress)`.
+ *   changed entry, `fileStorage`, `readClock()` and `reportProgress(progress)`.
  */
 export const OUTBOX_COMMANDS = {
   punch: punchCommand,

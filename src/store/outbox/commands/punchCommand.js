@@ -27,7 +27,7 @@ async function postPunch(entry, transport, sentAt) {
 }
 
 async function sendPunch(entry, transport) {
-  const sentAt = new Date().toISOString();
+  const sentAt = transport.readClock().toISOString();
   try {
     const record = await postPunch(entry, transport, sentAt);
     return {record, nextEntry: buildPhotoEntry(entry, record)};
