@@ -21,6 +21,8 @@ export function presentRequest({requestRegistry, zone, actor}, request) {
     date: request.date,
     reason: request.reason ?? null,
     warnings: request.warnings,
+    hasUnansweredQuestion:
+      request.status === 'pending' && request.hasUnansweredQuestion,
     idempotencyKey: request.idempotencyKey,
     attachments: request.uploadIds.map(getUploadUrl),
     decidedById: request.decidedById ?? null,

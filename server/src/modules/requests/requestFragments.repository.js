@@ -14,6 +14,7 @@ const COMMON_FIELDS = [
   'reason',
   'comment',
   'warnings',
+  'hasUnansweredQuestion',
   'payRunId',
   'termsVersion',
   'idempotencyKey',

@@ -48,6 +48,7 @@ const commonFieldsSchema = z.object({
       message: z.string(),
     }),
   ),
+  hasUnansweredQuestion: z.boolean(),
   payRunId: idField.nullable(),
   idempotencyKey: nullableString,
   createdAt: instantField,

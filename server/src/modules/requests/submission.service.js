@@ -93,6 +93,7 @@ export function buildNewRequest(
     status: 'draft',
     version: 0,
     warnings: [],
+    hasUnansweredQuestion: false,
     uploadIds: [],
     createdAt: now,
     idempotencyKey,
