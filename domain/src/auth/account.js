@@ -8,12 +8,19 @@ import {
 const EMAIL_MESSAGE = 'Enter an e-mail address, like name@company.com.';
 const PASSWORD_MESSAGE = 'Use 8 to 128 characters.';
 
+// RFC 5322's dot-atom at a domain name, with the letters of any script (RFC 6531).
+// zod's default refuses `r&d@…`, and its other patterns accept `lee@example`
+// or refuse an internationalized domain.
+const EMAIL_PATTERN =
+  /^(?!\.|.*\.[.@])[\p{L}\p{M}\d.!#$%&'*+/=?^_`{|}~-]+@([\p{L}\d][\p{L}\p{M}\d-]*\.)+\p{L}[\p{L}\p{M}\d-]+$/u;
+
 export const emailSchema = z
   .string(EMAIL_MESSAGE)
   .trim()
   .toLowerCase()
+  .normalize()
   .max(254, {error: EMAIL_MESSAGE, abort: true})
-  .check(z.email(EMAIL_MESSAGE));
+  .check(z.email({pattern: EMAIL_PATTERN, error: EMAIL_MESSAGE}));
 
 const newPasswordSchema = z
   .string(PASSWORD_MESSAGE)
@@ -51,17 +58,39 @@ export const registrationSchema = z
     error: 'Choose an end that differs from the start.',
   });
 
+const currentPasswordSchema = z
+  .string('Enter your password.')
+  .min(1, 'Enter your password.')
+  .max(256, PASSWORD_MESSAGE);
+
 export const loginSchema = z.object({
   email: emailSchema,
-  password: z
-    .string('Enter your password.')
-    .min(1, 'Enter your password.')
-    .max(256, PASSWORD_MESSAGE),
+  password: currentPasswordSchema,
 });
 
-export const setPasswordSchema = z.object({
+export const codeSchema = z.object({
   token: createTextSchema(64, 'Enter the code from your e-mail.'),
+});
+
+export const setPasswordSchema = codeSchema.extend({
   password: newPasswordSchema,
 });
 
 export const forgotPasswordSchema = z.object({email: emailSchema});
+
+export const passwordChangeSchema = z.object({
+  currentPassword: currentPasswordSchema,
+  password: newPasswordSchema,
+});
+
+/** `email` is the new address, and `password` the current one. */
+export const emailChangeSchema = loginSchema;
+
+export const accountDeletionSchema = z.object({
+  password: currentPasswordSchema,
+});
+
+export const companyDeletionSchema = z.object({
+  companyName: companyNameSchema,
+  password: currentPasswordSchema,
+});

@@ -35,7 +35,7 @@ export function isDeactivated({accessGaps}) {
   return accessGaps.at(-1)?.endDate === null;
 }
 
-/** Access lasts until a deactivation or the end of the last day. `date` is today or later. */
+/** Whether access covers all of `date`, which is today or later. `hasAccessAt` adds the last shift. */
 export function hasAccessOn(employee, date) {
   const {terminationDate} = getEmploymentDates(employee);
   return (

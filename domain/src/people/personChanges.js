@@ -130,6 +130,10 @@ export function buildPersonChange(previous, input, changeContext) {
     ...employment,
     terms,
   };
+  // The password belongs to whoever reads the previous address.
+  if (person.email !== previous.email) {
+    person.isActivated = false;
+  }
   const hasLeft = !previous.active && !person.active;
   if (hasLeft || getEmploymentDates(person).terminationDate === null) {
     person.successorId = null;
@@ -140,6 +144,20 @@ export function buildPersonChange(previous, input, changeContext) {
 /** Returns the change that sets `links`: a `supervisorId`, a `successorId` or both. */
 export function buildLinkChange(previous, links) {
   return buildChange(previous, {...previous, ...links}, []);
+}
+
+/** Returns the change that ends access once `hasAccessAt` no longer holds. */
+export function buildDeparture(previous) {
+  return buildChange(previous, {...previous, active: false}, []);
+}
+
+/** Returns the change to an `email` that the person has confirmed, which keeps their password. */
+export function buildConfirmedEmailChange(previous, email) {
+  return buildChange(previous, {...previous, email}, []);
+}
+
+export function buildAccountDeletion(previous) {
+  return buildChange(previous, {...previous, isActivated: false}, []);
 }
 
 /** Returns the change that removes `datedValue`, `{field, effectiveDate}`, or null if there is none. */

@@ -23,7 +23,8 @@ import {
   updatePasswordHash,
 } from '../credentials/account.repository.js';
 import {hashCode, sendAccountCode} from '../credentials/accountCode.js';
-import {hashPassword, verifyPassword} from '../credentials/password.js';
+import {verifyPasswordWithLockout} from '../credentials/lockout.js';
+import {hashPassword} from '../credentials/password.js';
 import {createRateLimit} from '../credentials/rateLimit.js';
 import {deleteEmployeeSessions} from '../credentials/session.repository.js';
 import {startSession} from './session.service.js';
@@ -78,20 +79,16 @@ export async function registerCompany(context, input, ipAddress) {
 
 export async function logIn(context, {email, password}, ipAddress) {
   const {database} = context;
-  const failureLimit = createRateLimit(context, {
-    key: ['login', email, ipAddress],
-    maxAttempts: 10,
-    windowMinutes: 15,
-  });
-  await failureLimit.assertAvailable();
   await completeAccountDepartures(context, email);
   const account = await findActivatedAccount(database, email);
-  if (!(await verifyPassword(account?.passwordHash, password))) {
-    await failureLimit.recordAttempt();
+  const isCorrect = await verifyPasswordWithLockout(context, {
+    key: ['login', email, ipAddress],
+    passwordHash: account?.passwordHash,
+    password,
+  });
+  if (!isCorrect) {
     throw new UnauthenticatedError(WRONG_CREDENTIALS_MESSAGE);
   }
-  // Concurrent guesses all pass the first check.
-  await failureLimit.assertAvailable();
   return database.runTransaction(async transaction => {
     if (!(await lockUnchangedAccount(transaction, account))) {
       throw new UnauthenticatedError(WRONG_CREDENTIALS_MESSAGE);
@@ -158,21 +155,27 @@ export async function setPassword(context, {token, password}, ipAddress) {
 
 export async function requestPasswordReset(context, {email}) {
   const {database, now} = context;
-  const isAllowed = await createRateLimit(context, {
+  // Unknown addresses count too, so the 429 reveals no account.
+  await createRateLimit(context, {
     key: ['password-reset', email],
     maxAttempts: 3,
     windowMinutes: 60,
-  }).tryRecordAttempt();
+    getMessage: waitText =>
+      `No new code was sent. Use the last code that you received, or ask again in ${waitText}.`,
+  }).recordAttempt();
   await completeAccountDepartures(context, email);
-  const account = isAllowed && (await findRecoverableAccount(database, email));
+  const account = await findRecoverableAccount(database, email);
   if (!account) {
     return;
   }
   const {companyId, employeeId} = account;
   await database.runTransaction(async transaction => {
     await lockEmployee(transaction, companyId, employeeId);
-    const person = await findPerson(transaction, companyId, employeeId);
-    if (person.active) {
+    const [person, lockedAccount] = await Promise.all([
+      findPerson(transaction, companyId, employeeId),
+      findRecoverableAccount(transaction, email),
+    ]);
+    if (lockedAccount?.employeeId === employeeId) {
       await sendAccountCode(transaction, person, now);
     }
   });

@@ -1,5 +1,5 @@
 import {randomBytes} from 'node:crypto';
-import {hasAccessOn} from '@tallyday/domain/people/employment';
+import {hasAccessAt} from '@tallyday/domain/people/access';
 import {addHours} from 'date-fns/addHours';
 import {UnauthenticatedError} from '../../lib/errors.js';
 import {hashText} from '../../lib/hash.js';
@@ -25,8 +25,8 @@ async function issueTokens(transaction, {jwt, now}, session) {
     findPerson(transaction, companyId, employeeId),
     findCompany(transaction, companyId),
   ]);
-  const today = getCompanyZone(company.terms.timeZone).getDate(now);
-  if (!hasAccessOn(person, today)) {
+  const zone = getCompanyZone(company.terms.timeZone);
+  if (!hasAccessAt(person, {companyTerms: company.terms, zone}, now)) {
     throw new UnauthenticatedError();
   }
   const refreshToken = randomBytes(32).toString('base64url');
@@ -40,7 +40,7 @@ async function issueTokens(transaction, {jwt, now}, session) {
     sessionId,
     accessToken: signAccessToken(jwt, session, now),
     refreshToken,
-    employee: presentPerson(person, today),
+    employee: presentPerson(person, zone.getDate(now)),
   };
 }
 

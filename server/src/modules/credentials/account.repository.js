@@ -3,28 +3,28 @@ import sql from 'sql-template-tag';
 
 export function findActivatedAccount(database, email) {
   return database.queryRow(sql`
-    SELECT id AS "employeeId", company_id AS "companyId", password_hash AS "passwordHash"
+    SELECT id AS "employeeId", company_id AS "companyId", email, password_hash AS "passwordHash"
     FROM employee WHERE email = ${email} AND active AND password_hash IS NOT NULL`);
 }
 
-/** Returns false if the password or `active` changed since `account` was read. */
+/** Returns false if the address, the password or `active` changed since `account` was read. */
 export async function lockUnchangedAccount(
   transaction,
-  {employeeId, passwordHash},
+  {employeeId, email, passwordHash},
 ) {
   const employee = await transaction.queryRow(sql`
     SELECT id FROM employee
-    WHERE id = ${employeeId} AND password_hash = ${passwordHash} AND active FOR SHARE`);
+    WHERE id = ${employeeId} AND email = ${email} AND password_hash = ${passwordHash} AND active FOR SHARE`);
   return employee !== undefined;
 }
 
-/** Prefers the activated account of `email`, then its latest invitation. */
+/** Prefers the activated account of `email`, then its latest invitation. Only HR sends a first one. */
 export function findRecoverableAccount(database, email) {
   return database.queryRow(sql`
     SELECT employee.id AS "employeeId", employee.company_id AS "companyId"
     FROM employee
     LEFT JOIN account_code ON account_code.employee_id = employee.id
-    WHERE email = ${email} AND active
+    WHERE email = ${email} AND active AND (password_hash IS NOT NULL OR code_hash IS NOT NULL)
     ORDER BY password_hash IS NULL, account_code.expires_at DESC NULLS LAST, employee.id DESC
     LIMIT 1`);
 }

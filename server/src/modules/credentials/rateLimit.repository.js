@@ -8,10 +8,11 @@ export async function lockAttempts(transaction, keyHash) {
   );
 }
 
-export async function countAttempts(database, keyHash, now) {
-  const {count} = await database.queryRow(sql`
-    SELECT count(*) FROM rate_limit_attempt WHERE key_hash = ${keyHash} AND expires_at > ${now}`);
-  return count;
+/** Returns the `count` of unexpired attempts, and the `earliestExpiry` among them. */
+export function findAttempts(database, keyHash, now) {
+  return database.queryRow(sql`
+    SELECT count(*), min(expires_at) AS "earliestExpiry"
+    FROM rate_limit_attempt WHERE key_hash = ${keyHash} AND expires_at > ${now}`);
 }
 
 export async function insertAttempt(transaction, keyHash, expiresAt) {

@@ -1,19 +1,20 @@
-// A person whose last day has passed is deactivated by the next request that
+// A person whose access has run out is deactivated by the next request that
 // concerns their company, before that request is served. Every service can
 // therefore rely on `employee.active`, and no job has to run at midnight.
-import {buildPersonChange} from '@tallyday/domain/people/personChanges';
+import {hasAccessAt} from '@tallyday/domain/people/access';
+import {buildDeparture} from '@tallyday/domain/people/personChanges';
 import {lockCompany} from '../../lib/locks.js';
 import {getCompanyZone} from '../../lib/timeZones.js';
 import {findEmployeeActor} from '../access/actor.repository.js';
 import {authorizeCaller} from '../access/caller.js';
-import {
-  findAccountDepartures,
-  findNextLeaverId,
-} from './departures.repository.js';
+import {findAccountDepartures, findLeavers} from './departures.repository.js';
 import {findPerson} from './people.repository.js';
 import {savePersonChange} from './personChanges.service.js';
 
-/** `company` has `timeZoneHistory` and `earliestLastDay`, as an actor does. */
+/**
+ * Whether `completeDepartures` must run, which still spares someone in their last
+ * shift. `company` has `timeZoneHistory` and `earliestLastDay`, as an actor does.
+ */
 export function hasDueDeparture({timeZoneHistory, earliestLastDay}, now) {
   return (
     earliestLastDay !== null &&
@@ -21,30 +22,38 @@ export function hasDueDeparture({timeZoneHistory, earliestLastDay}, now) {
   );
 }
 
-/** Returns false if no departure is due. */
-async function completeNextDeparture(transaction, context, companyId) {
-  const employeeId = await findNextLeaverId(transaction, companyId);
+async function listDueLeavers(database, companyId, now) {
+  return (await findLeavers(database, companyId, now)).filter(
+    ({companyTerms, ...person}) =>
+      !hasAccessAt(
+        person,
+        {companyTerms, zone: getCompanyZone(companyTerms.timeZone)},
+        now,
+      ),
+  );
+}
+
+async function completeDeparture(transaction, context, employeeId) {
   const actor = await findEmployeeActor(transaction, employeeId);
-  if (!actor || !hasDueDeparture(actor, context.now)) {
-    return false;
-  }
   const leaverContext = authorizeCaller(
     {...context, database: transaction, isAutomatic: true},
     actor,
     {isAdminRoute: false},
   );
-  const previous = await findPerson(transaction, companyId, employeeId);
-  const change = buildPersonChange(previous, {}, {today: leaverContext.today});
-  await savePersonChange(transaction, leaverContext, change);
-  return true;
+  const previous = await findPerson(transaction, actor.companyId, employeeId);
+  await savePersonChange(transaction, leaverContext, buildDeparture(previous));
 }
 
-export function completeDepartures(context, companyId) {
-  return context.database.runTransaction(async transaction => {
+export async function completeDepartures(context, companyId) {
+  const {database, now} = context;
+  // Every request comes here during a last shift, and must not lock the company.
+  if ((await listDueLeavers(database, companyId, now)).length === 0) {
+    return;
+  }
+  await database.runTransaction(async transaction => {
     await lockCompany(transaction, companyId);
-    let isDue = true;
-    while (isDue) {
-      isDue = await completeNextDeparture(transaction, context, companyId);
+    for (const {id} of await listDueLeavers(transaction, companyId, now)) {
+      await completeDeparture(transaction, context, id);
     }
   });
 }
