@@ -49,8 +49,8 @@ export class ValidationError extends ApiError {
 }
 
 export class RateLimitError extends ApiError {
-  constructor() {
-    super(429, 'rate_limited', 'Too many attempts. Try again later.');
+  constructor(message = 'Too many attempts. Try again later.', details) {
+    super(429, 'rate_limited', message, details);
   }
 }
 
