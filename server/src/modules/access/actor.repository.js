@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import {listColumns} from '../../lib/sqlFragments.js';
+import {listColumns, selectJsonRows} from '../../lib/sqlFragments.js';
 
 const ACTOR_COLUMNS = sql`
   ${listColumns('employee', ['id', 'companyId', 'name', 'role', 'supervisorId'])},
@@ -8,7 +8,10 @@ const ACTOR_COLUMNS = sql`
   (
     SELECT min(leaver.termination_date) FROM employee leaver
     WHERE leaver.company_id = company.id AND leaver.active AND leaver.termination_date IS NOT NULL
-  ) AS "earliestLastDay"`;
+  ) AS "earliestLastDay",
+  ${selectJsonRows(sql`
+    SELECT ${listColumns('delegation', ['employeeId', 'startDate', 'endDate'])}
+    FROM delegation WHERE delegate_id = employee.id`)} AS "receivedDelegations"`;
 
 /** Returns the actor of a change that happens to `employeeId` without a caller. */
 export function findEmployeeActor(database, employeeId) {

@@ -1,5 +1,6 @@
 // Who may see and do what within one company; repositories filter by company.
 // The rules for requests, which queries need, are in requestPolicy.repository.js.
+import {isDelegationCurrent} from '@tallyday/domain/delegation/delegation';
 import {listActions} from '@tallyday/domain/requests/lifecycle';
 import {ForbiddenError, NotFoundError} from '../../lib/errors.js';
 import {findEmployeeIdentity, hasReports} from './access.repository.js';
@@ -14,11 +15,19 @@ export function assertAdministrator(actor) {
   }
 }
 
-/** Returns the areas of the app that `person`, a row of `findPerson`, may open. */
-export function listPermissions(person) {
+/** Returns the ids of the approvers whose queues the caller decides today. */
+export function listDelegatorIds({actor, today}) {
+  return actor.receivedDelegations
+    .filter(delegation => isDelegationCurrent(delegation, today))
+    .map(({employeeId}) => employeeId);
+}
+
+/** Returns the areas of the app that the caller may open. `person` is their row of `findPerson`. */
+export function listPermissions(context, person) {
   const hasTeam = person.isSupervisor || isAdministrator(person);
   const permissions = {
-    decideRequests: hasTeam,
+    decideRequests: hasTeam || listDelegatorIds(context).length > 0,
+    delegateApprovals: hasTeam,
     viewTeam: hasTeam,
     administer: isAdministrator(person),
   };
@@ -43,6 +52,19 @@ export function canViewPayslip(actor, {employeeId, publishedAt}) {
 /** Having decided a request gives no access to its owner's other records. */
 export function canViewRequestOwner(actor, {employeeId, supervisorId}) {
   return canViewEmployee(actor, {id: employeeId, supervisorId});
+}
+
+/** The punches of a request's own date, which a delegate sees until the request is decided. */
+export function canViewRequestDay(actor, request) {
+  return (
+    canViewRequestOwner(actor, request) ||
+    (request.isDecider && request.status === 'pending')
+  );
+}
+
+/** `canViewRequestOwner` for a pending request, whose approver is the owner's supervisor or HR. */
+export function canViewQueuedOwner(actor, {employeeId, approverId}) {
+  return canViewEmployee(actor, {id: employeeId, supervisorId: approverId});
 }
 
 /** Returns the roles of `TRANSITIONS` that `actor` has on a row of `findVisibleRequest`. */
@@ -101,16 +123,21 @@ export async function getVisibleEmployee(
       );
 }
 
+/** Throws a 403 for staff with no reports. */
+export async function assertHasTeam({database, actor}) {
+  if (
+    !isAdministrator(actor) &&
+    !(await hasReports(database, actor.companyId, actor.id))
+  ) {
+    throw new ForbiddenError('Only supervisors and HR can see this.');
+  }
+}
+
 /**
  * Returns the `supervisorId` that limits a team view: the caller's own id, or
  * null for HR, who see the company. Throws a 403 for staff with no reports.
  */
-export async function getTeamSupervisorId({database, actor}) {
-  if (isAdministrator(actor)) {
-    return null;
-  }
-  if (!(await hasReports(database, actor.companyId, actor.id))) {
-    throw new ForbiddenError('Only supervisors and HR can see this.');
-  }
-  return actor.id;
+export async function getTeamSupervisorId(context) {
+  await assertHasTeam(context);
+  return isAdministrator(context.actor) ? null : context.actor.id;
 }

@@ -1,5 +1,5 @@
 import {buildPage} from '../../lib/pagination.js';
-import {assertAdministrator} from '../access/policy.js';
+import {assertAdministrator, canViewQueuedOwner} from '../access/policy.js';
 import {
   findApprovalQueue,
   summarizeApprovalQueue,
@@ -18,7 +18,11 @@ function presentApproval(context, row) {
     {...row, ...presentRequest(context, row)},
     ...context.requestRegistry
       .listValues('presentQueueFields')
-      .map(presentQueueFields => presentQueueFields(row)),
+      .map(presentQueueFields =>
+        presentQueueFields(row, {
+          canViewOwner: canViewQueuedOwner(context.actor, row),
+        }),
+      ),
   );
 }
 

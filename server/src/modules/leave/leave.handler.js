@@ -115,10 +115,11 @@ export const leaveHandler = {
 
   queueFields: {leaveDaysLeft: z.number().nullable()},
 
-  presentQueueFields: ({leaveLedger, date}) => ({
+  presentQueueFields: ({leaveLedger, date}, {canViewOwner}) => ({
     leaveDaysLeft:
-      leaveLedger &&
-      getBookableDays(calculateBalance(leaveLedger, getYear(date))),
+      leaveLedger && canViewOwner
+        ? getBookableDays(calculateBalance(leaveLedger, getYear(date)))
+        : null,
   }),
 
   detailFields: {leaveBalances: z.array(leaveBalanceSchema)},

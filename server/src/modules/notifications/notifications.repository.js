@@ -1,6 +1,7 @@
 import sql, {empty} from 'sql-template-tag';
 import {createId} from '../../lib/ids.js';
 import {listColumns} from '../../lib/sqlFragments.js';
+import {buildViewerCondition} from '../access/requestPolicy.repository.js';
 
 const NOTIFICATION_COLUMNS = listColumns('notification', [
   'id',
@@ -10,22 +11,10 @@ const NOTIFICATION_COLUMNS = listColumns('notification', [
   'refDate',
   'title',
   'body',
+  'requestCount',
   'read',
   'createdAt',
 ]);
-
-const INSERT_NOTIFICATION = sql`
-  INSERT INTO notification (id, company_id, employee_id, kind, ref_id, ref_date, title, body, created_at)`;
-
-/**
- * Builds `INSERT … SELECT <values>` for one notification. Inside a CTE, append
- * `FROM <cte>` to insert it only if that CTE returned a row.
- */
-export function buildNotificationInsert(companyId, notification, now) {
-  const {employeeId, kind, refId, refDate = null, title, body} = notification;
-  return sql`${INSERT_NOTIFICATION}
-    SELECT ${createId()}, ${companyId}, ${employeeId}, ${kind}, ${refId}, ${refDate}, ${title}, ${body}, ${now}`;
-}
 
 /** Inserts any number of `{employeeId, kind, refId, refDate?, title, body}` in one statement. */
 export async function insertNotifications(
@@ -38,21 +27,25 @@ export async function insertNotifications(
     id: createId(),
     ...notification,
   }));
-  await transaction.queryRows(sql`${INSERT_NOTIFICATION}
+  await transaction.queryRows(sql`
+    INSERT INTO notification (id, company_id, employee_id, kind, ref_id, ref_date, title, body, created_at)
     SELECT id, ${companyId}, "employeeId", kind, "refId", "refDate", title, body, ${now}
     FROM json_to_recordset(${JSON.stringify(rows)})
       AS item(id uuid, "employeeId" uuid, kind text, "refId" uuid, "refDate" date, title text, body text)`);
 }
 
-export function findNotifications(
-  database,
-  companyId,
-  employeeId,
-  {cursor, limit},
-) {
-  return database.queryRows(sql`
+/** Selects the caller's `notification` rows. A delegate's copy shows only while its request does. */
+export function buildInboxCondition(context) {
+  const {actor} = context;
+  return sql`notification.company_id = ${actor.companyId} AND notification.employee_id = ${actor.id}
+    AND (recipient_role IS DISTINCT FROM 'delegate'
+      OR (SELECT ${buildViewerCondition(context)} FROM request WHERE request.id = notification.ref_id))`;
+}
+
+export function findNotifications(context, {cursor, limit}) {
+  return context.database.queryRows(sql`
     SELECT ${NOTIFICATION_COLUMNS} FROM notification
-    WHERE company_id = ${companyId} AND employee_id = ${employeeId}
+    WHERE ${buildInboxCondition(context)}
       ${cursor ? sql`AND (created_at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`);
 }

@@ -14,17 +14,12 @@ import {
 const notificationSchema = z.object({
   id: z.string(),
   employeeId: z.string(),
-  kind: z.enum([
-    'request_submitted',
-    'request_approved',
-    'request_rejected',
-    'punch_corrected',
-    'payslip_published',
-  ]),
+  kind: z.string(),
   refId: z.string(),
   refDate: z.string().nullable(),
   title: z.string(),
   body: z.string(),
+  requestCount: z.int().nullable(),
   read: z.boolean(),
   createdAt: z.string(),
 });

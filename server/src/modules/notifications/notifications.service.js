@@ -4,12 +4,12 @@ import {
   updateReadFlags,
 } from './notifications.repository.js';
 
-export async function listNotifications({database, actor, zone}, query) {
+export async function listNotifications(context, query) {
   return buildPage(
-    await findNotifications(database, actor.companyId, actor.id, query),
+    await findNotifications(context, query),
     query.limit,
     row => [row.createdAt, row.id],
-    row => ({...row, createdAt: zone.formatInstant(row.createdAt)}),
+    row => ({...row, createdAt: context.zone.formatInstant(row.createdAt)}),
   );
 }
 

@@ -1,4 +1,6 @@
 import {z} from 'zod';
+import {reminderSettingSchema} from '../approvals/approvals.schemas.js';
+import {delegationsSchema} from '../delegation/delegation.schemas.js';
 import {personSchema} from '../people/people.schemas.js';
 import {scheduleHistorySchema} from '../schedules/schedules.schemas.js';
 import {CATALOGS} from '../settings/catalogs.js';
@@ -8,6 +10,8 @@ import {getProfile} from './profile.service.js';
 const profileSchema = z.object({
   employee: personSchema,
   permissions: z.array(z.string()),
+  ...delegationsSchema.shape,
+  approvalReminders: reminderSettingSchema,
   scheduleHistory: scheduleHistorySchema,
   company: companySchema,
   settings: settingsSchema,

@@ -1,5 +1,7 @@
 import {resolveScheduleHistory} from '@tallyday/domain/schedules/schedule';
 import {listPermissions} from '../access/policy.js';
+import {findReminderSetting} from '../approvals/reminders.repository.js';
+import {getDelegations} from '../delegation/delegation.service.js';
 import {getPerson} from '../people/people.service.js';
 import {findEntries} from '../settings/catalog.repository.js';
 import {CATALOGS, presentEntry} from '../settings/catalogs.js';
@@ -7,9 +9,17 @@ import {getSettings} from '../settings/settings.service.js';
 
 export async function getProfile(context) {
   const {database, actor, zone, now, today} = context;
-  const [employee, settings, ...catalogEntries] = await Promise.all([
+  const [
+    employee,
+    settings,
+    delegations,
+    approvalReminders,
+    ...catalogEntries
+  ] = await Promise.all([
     getPerson(context, actor.id),
     getSettings(context),
+    getDelegations(context),
+    findReminderSetting(database, actor),
     ...Object.entries(CATALOGS).map(async ([name, catalog]) => [
       name,
       (await findEntries(database, actor.companyId, catalog)).map(entry =>
@@ -19,7 +29,9 @@ export async function getProfile(context) {
   ]);
   return {
     employee,
-    permissions: listPermissions(employee),
+    permissions: listPermissions(context, employee),
+    ...delegations,
+    approvalReminders,
     scheduleHistory: resolveScheduleHistory(settings.terms, employee.terms),
     company: {
       utcOffsetMinutes: zone.getOffsetMinutes(now),

@@ -9,6 +9,7 @@ function buildSubmissionNotification(request, currency, today) {
   return {
     employeeId: approverId,
     refId: id,
+    recipientRole: 'approver',
     kind: 'request_submitted',
     title: `${label} to approve`,
     body: `${describeRequest(request, currency, today)}. Sent by ${employeeName}.`,
