@@ -134,3 +134,28 @@ test('the current version is unchanged, and a later one is discarded', async () 
     }),
   ).toBeUndefined();
 });
+
+test('trips, routes, totals and the odometer gain their distance fields', async () => {
+  const entries = await migrateVersion1(
+    {},
+    {
+      'listRequests({})': {
+        pages: [{items: [{type: 'mileage', km: 25, rate: 0.6}]}],
+      },
+      'listMileageRoutes(undefined)': {items: [{km: 84}]},
+      'getMileageSummary({})': {month: '2026-06', pending: {km: 25}},
+      'getMileageSuggestions(undefined)': {places: [], lastOdometer: 150},
+    },
+  );
+  const [profile, ...responses] = Object.values(entries).map(({data}) => data);
+  expect(responses).toMatchObject([
+    {
+      pages: [
+        {items: [{distance: 25, rateParts: [{distance: 25, rate: 0.6}]}]},
+      ],
+    },
+    {items: [{distance: 84, legs: []}]},
+    {month: '2026-06', pending: {distance: 25}},
+    {odometers: [{vehicleTypeId: profile.vehicleTypes[0].id, reading: 150}]},
+  ]);
+});
