@@ -1,10 +1,11 @@
 // The commands from `pending` to a final status. Each needs the owner's lock, so
 // of concurrent calls exactly one succeeds.
 import {isActionAvailable} from '@tallyday/domain/requests/lifecycle';
-import {ConflictError, ForbiddenError} from '../../lib/errors.js';
+import {ConflictError, ForbiddenError, requireFound} from '../../lib/errors.js';
 import {getRequestRoles} from '../access/policy.js';
 import {presentRequest} from './presentRequest.js';
-import {loadOwnRequest, loadVisibleRequest} from './requestAccess.js';
+import {loadOwnRequest} from './requestAccess.js';
+import {findDecisionTarget} from './requests.repository.js';
 import {applyAction, buildDecisionFields} from './transition.service.js';
 
 function assertUndecided(
@@ -20,14 +21,9 @@ function assertUndecided(
   }
 }
 
-export async function decideRequest(
-  transaction,
-  context,
-  requestId,
-  {decision, version, comment},
-) {
-  const {actor} = context;
-  const request = await loadVisibleRequest(transaction, context, requestId);
+/** Throws a 404, 403 or 409 unless `actor` can decide `request`, a result of `findDecisionTarget`. */
+export function assertDecidable(actor, request, decision, version) {
+  requireFound(request);
   if (
     isActionAvailable(decision, request.status) &&
     !getRequestRoles(actor, request).decider
@@ -35,6 +31,16 @@ export async function decideRequest(
     throw new ForbiddenError(`This is for ${request.approverName} to decide.`);
   }
   assertUndecided(request, decision, version);
+}
+
+export async function decideRequest(
+  transaction,
+  context,
+  requestId,
+  {decision, version, comment},
+) {
+  const request = await findDecisionTarget(transaction, context, requestId);
+  assertDecidable(context.actor, request, decision, version);
   const decidedRequest = await applyAction(
     transaction,
     context,

@@ -32,7 +32,7 @@ import {createResponseSchemas} from './requests.schemas.js';
  * - `detailFields` and `loadDetail(context, request, {canViewOwner})`: what the
  *   type adds to the detail of every request, whatever that request's type.
  * - `queueFields`, `buildQueueColumns(context)` and, to derive fields from those
- *   columns, `presentQueueFields(row)`: the same for approval rows.
+ *   columns, `presentQueueFields(row, {canViewOwner})`: the same for approval rows.
  * - `monthTotal`, `{field, column}`: its sum on the dashboard.
  * - `paySources`, if it affects pay: see `selectPaySources`.
  *

@@ -1,6 +1,7 @@
 import sql, {empty, raw} from 'sql-template-tag';
 import {
   buildDeciderCondition,
+  buildDecisionTargetCondition,
   buildViewerCondition,
   OWNER_SUPERVISOR_ID,
 } from '../access/requestPolicy.repository.js';
@@ -18,14 +19,22 @@ export function selectRequestOwnerId(companyId, requestId) {
 }
 
 /** Adds the owner's current `supervisorId` and whether the caller `isDecider`, for the access policy. */
-export async function findVisibleRequest(database, context, requestId) {
+export function findRequestsWithRoles(database, context, condition) {
   const {requestRegistry, actor} = context;
-  const [request] = await database.queryJsonRows(sql`
+  return database.queryJsonRows(sql`
     SELECT ${requestRegistry.columns}, ${OWNER_SUPERVISOR_ID} AS "supervisorId",
       ${buildDeciderCondition(context)} AS "isDecider"
-    FROM request
-    WHERE company_id = ${actor.companyId} AND id = ${requestId} AND ${buildViewerCondition(context)}`);
-  return request;
+    FROM request WHERE company_id = ${actor.companyId} AND ${condition}`);
+}
+
+export async function findVisibleRequest(database, context, requestId) {
+  const condition = sql`id = ${requestId} AND ${buildViewerCondition(context)}`;
+  return (await findRequestsWithRoles(database, context, condition))[0];
+}
+
+export async function findDecisionTarget(database, context, requestId) {
+  const condition = sql`id = ${requestId} AND ${buildDecisionTargetCondition(context)}`;
+  return (await findRequestsWithRoles(database, context, condition))[0];
 }
 
 export function findRequestByKey(

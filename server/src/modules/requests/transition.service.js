@@ -1,6 +1,9 @@
 import {isDeepStrictEqual} from 'node:util';
 import {TRANSITIONS} from '@tallyday/domain/requests/lifecycle';
-import {insertNotifications} from '../notifications/notifications.repository.js';
+import {
+  insertRequestNotifications,
+  markDeciderNotificationsRead,
+} from '../notifications/requestNotifications.repository.js';
 import {insertRequestEvents} from './events.repository.js';
 import {
   insertRequest,
@@ -16,16 +19,17 @@ export function buildDecisionFields({actor, now}) {
 /**
  * The one way that a request's status changes. Stores `previous` with `changes`
  * and the status that `action` leads to, appends the event with `eventDetails`,
- * notifies the other side and returns the new request. Needs the owner's lock.
+ * notifies the other side unless `isSilent`, and returns the new request. Needs
+ * the owner's lock.
  */
 export async function applyAction(
   transaction,
   context,
   previous,
   action,
-  {eventDetails, ...changes} = {},
+  {eventDetails, isSilent, ...changes} = {},
 ) {
-  const {requestRegistry, actor, now} = context;
+  const {requestRegistry, actor} = context;
   const {to: status, event: kind} = TRANSITIONS[action];
   // The version that was decided is the last.
   const version = previous.version + (previous.decidedById ? 0 : 1);
@@ -54,8 +58,11 @@ export async function applyAction(
           details: eventDetails,
         },
       ]),
+    previous.status === 'pending' &&
+      markDeciderNotificationsRead(transaction, request),
     notification &&
-      insertNotifications(transaction, request.companyId, [notification], now),
+      !isSilent &&
+      insertRequestNotifications(transaction, context, [notification]),
     requestRegistry
       .getHandler(request.type)
       .applyTransition?.(transaction, context, request, previous),
