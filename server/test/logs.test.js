@@ -34,7 +34,7 @@ test('the trace log holds no password, token, code or salary', async () => {
     baseSalary: SALARY,
     joinDate: '2024-01-01',
   });
-  await serverProcess.waitForOutput(/Failed task/);
+  await serverProcess.waitForOutput(/Mail delivery failed/);
   smtp.setMode('forward');
   const code = await mailbox.takeCode(EMAIL);
   const firstTokens = await anonymous.post('/auth/set-password', {

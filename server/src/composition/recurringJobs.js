@@ -1,0 +1,16 @@
+import {deleteExpiredCredentials} from '../modules/credentials/session.repository.js';
+import {releaseWaitingMail} from '../modules/mail/mailQueue.service.js';
+
+/**
+ * One of the processes calls `run(context)` at each time of `schedule`, a cron
+ * pattern in UTC. `context` has `database`, `config`, `logger`, `now` and the
+ * fields of `composition`. A job that throws is run again, so it must be idempotent.
+ * A test calls `server.runRecurringJob(name)`.
+ */
+export const recurringJobs = {
+  deleteExpiredCredentials: {
+    schedule: '0 * * * *',
+    run: ({database, now}) => deleteExpiredCredentials(database, now),
+  },
+  releaseWaitingMail: {schedule: '1 * * * *', run: releaseWaitingMail},
+};
