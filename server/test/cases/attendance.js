@@ -1,3 +1,4 @@
+import {subHours} from 'date-fns';
 import {
   allowOwner,
   allowSignedIn,
@@ -33,7 +34,18 @@ const CORRECTION_FIELDS = {
   }),
 };
 
-// Each call has its own date, because a date takes a limited number of punches.
+let punchCount = 0;
+
+// Calls are spread over dates, because each takes a limited number of punches.
+function buildPunch() {
+  punchCount += 1;
+  const deviceTime = subHours(
+    PUNCH.deviceTime,
+    12 * (punchCount % 2),
+  ).toISOString();
+  return {...PUNCH, deviceTime};
+}
+
 function buildCorrection() {
   return {
     deviceTime: `${createUniqueDate()}T09:00:00+08:00`,
@@ -61,7 +73,7 @@ export default [
   }),
   ...definePersonCases('GET /attendance', {month: rules.MONTH}),
   defineCase('POST /attendance', allowSignedIn(201), {
-    buildCall: () => ({body: PUNCH}),
+    buildCall: attachBody(buildPunch),
     fields: {
       deviceTime: rules.INSTANT,
       kind: KIND,

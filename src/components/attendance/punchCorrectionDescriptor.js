@@ -7,6 +7,7 @@ import {
   formatInstantTime,
 } from '@tallyday/domain/common/format';
 import {describePunchKind} from '../../utils/attendance/attendanceLabels';
+import {listFlagBadges} from '../../utils/attendance/punchEvidence';
 import {joinDetails} from '../../utils/common/text';
 import {CorrectionDetails} from './CorrectionDetails';
 
@@ -44,6 +45,7 @@ export const punchCorrectionDescriptor = {
   }),
   describeApproval: request =>
     joinDetails(
+      ...listFlagBadges([request]).map(badge => badge.label),
       request.replacedPunches.length > 0 &&
         `Replaces the ${describeReplacements(request)}`,
       request.reason,
