@@ -10,32 +10,39 @@ export const csvRouteSchema = {
   response: {200: z.string()},
 };
 
-async function* iterateRows(firstPage, loadPage, getCells) {
-  let page = firstPage;
+/**
+ * Yields every row. `loadPage(lastRow)` returns the next `EXPORT_PAGE_SIZE`
+ * rows, so a slow client holds no database connection.
+ */
+export async function* iterateRows(loadPage, firstPage) {
+  let page = firstPage ?? (await loadPage());
   while (page.length > 0) {
-    yield* page.map(getCells);
+    yield* page;
     page = page.length < EXPORT_PAGE_SIZE ? [] : await loadPage(page.at(-1));
   }
 }
 
 /**
- * Streams a CSV file. `loadPage(lastRow)` returns the next `EXPORT_PAGE_SIZE`
- * rows, so a slow client holds no database connection. `getCells(row)` returns
- * the values under `headers`. The byte order mark makes spreadsheets read UTF-8,
- * and text that starts like a formula is escaped.
+ * Converts arrays of the values under `headers` to CSV. The byte order mark makes
+ * spreadsheets read UTF-8, and text that starts like a formula is escaped.
  */
+export function createCsvEncoder(headers) {
+  return stringify({
+    bom: true,
+    header: true,
+    columns: headers,
+    escape_formulas: true,
+    record_delimiter: 'windows',
+    quoted_match: /[\r\n;\t]/,
+  });
+}
+
+/** Streams the rows of `loadPage` as a CSV file. `getCells(row)` returns the values under `headers`. */
 export async function sendCsv(reply, {fileName, headers, loadPage, getCells}) {
   const firstPage = await loadPage();
   const csvStream = pipeline(
-    Readable.from(iterateRows(firstPage, loadPage, getCells)),
-    stringify({
-      bom: true,
-      header: true,
-      columns: headers,
-      escape_formulas: true,
-      record_delimiter: 'windows',
-      quoted_match: /[\r\n;\t]/,
-    }),
+    Readable.from(iterateRows(loadPage, firstPage)).map(row => getCells(row)),
+    createCsvEncoder(headers),
     error => error && reply.log.warn(error, 'CSV export was interrupted'),
   );
   return reply
