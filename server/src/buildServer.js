@@ -50,7 +50,7 @@ export async function buildServer({
   server.register(schemasPlugin);
   server.register(headersPlugin);
   server.register(databasePlugin, {config});
-  server.register(jobsPlugin, {config, clock, mailer});
+  server.register(jobsPlugin, {config, clock, mailer, composition});
   server.register(authenticationPlugin, {config, clock, composition});
   plugins.forEach(plugin => server.register(plugin));
   server.register(autoload, {

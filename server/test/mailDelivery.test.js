@@ -29,7 +29,7 @@ test('an invitation made while SMTP is down arrives once, and its code is not st
   const {hr} = await createCompany(deployment);
   deployment.smtp.setMode('reset');
   await hr.post('/admin/people', {name: 'Nur Aina', email: EMAIL});
-  await serverProcess.waitForOutput(/Failed task \d+ \(sendMail/);
+  await serverProcess.waitForOutput(/Mail delivery failed/);
   expect(await deployment.database.dumpRows()).toContain('Code: ');
 
   deployment.smtp.setMode('forward');

@@ -3,32 +3,27 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import fastifyPlugin from 'fastify-plugin';
 import {Logger, run as startWorker} from 'graphile-worker';
 import sql from 'sql-template-tag';
+import {recurringJobs} from '../composition/recurringJobs.js';
 import {createPool} from '../lib/database.js';
-import {deleteExpiredCredentials} from '../modules/credentials/session.repository.js';
+import {resumeMail, sendMail} from '../modules/mail/mailDelivery.service.js';
 
-const JOB_CONCURRENCY = 2;
+// Twice the share that mailPolicy.js gives one company.
+const JOB_CONCURRENCY = 6;
 const WORKER_RESTART_DELAY_MS = 1000;
 const JOB_RECOVERY_INTERVAL_MS = 30_000;
 
-/** Adapts a pino `logger`. Job metadata is dropped: a mail payload holds a code. */
+/** Adapts a pino `logger`. */
 export function createJobLogger(logger) {
   return new Logger(() => (level, message) => {
     logger[level === 'warning' ? 'warn' : level](message);
   });
 }
 
-/**
- * Unlocks the jobs of a worker that died, which graphile-worker does only after
- * 4 hours, and deletes those with no attempt left, whose payload holds a code.
- */
+/** Unlocks the jobs of a worker that died, which graphile-worker does only after 4 hours. */
 async function recoverJobs(database) {
   await database.queryRows(sql`
     SELECT graphile_worker.force_unlock_workers(ARRAY(
       SELECT locked_by FROM graphile_worker.jobs WHERE locked_at < now() - interval '2 minutes'
-    ))`);
-  await database.queryRows(sql`
-    SELECT FROM graphile_worker.complete_jobs(ARRAY(
-      SELECT id FROM graphile_worker.jobs WHERE attempts >= max_attempts AND locked_at IS NULL
     ))`);
 }
 
@@ -50,12 +45,22 @@ async function superviseWorker(createWorker, signal, logger) {
 }
 
 export const jobsPlugin = fastifyPlugin(
-  async (server, {config, clock, mailer}) => {
+  async (server, {config, clock, mailer, composition}) => {
     const {database, log} = server;
-    // One more connection listens for new jobs.
-    const pool = createPool(config.databaseUrl, log, {
-      max: JOB_CONCURRENCY + 1,
+    const createContext = () => ({
+      ...composition,
+      database,
+      config,
+      mailer,
+      logger: log,
+      now: clock.now(),
     });
+    async function runRecurringJob(name) {
+      await recurringJobs[name].run(createContext());
+    }
+    server.decorate('runRecurringJob', runRecurringJob);
+
+    const pool = createPool(config.databaseUrl, log, {max: JOB_CONCURRENCY});
     const createWorker = () =>
       startWorker({
         pgPool: pool,
@@ -65,13 +70,21 @@ export const jobsPlugin = fastifyPlugin(
         // Without batching, a failure to record a job's result is an unhandled
         // rejection that ends the process. With it, only the worker stops.
         preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
-        crontab: '0 * * * * deleteExpiredCredentials',
+        crontab: Object.entries(recurringJobs)
+          .map(([name, {schedule}]) => `${schedule} ${name}`)
+          .join('\n'),
         taskList: {
-          async sendMail(message) {
-            await mailer.sendMail({from: config.mailFrom, ...message});
-          },
-          deleteExpiredCredentials: () =>
-            deleteExpiredCredentials(database, clock.now()),
+          sendMail: payload =>
+            payload.to
+              ? mailer.sendMail({from: config.mailFrom, ...payload})
+              : sendMail(createContext(), payload),
+          resumeMail: payload => resumeMail(createContext(), payload),
+          ...Object.fromEntries(
+            Object.keys(recurringJobs).map(name => [
+              name,
+              () => runRecurringJob(name),
+            ]),
+          ),
         },
       });
 
