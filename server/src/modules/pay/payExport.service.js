@@ -55,6 +55,8 @@ const CELL_GETTERS = {
   'Owed by leaver': createShortfallGetter(true),
 };
 
+export const PAY_LINE_HEADERS = Object.keys(CELL_GETTERS);
+
 /** Returns the options of `sendCsv` for a run. */
 export async function preparePayExport({database, actor}, payRunId) {
   const {companyId} = actor;
@@ -79,7 +81,7 @@ export async function preparePayExport({database, actor}, payRunId) {
 
   return {
     fileName: `pay-run-${run.month}-${run.status}.csv`,
-    headers: Object.keys(CELL_GETTERS),
+    headers: PAY_LINE_HEADERS,
     loadPage,
     getCells: line => Object.values(CELL_GETTERS).map(getCell => getCell(line)),
   };
