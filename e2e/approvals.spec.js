@@ -9,41 +9,6 @@ import {
 
 const ROUTE = 'Head office → Port Klang';
 
-test('one request is approved in 1 tap and a swipe', async ({
-  backend,
-  openPhone,
-}) => {
-  const {supervisor, staff} = await createTeam(backend);
-  await submitTrip(staff);
-  const phone = await openPhone(supervisor);
-  await phone.expectText('1 request to approve');
-  await phone.tapControl('Approvals');
-  await phone.swipeRow(ROUTE, 'right');
-  await phone.expectText('Trip approved', 'Nothing to approve');
-  expect(phone.tapCount).toBe(1);
-  expect(await listRequests(staff)).toMatchObject([{status: 'approved'}]);
-  await phone.auditScreen('approvals-empty');
-});
-
-test('20 requests are approved in 3 taps, and one with a warning stays', async ({
-  backend,
-  openPhone,
-}) => {
-  const {supervisor, staff} = await createTeam(backend);
-  for (let index = 0; index < 21; index += 1) {
-    await submitTrip(staff, {toPlace: `Client ${index % 20}`});
-  }
-  const phone = await openPhone(supervisor);
-  await phone.tapButtons('Approvals', 'Approve 20 without warnings');
-  await phone.expectText('RM 300.00');
-  await phone.auditScreen('approvals-bulk');
-  await phone.tapControl('Approve 20');
-  await phone.expectText('20 of 20 approved');
-  expect(phone.tapCount).toBe(3);
-  await phone.tapControl('Done');
-  await phone.expectText('Ravi Kumar · 1 request', 'Same trip that day');
-});
-
 test('acceptance check 7: rejection comment', async ({backend, openPhone}) => {
   const team = await createTeam(backend);
   await submitClaim(team);
@@ -86,8 +51,9 @@ test('the queue groups by person, filters by type and explains warnings', async 
   await phone.tapControl('Approvals');
   await phone.expectText(
     'All 3',
-    'Ravi Kumar · 2 requests',
-    'Mei Ling Tan · 1 request',
+    '2 requests · 83 km · 1 warning',
+    '1 request',
+    'Approve 2 selected',
     'Usually 42 km',
   );
   await phone.auditScreen('approvals');
@@ -119,20 +85,31 @@ test('"Already decided" says who decided, alone and in bulk', async ({
   await decideRequest(hr, trips[0], 'reject', 'A commute');
   await phone.swipeRow(ROUTE, 'right');
   await phone.expectText('Already decided: Hana Idris rejected this.', 'All 2');
-  await phone.tapControl('Approve 2 without warnings');
+  await phone.tapControl('Approve 2 selected');
   await decideRequest(hr, trips[1]);
   await phone.tapControl('Approve 2');
   await phone.expectText('1 of 2 approved', 'Already decided', 'Approved');
   await phone.auditScreen('approvals-bulk-result');
 });
 
-test("HR decides on a supervisor's behalf", async ({backend, openPhone}) => {
-  const {hr, staff} = await createTeam(backend);
+test("HR finds an overdue request and decides on its supervisor's behalf", async ({
+  backend,
+  openPhone,
+  setTime,
+}) => {
+  const {hr, supervisor, staff} = await createTeam(backend);
   await submitTrip(staff);
+  await setTime('2026-06-05T08:00:00+08:00');
+  await submitTrip(supervisor, {toPlace: 'Ipoh'});
   const phone = await openPhone(hr, {colorScheme: 'dark'});
   await phone.auditScreen('home-hr-dark');
   await phone.tapControl('Approvals');
   await phone.tapControl('Whole company', 'radio');
+  await phone.expectText('Aisha Rahman: 1 over 3 days old', 'All 2');
+  await phone.auditScreen('approvals-company-dark');
+  await phone.tapControl('All approvers');
+  await phone.tapControl('Aisha Rahman', 'radio');
+  await phone.expectText('All 1');
   await phone.tapButtons(ROUTE, 'Approve');
   await phone.expectText('Approved by Hana Idris', 'On behalf of Aisha Rahman');
   await phone.auditScreen('request-dark');

@@ -50,7 +50,7 @@ test('approved leave is shortened after its effect is shown to both sides', asyn
   const phone = await openPhone(supervisor);
   await phone.tapControl('Approvals');
   await phone.expectText('Cancel leave');
-  await phone.expectNoText(/without warnings/);
+  await phone.expectText('Nothing selected');
   await phone.auditScreen('approvals-cancellation');
   await phone.tapControl('Cancel leave');
   await phone.expectText('1 day given back', 'Pay goes up');

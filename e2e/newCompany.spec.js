@@ -119,6 +119,8 @@ test('an empty company reaches one approved request of each type through the scr
       await supervisorPhone.swipeRow(title, 'right');
       await expect(supervisorPhone.getControl(title)).toBeHidden();
     }
+    await supervisorPhone.tapControl('Back');
+    await supervisorPhone.expectText('0 waiting');
     await phone.tapButtons('Back', 'Notifications, 4 unread');
     await phone.expectText(
       'Leave approved',

@@ -31,7 +31,13 @@ test('a request of an unknown type, with an unknown event, can be read and appro
   await submitClaim(team);
   const phone = await openPhone(team.supervisor);
   const type = 'salary_advance';
-  await patchItems(phone, /\/approvals$/, {type});
+  await patchResponses(phone, /\/approvals\/groups$/, ({items}) => ({
+    items: items.map(group => ({
+      ...group,
+      items: group.items.map(item => ({...item, type})),
+      requests: group.requests.map(request => ({...request, type})),
+    })),
+  }));
   await patchResponses(phone, /\/requests\/[^/]+$/, ({events}) => ({
     type,
     events: [
@@ -41,7 +47,9 @@ test('a request of an unknown type, with an unknown event, can be read and appro
   }));
   await patchResponses(phone, /\/decide$/, () => ({type}));
 
-  await phone.tapButtons('Approvals', 'Salary advance');
+  await phone.tapControl('Approvals');
+  await phone.expectText('Nothing selected');
+  await phone.tapControl('Salary advance');
   await phone.expectText(
     'Salary advance request',
     'Lunch with a client',

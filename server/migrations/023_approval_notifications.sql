@@ -2,7 +2,7 @@ ALTER TABLE notification
   -- Set if the recipient gets it as the request's approver or their delegate.
   ADD COLUMN recipient_role text,
   -- The bulk approval that it reports, with the number of requests and their summed amount.
-  ADD COLUMN bulk_id uuid,
+  ADD COLUMN bulk_id text,
   ADD COLUMN request_count integer,
   ADD COLUMN total_amount numeric;
 

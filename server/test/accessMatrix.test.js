@@ -1,4 +1,4 @@
-import {raw} from 'sql-template-tag';
+import sql, {raw} from 'sql-template-tag';
 import {beforeAll, describe, expect, test} from 'vitest';
 import {expectError, expectFieldError} from '../../dev/testing/assertions.js';
 import {createEmail} from '../../dev/testing/company.js';
@@ -14,18 +14,30 @@ import {
 // The owner's salary, allowances, overtime pay, unpaid leave deduction and net pay.
 const PAY_AMOUNTS = ['7351.27', '413.89', '106.03', '282.74', '7619.45'];
 
+// The supervisor's delegation during a call by each of these roles, on 1 June.
+const DELEGATION_RANGES = {
+  expiredDelegate: {startDate: '2026-05-25', endDate: '2026-05-31'},
+  delegate: {startDate: '2026-06-01', endDate: '2026-06-01'},
+};
+
+const QUEUE_ROUTE = /^\w+ \/(approvals|notifications)/;
+
 const {backend, fixture, routeSchemas} = useRouteFixture();
 
-/** Returns the texts that no response to `role` may contain. */
-function listHiddenTexts(role) {
-  const {owner, payslip} = fixture;
+/** Returns the texts that a response to `role` may not contain. `isQueueCall` is about the pending requests. */
+function listHiddenTexts(role, isQueueCall) {
+  const {owner, payslip, ownerPunch} = fixture;
   const payTexts = [...PAY_AMOUNTS, payslip.id];
   const personTexts = [...payTexts, owner.id, owner.name, 'Private clinic'];
   return (
-    {owner: [], hr: [], supervisor: payTexts, colleague: personTexts}[role] ?? [
-      ...personTexts,
-      owner.companyId,
-    ]
+    {
+      owner: [],
+      hr: [],
+      supervisor: payTexts,
+      colleague: personTexts,
+      expiredDelegate: personTexts,
+      delegate: isQueueCall ? [...payTexts, ownerPunch.id] : personTexts,
+    }[role] ?? [...personTexts, owner.companyId]
   );
 }
 
@@ -58,7 +70,27 @@ function hashProtectedRows(role, status) {
   if (status >= 400 || role === 'otherHr') {
     return hashCompanyRows();
   }
-  return role === 'colleague' ? hashOwnerRows() : null;
+  return ['colleague', 'expiredDelegate'].includes(role)
+    ? hashOwnerRows()
+    : null;
+}
+
+/** Whether the call's `:id` is a request in the supervisor's queue, or a photo of one. */
+async function targetsPendingRequest({params}) {
+  const request = await backend.database.queryRow(sql`
+    SELECT id FROM request LEFT JOIN request_attachment ON request_id = request.id
+    WHERE ${params?.id ?? null} IN (id::text, upload_id::text)
+      AND status = 'pending' AND approver_id = ${fixture.supervisor.id}`);
+  return request !== undefined;
+}
+
+/** Unless `access` names them, delegates are colleagues, and a current one is the supervisor of a pending request. */
+function addDelegateAccess(access, isPendingTarget) {
+  return {
+    expiredDelegate: access.colleague,
+    delegate: isPendingTarget ? access.supervisor : access.colleague,
+    ...access,
+  };
 }
 
 test('every route of the route table is classified', () => {
@@ -78,15 +110,26 @@ test("the hidden amounts are those of the owner's payslip", () => {
 for (const {title, route, access, buildCall} of ROUTE_CASES) {
   test(`access to ${title}`, async () => {
     const statuses = {};
-    let call;
-    for (const [role, expectedStatus] of Object.entries(access)) {
+    let call = await buildCall(fixture);
+    const isPendingTarget = await targetsPendingRequest(call);
+    const isQueueCall = isPendingTarget || QUEUE_ROUTE.test(route);
+    const expectedStatuses = addDelegateAccess(access, isPendingTarget);
+    for (const [role, expectedStatus] of Object.entries(expectedStatuses)) {
+      if (role in DELEGATION_RANGES) {
+        await fixture.supervisor.put('/me/delegation', {
+          ...DELEGATION_RANGES[role],
+          delegateId: fixture[role].id,
+        });
+      }
       call ??= await buildCall(fixture);
       const rowHashes = await hashProtectedRows(role, expectedStatus);
       const {status, rawBody} = await sendCall(fixture[role], route, call);
       statuses[role] = status;
       expect
         .soft(
-          listHiddenTexts(role).filter(text => rawBody.includes(text)),
+          listHiddenTexts(role, isQueueCall).filter(text =>
+            rawBody.includes(text),
+          ),
           `texts disclosed to ${role}`,
         )
         .toEqual([]);
@@ -100,7 +143,7 @@ for (const {title, route, access, buildCall} of ROUTE_CASES) {
         call = null;
       }
     }
-    expect(statuses).toEqual(access);
+    expect(statuses).toEqual(expectedStatuses);
   });
 }
 

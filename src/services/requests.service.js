@@ -23,14 +23,6 @@ export const {endpoints: requestEndpoints} = api.injectEndpoints({
       }),
       providesTags,
     }),
-    listApprovals: defineListEndpoint(builder, {
-      query: params => ({url: '/approvals', params}),
-      providesTags,
-    }),
-    getApprovalSummary: builder.query({
-      query: params => ({url: '/approvals/summary', params}),
-      providesTags,
-    }),
     withdrawRequest: builder.mutation({
       query: id => ({
         method: 'POST',
@@ -44,14 +36,6 @@ export const {endpoints: requestEndpoints} = api.injectEndpoints({
         method: 'POST',
         url: `/requests/${id}/decide`,
         data,
-      }),
-      invalidatesTags,
-    }),
-    approveRequests: builder.mutation({
-      query: requests => ({
-        method: 'POST',
-        url: '/approvals/approve',
-        data: {items: requests.map(({id, version}) => ({id, version}))},
       }),
       invalidatesTags,
     }),

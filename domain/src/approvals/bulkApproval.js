@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {idSchema} from '../common/validation.js';
+import {idempotencyKeySchema, idSchema} from '../common/validation.js';
 import {MAX_BULK_APPROVAL_COUNT, versionSchema} from '../requests/lifecycle.js';
 
 const ITEMS_MESSAGE = `Choose up to ${MAX_BULK_APPROVAL_COUNT} requests.`;
@@ -27,7 +27,7 @@ export const bulkApprovalSchema = z.object({
   items: z
     .array(bulkItemSchema, ITEMS_MESSAGE)
     .max(MAX_BULK_APPROVAL_COUNT, ITEMS_MESSAGE),
-  bulkId: idSchema.nullish(),
+  bulkId: idempotencyKeySchema,
 });
 
 export function hasChangedSinceReview(request, item) {

@@ -1,4 +1,4 @@
-import {formatDate} from '../common/format.js';
+import {formatDateNear} from '../common/format.js';
 import {
   correctionDraftSchema,
   correctionRequestSchema,
@@ -9,12 +9,13 @@ export const punchCorrectionRequest = {
   type: 'punch_correction',
   sortOrder: 50,
   label: 'Punch correction',
-  describeRequest({punchCorrection, date}) {
+  describeRequest({punchCorrection, date}, currency, today) {
     const {title, times} = describeCorrection(punchCorrection);
-    return `${title} on ${formatDate(date, 'd MMM')}, ${times}`;
+    return `${title} on ${formatDateNear(date, today, 'd MMM')}, ${times}`;
   },
   getSchemas: () => ({
     draft: correctionDraftSchema,
     submission: correctionRequestSchema,
   }),
+  needsReview: () => true,
 };

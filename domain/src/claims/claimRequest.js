@@ -1,4 +1,4 @@
-import {formatDate, formatMoney} from '../common/format.js';
+import {formatDateNear, formatMoney} from '../common/format.js';
 import {memoize} from '../common/memoize.js';
 import {createClaimDraftSchema, createClaimFieldsSchema} from './claim.js';
 import {claimPay} from './claimPay.js';
@@ -7,8 +7,8 @@ export const claimRequest = {
   type: 'claim',
   sortOrder: 30,
   label: 'Claim',
-  describeRequest: ({categoryName, date, amount}, currency) =>
-    `${categoryName} on ${formatDate(date, 'd MMM')}, ${formatMoney(amount, currency)}`,
+  describeRequest: ({categoryName, date, amount}, currency, today) =>
+    `${categoryName} on ${formatDateNear(date, today, 'd MMM')}, ${formatMoney(amount, currency)}`,
   getSchemas: memoize(currencyDigits => ({
     draft: createClaimDraftSchema({currencyDigits}),
     submission: createClaimFieldsSchema({currencyDigits}),

@@ -1,6 +1,7 @@
 import {formatMoney} from '../common/format.js';
 import {memoize} from '../common/memoize.js';
 import {mileagePay} from './mileagePay.js';
+import {getDistanceAmount, sumExpenses} from './pricing.js';
 import {formatRoute} from './route.js';
 import {createTripDraftSchema, createTripFieldsSchema} from './trip.js';
 
@@ -19,6 +20,10 @@ export const mileageRequest = {
     `${formatRoute(trip)}, ${formatMoney(trip.amount, currency)}`,
   getSchemas: (currencyDigits, distanceUnit = 'km') =>
     getUnitSchemas(distanceUnit)(currencyDigits),
+  // Receipts belong to the trip, and one photo can show several.
+  needsReview: trip =>
+    trip.attachments.length === 0 &&
+    sumExpenses(trip) > getDistanceAmount(trip),
   cancellation: {noun: 'trip'},
   pay: mileagePay,
 };

@@ -1,7 +1,7 @@
 import {millisecondsInHour} from 'date-fns/constants';
 import {z} from 'zod';
 import {addDays} from '../common/dates.js';
-import {formatDate} from '../common/format.js';
+import {formatDate, formatDateNear} from '../common/format.js';
 import {getScheduledInterval} from '../schedules/schedule.js';
 import {
   addRules,
@@ -121,6 +121,6 @@ export function createOvertimeSchema(options) {
 }
 
 /** "Tue, 2 Jun, 18:00–20:00". */
-export function formatOvertimePeriod({date, startTime, endTime}) {
-  return `${formatDate(date)}, ${startTime}–${endTime}`;
+export function formatOvertimePeriod({date, startTime, endTime}, today) {
+  return `${formatDateNear(date, today)}, ${startTime}–${endTime}`;
 }

@@ -10,8 +10,8 @@ export const overtimeRequest = {
   type: 'overtime',
   sortOrder: 40,
   label: 'Overtime',
-  describeRequest: overtime =>
-    `${formatCount(overtime.hours, 'hour')} on ${formatOvertimePeriod(overtime)}`,
+  describeRequest: (overtime, currency, today) =>
+    `${formatCount(overtime.hours, 'hour')} on ${formatOvertimePeriod(overtime, today)}`,
   getSchemas: () => ({
     draft: overtimeDraftSchema,
     submission: overtimeFieldsSchema,

@@ -1,6 +1,9 @@
 import * as rules from './fieldRules.js';
 
-/** Returns the expected status by role; `signedOut` is that of a caller with no valid token. */
+/**
+ * Returns the expected status by role; `signedOut` is that of a caller with no valid
+ * token. The access matrix derives those of `delegate` and `expiredDelegate`.
+ */
 export function defineAccess(
   owner,
   colleague,

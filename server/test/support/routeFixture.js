@@ -92,6 +92,8 @@ async function createFixture(backend) {
     anonymous: backend.anonymous,
     owner,
     colleague: await addPerson({supervisorId: supervisor.id}),
+    delegate: await addPerson({name: 'Omar Idris'}),
+    expiredDelegate: await addPerson({name: 'Siva Pillai'}),
     supervisor,
     hr,
     otherHr: (await createCompany(backend, {settings: SETTINGS})).hr,
@@ -100,9 +102,11 @@ async function createFixture(backend) {
     settings: await hr.get('/admin/settings'),
     ...(await createReferences(hr, owner)),
   };
-  await owner.post('/attendance', {deviceTime: DEFAULT_INSTANT});
+  const ownerPunch = await owner.post('/attendance', {
+    deviceTime: DEFAULT_INSTANT,
+  });
   await owner.post('/requests', {...TRIP, toPlace: 'Private clinic'});
-  return {...fixture, ...(await payOwner(fixture))};
+  return {...fixture, ownerPunch, ...(await payOwner(fixture))};
 }
 
 /**

@@ -1,75 +1,113 @@
 import {formatCount} from '@tallyday/domain/common/format';
 import {FlatList} from 'react-native';
-import {useAction} from '../../hooks/common/useAction';
+import {useBulkApproval} from '../../hooks/approvals/useBulkApproval';
 import {useProfile} from '../../hooks/profile/useProfile';
-import {requestEndpoints} from '../../services/requests.service';
-import {describeTotals} from '../../utils/approvals/approvalQueue';
+import {
+  describeGroup,
+  describeTotals,
+  filterGroupItems,
+  listGroupItems,
+} from '../../utils/approvals/approvalQueue';
 import {ActionButton} from '../ui/ActionButton';
+import {Banner} from '../ui/Banner';
 import {BottomSheet} from '../ui/BottomSheet';
-import {KeyValueRow} from '../ui/KeyValueRow';
 import {Hairline} from '../ui/Hairline';
-import {RequestRow} from '../requests/RequestRow';
+import {KeyValueRow} from '../ui/KeyValueRow';
+import {ListRow} from '../ui/ListRow';
 
 const OUTCOME_LABELS = {
-  approved: {label: 'Approved', tone: 'success'},
-  already_decided: {label: 'Already decided', tone: 'warning'},
-  forbidden: {label: 'No longer yours', tone: 'warning'},
-  not_found: {label: 'No longer yours', tone: 'warning'},
+  approved: 'Approved',
+  changed: 'Changed: check again',
+  already_decided: 'Already decided',
+  forbidden: 'No longer yours',
+  not_found: 'No longer yours',
 };
 
-const UNKNOWN_OUTCOME_LABEL = {label: 'Not approved', tone: 'warning'};
+function describeOutcome(outcome) {
+  return {
+    label: OUTCOME_LABELS[outcome] ?? 'Not approved',
+    tone: outcome === 'approved' ? 'success' : 'warning',
+  };
+}
 
-/** Confirms `requests` with their total, approves them, and shows each one's outcome. */
-export function BulkApprovalSheet({requests, onDecided, onClose}) {
+/** Splits `groups` by outcome, the approved ones last. */
+function listOutcomeGroups(groups, outcomesById) {
+  const outcomes = new Set([undefined, ...Object.values(outcomesById)]);
+  outcomes.delete('approved');
+  return [...outcomes, 'approved'].flatMap(outcome =>
+    filterGroupItems(groups, ({id}) => outcomesById[id] === outcome).map(
+      group => ({...group, outcome}),
+    ),
+  );
+}
+
+/** Confirms the items of `groups` with their total, approves them, and shows each outcome. */
+export function BulkApprovalSheet({groups, onApproved, onClose}) {
   const {company} = useProfile();
-  const [approveRequests, {data}] =
-    requestEndpoints.approveRequests.useMutation();
-  const [approveAll, isApproving] = useAction(async () => {
-    await approveRequests(requests).unwrap();
-    onDecided(requests);
-  });
-  const outcomes = new Map(data?.results.map(({id, outcome}) => [id, outcome]));
-  const skippedRequests = requests.filter(
-    ({id}) => data && outcomes.get(id) !== 'approved',
+  const items = listGroupItems(groups);
+  const {approveItems, isApproving, hasStarted, outcomesById} = useBulkApproval(
+    items,
+    onApproved,
   );
-  const includedRequests = requests.filter(
-    request => !skippedRequests.includes(request),
+  const answeredCount = Object.keys(outcomesById).length;
+  const remainingCount = items.length - answeredCount;
+  const isInterrupted = hasStarted && !isApproving && remainingCount > 0;
+  const countedItems = items.filter(
+    ({id}) => (outcomesById[id] ?? 'approved') === 'approved',
   );
+
+  function getTitle() {
+    if (remainingCount > 0) {
+      return `Approve ${formatCount(items.length, 'request')}?`;
+    }
+    return countedItems.length === items.length
+      ? `${items.length} approved`
+      : `${countedItems.length} of ${items.length} approved`;
+  }
+
+  function getButtonLabel() {
+    if (isApproving) {
+      return `Approving… ${answeredCount} of ${items.length}`;
+    }
+    return `Approve ${remainingCount}`;
+  }
+
   return (
     <BottomSheet
-      title={
-        data
-          ? `${includedRequests.length} of ${requests.length} approved`
-          : `Approve ${formatCount(requests.length, 'request')}?`
-      }
+      title={getTitle()}
       isScrollable={false}
-      onClose={onClose}
+      onClose={() => !isApproving && onClose()}
       footer={
-        data ? (
-          <ActionButton label="Done" onPress={onClose} />
-        ) : (
-          <ActionButton
-            icon="check"
-            label={`Approve ${requests.length}`}
-            isBusy={isApproving}
-            onPress={approveAll}
-          />
-        )
+        <>
+          {isInterrupted && (
+            <Banner
+              tone="warning"
+              title={`No answer for ${formatCount(remainingCount, 'request')}`}
+              message="The approval may have gone through. Send it again to find out; nothing is approved twice."
+            />
+          )}
+          {remainingCount === 0 ? (
+            <ActionButton label="Done" onPress={onClose} />
+          ) : (
+            <ActionButton
+              icon="check"
+              label={getButtonLabel()}
+              isBusy={isApproving}
+              onPress={approveItems}
+            />
+          )}
+        </>
       }>
       <FlatList
         tabIndex={0}
-        data={[...skippedRequests, ...includedRequests]}
-        renderItem={({item}) => (
+        data={listOutcomeGroups(groups, outcomesById)}
+        keyExtractor={({employeeId, outcome}) => `${employeeId}:${outcome}`}
+        renderItem={({item: group}) => (
           <>
             <Hairline />
-            <RequestRow
-              request={item}
-              extraDetail={item.employeeName}
-              status={
-                data &&
-                (OUTCOME_LABELS[outcomes.get(item.id)] ?? UNKNOWN_OUTCOME_LABEL)
-              }
-              onPress={null}
+            <ListRow
+              {...describeGroup(group, company)}
+              status={group.outcome && describeOutcome(group.outcome)}
             />
           </>
         )}
@@ -77,7 +115,10 @@ export function BulkApprovalSheet({requests, onDecided, onClose}) {
       <Hairline />
       <KeyValueRow
         label="Total"
-        value={describeTotals(includedRequests, company) || 'None'}
+        value={
+          describeTotals(countedItems, company) ||
+          formatCount(countedItems.length, 'request')
+        }
       />
     </BottomSheet>
   );

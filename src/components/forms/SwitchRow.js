@@ -18,15 +18,21 @@ const Thumb = styled.View`
   background-color: ${({theme}) => theme.colors.onButton};
 `;
 
-/** The boolean field `name` of `form`, as a row of a `ListSection`. */
-export function SwitchRow({form, name, label, hint, onChange}) {
-  const {value, setValue, error, isReadOnly} = useFormField(form, name);
+/** A switch as a row of a `ListSection`. */
+export function ControlledSwitchRow({
+  label,
+  hint,
+  error,
+  value,
+  isDisabled,
+  onChange,
+}) {
   return (
     <ListRow
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={isReadOnly}
+      disabled={isDisabled}
       title={label}
       titleColor={error && 'danger'}
       subtitle={error ?? hint}
@@ -36,9 +42,24 @@ export function SwitchRow({form, name, label, hint, onChange}) {
           <Thumb />
         </Track>
       }
-      onPress={() => {
-        setValue(!value);
-        onChange?.(!value);
+      onPress={() => onChange(!value)}
+    />
+  );
+}
+
+/** The boolean field `name` of `form`, as a row of a `ListSection`. */
+export function SwitchRow({form, name, label, hint, onChange}) {
+  const {value, setValue, error, isReadOnly} = useFormField(form, name);
+  return (
+    <ControlledSwitchRow
+      label={label}
+      hint={hint}
+      error={error}
+      value={value}
+      isDisabled={isReadOnly}
+      onChange={newValue => {
+        setValue(newValue);
+        onChange?.(newValue);
       }}
     />
   );

@@ -7,8 +7,10 @@ import {
 import {useSelector} from 'react-redux';
 import {useMissingPunches} from '../../hooks/attendance/useMissingPunches';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {useProfile} from '../../hooks/profile/useProfile';
 import {isEntryStuck} from '../../store/outbox/entryState';
 import {selectOutboxEntries} from '../../store/outbox/outboxSlice';
+import {describeReceivedDelegations} from '../../utils/delegation/delegationText';
 import {ListRow} from '../ui/ListRow';
 import {ListSection} from '../ui/ListSection';
 import {MissingPunchRow} from './MissingPunchRow';
@@ -34,6 +36,7 @@ export function AttentionSection({homeQuery}) {
   const home = homeQuery.data;
   const navigation = useNavigation();
   const {today} = useCompanyClock();
+  const {receivedDelegations} = useProfile();
   const outboxEntries = useSelector(selectOutboxEntries);
   const {days, timesheet} = useMissingPunches(homeQuery);
   const oldestDate =
@@ -63,7 +66,10 @@ export function AttentionSection({homeQuery}) {
           icon="check-square"
           iconTone="warning"
           title={`${formatCount(home.pendingApprovalCount, 'request')} to approve`}
-          subtitle={`Oldest from ${oldestDate === today ? 'today' : formatDateNear(oldestDate, today)}`}
+          subtitle={
+            describeReceivedDelegations(receivedDelegations, today) ??
+            `Oldest from ${oldestDate === today ? 'today' : formatDateNear(oldestDate, today)}`
+          }
           onPress={() => navigation.navigate('Approvals')}
         />
       )}

@@ -9,6 +9,7 @@ import {
   getLeaveValues,
   getValueFacts,
 } from '../../utils/leave/leaveValues';
+import {DelegationRow} from '../delegation/DelegationRow';
 import {RequestFormLayout} from '../requests/RequestFormLayout';
 import {LeaveFields} from './LeaveFields';
 
@@ -31,6 +32,7 @@ export function LeaveForm({descriptor}) {
       title="Apply for leave"
       {...describeLeaveTotal(values, facts)}>
       <LeaveFields form={form} values={values} facts={facts} />
+      <DelegationRow startDate={values.startDate} endDate={values.endDate} />
     </RequestFormLayout>
   );
 }

@@ -1,36 +1,32 @@
-import {MAX_BULK_APPROVAL_COUNT} from '@tallyday/domain/requests/lifecycle';
-import {getRequestType} from '@tallyday/domain/requests/requestTypes';
 import {useMemo, useState} from 'react';
-import {requestEndpoints} from '../../services/requests.service';
-import {groupByEmployee} from '../../utils/approvals/approvalQueue';
-import {useCachedList, useCachedQuery} from '../common/useCachedQuery';
+import {approvalEndpoints} from '../../services/approvals.service';
+import {
+  filterGroupItems,
+  listGroupItems,
+} from '../../utils/approvals/approvalQueue';
+import {useCachedList} from '../common/useCachedQuery';
 
-/** The approval queue by person. `hideRequests` drops decided ones ahead of the refetch. */
-export function useApprovalQueue({scope, type}) {
-  const list = useCachedList(requestEndpoints.listApprovals, {scope, type});
-  const summary = useCachedQuery(requestEndpoints.getApprovalSummary, {scope});
+/**
+ * The queue for `filter` as a `list` of one group per person. `hideRequests` removes
+ * decided requests ahead of the refetch, and `restoreRequest` reverses that.
+ */
+export function useApprovalQueue(filter) {
+  const list = useCachedList(approvalEndpoints.listApprovals, filter);
   const [hiddenIds, setHiddenIds] = useState([]);
-  const groups = useMemo(
-    () => groupByEmployee(list.items.filter(({id}) => !hiddenIds.includes(id))),
-    [list.items, hiddenIds],
-  );
-  const items = [...groups.values()].flat();
+  const groups = useMemo(() => {
+    const hiddenIdSet = new Set(hiddenIds);
+    return filterGroupItems(list.items, ({id}) => !hiddenIdSet.has(id)).map(
+      group => ({...group, id: group.employeeId}),
+    );
+  }, [list.items, hiddenIds]);
+  const hiddenCount =
+    listGroupItems(list.items).length - listGroupItems(groups).length;
   return {
-    list: {
-      ...list,
-      items,
-      refetch: () => Promise.all([list.refetch(), summary.refetch()]),
-    },
-    groups,
-    totalCount: summary.data?.totalCount,
-    requestsWithoutWarnings: items
-      .filter(
-        request =>
-          request.warnings.length === 0 &&
-          !getRequestType(request.type)?.needsReview?.(request),
-      )
-      .slice(0, MAX_BULK_APPROVAL_COUNT),
+    list: {...list, items: groups},
+    totalCount: list.data && list.data.pages[0].totalCount - hiddenCount,
     hideRequests: requests =>
       setHiddenIds(ids => [...ids, ...requests.map(({id}) => id)]),
+    restoreRequest: request =>
+      setHiddenIds(ids => ids.filter(id => id !== request.id)),
   };
 }

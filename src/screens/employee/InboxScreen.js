@@ -13,6 +13,7 @@ import {TextAction} from '../../components/ui/TextAction';
 import {useAction} from '../../hooks/common/useAction';
 import {useCachedList} from '../../hooks/common/useCachedQuery';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
+import {useRefreshedProfile} from '../../hooks/profile/useProfile';
 import {notificationEndpoints} from '../../services/notifications.service';
 import {formatRelativeDate} from '../../utils/common/relativeDate';
 
@@ -24,7 +25,26 @@ const NOTIFICATION_KINDS = {
     tone: 'warning',
     getRoute: getRequestRoute,
   },
-  request_approved: {icon: 'check', tone: 'success', getRoute: getRequestRoute},
+  request_approved: {
+    icon: 'check',
+    tone: 'success',
+    getRoute: notification =>
+      notification.requestCount > 1
+        ? ['MyRequests']
+        : getRequestRoute(notification),
+  },
+  request_commented: {
+    icon: 'message-circle',
+    tone: 'accent',
+    getRoute: getRequestRoute,
+  },
+  delegation_received: {
+    icon: 'user-check',
+    tone: 'accent',
+    getRoute: (notification, {permissions}) =>
+      permissions.includes('decideRequests') && ['Approvals'],
+  },
+  delegation_ended: {icon: 'user-x', tone: 'neutral'},
   request_rejected: {icon: 'x', tone: 'danger', getRoute: getRequestRoute},
   punch_corrected: {
     icon: 'clock',
@@ -42,6 +62,7 @@ const UNKNOWN_KIND = {icon: 'bell', tone: 'neutral'};
 
 export function InboxScreen({navigation}) {
   const {today} = useCompanyClock();
+  const profile = useRefreshedProfile();
   const list = useCachedList(notificationEndpoints.listNotifications);
   const [markRead] = notificationEndpoints.markNotificationsRead.useMutation();
   const [markAllRead, isMarking] = useAction(() => markRead().unwrap());
@@ -68,8 +89,9 @@ export function InboxScreen({navigation}) {
           if (!notification.read) {
             markRead([notification.id]);
           }
-          if (getRoute) {
-            navigation.navigate(...getRoute(notification));
+          const targetRoute = getRoute?.(notification, profile);
+          if (targetRoute) {
+            navigation.navigate(...targetRoute);
           }
         }}
       />

@@ -1,87 +1,118 @@
-import {formatCount} from '@tallyday/domain/common/format';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {ActionButton} from '../../components/ui/ActionButton';
-import {ApprovalRow} from '../../components/approvals/ApprovalRow';
+import {ApprovalGroup} from '../../components/approvals/ApprovalGroup';
+import {BulkApprovalButton} from '../../components/approvals/BulkApprovalButton';
 import {BulkApprovalSheet} from '../../components/approvals/BulkApprovalSheet';
+import {QueueFilters} from '../../components/approvals/QueueFilters';
 import {RejectSheet} from '../../components/approvals/RejectSheet';
+import {UndoBar} from '../../components/approvals/UndoBar';
+import {DelegationAction} from '../../components/delegation/DelegationAction';
+import {DelegationBanner} from '../../components/delegation/DelegationBanner';
 import {AppText} from '../../components/ui/AppText';
 import {EmptyPlaceholder} from '../../components/ui/EmptyPlaceholder';
 import {PagedList} from '../../components/ui/PagedList';
-import {RequestTypeFilter} from '../../components/requests/RequestTypeFilter';
 import {ScreenLayout} from '../../components/ui/ScreenLayout';
-import {SegmentedControl} from '../../components/ui/SegmentedControl';
 import {useApprovalQueue} from '../../hooks/approvals/useApprovalQueue';
+import {useApprovalSelection} from '../../hooks/approvals/useApprovalSelection';
+import {useUndoableApprovals} from '../../hooks/approvals/useUndoableApprovals';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {useRequestActions} from '../../hooks/requests/useRequestActions';
 import {selectIsOnline} from '../../store/networkSlice';
+import {
+  filterGroupItems,
+  listGroupItems,
+} from '../../utils/approvals/approvalQueue';
+import {showErrorToast} from '../../utils/ui/toast';
 
-const SCOPE_OPTIONS = [
-  {value: 'assigned', label: 'For me'},
-  {value: 'company', label: 'Whole company'},
-];
+// A group has several rows, so few of them fill the first frame.
+const INITIAL_GROUP_COUNT = 2;
 
 export function ApprovalsScreen({navigation, route}) {
   const {permissions} = useProfile();
   const isOnline = useSelector(selectIsOnline);
-  const {scope = 'assigned', type} = route.params ?? {};
-  const {list, groups, totalCount, requestsWithoutWarnings, hideRequests} =
-    useApprovalQueue({scope, type});
+  const {scope = 'assigned', type, approver} = route.params ?? {};
+  const filter = {scope, type, approverId: approver?.id};
+  const {list, totalCount, hideRequests, restoreRequest} =
+    useApprovalQueue(filter);
+  const selection = useApprovalSelection();
   const {approveRequest} = useRequestActions();
+  const {heldRequest, holdApproval, undoApproval} =
+    useUndoableApprovals(sendApproval);
+  const [expandedById, setExpandedById] = useState({});
   const [requestToReject, setRequestToReject] = useState(null);
-  const [requestsToApprove, setRequestsToApprove] = useState(null);
+  const [groupsToApprove, setGroupsToApprove] = useState(null);
+  const selectedGroups = filterGroupItems(list.items, selection.isSelected);
 
-  async function approveAndHide(request) {
-    await approveRequest(request);
-    hideRequests([request]);
+  function sendApproval(request) {
+    approveRequest(request).catch(({message}) => {
+      restoreRequest(request);
+      showErrorToast({
+        message: `The approval for ${request.employeeName} was not confirmed. ${message}`,
+      });
+    });
   }
 
-  const bulkButton = isOnline ? (
-    <ActionButton
-      icon="check"
-      label={`Approve ${requestsWithoutWarnings.length} without warnings`}
-      onPress={() => setRequestsToApprove(requestsWithoutWarnings)}
-    />
-  ) : (
-    <ActionButton
-      isDisabled
-      icon="wifi-off"
-      label="Deciding needs a connection"
-    />
-  );
+  function decideRequest(request, decision) {
+    if (decision === 'reject') {
+      setRequestToReject(request);
+    } else if (isOnline) {
+      hideRequests([request]);
+      holdApproval(request);
+    } else {
+      showErrorToast({message: 'This needs a connection.'});
+    }
+  }
 
   return (
     <ScreenLayout
       title="Approvals"
       isScrollable={false}
-      footer={requestsWithoutWarnings.length > 0 && bulkButton}>
-      <PagedList
-        list={list}
-        renderItem={request => (
-          <ApprovalRow
-            request={request}
-            onApprove={approveAndHide}
-            onReject={setRequestToReject}
-          />
-        )}
-        getGroupKey={request => request.employeeId}
-        getGroupTitle={({employeeId, employeeName}) =>
-          `${employeeName} · ${formatCount(groups.get(employeeId).length, 'request')}`
-        }
-        header={
+      headerAction={
+        permissions.includes('delegateApprovals') && <DelegationAction />
+      }
+      footer={
+        (heldRequest || list.items.length > 0) && (
           <>
-            {permissions.includes('administer') && (
-              <SegmentedControl
-                label="Queue"
-                options={SCOPE_OPTIONS}
-                value={scope}
-                onChange={value => navigation.setParams({scope: value})}
+            {heldRequest && (
+              <UndoBar
+                request={heldRequest}
+                onUndo={() =>
+                  undoApproval(heldRequest) && restoreRequest(heldRequest)
+                }
               />
             )}
-            <RequestTypeFilter
+            <BulkApprovalButton
+              selectedCount={listGroupItems(selectedGroups).length}
+              onPress={() => setGroupsToApprove(selectedGroups)}
+            />
+          </>
+        )
+      }>
+      <PagedList
+        list={list}
+        initialItemCount={INITIAL_GROUP_COUNT}
+        renderItem={group => (
+          <ApprovalGroup
+            group={group}
+            filter={filter}
+            isExpanded={expandedById[group.id] ?? group.requests !== null}
+            selection={selection}
+            onExpandedChange={isExpanded =>
+              setExpandedById(flags => ({...flags, [group.id]: isExpanded}))
+            }
+            onDecide={decideRequest}
+          />
+        )}
+        getGroupKey={group => group.id}
+        header={
+          <>
+            <DelegationBanner />
+            <QueueFilters
+              scope={scope}
+              approver={approver}
               type={type}
               totalCount={totalCount}
-              onChange={value => navigation.setParams({type: value})}
+              onChange={navigation.setParams}
             />
           </>
         }
@@ -94,7 +125,7 @@ export function ApprovalsScreen({navigation, route}) {
         }
         footer={
           <AppText variant="detail" align="center">
-            Swipe right to approve, left to reject
+            Swipe a request right to approve, left to reject
           </AppText>
         }
       />
@@ -105,11 +136,11 @@ export function ApprovalsScreen({navigation, route}) {
           onClose={() => setRequestToReject(null)}
         />
       )}
-      {requestsToApprove && (
+      {groupsToApprove && (
         <BulkApprovalSheet
-          requests={requestsToApprove}
-          onDecided={hideRequests}
-          onClose={() => setRequestsToApprove(null)}
+          groups={groupsToApprove}
+          onApproved={hideRequests}
+          onClose={() => setGroupsToApprove(null)}
         />
       )}
     </ScreenLayout>

@@ -1,3 +1,4 @@
+import {APPROVAL_GROUPS} from './approvalGroups';
 import {DATED_TERMS} from './datedTerms';
 import {LEAVE_POLICY} from './leavePolicy';
 import {STATED_PUNCHES} from './statedPunches';
@@ -16,6 +17,7 @@ const STEPS = [
   LEAVE_POLICY,
   TRIP_DETAILS,
   STATED_PUNCHES,
+  APPROVAL_GROUPS,
 ];
 
 export const SNAPSHOT_VERSION = STEPS.length + 1;

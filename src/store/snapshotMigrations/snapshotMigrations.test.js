@@ -90,27 +90,37 @@ test('each event gains its id, kind, actor and details', async () => {
   });
 });
 
-test.each(['listRequests({"type":"claim"})', 'listApprovals({})'])(
-  'each item of %s has attachments',
-  async key => {
-    const entries = await migrateVersion1(
-      {},
-      {
-        [key]: {
-          pages: [
-            {items: [{}, {attachments: ['/uploads/a']}], nextCursor: 'b'},
-          ],
-        },
+test('each item of a request list has attachments', async () => {
+  const key = 'listRequests({"type":"claim"})';
+  const entries = await migrateVersion1(
+    {},
+    {
+      [key]: {
+        pages: [{items: [{}, {attachments: ['/uploads/a']}], nextCursor: 'b'}],
       },
-    );
-    expect(entries[key].data.pages).toMatchObject([
-      {
-        items: [{attachments: []}, {attachments: ['/uploads/a']}],
-        nextCursor: 'b',
-      },
-    ]);
-  },
-);
+    },
+  );
+  expect(entries[key].data.pages).toMatchObject([
+    {
+      items: [{attachments: []}, {attachments: ['/uploads/a']}],
+      nextCursor: 'b',
+    },
+  ]);
+});
+
+test('the approval queue is grouped by person', async () => {
+  const key = 'listApprovals({"scope":"assigned"})';
+  const claim = {employeeId: 'ravi', type: 'claim', amount: 5, warnings: []};
+  const items = ['a', 'b'].map(id => ({...claim, id}));
+  const entries = await migrateVersion1({}, {[key]: {pages: [{items}]}});
+  expect(entries[key].data.pages[0].items).toMatchObject([
+    {
+      employeeId: 'ravi',
+      items: [{id: 'a', isPreselected: true}, {id: 'b'}],
+      requests: [{attachments: []}, {attachments: []}],
+    },
+  ]);
+});
 
 test('a malformed snapshot is dropped and the others are kept', async () => {
   const entries = await migrateVersion1(

@@ -1,57 +1,67 @@
-import {
-  MAX_BULK_APPROVAL_COUNT,
-  versionSchema,
-} from '@tallyday/domain/requests/lifecycle';
+import {bulkApprovalSchema} from '@tallyday/domain/approvals/bulkApproval';
 import {idSchema} from '@tallyday/domain/common/validation';
-import {REQUEST_TYPES} from '@tallyday/domain/requests/requestTypes';
 import {z} from 'zod';
-import {instantField} from '../../lib/routeSchemas.js';
 import {
   createListQuerySchema,
   createListSchema,
   INSTANT_CURSOR,
+  NAME_CURSOR,
 } from '../../lib/pagination.js';
-import {getApprovalSummary, listApprovals} from './approvals.service.js';
-import {approveRequests} from './bulkApproval.js';
 import {requestTypeSchema} from '../requests/requests.schemas.js';
-
-const ITEMS_MESSAGE = `Choose up to ${MAX_BULK_APPROVAL_COUNT} requests.`;
+import {
+  approvalSummarySchema,
+  approverSchema,
+  createGroupSchema,
+  reminderSettingSchema,
+} from './approvals.schemas.js';
+import {
+  getApprovalSummary,
+  listApprovalGroups,
+  listApprovals,
+  listApprovers,
+} from './approvals.service.js';
+import {approveRequests} from './bulkApproval.js';
+import {saveReminderSetting} from './reminders.service.js';
 
 const scopeSchema = z
   .enum(['assigned', 'company'], 'Use assigned or company.')
   .default('assigned');
 
-const bulkApprovalSchema = z.object({
-  items: z
-    .array(
-      z.object({id: idSchema, version: versionSchema}, ITEMS_MESSAGE),
-      ITEMS_MESSAGE,
-    )
-    .max(MAX_BULK_APPROVAL_COUNT, ITEMS_MESSAGE),
-});
-
-const approvalSummarySchema = z.object({
-  totalCount: z.int(),
-  oldestSubmittedAt: instantField.nullable(),
-  countsByType: z.object(
-    Object.fromEntries(REQUEST_TYPES.map(type => [type, z.int()])),
-  ),
-});
+const QUEUE_FILTERS = {
+  scope: scopeSchema,
+  type: requestTypeSchema.optional(),
+  approverId: idSchema.optional(),
+};
 
 export default async function registerApprovalRoutes(
   server,
   {requestRegistry},
 ) {
+  const approvalSchema = requestRegistry.schemas.approval;
+
   server.get('/approvals', {
     schema: {
       summary: 'List the pending requests for the caller, oldest first',
       querystring: createListQuerySchema(INSTANT_CURSOR, {
-        type: requestTypeSchema.optional(),
-        scope: scopeSchema,
+        ...QUEUE_FILTERS,
+        employeeId: idSchema.optional(),
       }),
-      response: {200: createListSchema(requestRegistry.schemas.approval)},
+      response: {200: createListSchema(approvalSchema)},
     },
     handler: ({context, query}) => listApprovals(context, query),
+  });
+
+  server.get('/approvals/groups', {
+    schema: {
+      summary: 'List the pending requests for the caller by person',
+      querystring: createListQuerySchema(NAME_CURSOR, QUEUE_FILTERS),
+      response: {
+        200: createListSchema(createGroupSchema(approvalSchema), {
+          totalCount: z.int(),
+        }),
+      },
+    },
+    handler: ({context, query}) => listApprovalGroups(context, query),
   });
 
   server.get('/approvals/summary', {
@@ -61,6 +71,14 @@ export default async function registerApprovalRoutes(
       response: {200: approvalSummarySchema},
     },
     handler: ({context, query}) => getApprovalSummary(context, query.scope),
+  });
+
+  server.get('/admin/approvers', {
+    schema: {
+      summary: "Count the company's pending and overdue requests by approver",
+      response: {200: z.object({items: z.array(approverSchema)})},
+    },
+    handler: ({context}) => listApprovers(context),
   });
 
   server.post('/approvals/approve', {
@@ -73,6 +91,15 @@ export default async function registerApprovalRoutes(
         }),
       },
     },
-    handler: ({context, body}) => approveRequests(context, body.items),
+    handler: ({context, body}) => approveRequests(context, body),
+  });
+
+  server.put('/me/approval-reminders', {
+    schema: {
+      summary: 'Turn the daily e-mail about waiting requests on or off',
+      body: reminderSettingSchema,
+      response: {200: reminderSettingSchema},
+    },
+    handler: ({context, body}) => saveReminderSetting(context, body),
   });
 }

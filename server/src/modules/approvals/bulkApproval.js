@@ -1,6 +1,15 @@
+import {hasChangedSinceReview} from '@tallyday/domain/approvals/bulkApproval';
 import {ApiError} from '../../lib/errors.js';
-import {decideRequest} from '../requests/decision.service.js';
-import {runRequestCommand} from '../requests/requestAccess.js';
+import {createId} from '../../lib/ids.js';
+import {runEmployeeCommand} from '../access/commands.js';
+import {assertDecidable} from '../requests/decision.service.js';
+import {presentRequest} from '../requests/presentRequest.js';
+import {
+  applyAction,
+  buildDecisionFields,
+} from '../requests/transition.service.js';
+import {findDecisionTargets} from './approvals.repository.js';
+import {notifyOfBulkApproval} from './bulkNotification.service.js';
 
 function getClientErrorCode(error) {
   if (error instanceof ApiError && error.statusCode < 500) {
@@ -9,16 +18,110 @@ function getClientErrorCode(error) {
   throw error;
 }
 
-/** Each item has its own transaction, so one client error does not undo the others. */
-export async function approveRequests(context, items) {
-  const results = [];
-  for (const {id, version} of items) {
-    const outcome = await runRequestCommand(context, id, decideRequest, {
-      version,
-      decision: 'approve',
-      comment: null,
-    }).then(request => request.status, getClientErrorCode);
-    results.push({id, outcome});
+const listIds = items => items.map(({id}) => id);
+
+/** Returns the outcome of an `item` that needs no write, or null if `request` is to be approved. */
+function findFinalOutcome(actor, request, item) {
+  // A call that is repeated after a lost response reports what the first one did.
+  if (
+    request?.status === 'approved' &&
+    request.decidedById === actor.id &&
+    request.version === item.version + 1
+  ) {
+    return 'approved';
   }
-  return {results};
+  try {
+    assertDecidable(actor, request, 'approve', item.version);
+  } catch (error) {
+    return getClientErrorCode(error);
+  }
+  return hasChangedSinceReview(request, item) ? 'changed' : null;
+}
+
+/** Returns the outcome of each of `items`, which have one owner. Needs that owner's lock. */
+async function approveBatch(transaction, context, items, bulkId) {
+  const requestsById = await findDecisionTargets(
+    transaction,
+    context,
+    listIds(items),
+  );
+  const approvedById = new Map();
+  const outcomes = [];
+  for (const item of items) {
+    const request = requestsById.get(item.id);
+    const outcome = approvedById.has(item.id)
+      ? 'already_decided'
+      : findFinalOutcome(context.actor, request, item);
+    if (outcome === null) {
+      approvedById.set(
+        item.id,
+        await applyAction(transaction, context, request, 'approve', {
+          ...buildDecisionFields(context),
+          isSilent: true,
+        }),
+      );
+    }
+    outcomes.push(outcome ?? 'approved');
+  }
+  if (approvedById.size > 0) {
+    await notifyOfBulkApproval(
+      transaction,
+      context,
+      [...approvedById.values()],
+      bulkId,
+    );
+  }
+  return outcomes;
+}
+
+/**
+ * Splits `items` into one `{employeeId, items}` per owner, omitting unknown ids.
+ * Approving a request that `needsReview` can be refused, or change the owner's
+ * other requests, so it is a batch of its own, after the others.
+ */
+function listBatches(context, items, requestsById) {
+  const batchesByOwner = new Map();
+  const singleBatches = [];
+  for (const item of items.filter(({id}) => requestsById.has(id))) {
+    const request = presentRequest(context, requestsById.get(item.id));
+    const {type, employeeId} = request;
+    if (context.requestRegistry.getHandler(type).needsReview?.(request)) {
+      singleBatches.push({employeeId, items: [item]});
+    } else if (batchesByOwner.has(employeeId)) {
+      batchesByOwner.get(employeeId).items.push(item);
+    } else {
+      batchesByOwner.set(employeeId, {employeeId, items: [item]});
+    }
+  }
+  return [...batchesByOwner.values(), ...singleBatches];
+}
+
+/** Each batch has its own transaction, so one client error does not undo the others. */
+export async function approveRequests(context, body) {
+  const {items} = body;
+  const bulkId = body.bulkId ?? createId();
+  const requestsById = await findDecisionTargets(
+    context.database,
+    context,
+    listIds(items),
+  );
+  const outcomesByItem = new Map();
+  for (const batch of listBatches(context, items, requestsById)) {
+    const outcomes = await runEmployeeCommand(
+      context,
+      batch.employeeId,
+      approveBatch,
+      batch.items,
+      bulkId,
+    ).catch(error => batch.items.map(() => getClientErrorCode(error)));
+    batch.items.forEach((item, index) =>
+      outcomesByItem.set(item, outcomes[index]),
+    );
+  }
+  return {
+    results: items.map(item => ({
+      id: item.id,
+      outcome: outcomesByItem.get(item) ?? 'not_found',
+    })),
+  };
 }

@@ -109,14 +109,14 @@ async function beginCorrection(transaction, {actor}, employeeId) {
   await lockAttendance(transaction, actor.companyId, [employeeId]);
 }
 
-function notifyEmployee(transaction, {actor, now}, record, action) {
+function notifyEmployee(transaction, {actor, now, today}, record, action) {
   const notification = {
     employeeId: record.employeeId,
     kind: 'punch_corrected',
     refId: record.id,
     refDate: record.workDate,
     title: `${actor.name} ${action}`,
-    body: `${formatDateTime(record.deviceTime)} · ${record.correctionReason}`,
+    body: `${formatDateTime(record.deviceTime, today)} · ${record.correctionReason}`,
   };
   return insertNotifications(transaction, actor.companyId, [notification], now);
 }

@@ -90,7 +90,7 @@ export async function getHome(context) {
   const [attendance, summary, leaveBalances, queue, supervisor, team] =
     await Promise.all([
       getOwnAttendance(context),
-      findPersonalSummary(database, actor.companyId, actor.id),
+      findPersonalSummary(context),
       findLeaveBalances(database, actor.companyId, actor.id, getYear(today)),
       summarizeApprovalQueue(context, 'assigned'),
       getSupervisorPresence(context),

@@ -37,7 +37,7 @@ export const overtimeHandler = {
     end: zone.formatInstant(overtime.endAt),
   }),
 
-  async prepareSubmission(transaction, {zone}, overtime) {
+  async prepareSubmission(transaction, {zone, today}, overtime) {
     assertNoFieldErrors(findOvertimeErrors(overtime, {zone}));
     const {companyId, employeeId, date} = overtime;
     const interval = getOvertimeInterval(overtime, zone);
@@ -56,7 +56,7 @@ export const overtimeHandler = {
     const calendar = calendars.get(employeeId);
     if (overlapping) {
       throw new ValidationError({
-        startTime: `This overlaps your overtime on ${formatOvertimePeriod(overlapping)}.`,
+        startTime: `This overlaps your overtime on ${formatOvertimePeriod(overlapping, today)}.`,
       });
     }
     return {
