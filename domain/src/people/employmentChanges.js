@@ -1,5 +1,5 @@
 import {addDays} from '../common/dates.js';
-import {getEmploymentDates, hasAccessOn, isDeactivated} from './employment.js';
+import {hasAccessOn, isDeactivated} from './employment.js';
 
 const LAST_DAY_MESSAGE = 'The last day cannot be before the join date.';
 
@@ -105,17 +105,10 @@ export function applyEmploymentChanges(previous, changes, today) {
   const employmentPeriods = updatePeriods(previous, changes, today);
   const lastDay = employmentPeriods.at(-1).endDate;
   const accessGaps = updateAccessGaps(previous, changes, lastDay, today);
-  // An unrelated edit must not end a last shift that has run past midnight.
-  const isAccessUnchanged =
-    previous.active &&
-    changes.active !== false &&
-    lastDay === getEmploymentDates(previous).terminationDate;
-  const isInLastShift = isAccessUnchanged && lastDay === addDays(today, -1);
   const employment = {
     employmentPeriods,
     accessGaps,
-    active:
-      isInLastShift || hasAccessOn({employmentPeriods, accessGaps}, today),
+    active: hasAccessOn({employmentPeriods, accessGaps}, today),
   };
   return {
     employment,

@@ -15,6 +15,9 @@ import {findPeriodsError} from './employmentChanges.js';
 
 export const PAY_TERM_FIELDS = ['baseSalary', 'monthlyAllowances'];
 
+export const OWN_EMAIL_MESSAGE =
+  'Change your own e-mail in Account, where a code confirms it.';
+
 const MAX_STAFF_NUMBER_LENGTH = 40;
 const MAX_PERIOD_COUNT = 100;
 const PERIODS_MESSAGE = `Enter from 1 to ${MAX_PERIOD_COUNT} periods.`;

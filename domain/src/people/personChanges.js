@@ -56,15 +56,19 @@ function listEmploymentChanges(previous, person) {
   );
 }
 
+function listEmploymentChangeDates(previous, person) {
+  return ['employmentPeriods', 'accessGaps'].map(field =>
+    findFirstDifferentDate(previous[field], person[field]),
+  );
+}
+
 function buildChange(previous, person, termChanges) {
   const fieldChanges = [
     ...listFieldChanges(previous, person, PERSON_DETAIL_FIELDS),
     ...listEmploymentChanges(previous, person),
     ...termChanges,
   ];
-  const employmentDates = ['employmentPeriods', 'accessGaps'].map(field =>
-    findFirstDifferentDate(previous[field], person[field]),
-  );
+  const employmentDates = listEmploymentChangeDates(previous, person);
   const {changedFields, startDate} = summarizeChanges(
     fieldChanges,
     employmentDates,
@@ -130,6 +134,10 @@ export function buildPersonChange(previous, input, changeContext) {
     ...employment,
     terms,
   };
+  // An unrelated edit must not end a last shift that has run past midnight.
+  if (!listEmploymentChangeDates(previous, person).some(Boolean)) {
+    person.active ||= previous.active;
+  }
   // The password belongs to whoever reads the previous address.
   if (person.email !== previous.email) {
     person.isActivated = false;

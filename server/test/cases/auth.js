@@ -14,7 +14,8 @@ const matchPassword = (minLength, maxLength) => ({
   ),
 });
 
-const NEW_PASSWORD = matchPassword(8, 128);
+export const NEW_PASSWORD = matchPassword(8, 128);
+export const CURRENT_PASSWORD = matchPassword(1, 256);
 
 async function buildRefreshBody({anonymous}) {
   const {refreshToken} = await anonymous.post(
@@ -48,7 +49,7 @@ export default [
       email: otherHr.email,
       password: TEST_PASSWORD,
     })),
-    fields: {email: rules.EMAIL, password: matchPassword(1, 256)},
+    fields: {email: rules.EMAIL, password: CURRENT_PASSWORD},
   }),
   defineCase('POST /auth/refresh', allowAnyone(200), REFRESH_INPUT),
   defineCase('POST /auth/logout', allowAnyone(204), REFRESH_INPUT),

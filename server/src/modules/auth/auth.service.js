@@ -15,14 +15,18 @@ import {findPerson, insertPeople} from '../people/people.repository.js';
 import {insertCompany} from '../settings/company.repository.js';
 import {buildNewCompany} from '../settings/settings.service.js';
 import {
-  deleteAccountCode,
   findAccountByCode,
   findActivatedAccount,
   findRecoverableAccount,
   lockUnchangedAccount,
   updatePasswordHash,
 } from '../credentials/account.repository.js';
-import {hashCode, sendAccountCode} from '../credentials/accountCode.js';
+import {
+  hashCode,
+  INVALID_CODE_FIELDS,
+  revokeAccountCodes,
+  sendAccountCode,
+} from '../credentials/accountCode.js';
 import {verifyPasswordWithLockout} from '../credentials/lockout.js';
 import {hashPassword} from '../credentials/password.js';
 import {createRateLimit} from '../credentials/rateLimit.js';
@@ -30,9 +34,6 @@ import {deleteEmployeeSessions} from '../credentials/session.repository.js';
 import {startSession} from './session.service.js';
 
 const WRONG_CREDENTIALS_MESSAGE = 'The e-mail or password is wrong.';
-const INVALID_CODE_FIELDS = {
-  token: 'This code is wrong, used or expired. Check it, or ask for a new one.',
-};
 
 export async function registerCompany(context, input, ipAddress) {
   const {database, config, now} = context;
@@ -85,6 +86,7 @@ export async function logIn(context, {email, password}, ipAddress) {
     key: ['login', email, ipAddress],
     passwordHash: account?.passwordHash,
     password,
+    companyId: account?.companyId,
   });
   if (!isCorrect) {
     throw new UnauthenticatedError(WRONG_CREDENTIALS_MESSAGE);
@@ -122,14 +124,14 @@ export async function setPassword(context, {token, password}, ipAddress) {
   }
   const {companyId, employeeId} = account;
   await completeAccountDepartures(context, account.email);
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashPassword(password, companyId);
   return database
     .runTransaction(async transaction => {
       await lockCompany(transaction, companyId);
       if (!(await findAccountByCode(transaction, codeHash, now))) {
         throw new ValidationError(INVALID_CODE_FIELDS);
       }
-      await deleteAccountCode(transaction, companyId, employeeId);
+      await revokeAccountCodes(transaction, companyId, employeeId);
       await updatePasswordHash(
         transaction,
         companyId,

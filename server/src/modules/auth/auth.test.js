@@ -98,6 +98,14 @@ describe('sign-in', () => {
     );
   });
 
+  test.each(['r&d@example.com', 'josé@münchen.example'])(
+    'works for %s',
+    async email => {
+      const person = await (await createCompany(backend)).addPerson({email});
+      expect((await logIn(email)).body.employee.id).toBe(person.id);
+    },
+  );
+
   test('answers one 401 for unknown, wrong and not activated', async () => {
     const {hr} = await createCompany(backend);
     const invited = await invitePerson(hr);
@@ -210,7 +218,7 @@ describe('codes', () => {
       message = await backend.mailbox.takeMessage(email);
     }
     expect(message.subject).toBe('Join Selat Logistics on Tallyday');
-    expect((await postAuthRoute('forgot-password', {email})).status).toBe(204);
+    expect((await postAuthRoute('forgot-password', {email})).status).toBe(429);
     expect(
       (await postAuthRoute('forgot-password', {email: createEmail()})).status,
     ).toBe(204);

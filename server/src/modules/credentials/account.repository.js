@@ -36,21 +36,29 @@ export function findAccountByCode(database, codeHash, now) {
     FROM account_code WHERE code_hash = ${codeHash} AND expires_at > ${now}`);
 }
 
-export async function replaceAccountCode(
-  transaction,
-  companyId,
-  {employeeId, codeHash, expiresAt},
-) {
+/** Each of `people` has `id`, `companyId`, `codeHash` and `expiresAt`. */
+export async function replaceAccountCodes(transaction, people) {
+  const listValues = field => people.map(person => person[field]);
   await transaction.queryRows(sql`
     INSERT INTO account_code (employee_id, company_id, code_hash, expires_at)
-    VALUES (${employeeId}, ${companyId}, ${codeHash}, ${expiresAt})
+    SELECT * FROM unnest(${listValues('id')}::uuid[], ${listValues('companyId')}::uuid[],
+      ${listValues('codeHash')}::bytea[], ${listValues('expiresAt')}::timestamptz[])
     ON CONFLICT (employee_id)
     DO UPDATE SET code_hash = excluded.code_hash, expires_at = excluded.expires_at`);
 }
 
-export async function deleteAccountCode(transaction, companyId, employeeId) {
+/** Cancels an employee's invitation or reset code, and their unconfirmed address. */
+export async function deleteAccountCodes(transaction, companyId, employeeId) {
+  const condition = sql`company_id = ${companyId} AND employee_id = ${employeeId}`;
   await transaction.queryRows(sql`
-    DELETE FROM account_code WHERE company_id = ${companyId} AND employee_id = ${employeeId}`);
+    WITH deleted_change AS (DELETE FROM email_change WHERE ${condition})
+    DELETE FROM account_code WHERE ${condition}`);
+}
+
+export async function findPasswordHash(database, companyId, employeeId) {
+  const employee = await database.queryRow(sql`
+    SELECT password_hash AS "passwordHash" FROM employee WHERE company_id = ${companyId} AND id = ${employeeId}`);
+  return employee?.passwordHash;
 }
 
 export async function updatePasswordHash(
@@ -60,6 +68,6 @@ export async function updatePasswordHash(
   passwordHash,
 ) {
   await transaction.queryRows(sql`
-    UPDATE employee SET password_hash = ${passwordHash}
+    UPDATE employee SET password_hash = ${passwordHash}, has_deleted_account = false
     WHERE company_id = ${companyId} AND id = ${employeeId}`);
 }

@@ -1,29 +1,21 @@
 import {randomInt} from 'node:crypto';
 import {addHours} from 'date-fns/addHours';
 import {hashText} from '../../lib/hash.js';
-import {enqueueMail} from '../../plugins/mail.js';
-import {findCompany} from '../settings/company.repository.js';
-import {replaceAccountCode} from './account.repository.js';
+import {cancelMessages} from '../mail/mailQueue.repository.js';
+import {deleteAccountCodes, replaceAccountCodes} from './account.repository.js';
+import {enqueueAccountMails} from './accountMail.js';
+import {
+  EMAIL_CONFIRMATION,
+  INVITATION,
+  PASSWORD_RESET,
+} from './mailTemplates.js';
 
 // Crockford's base 32, which has no I, L, O or U: 16 characters carry 80 bits.
 const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const CODE_LENGTH = 16;
 
-const INVITATION = {
-  lifetimeHours: 7 * 24,
-  getSubject: companyName => `Join ${companyName} on Tallyday`,
-  getIntroduction: companyName =>
-    `${companyName} has invited you to Tallyday, where you clock in, send requests and read your payslips.`,
-  closing: 'The code works once and lasts 7 days.',
-};
-
-const PASSWORD_RESET = {
-  lifetimeHours: 1,
-  getSubject: () => 'Reset your Tallyday password',
-  getIntroduction: companyName =>
-    `Someone asked to reset your Tallyday password at ${companyName}.`,
-  closing:
-    'The code works once and lasts 1 hour. If you did not ask for it, ignore this e-mail: your password stays the same.',
+export const INVALID_CODE_FIELDS = {
+  token: 'This code is wrong, used or expired. Check it, or ask for a new one.',
 };
 
 function generateCode() {
@@ -32,11 +24,6 @@ function generateCode() {
     () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
   );
   return characters.join('').match(/.{4}/g).join('-');
-}
-
-// A line break in a name could otherwise forge a `Code:` line.
-function joinLines(text) {
-  return text.replace(/\s+/g, ' ');
 }
 
 /** Hashes `code` ignoring case, spaces, dashes and look-alike characters. */
@@ -50,29 +37,54 @@ export function hashCode(code) {
   );
 }
 
-/**
- * Mails `person` a reset code, or an invitation if they are not activated, and
- * cancels their previous code. The message is plain text, so names stay text.
- */
-export async function sendAccountCode(transaction, person, now) {
-  const template = person.isActivated ? PASSWORD_RESET : INVITATION;
+/** Returns a new `{code, codeHash, expiresAt}` for a mail `template`. */
+export function createCode({lifetimeHours}, now) {
   const code = generateCode();
-  await replaceAccountCode(transaction, person.companyId, {
-    employeeId: person.id,
+  return {
+    code,
     codeHash: hashCode(code),
-    expiresAt: addHours(now, template.lifetimeHours),
-  });
-  const company = await findCompany(transaction, person.companyId);
-  const companyName = joinLines(company.name);
-  await enqueueMail(transaction, `account-code:${person.id}`, {
-    to: person.email,
-    subject: template.getSubject(companyName),
-    text: [
-      `Hello ${joinLines(person.name)},`,
-      template.getIntroduction(companyName),
-      'Open the Tallyday app, choose "Set password" and enter this code.',
-      `Code: ${code}`,
-      template.closing,
-    ].join('\n\n'),
-  });
+    expiresAt: addHours(now, lifetimeHours),
+  };
+}
+
+/** Mails a code to each of `people`, who are in one company, and cancels their previous ones. */
+export async function sendAccountCodes(
+  transaction,
+  people,
+  now,
+  template = INVITATION,
+) {
+  const recipients = people.map(person => ({
+    ...person,
+    ...createCode(template, now),
+  }));
+  const delayDays = await enqueueAccountMails(
+    transaction,
+    template,
+    recipients,
+    now,
+  );
+  await replaceAccountCodes(
+    transaction,
+    recipients.map((recipient, index) => ({
+      ...recipient,
+      expiresAt: addHours(recipient.expiresAt, 24 * delayDays[index]),
+    })),
+  );
+}
+
+/** Mails `person` a reset code, or an invitation if they are not activated. */
+export function sendAccountCode(transaction, person, now) {
+  const template = person.isActivated ? PASSWORD_RESET : INVITATION;
+  return sendAccountCodes(transaction, [person], now, template);
+}
+
+/** Deletes the codes of `employeeId`, and those of their messages that are not sent yet. */
+export async function revokeAccountCodes(transaction, companyId, employeeId) {
+  await Promise.all([
+    deleteAccountCodes(transaction, companyId, employeeId),
+    ...[INVITATION, EMAIL_CONFIRMATION].map(({topic}) =>
+      cancelMessages(transaction, companyId, topic, [employeeId]),
+    ),
+  ]);
 }

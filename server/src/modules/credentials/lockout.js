@@ -8,7 +8,7 @@ import {createRateLimit} from './rateLimit.js';
  */
 export async function verifyPasswordWithLockout(
   context,
-  {key, passwordHash, password},
+  {key, passwordHash, password, companyId},
 ) {
   const failureLimit = createRateLimit(context, {
     key: [...key, passwordHash],
@@ -18,7 +18,7 @@ export async function verifyPasswordWithLockout(
       `Too many wrong passwords. Try again in ${waitText}, or reset your password.`,
   });
   await failureLimit.assertAvailable();
-  if (!(await verifyPassword(passwordHash, password))) {
+  if (!(await verifyPassword(passwordHash, password, companyId))) {
     await failureLimit.recordAttempt();
     return false;
   }

@@ -42,9 +42,11 @@ export async function deleteEmployeeSessions(
   transaction,
   companyId,
   employeeId,
+  keptSessionId = null,
 ) {
   await transaction.queryRows(sql`
-    DELETE FROM session WHERE company_id = ${companyId} AND employee_id = ${employeeId}`);
+    DELETE FROM session
+    WHERE company_id = ${companyId} AND employee_id = ${employeeId} AND id IS DISTINCT FROM ${keptSessionId}`);
 }
 
 export async function deleteExpiredCredentials(database, now) {

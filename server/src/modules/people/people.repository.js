@@ -7,6 +7,7 @@ import {
   getColumnName,
   listColumns,
 } from '../../lib/sqlFragments.js';
+import {INVITATION_STATUS} from '../mail/mailDelivery.repository.js';
 
 const FIXED_FIELDS = ['id', 'addedDate', 'createdAt'];
 const EDITABLE_FIELDS = [
@@ -31,8 +32,10 @@ const rethrowDuplicate = mapConstraintErrors({
 });
 
 const SELECT_PEOPLE = sql`
-  SELECT ${listColumns('employee', ['companyId', ...STORED_FIELDS])},
+  SELECT ${listColumns('employee', ['companyId', 'hasDeletedAccount', ...STORED_FIELDS])},
     employee.password_hash IS NOT NULL AS "isActivated",
+    CASE WHEN employee.active AND employee.password_hash IS NULL
+      THEN coalesce(${INVITATION_STATUS}, 'not_invited') END AS "invitationStatus",
     (SELECT name FROM employee supervisor WHERE supervisor.id = employee.supervisor_id) AS "supervisorName",
     (SELECT name FROM employee successor WHERE successor.id = employee.successor_id) AS "successorName",
     (

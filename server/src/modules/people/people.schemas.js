@@ -27,6 +27,9 @@ export const personSchema = z.object({
   ),
   active: z.boolean(),
   isActivated: z.boolean(),
+  invitationStatus: z
+    .enum(['not_invited', 'queued', 'sent', 'not_delivered'])
+    .nullable(),
   isSupervisor: z.boolean(),
 });
 
@@ -34,6 +37,7 @@ export const personSchema = z.object({
 export const personDetailSchema = personSchema.extend({
   terms: createTermsSchema(termFields),
   addedDate: z.string(),
+  hasDeletedAccount: z.boolean(),
   successorId: z.string().nullable(),
   successorName: z.string().nullable(),
 });

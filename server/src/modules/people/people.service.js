@@ -1,6 +1,7 @@
 import {
   createPersonChangesSchema,
   createPersonSchema,
+  OWN_EMAIL_MESSAGE,
 } from '@tallyday/domain/people/person';
 import {
   buildPersonAddition,
@@ -66,6 +67,12 @@ export async function editPerson(transaction, context, employeeId, body) {
     latestLockedMonth,
   });
   assertNoFieldErrors(errors);
+  if (
+    employeeId === context.actor.id &&
+    change.person.email !== previous.email
+  ) {
+    throw new ValidationError({email: OWN_EMAIL_MESSAGE});
+  }
   await checkPersonChange(transaction, change);
   await savePersonChange(transaction, context, change);
   return getPerson(context, employeeId);

@@ -4,11 +4,15 @@ import {buildLinkChange} from '@tallyday/domain/people/personChanges';
 import {publishChange} from '../../lib/changes.js';
 import {recordAuditEvents} from '../audit/audit.repository.js';
 import {
-  deleteAccountCode,
   findActivatedAccount,
   updatePasswordHash,
 } from '../credentials/account.repository.js';
-import {sendAccountCode} from '../credentials/accountCode.js';
+import {
+  revokeAccountCodes,
+  sendAccountCode,
+} from '../credentials/accountCode.js';
+import {enqueueAccountMails} from '../credentials/accountMail.js';
+import {EMAIL_CHANGE_NOTICE} from '../credentials/mailTemplates.js';
 import {deleteEmployeeSessions} from '../credentials/session.repository.js';
 import {
   findLinkedPeople,
@@ -80,12 +84,28 @@ async function resetConflictingAccount(transaction, person) {
   }
 }
 
+async function revokeSignIn(transaction, {companyId, id}) {
+  await Promise.all([
+    updatePasswordHash(transaction, companyId, id, null),
+    deleteEmployeeSessions(transaction, companyId, id),
+    revokeAccountCodes(transaction, companyId, id),
+  ]);
+}
+
 async function updateAccess(transaction, {now}, {previous, person}) {
   const {companyId, id} = person;
   if (person.active === previous.active && person.email === previous.email) {
     return;
   }
-  await deleteAccountCode(transaction, companyId, id);
+  await revokeAccountCodes(transaction, companyId, id);
+  if (previous.isActivated && person.email !== previous.email) {
+    await enqueueAccountMails(
+      transaction,
+      EMAIL_CHANGE_NOTICE,
+      [previous],
+      now,
+    );
+  }
   const storedPerson = await findPerson(transaction, companyId, id);
   if (!person.active) {
     await deleteEmployeeSessions(transaction, companyId, id);
@@ -100,6 +120,10 @@ export async function savePersonChange(transaction, context, change) {
   const successorId = person.active ? person.successorId : null;
   const changes = [{...change, person: {...person, successorId}}];
   await publishChange(transaction, context, 'beforePerson', {previous});
+  // Before the address is written, so that its use in another company causes no error.
+  if (previous.isActivated && !person.isActivated) {
+    await revokeSignIn(transaction, person);
+  }
   if (previous.active && !person.active) {
     changes.push(...(await listSuccessionChanges(transaction, person)));
   } else if (!previous.active && person.active) {
