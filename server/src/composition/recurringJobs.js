@@ -1,3 +1,4 @@
+import {sendApprovalReminders} from '../modules/approvals/reminders.service.js';
 import {deleteExpiredCredentials} from '../modules/credentials/session.repository.js';
 import {releaseWaitingMail} from '../modules/mail/mailQueue.service.js';
 
@@ -13,4 +14,5 @@ export const recurringJobs = {
     run: ({database, now}) => deleteExpiredCredentials(database, now),
   },
   releaseWaitingMail: {schedule: '1 * * * *', run: releaseWaitingMail},
+  sendApprovalReminders: {schedule: '5 * * * *', run: sendApprovalReminders},
 };
