@@ -1,8 +1,12 @@
-import {api} from './api';
+import {api, defineListEndpoint} from './api';
 import {REQUEST_DEPENDENT_TAGS} from './requests.service';
 
 export const {endpoints: leaveEndpoints} = api.injectEndpoints({
   endpoints: builder => ({
+    listUpcomingLeave: defineListEndpoint(builder, {
+      query: params => ({url: '/team/leave', params}),
+      providesTags: ['Request', 'Person'],
+    }),
     grantLeave: builder.mutation({
       query: fields => ({
         method: 'POST',

@@ -1,7 +1,5 @@
 import {z} from 'zod';
-import {getMonth} from '../common/dates.js';
-import {sumDecimals} from '../common/decimal.js';
-import {formatMoney, formatMonthName} from '../common/format.js';
+import {formatMoney} from '../common/format.js';
 import {uploadUrlSchema} from '../uploads/upload.js';
 import {
   addRules,
@@ -88,23 +86,4 @@ export function createClaimSchema({attachmentSchema, ...options}) {
     createClaimFieldsSchema({currencyDigits, attachmentSchema}),
     claim => findClaimErrors(claim, options),
   );
-}
-
-/** `monthTotal` sums the owner's other pending and approved claims of the month. */
-export function listClaimWarnings(
-  claim,
-  {monthTotal, monthlyClaimCap, currency},
-) {
-  const newTotal = sumDecimals([monthTotal, claim.amount]);
-  if (monthlyClaimCap === null || newTotal <= monthlyClaimCap) {
-    return [];
-  }
-  return [
-    {
-      code: 'over_monthly_cap',
-      title: 'Over the monthly cap',
-      label: 'Over monthly cap',
-      message: `This brings claims for ${formatMonthName(getMonth(claim.date))} to ${formatMoney(newTotal, currency)}. Anything above ${formatMoney(monthlyClaimCap, currency)} is not paid.`,
-    },
-  ];
 }

@@ -5,6 +5,7 @@ import {
   defineAccess,
   defineCase,
   definePersonCases,
+  MANAGERS,
   targetRecord,
 } from '../support/caseBuilders.js';
 import * as rules from '../support/fieldRules.js';
@@ -12,6 +13,7 @@ import {defineRequestTypeCases} from '../support/requestTypeCases.js';
 import {REQUEST_BODIES} from '../support/routeFixture.js';
 
 export default [
+  defineCase('GET /team/leave', MANAGERS, {fields: rules.PAGE_FIELDS}),
   ...defineRequestTypeCases('leave', {
     isPaid: true,
     // A leave type belongs to one company.

@@ -8,7 +8,7 @@ import {
 } from '../support/caseBuilders.js';
 import * as rules from '../support/fieldRules.js';
 import {saveDraft, submitTrip} from '../support/records.js';
-import {REQUEST_TYPE} from '../support/requestTypeCases.js';
+import {REQUEST_TYPE, SOURCE_FIELDS} from '../support/requestTypeCases.js';
 
 const DRAFT_INPUT = {buildCall: targetRecord(saveDraft)};
 const PENDING_INPUT = {buildCall: targetRecord(submitTrip)};
@@ -36,6 +36,7 @@ export default [
     fields: rules.allowAllMissing({
       type: rules.matchEnum('mileage'),
       date: rules.DATE,
+      ...SOURCE_FIELDS,
       attachments: rules.matchList(rules.UPLOAD_URL, 0, 20),
     }),
   }),

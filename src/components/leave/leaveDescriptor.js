@@ -1,12 +1,13 @@
 import {formatCount} from '@tallyday/domain/common/format';
 import {joinDetails} from '../../utils/common/text';
 import {
+  describeAlsoOff,
   formatRanges,
   formatRemainingDates,
   HALF_DAY_LABELS,
 } from '../../utils/leave/leaveLabels';
+import {LeaveDetails} from './LeaveDetails';
 import {LeaveForm} from './LeaveForm';
-import {RequestBalances} from './RequestBalances';
 
 function describeDates(leave, {formatDay, today}) {
   const {startDate, endDate, cancelledRanges} = leave;
@@ -30,7 +31,7 @@ export const leaveDescriptor = {
   filterLabel: 'Leave',
   newRequestHint: 'A half day or days off',
   Form: LeaveForm,
-  DetailSections: RequestBalances,
+  DetailSections: LeaveDetails,
   getQueuedFields: ({leaveTypeId}, {leaveTypes}) => ({
     leaveTypeName: leaveTypes.find(({id}) => id === leaveTypeId)?.name,
   }),
@@ -59,8 +60,12 @@ export const leaveDescriptor = {
       title: `Now ${formatCount(details.newValue, 'day')}, not ${details.oldValue}: the working days changed`,
     }),
   },
-  describeApproval: ({leaveDaysLeft}) =>
-    leaveDaysLeft !== null && `${formatCount(leaveDaysLeft, 'day')} left after`,
+  describeApproval: ({leaveDaysLeft, alsoOffNames}) =>
+    joinDetails(
+      alsoOffNames && describeAlsoOff(alsoOffNames),
+      leaveDaysLeft !== null &&
+        `${formatCount(leaveDaysLeft, 'day')} left after`,
+    ),
   describePayItem: ({days}) => ({value: formatCount(days, 'day')}),
   approvalTotal: {
     field: 'days',

@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useRequestActions} from '../../hooks/requests/useRequestActions';
 import {getRequestDescriptor} from '../../utils/requests/requestDescriptors';
 import {getFormRoute} from '../../utils/requests/requestRoutes';
-import {ActionButton} from '../ui/ActionButton';
 import {ConfirmButton} from '../ui/ConfirmButton';
+import {ResubmitButton} from './ResubmitButton';
 
 function canResubmit({type, actions}) {
   return (
@@ -25,13 +25,7 @@ export function OwnerActions({request}) {
   const {Form, OwnerShortcuts} = getRequestDescriptor(request.type);
   const openForm = fields => navigation.navigate(...getFormRoute(fields));
   if (canResubmit(request)) {
-    return (
-      <ActionButton
-        icon="edit-2"
-        label="Edit and resubmit"
-        onPress={() => openForm(request)}
-      />
-    );
+    return <ResubmitButton request={request} />;
   }
   return (
     <>

@@ -1,6 +1,9 @@
+import {useState} from 'react';
 import {useRequestFormatting} from '../../hooks/requests/useRequestFormatting';
 import {getRequestDescriptor} from '../../utils/requests/requestDescriptors';
 import {CancellationSection} from '../cancellation/CancellationSection';
+import {CommentSheet} from '../comments/CommentSheet';
+import {QuestionBanner} from '../comments/QuestionBanner';
 import {Banner} from '../ui/Banner';
 import {KeyValueRow} from '../ui/KeyValueRow';
 import {ListSection} from '../ui/ListSection';
@@ -11,6 +14,8 @@ import {RequestTimeline} from './RequestTimeline';
 
 export function RequestDetails({request}) {
   const formatting = useRequestFormatting();
+  const [isCommenting, setIsCommenting] = useState(false);
+  const openCommentSheet = () => setIsCommenting(true);
   const {
     summarizeRequest,
     describeFields,
@@ -28,6 +33,9 @@ export function RequestDetails({request}) {
         title={quantity ?? title}
         caption={caption}
       />
+      {request.hasUnansweredQuestion && (
+        <QuestionBanner request={request} onReply={openCommentSheet} />
+      )}
       {request.warnings.map(({code, title, message}) => (
         <Banner key={code} tone="warning" title={title} message={message} />
       ))}
@@ -51,7 +59,13 @@ export function RequestDetails({request}) {
       )}
       {DetailSections && <DetailSections request={request} />}
       <CancellationSection request={request} />
-      <RequestTimeline request={request} />
+      <RequestTimeline request={request} onWriteComment={openCommentSheet} />
+      {isCommenting && (
+        <CommentSheet
+          request={request}
+          onClose={() => setIsCommenting(false)}
+        />
+      )}
     </>
   );
 }

@@ -9,6 +9,7 @@ import {FormScreen} from '../forms/FormScreen';
 import {Stack} from '../ui/Stack';
 import {StatusLabel} from '../ui/StatusLabel';
 import {TextAction} from '../ui/TextAction';
+import {RejectionBanner} from './RejectionBanner';
 import {RemoveRequestButton} from './RemoveRequestButton';
 
 /** The screen of a `useRequestForm`, with `total` and its `caption` pinned beside Submit. */
@@ -78,6 +79,9 @@ export function RequestFormLayout({form, title, total, caption, children}) {
           title="Not sent"
           message={form.entry.error.message}
         />
+      )}
+      {form.sourceRequestId && (
+        <RejectionBanner requestId={form.sourceRequestId} />
       )}
       {children}
       {!form.isSubmitting && <RemoveRequestButton form={form} />}

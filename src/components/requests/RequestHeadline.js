@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useProfile} from '../../hooks/profile/useProfile';
+import {describeDayPunches} from '../../utils/attendance/dayPunches';
 import {describeStatusWithPayment} from '../../utils/pay/paymentStatus';
 import {getRequestDescriptor} from '../../utils/requests/requestDescriptors';
 import {AppText} from '../ui/AppText';
@@ -12,7 +13,11 @@ import {StatusLabel} from '../ui/StatusLabel';
 export function RequestHeadline({request, title, caption}) {
   const navigation = useNavigation();
   const {employee, company} = useProfile();
-  const {employeeId, employeeName, actions, payslipId} = request;
+  const {employeeId, employeeName, actions, payslipId, dayPunches} = request;
+  const {sourceRequestId, resubmissionId} = request;
+  const getLinkHandler = id =>
+    request.visibleLinkIds.includes(id) &&
+    (() => navigation.push('RequestDetail', {id}));
   const {describeOwner} = getRequestDescriptor(request.type);
   return (
     <ListSection>
@@ -27,11 +32,30 @@ export function RequestHeadline({request, title, caption}) {
         <ListRow
           leading={<InitialsAvatar name={employeeName} />}
           title={employeeName}
-          subtitle={describeOwner?.(request)}
+          subtitle={[
+            dayPunches && describeDayPunches(dayPunches),
+            describeOwner?.(request),
+          ]
+            .filter(Boolean)
+            .join('\n')}
           onPress={
             actions.includes('viewOwner') &&
             (() => navigation.navigate('TeamMember', {employeeId}))
           }
+        />
+      )}
+      {sourceRequestId && (
+        <ListRow
+          icon="rotate-ccw"
+          title="Replaces an earlier request"
+          onPress={getLinkHandler(sourceRequestId)}
+        />
+      )}
+      {resubmissionId && (
+        <ListRow
+          icon="repeat"
+          title="Resubmitted"
+          onPress={getLinkHandler(resubmissionId)}
         />
       )}
       {payslipId && (

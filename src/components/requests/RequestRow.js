@@ -12,13 +12,18 @@ import {getRequestDescriptor} from '../../utils/requests/requestDescriptors';
 import {joinDetails} from '../../utils/common/text';
 import {ListRow} from '../ui/ListRow';
 
-function listBadges({status, warnings, outboxEntry}) {
+function listBadges(request) {
+  const {status, warnings, outboxEntry} = request;
   if (outboxEntry) {
     return listEntryBadges(outboxEntry);
   }
-  return status === 'pending'
-    ? warnings.map(({label}) => ({label, tone: 'warning'}))
-    : [];
+  return [
+    request.resubmissionId && {label: 'Resubmitted'},
+    request.hasUnansweredQuestion && {label: 'Needs a reply', tone: 'info'},
+    ...(status === 'pending'
+      ? warnings.map(({label}) => ({label, tone: 'warning'}))
+      : []),
+  ].filter(Boolean);
 }
 
 /** A row that opens `request`. `extraDetail` ends its detail line; other props go to `ListRow`. */

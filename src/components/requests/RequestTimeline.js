@@ -3,10 +3,12 @@ import {
   formatDateTime,
   getFirstName,
 } from '@tallyday/domain/common/format';
+import {COMMENT_EVENT_KIND} from '@tallyday/domain/requests/comment';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {useRequestFormatting} from '../../hooks/requests/useRequestFormatting';
 import {formatIdentifier, joinDetails} from '../../utils/common/text';
 import {getRequestDescriptor} from '../../utils/requests/requestDescriptors';
+import {CommentRow} from '../comments/CommentRow';
 import {ListRow} from '../ui/ListRow';
 import {ListSection} from '../ui/ListSection';
 
@@ -40,6 +42,7 @@ const EVENT_DESCRIBERS = {
     badges: listDecisionBadges(request),
   }),
   withdrawn: () => ({icon: 'corner-up-left', title: 'Withdrawn'}),
+  resubmitted: () => ({icon: 'repeat', title: 'Edited and sent again'}),
   granted: ({actorName}) => ({
     icon: 'check',
     iconTone: 'success',
@@ -70,7 +73,7 @@ function describeUnknownEvent({kind, actorName}) {
   };
 }
 
-export function RequestTimeline({request}) {
+export function RequestTimeline({request, onWriteComment}) {
   const {employee} = useProfile();
   const formatting = useRequestFormatting();
   const describers = {
@@ -81,6 +84,9 @@ export function RequestTimeline({request}) {
     <ListSection title="Timeline">
       {request.events.map(event => {
         const {id, kind, comment, createdAt} = event;
+        if (kind === COMMENT_EVENT_KIND) {
+          return <CommentRow key={id} event={event} />;
+        }
         const describeEvent = describers[kind] ?? describeUnknownEvent;
         return (
           <ListRow
@@ -97,6 +103,14 @@ export function RequestTimeline({request}) {
           title={`Waiting for ${request.approverId === employee.id ? 'you' : getFirstName(request.approverName)}`}
         />
       )}
+      <ListRow
+        icon="message-circle"
+        iconTone="accent"
+        title="Write a comment"
+        titleColor="accent"
+        hasChevron={false}
+        onPress={onWriteComment}
+      />
     </ListSection>
   );
 }

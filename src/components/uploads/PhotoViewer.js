@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {Modal, ScrollView, StatusBar} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -21,6 +21,8 @@ export function PhotoViewer({photos, initialIndex, noun, onClose}) {
   const [index, setIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
   const [viewport, setViewport] = useState({width: 0, height: 0});
+  const verticalRef = useRef(null);
+  const horizontalRef = useRef(null);
   const scale = isZoomed ? ZOOM_FACTOR : 1;
   const title =
     photos.length > 1 ? `${noun} ${index + 1} of ${photos.length}` : noun;
@@ -51,10 +53,26 @@ export function PhotoViewer({photos, initialIndex, noun, onClose}) {
           />
         </Stack>
         <ScrollView
+          ref={verticalRef}
           tabIndex={0}
+          onContentSizeChange={(width, height) =>
+            verticalRef.current?.scrollTo({
+              y: (height - viewport.height) / 2,
+              animated: false,
+            })
+          }
           style={{flex: 1}}
           onLayout={event => setViewport(event.nativeEvent.layout)}>
-          <ScrollView horizontal tabIndex={0}>
+          <ScrollView
+            ref={horizontalRef}
+            horizontal
+            tabIndex={0}
+            onContentSizeChange={width =>
+              horizontalRef.current?.scrollTo({
+                x: (width - viewport.width) / 2,
+                animated: false,
+              })
+            }>
             <Stack
               style={{
                 width: viewport.width * scale,

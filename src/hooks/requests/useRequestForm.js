@@ -52,12 +52,14 @@ export function useRequestForm({
   const [isRefusalTemporary] = useState(
     !formState.isReadOnly && entry?.status !== 'refused',
   );
+  const [initialFields] = useState(() =>
+    entry
+      ? {...entry.body, photos: entry.photos}
+      : (params.initialFields ?? {}),
+  );
+  const {sourceRequestId} = initialFields;
   const [defaultValues] = useState(() => ({
-    ...getValues(
-      entry
-        ? {...entry.body, photos: entry.photos}
-        : (params.initialFields ?? {}),
-    ),
+    ...getValues(initialFields),
     ...params.restoredValues,
   }));
 
@@ -98,7 +100,7 @@ export function useRequestForm({
     defaultValues,
     getSchema,
     async onSubmit({attachments: photos, ...fields}, {isDraft = false}) {
-      const body = {...fields, type: descriptor.type, isDraft};
+      const body = {...fields, type: descriptor.type, isDraft, sourceRequestId};
       const {status, error, isSending} = await submitRevision({
         kind: 'request',
         body,
@@ -143,6 +145,7 @@ export function useRequestForm({
     ...form,
     ...formState,
     entry,
+    sourceRequestId,
     isPrefilled: Boolean(params.initialFields ?? params.entryId),
     closeScreen,
     onDiscard() {

@@ -1,18 +1,16 @@
-import {formatDateNear, formatMonth} from '@tallyday/domain/common/format';
+import {formatMonth} from '@tallyday/domain/common/format';
+import {ExceptionRow} from '../../components/attendance/ExceptionRow';
 import {Banner} from '../../components/ui/Banner';
 import {EmptyPlaceholder} from '../../components/ui/EmptyPlaceholder';
-import {ListRow} from '../../components/ui/ListRow';
 import {PagedList} from '../../components/ui/PagedList';
 import {ScreenLayout} from '../../components/ui/ScreenLayout';
 import {useCachedList} from '../../hooks/common/useCachedQuery';
-import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {dashboardEndpoints} from '../../services/dashboard.service';
 import {EXCEPTION_KINDS} from '../../utils/attendance/exceptionKinds';
 
 /** The people and dates behind one attendance count of "Check before locking". */
-export function AttendanceExceptionsScreen({navigation, route}) {
+export function AttendanceExceptionsScreen({route}) {
   const {month, kind} = route.params;
-  const {today} = useCompanyClock();
   const {title, icon, explanation} = EXCEPTION_KINDS[kind];
   const list = useCachedList(dashboardEndpoints.listExceptions, {month, kind});
   return (
@@ -28,17 +26,7 @@ export function AttendanceExceptionsScreen({navigation, route}) {
         }
         getGroupKey={item => item.employeeId}
         getGroupTitle={item => item.employeeName}
-        renderItem={({employeeId, date, leaveRequestIds}) => (
-          <ListRow
-            title={formatDateNear(date, today)}
-            subtitle={
-              kind === 'absence' && leaveRequestIds.length > 0 && 'Half a day'
-            }
-            onPress={() =>
-              navigation.navigate('AttendanceHistory', {employeeId, date})
-            }
-          />
-        )}
+        renderItem={exception => <ExceptionRow exception={exception} />}
         emptyState={
           <EmptyPlaceholder
             icon="check-circle"

@@ -1,5 +1,6 @@
 import {TeamCounts} from '../../components/attendance/TeamCounts';
 import {TeamRow} from '../../components/attendance/TeamRow';
+import {UpcomingLeaveLink} from '../../components/leave/UpcomingLeaveLink';
 import {EmptyPlaceholder} from '../../components/ui/EmptyPlaceholder';
 import {PagedList} from '../../components/ui/PagedList';
 import {ScreenLayout} from '../../components/ui/ScreenLayout';
@@ -9,6 +10,7 @@ import {useCachedList, useCachedQuery} from '../../hooks/common/useCachedQuery';
 import {useSearchText} from '../../hooks/common/useSearchText';
 import {usePollingOptions} from '../../hooks/dashboard/usePolledDashboard';
 import {dashboardEndpoints} from '../../services/dashboard.service';
+import {leaveEndpoints} from '../../services/leave.service';
 import {STATUS_FILTERS} from '../../utils/attendance/statusCounts';
 
 function describeEmptyList(search, statusLabel) {
@@ -42,6 +44,7 @@ export function TeamScreen({navigation, route}) {
   const {listTeam, getDashboard} = dashboardEndpoints;
   const list = useCachedList(listTeam, {status, search}, pollingOptions);
   const countsQuery = useCachedQuery(getDashboard, undefined, pollingOptions);
+  const leaveList = useCachedList(leaveEndpoints.listUpcomingLeave);
 
   function toggleStatus(value) {
     navigation.setParams({status: value === status ? undefined : value});
@@ -60,7 +63,12 @@ export function TeamScreen({navigation, route}) {
       <PagedList
         list={{
           ...list,
-          refetch: () => Promise.all([list.refetch(), countsQuery.refetch()]),
+          refetch: () =>
+            Promise.all([
+              list.refetch(),
+              countsQuery.refetch(),
+              leaveList.refetch(),
+            ]),
         }}
         header={
           <>
@@ -73,6 +81,7 @@ export function TeamScreen({navigation, route}) {
                 onSelectStatus={toggleStatus}
               />
             )}
+            <UpcomingLeaveLink list={leaveList} />
             <SearchInput
               label="Search by name"
               value={searchText}

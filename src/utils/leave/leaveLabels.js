@@ -1,6 +1,10 @@
 import {listRemainingDates} from '@tallyday/domain/cancellation/cancellation';
 import {addDays} from '@tallyday/domain/common/dates';
-import {formatDateRange, formatDecimal} from '@tallyday/domain/common/format';
+import {
+  formatDateRange,
+  formatDecimal,
+  getFirstName,
+} from '@tallyday/domain/common/format';
 import {joinDetails} from '../common/text';
 
 export const HALF_DAY_LABELS = {first: 'First half', second: 'Second half'};
@@ -38,4 +42,15 @@ export function formatRemainingDates(leave, today) {
     })),
     today,
   );
+}
+
+/** "Omar", "Omar and Mei", "Omar and 2 others". */
+export function formatFirstNames(names) {
+  return names.length > 2
+    ? `${getFirstName(names[0])} and ${names.length - 1} others`
+    : names.map(getFirstName).join(' and ');
+}
+
+export function describeAlsoOff(names) {
+  return `${formatFirstNames(names)} ${names.length > 1 ? 'are' : 'is'} also off`;
 }

@@ -57,6 +57,10 @@ export const daySchema = z.object({
   records: z.array(recordSchema),
 });
 
+export const punchListSchema = z.array(
+  z.object({kind: punchKindSchema, deviceTime: instantField}),
+);
+
 export const utcOffsetsSchema = z.array(
   z.object({startTime: z.string(), offsetMinutes: z.number()}),
 );

@@ -11,11 +11,14 @@ import {locatePunch} from '@tallyday/domain/attendance/punchLocation';
 import {z} from 'zod';
 import {assertNoFieldErrors} from '../../lib/errors.js';
 import {idField, instantField} from '../../lib/routeSchemas.js';
+import {canViewRequestDay} from '../access/policy.js';
+import {lateSubmissionCheck} from '../requests/dateChecks.repository.js';
 import {
   daySchema,
   LOCATION_FIELDS,
   presentDay,
   presentLocation,
+  punchListSchema,
 } from './attendance.schemas.js';
 import {
   findCorrectionTimesheet,
@@ -24,10 +27,6 @@ import {
 import {findSites, lockAttendance} from './punches.repository.js';
 
 const TYPE = 'punch_correction';
-
-const punchListSchema = z.array(
-  z.object({kind: punchKindSchema, deviceTime: instantField}),
-);
 
 function formatTimes({deviceTime, clockOutTime}, zone) {
   const formatTime = time => zone.formatInstant(time && new Date(time));
@@ -96,6 +95,8 @@ export const punchCorrectionHandler = {
     };
   },
 
+  warningChecks: [lateSubmissionCheck],
+
   async applyTransition(transaction, context, request) {
     if (request.status !== 'approved') {
       return;
@@ -127,10 +128,14 @@ export const punchCorrectionHandler = {
   },
 
   // The day's punches and, while the request is pending, the day that approval would give.
-  async loadDetail(context, request, {canViewOwner}) {
-    const {database, zone, now} = context;
+  async loadDetail(context, request) {
+    const {database, actor, zone, now} = context;
     const {type, status, employeeId, date, punchCorrection} = request;
-    if (type !== TYPE || status === 'draft' || !canViewOwner) {
+    if (
+      type !== TYPE ||
+      status === 'draft' ||
+      !canViewRequestDay(actor, request)
+    ) {
       return {};
     }
     const timesheet = await findCorrectionTimesheet(

@@ -1,17 +1,15 @@
-import {
-  CATEGORY_MESSAGE,
-  findClaimErrors,
-  listClaimWarnings,
-} from '@tallyday/domain/claims/claim';
-import {getMonth} from '@tallyday/domain/common/dates';
-import {getTerm} from '@tallyday/domain/terms/terms';
+import {CATEGORY_MESSAGE, findClaimErrors} from '@tallyday/domain/claims/claim';
 import {z} from 'zod';
 import {assertNoFieldErrors} from '../../lib/errors.js';
 import {idField} from '../../lib/routeSchemas.js';
+import {
+  joinDateCheck,
+  lateSubmissionCheck,
+} from '../requests/dateChecks.repository.js';
 import {findEntries} from '../settings/catalog.repository.js';
 import {CATALOGS} from '../settings/catalogs.js';
-import {findCompany} from '../settings/company.repository.js';
-import {CLAIM_STORAGE, sumMonthClaims} from './claims.repository.js';
+import {claimCheck} from './claimCheck.repository.js';
+import {CLAIM_STORAGE} from './claims.repository.js';
 
 export const claimHandler = {
   type: 'claim',
@@ -26,23 +24,18 @@ export const claimHandler = {
     paidAmount: z.number().nullable(),
   },
 
-  async prepareSubmission(transaction, {today}, claim) {
-    const {companyId, employeeId, categoryId, date} = claim;
-    const [company, categories, monthTotal] = await Promise.all([
-      findCompany(transaction, companyId),
-      findEntries(transaction, companyId, CATALOGS.claimCategories),
-      sumMonthClaims(transaction, companyId, employeeId, getMonth(date)),
-    ]);
-    assertNoFieldErrors(
-      findClaimErrors(claim, {today, currency: company, categories}),
+  async prepareSubmission(transaction, {actor, today}, claim) {
+    const {companyId, categoryId} = claim;
+    const categories = await findEntries(
+      transaction,
+      companyId,
+      CATALOGS.claimCategories,
     );
-    return {
-      categoryName: categories.find(({id}) => id === categoryId).name,
-      warnings: listClaimWarnings(claim, {
-        monthTotal,
-        monthlyClaimCap: getTerm(company.terms, 'monthlyClaimCap', date),
-        currency: company,
-      }),
-    };
+    assertNoFieldErrors(
+      findClaimErrors(claim, {today, currency: actor, categories}),
+    );
+    return {categoryName: categories.find(({id}) => id === categoryId).name};
   },
+
+  warningChecks: [claimCheck, joinDateCheck, lateSubmissionCheck],
 };

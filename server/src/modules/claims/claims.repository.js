@@ -1,8 +1,6 @@
-import {getMonthRange} from '@tallyday/domain/common/dates';
 import sql from 'sql-template-tag';
 import {
   buildNameLookup,
-  IS_PENDING_OR_APPROVED,
   selectPaySources,
 } from '../requests/requestFragments.repository.js';
 
@@ -17,21 +15,6 @@ export const CLAIM_STORAGE = {
     sql`${CATEGORY_NAME} AS "catalogName", amount`,
   ),
 };
-
-/** Sums an employee's pending and approved claims that are dated in `month`. */
-export async function sumMonthClaims(
-  transaction,
-  companyId,
-  employeeId,
-  month,
-) {
-  const {startDate, endDate} = getMonthRange(month);
-  const {total} = await transaction.queryRow(sql`
-    SELECT coalesce(sum(amount), 0) AS total FROM request
-    WHERE company_id = ${companyId} AND employee_id = ${employeeId} AND ${IS_PENDING_OR_APPROVED}
-      AND type = 'claim' AND date BETWEEN ${startDate} AND ${endDate}`);
-  return total;
-}
 
 /**
  * `{month: total}` for the `employee` row in scope: the claims that meet

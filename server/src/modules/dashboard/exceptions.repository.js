@@ -76,6 +76,7 @@ export function findExceptions(database, source, {kind, cursor, limit}) {
     SELECT kind, date, employee.id AS "employeeId", employee.name AS "employeeName",
       ARRAY(
         SELECT request_id FROM leave_day WHERE employee_id = employee.id AND date = exception.date AND is_approved
+        ORDER BY part
       ) AS "leaveRequestIds"
     FROM (${selectExceptions(source)}) exception
     JOIN employee ON employee.company_id = ${source.scope.companyId} AND employee.id = employee_id

@@ -1,5 +1,9 @@
 import {leaveEntitlementSchema} from '@tallyday/domain/leave/leave';
-import {idSchema, yearSchema} from '@tallyday/domain/common/validation';
+import {
+  dateSchema,
+  idSchema,
+  yearSchema,
+} from '@tallyday/domain/common/validation';
 import {z} from 'zod';
 import {
   createListQuerySchema,
@@ -9,8 +13,9 @@ import {
 import {idParamsSchema} from '../../lib/routeSchemas.js';
 import {runEmployeeCommand} from '../access/commands.js';
 import {setEntitlement} from './entitlements.service.js';
-import {leaveBalanceSchema} from './leave.schemas.js';
+import {leaveBalanceSchema, leaveSpanSchema} from './leave.schemas.js';
 import {listLeaveBalances} from './leave.service.js';
+import {listUpcomingLeave} from './leaveSpans.service.js';
 
 export default async function registerLeaveRoutes(server) {
   server.get('/leave-balances', {
@@ -23,6 +28,16 @@ export default async function registerLeaveRoutes(server) {
       response: {200: createListSchema(leaveBalanceSchema)},
     },
     handler: ({context, query}) => listLeaveBalances(context, query),
+  });
+
+  server.get('/team/leave', {
+    schema: {
+      summary:
+        "List the team's pending and approved leave of the next two weeks",
+      querystring: createListQuerySchema([dateSchema, idSchema]),
+      response: {200: createListSchema(leaveSpanSchema)},
+    },
+    handler: ({context, query}) => listUpcomingLeave(context, query),
   });
 
   server.put('/admin/people/:id/leave-entitlement', {

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {dateField, idField} from '../../lib/routeSchemas.js';
 
 export const leaveBalanceSchema = z.object({
   leaveTypeId: z.string(),
@@ -11,4 +12,14 @@ export const leaveBalanceSchema = z.object({
   pending: z.number(),
   available: z.number().nullable(),
   spentNextYear: z.number(),
+});
+
+export const leaveSpanSchema = z.object({
+  id: idField,
+  employeeId: idField,
+  employeeName: z.string(),
+  startDate: dateField,
+  endDate: dateField,
+  days: z.number(),
+  isPending: z.boolean(),
 });

@@ -5,6 +5,7 @@ import {
   LEAVE_DAY_LENGTH,
   selectRequestLedger,
 } from './leaveBalances.repository.js';
+import {OVERLAPPING_SPANS} from './leaveSpans.repository.js';
 
 const IS_PAID = selectTerm(
   'leave_type',
@@ -24,7 +25,8 @@ export const LEAVE_STORAGE = {
   ],
   derivedColumns: sql`${buildNameLookup('leave_type', 'request.leave_type_id')} AS "leaveTypeName"`,
   buildQueueColumns: ({actor}) =>
-    sql`CASE request.type WHEN 'leave' THEN ${selectRequestLedger(actor.companyId)} END AS "leaveLedger"`,
+    sql`CASE request.type WHEN 'leave' THEN ${selectRequestLedger(actor.companyId)} END AS "leaveLedger",
+      CASE request.type WHEN 'leave' THEN ${OVERLAPPING_SPANS} END AS "overlappingSpans"`,
   // Each date is a source, because one request can span months.
   paySources: sql`
     SELECT request_id AS "requestId", 'leave' AS type, date, leave_type.name AS "catalogName",

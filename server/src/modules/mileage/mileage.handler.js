@@ -2,9 +2,19 @@ import {getMonth} from '@tallyday/domain/common/dates';
 import {VEHICLE_TYPE_MESSAGE} from '@tallyday/domain/mileage/vehicleType';
 import {z} from 'zod';
 import {getRequestRoles} from '../access/policy.js';
+import {absenceCheck} from '../attendance/requestEvidence.repository.js';
+import {
+  DAY_PUNCH_FIELDS,
+  loadDayPunches,
+} from '../attendance/requestEvidence.service.js';
+import {
+  joinDateCheck,
+  lateSubmissionCheck,
+} from '../requests/dateChecks.repository.js';
 import {findMonthToDateTotals, TRIP_STORAGE} from './mileage.repository.js';
 import {distanceTotalsSchema, tripFields} from './mileage.schemas.js';
 import {applyTripTransition, prepareTrip} from './trip.service.js';
+import {tripHistoryCheck} from './tripHistory.repository.js';
 
 export const mileageHandler = {
   type: 'mileage',
@@ -44,21 +54,28 @@ export const mileageHandler = {
 
   prepareSubmission: prepareTrip,
   applyTransition: applyTripTransition,
+  warningChecks: [
+    tripHistoryCheck,
+    absenceCheck,
+    joinDateCheck,
+    lateSubmissionCheck,
+  ],
 
   detailFields: {
+    ...DAY_PUNCH_FIELDS,
     monthSoFar: distanceTotalsSchema.extend({month: z.string()}).nullable(),
   },
 
-  async loadDetail(
-    {database},
-    {companyId, employeeId, type, date},
-    {canViewOwner},
-  ) {
-    const hasTotals = canViewOwner && type === 'mileage' && date;
+  async loadDetail(context, request, {canViewOwner}) {
+    const {companyId, employeeId, type, date} = request;
+    if (type !== 'mileage' || !date) {
+      return {monthSoFar: null};
+    }
     return {
-      monthSoFar: hasTotals
+      ...(await loadDayPunches(context, request)),
+      monthSoFar: canViewOwner
         ? await findMonthToDateTotals(
-            database,
+            context.database,
             companyId,
             employeeId,
             getMonth(date),

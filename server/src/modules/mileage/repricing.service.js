@@ -47,6 +47,12 @@ export async function repricePeriod(transaction, context, scope, cause) {
       })),
     ),
   ]);
+  await publishChange(
+    transaction,
+    context,
+    'recalculatedRequests',
+    changes.map(({trip}) => trip.id),
+  );
   const payFacts = changes
     .filter(({trip}) => trip.status === 'approved')
     .map(({trip, price}) => ({

@@ -7,13 +7,11 @@ import {
   getFirstVehicleTypeId,
   getTierPeriod,
 } from '@tallyday/domain/mileage/vehicleType';
-import {listMileageWarnings} from '@tallyday/domain/mileage/warnings';
 import {assertNoFieldErrors} from '../../lib/errors.js';
 import {hashText} from '../../lib/hash.js';
 import {saveLegs} from './legs.repository.js';
 import {repricePeriod} from './repricing.service.js';
 import {findPeriodTotals, findPricingInput} from './tiers.repository.js';
-import {findTripHistory} from './tripHistory.repository.js';
 
 /** The statuses of trips that count towards totals and tiers. */
 export const COUNTED_STATUSES = ['pending', 'approved'];
@@ -39,24 +37,13 @@ function getRouteKeys(trip) {
   };
 }
 
-/** Returns the warnings of `trip`, stored or not, against its owner's other records. */
-export async function listTripWarnings(transaction, trip) {
-  return listMileageWarnings(
-    trip,
-    await findTripHistory(transaction, trip, listKeyedLegs(trip)),
-  );
-}
-
 /** Returns the fields that a submission adds to the `entered` trip. */
 export async function prepareTrip(transaction, {actor, today}, entered) {
   const {currencyDigits} = actor;
   const vehicleTypeId =
     entered.vehicleTypeId ?? getFirstVehicleTypeId(entered.companyId);
   const trip = {...entered, vehicleTypeId};
-  const [vehicleType, warnings] = await Promise.all([
-    findPricingInput(transaction, trip),
-    listTripWarnings(transaction, trip),
-  ]);
+  const vehicleType = await findPricingInput(transaction, trip);
   const tiers = vehicleType && getRateTable(vehicleType.terms, trip.date);
   assertNoFieldErrors(findTripErrors(trip, {today, tiers, currencyDigits}));
   const period = getTierPeriod(vehicleType, trip.date);
@@ -70,7 +57,6 @@ export async function prepareTrip(transaction, {actor, today}, entered) {
     vehicleTypeName: vehicleType.name,
     tariff: isTiered(tiers) ? {tiers, ...period} : null,
     submissionNumber: vehicleType.submissionNumber,
-    warnings,
   };
 }
 

@@ -1,64 +1,67 @@
+import {listRouteLegs} from '@tallyday/domain/mileage/legs';
+import {listMileageWarnings} from '@tallyday/domain/mileage/warnings';
 import sql from 'sql-template-tag';
-import {LEAVE_DAY_LENGTH} from '../leave/leaveBalances.repository.js';
+import {listColumns, selectJsonRows} from '../../lib/sqlFragments.js';
+import {SUBJECT_LEAVE_PART} from '../attendance/requestEvidence.repository.js';
 import {IS_PENDING_OR_APPROVED} from '../requests/requestFragments.repository.js';
 import {selectLegs, selectMedianDistance} from './legs.repository.js';
 
-// Bounds the cost of a submission on a route that has been driven for years.
-const LATEST_LEGS_CLAUSE = sql`ORDER BY date DESC LIMIT 100`;
+const TRIP_FIELDS = [
+  'fromPlace',
+  'toPlace',
+  'legs',
+  'distance',
+  'distanceUnit',
+  'isRoundTrip',
+  'odometerStart',
+  'odometerEnd',
+];
 
-function buildOdometerOverlap(trip) {
-  const {id, employeeId, vehicleTypeId, odometerStart, odometerEnd} = trip;
-  return odometerStart === null
-    ? sql`false`
-    : sql`EXISTS (
-        SELECT FROM request
-        WHERE employee_id = ${employeeId} AND vehicle_type_id = ${vehicleTypeId} AND ${IS_PENDING_OR_APPROVED}
-          AND odometer_end > ${odometerStart} AND odometer_start < ${odometerEnd} AND id <> ${id}
-      )`;
-}
+const OWNER_ID = sql`subject.employee_id`;
+const IS_SAME_DIRECTION = sql`from_key = leg.from_key AND to_key = leg.to_key`;
+const IS_REVERSED = sql`from_key = leg.to_key AND to_key = leg.from_key AND leg.from_key <> leg.to_key`;
 
-function buildLegColumns({id, employeeId, date}, {fromKey, toKey}) {
-  const isDuplicate = sql`from_key = ${fromKey} AND to_key = ${toKey}
-    AND ${IS_PENDING_OR_APPROVED} AND date = ${date} AND request_id <> ${id}`;
-  return sql`EXISTS (SELECT FROM (${selectLegs(employeeId, isDuplicate)}) duplicate) AS "isDuplicate",
-    count(*) AS "routeTripCount", ${selectMedianDistance()} AS "medianDistance"`;
-}
-
-function buildTripColumns(trip) {
-  const {employeeId, date} = trip;
-  return sql`${buildOdometerOverlap(trip)} AS "hasOdometerOverlap", (
-    SELECT coalesce(sum(${LEAVE_DAY_LENGTH}), 0) = 1 FROM leave_day
-    WHERE employee_id = ${employeeId} AND date = ${date} AND is_approved
-  ) AS "isOnLeave"`;
-}
-
-function buildApprovedLegSource(employeeId, {fromKey, toKey}) {
-  const selectDirection = condition =>
-    selectLegs(
-      employeeId,
-      sql`${condition} AND status = 'approved'`,
-      LATEST_LEGS_CLAUSE,
-    );
-  return sql`(
-    ${selectDirection(sql`from_key = ${fromKey} AND to_key = ${toKey}`)}
-    UNION ALL
-    ${selectDirection(sql`from_key = ${toKey} AND to_key = ${fromKey} AND ${fromKey !== toKey}`)}
-  ) approved_leg`;
-}
-
-/** Returns the `history` of `listMileageWarnings`, with one statement for each of the keyed `legs`. */
-export async function findTripHistory(transaction, trip, legs) {
-  const rows = await Promise.all(
-    legs.map((leg, index) =>
-      transaction.queryRow(sql`
-        SELECT ${buildLegColumns(trip, leg)}, ${index === 0 ? buildTripColumns(trip) : sql`NULL`}
-        FROM ${buildApprovedLegSource(trip.employeeId, leg)}`),
-    ),
+// The limit bounds the cost on a route that has been driven for years.
+const selectApprovedLegs = condition =>
+  selectLegs(
+    OWNER_ID,
+    sql`${condition} AND status = 'approved'`,
+    sql`ORDER BY date DESC LIMIT 100`,
   );
-  const [{hasOdometerOverlap, isOnLeave}] = rows;
-  return {
-    hasOdometerOverlap,
-    isOnLeave,
-    legs: legs.map((leg, index) => ({...leg, ...rows[index]})),
-  };
-}
+
+const DUPLICATE_LEGS = selectLegs(
+  OWNER_ID,
+  sql`${IS_SAME_DIRECTION} AND ${IS_PENDING_OR_APPROVED} AND date = subject.date AND request_id <> subject.id`,
+);
+
+const LEG_HISTORIES = selectJsonRows(sql`
+  SELECT EXISTS (SELECT FROM (${DUPLICATE_LEGS}) duplicate) AS "isDuplicate", route.*
+  FROM (
+    SELECT 1 AS position, subject.from_key, subject.to_key WHERE NOT subject.has_stops
+    UNION ALL
+    SELECT position, from_key, to_key FROM trip_leg WHERE subject.has_stops AND request_id = subject.id
+  ) leg, LATERAL (
+    SELECT count(*) AS "routeTripCount", ${selectMedianDistance()} AS "medianDistance"
+    FROM (${selectApprovedLegs(IS_SAME_DIRECTION)} UNION ALL ${selectApprovedLegs(IS_REVERSED)}) approved_leg
+  ) route
+  ORDER BY leg.position`);
+
+const HAS_ODOMETER_OVERLAP = sql`subject.odometer_start IS NOT NULL AND EXISTS (
+  SELECT FROM request
+  WHERE employee_id = ${OWNER_ID} AND vehicle_type_id = subject.vehicle_type_id AND ${IS_PENDING_OR_APPROVED}
+    AND odometer_end > subject.odometer_start AND odometer_start < subject.odometer_end AND id <> subject.id)`;
+
+/** Compares a trip with its owner's other trips and leave; see requests/warnings.service.js. */
+export const tripHistoryCheck = {
+  columns: sql`${listColumns('subject', TRIP_FIELDS)}, ${LEG_HISTORIES} AS "legHistories",
+    ${HAS_ODOMETER_OVERLAP} AS "hasOdometerOverlap", ${SUBJECT_LEAVE_PART} = 'full' AS "isOnLeave"`,
+  listWarnings: ({legHistories, hasOdometerOverlap, isOnLeave, ...trip}) =>
+    listMileageWarnings(trip, {
+      hasOdometerOverlap,
+      isOnLeave,
+      legs: listRouteLegs(trip).map((leg, index) => ({
+        ...leg,
+        ...legHistories[index],
+      })),
+    }),
+};

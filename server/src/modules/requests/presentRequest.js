@@ -23,6 +23,8 @@ export function presentRequest({requestRegistry, zone, actor}, request) {
     warnings: request.warnings,
     hasUnansweredQuestion:
       request.status === 'pending' && request.hasUnansweredQuestion,
+    sourceRequestId: request.sourceRequestId ?? null,
+    resubmissionId: request.resubmissionId ?? null,
     idempotencyKey: request.idempotencyKey,
     attachments: request.uploadIds.map(getUploadUrl),
     decidedById: request.decidedById ?? null,
@@ -38,4 +40,8 @@ export function presentRequest({requestRegistry, zone, actor}, request) {
     response[name] = request[name] ?? null;
   }
   return Object.assign(response, presentFields?.(request, zone, actor));
+}
+
+export function presentEvent({zone}, event) {
+  return {...event, createdAt: zone.formatInstant(event.createdAt)};
 }

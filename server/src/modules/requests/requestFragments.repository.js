@@ -1,5 +1,6 @@
 import sql, {empty, join, raw} from 'sql-template-tag';
 import {listColumns, listTimestampColumns} from '../../lib/sqlFragments.js';
+import {WARNING_EXPIRY_COLUMN} from './warnings.repository.js';
 
 const COMMON_FIELDS = [
   'id',
@@ -15,11 +16,16 @@ const COMMON_FIELDS = [
   'comment',
   'warnings',
   'hasUnansweredQuestion',
+  'sourceRequestId',
   'payRunId',
   'termsVersion',
   'idempotencyKey',
 ];
 const COMMON_INSTANT_FIELDS = ['createdAt', 'submittedAt', 'decidedAt'];
+
+const RESUBMISSION_COLUMN = sql`CASE WHEN request.status IN ('rejected', 'withdrawn') THEN (
+  SELECT id FROM request resubmission WHERE source_request_id = request.id AND status <> 'draft'
+) END AS "resubmissionId"`;
 
 // Two types can share a column.
 function mergeFields(...fieldLists) {
@@ -64,6 +70,8 @@ export function buildRequestColumns({
       ${buildNameLookup('employee', 'request.approver_id')} AS "approverName",
       ${buildNameLookup('employee', 'request.decided_by_id')} AS "decidedByName",
       ARRAY(SELECT upload_id FROM request_attachment WHERE request_id = request.id ORDER BY position) AS "uploadIds"`,
+    RESUBMISSION_COLUMN,
+    WARNING_EXPIRY_COLUMN,
     ...derivedColumns,
   ]);
 }

@@ -10,10 +10,15 @@ function getSchemas({requestRegistry, actor}, {type}) {
     .getSchemas(actor.currencyDigits, actor.distanceUnit);
 }
 
-function mapToStoredFields({requestRegistry}, {type, attachments}, fields) {
+function mapToStoredFields(
+  {requestRegistry},
+  {type, attachments, sourceRequestId},
+  fields,
+) {
   return {
     ...requestRegistry.getHandler(type).mapToStoredFields(fields),
     uploadIds: attachments?.map(getUploadId) ?? [],
+    sourceRequestId,
   };
 }
 
@@ -25,7 +30,7 @@ export function parseRequestInput(context, input, schemaName) {
 
 /** Hashes only the known fields that `body` has, so that no schema default enters the hash. */
 export function hashRequestBody(context, body) {
-  const {type, isDraft, attachments} = body;
+  const {type, isDraft, attachments, sourceRequestId} = body;
   const {value = {}} = parseFields(getSchemas(context, body).draft, body);
   const sentEntries = Object.entries(value).filter(
     ([name]) => body[name] != null,
@@ -35,6 +40,7 @@ export function hashRequestBody(context, body) {
     type,
     isDraft,
     attachments,
+    sourceRequestId,
   });
 }
 

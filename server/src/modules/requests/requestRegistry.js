@@ -20,7 +20,8 @@ import {createResponseSchemas} from './requests.schemas.js';
  * - `mapToStoredFields(fields)`: renames entered fields.
  * - `expandDraftChanges(changes)`: adds the changes that those of an edit imply.
  * - `prepareSubmission(transaction, context, request)`: applies the rules that
- *   need stored data, and returns the computed fields and any `warnings`.
+ *   need stored data, and returns the computed fields.
+ * - `warningChecks`: the sources of its warnings; see warnings.service.js.
  * - `applyTransition(transaction, context, request, previous)`: writes other
  *   tables after the request is stored, with any status.
  * - `applyCalendarChange(transaction, context, change)`: recalculates its pending
@@ -46,7 +47,12 @@ export function createRequestRegistry(serverHandlers) {
         `serverHandlers has no handler of type "${descriptor.type}".`,
       );
     }
-    return {...descriptor, mapToStoredFields: fields => fields, ...handler};
+    return {
+      ...descriptor,
+      mapToStoredFields: fields => fields,
+      warningChecks: [],
+      ...handler,
+    };
   });
   /** Returns the `property` of each handler that has it; arrays are concatenated. */
   const listValues = property =>

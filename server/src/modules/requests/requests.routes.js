@@ -49,10 +49,12 @@ const newRequestSchema = z.looseObject({
   employeeId: idSchema.nullish(),
   isDraft: optionalFlagSchema,
   idempotencyKey: idempotencyKeySchema,
+  sourceRequestId: idSchema.nullish(),
   attachments: attachmentsSchema,
 });
 const draftChangesSchema = z.looseObject({
   type: submittableTypeSchema.optional(),
+  sourceRequestId: idSchema.nullish(),
   attachments: attachmentsSchema,
 });
 

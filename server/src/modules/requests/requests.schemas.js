@@ -49,6 +49,8 @@ const commonFieldsSchema = z.object({
     }),
   ),
   hasUnansweredQuestion: z.boolean(),
+  sourceRequestId: idField.nullable(),
+  resubmissionId: idField.nullable(),
   payRunId: idField.nullable(),
   idempotencyKey: nullableString,
   createdAt: instantField,
@@ -57,7 +59,7 @@ const commonFieldsSchema = z.object({
   attachments: z.array(z.string()),
 });
 
-const eventSchema = z.object({
+export const eventSchema = z.object({
   id: idField,
   kind: z.string(),
   status: requestStatusSchema,
@@ -85,6 +87,7 @@ export function createResponseSchemas({
       actions: z.array(z.string()),
       canDecide: z.boolean(),
       payslipId: idField.nullable(),
+      visibleLinkIds: z.array(idField),
       ...detailFields,
     }),
   };

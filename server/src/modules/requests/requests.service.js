@@ -7,13 +7,15 @@ import {REQUEST_TYPES} from '@tallyday/domain/requests/requestTypes';
 import {buildPage} from '../../lib/pagination.js';
 import {canViewRequestOwner, listRequestActions} from '../access/policy.js';
 import {findRequestEvents} from './events.repository.js';
-import {presentRequest} from './presentRequest.js';
+import {presentEvent, presentRequest} from './presentRequest.js';
 import {loadVisibleRequest, resolveOwnerFilter} from './requestAccess.js';
 import {
   findPayslipId,
   findRequests,
   REQUEST_ORDERS,
 } from './requests.repository.js';
+import {listVisibleLinkIds} from './resubmission.service.js';
+import {refreshWarnings} from './warnings.service.js';
 
 export async function listRequests(context, query) {
   const {actor} = context;
@@ -37,7 +39,7 @@ export async function listRequests(context, query) {
     limit,
   });
   return buildPage(
-    rows,
+    await refreshWarnings(context, rows),
     limit,
     row => [new Date(row.createdAt), row.id, row.date],
     row => presentRequest(context, row),
@@ -45,25 +47,30 @@ export async function listRequests(context, query) {
 }
 
 export async function getRequestDetail(context, requestId) {
-  const {database, requestRegistry, actor, zone} = context;
-  const request = await loadVisibleRequest(database, context, requestId);
-  const canViewOwner = canViewRequestOwner(actor, request);
-  const [events, payslipId, ...typeDetails] = await Promise.all([
-    findRequestEvents(database, actor.companyId, requestId),
-    request.payRunId && request.employeeId === actor.id
-      ? findPayslipId(database, actor.companyId, request)
-      : null,
-    ...requestRegistry
-      .listValues('loadDetail')
-      .map(loadDetail => loadDetail(context, request, {canViewOwner})),
+  const {database, requestRegistry, actor} = context;
+  const [request] = await refreshWarnings(context, [
+    await loadVisibleRequest(database, context, requestId),
   ]);
-  const actions = listRequestActions(actor, request);
+  const canViewOwner = canViewRequestOwner(actor, request);
+  const [events, payslipId, visibleLinkIds, ...typeDetails] = await Promise.all(
+    [
+      findRequestEvents(database, actor.companyId, requestId),
+      request.payRunId && request.employeeId === actor.id
+        ? findPayslipId(database, actor.companyId, request)
+        : null,
+      listVisibleLinkIds(context, request),
+      ...requestRegistry
+        .listValues('loadDetail')
+        .map(loadDetail => loadDetail(context, request, {canViewOwner})),
+    ],
+  );
+  const actions = listRequestActions(actor, request).filter(
+    action => action !== 'resubmit' || !request.resubmissionId,
+  );
   return Object.assign(presentRequest(context, request), ...typeDetails, {
-    events: events.map(event => ({
-      ...event,
-      createdAt: zone.formatInstant(event.createdAt),
-    })),
+    events: events.map(event => presentEvent(context, event)),
     payslipId,
+    visibleLinkIds,
     actions,
     canDecide: actions.includes('approve'),
   });

@@ -21,7 +21,14 @@ import {
   parseRequestInput,
 } from './requestInput.js';
 import {findRequestByKey} from './requests.repository.js';
+import {loadSourceRequest, recordResubmission} from './resubmission.service.js';
 import {applyAction, buildDecisionFields} from './transition.service.js';
+import {refreshWarnings} from './warnings.service.js';
+
+async function presentStoredRequest(context, stored) {
+  const [request] = await refreshWarnings(context, [stored]);
+  return presentRequest(context, request);
+}
 
 async function loadDraft(transaction, context, requestId, action) {
   const request = await loadOwnRequest(transaction, context, requestId);
@@ -35,13 +42,11 @@ async function loadDraft(transaction, context, requestId, action) {
 }
 
 async function storeDraft(transaction, context, previous, input) {
-  await applyAction(
-    transaction,
-    context,
-    previous,
-    'edit',
-    parseRequestInput(context, input, 'draft'),
-  );
+  const fields = parseRequestInput(context, input, 'draft');
+  if (fields.sourceRequestId) {
+    await loadSourceRequest(transaction, context, {...previous, ...fields});
+  }
+  await applyAction(transaction, context, previous, 'edit', fields);
   return loadVisibleRequest(transaction, context, previous.id);
 }
 
@@ -67,9 +72,13 @@ export function submitRequest(transaction, context, previous, fields) {
 async function storeSubmission(transaction, context, previous, input) {
   const {prepareSubmission} = context.requestRegistry.getHandler(previous.type);
   const enteredFields = parseRequestInput(context, input, 'submission');
+  const request = {...previous, ...enteredFields};
+  if (request.sourceRequestId) {
+    await recordResubmission(transaction, context, request);
+  }
   const [approver, computedFields] = await Promise.all([
     findApprover(transaction, previous),
-    prepareSubmission(transaction, context, {...previous, ...enteredFields}),
+    prepareSubmission(transaction, context, request),
   ]);
   return submitRequest(transaction, context, previous, {
     ...enteredFields,
@@ -134,7 +143,10 @@ export async function createRequest(transaction, context, body) {
     (await findRequestByKey(transaction, context.requestRegistry, newRequest));
   if (stored) {
     assertSameRequestBody(context, stored, body);
-    return {record: presentRequest(context, stored), isRepeat: true};
+    return {
+      record: await presentStoredRequest(context, stored),
+      isRepeat: true,
+    };
   }
   const storeRequest = body.isDraft ? storeDraft : storeSubmission;
   const request = await storeRequest(transaction, context, newRequest, body);
@@ -175,7 +187,7 @@ export async function deleteDraft(transaction, context, requestId) {
 export async function submitDraft(transaction, context, requestId, changes) {
   const stored = await loadOwnRequest(transaction, context, requestId);
   if (!isActionAvailable('submit', stored.status)) {
-    return presentRequest(context, stored);
+    return presentStoredRequest(context, stored);
   }
   const input = mergeDraftChanges(context, stored, changes);
   // The edit is a version of its own, as with PATCH. A refusal rolls it back.

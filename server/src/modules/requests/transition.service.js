@@ -11,6 +11,8 @@ import {
   updateRequest,
 } from './lifecycle.repository.js';
 import {buildEventNotification} from './requestNotifications.js';
+import {invalidateOwnerWarnings} from './warnings.repository.js';
+import {computeWarnings, loadWarnings} from './warnings.service.js';
 
 export function buildDecisionFields({actor, now}) {
   return {decidedById: actor.id, decidedByName: actor.name, decidedAt: now};
@@ -34,6 +36,10 @@ export async function applyAction(
   // The version that was decided is the last.
   const version = previous.version + (previous.decidedById ? 0 : 1);
   const fields = {...changes, status, version};
+  if (previous.status === 'pending') {
+    // From here on they are frozen.
+    fields.warnings = await loadWarnings(transaction, context, previous);
+  }
   const request = {...previous, ...fields};
   await (previous.version === 0
     ? insertRequest(transaction, requestRegistry, request)
@@ -63,9 +69,15 @@ export async function applyAction(
     notification &&
       !isSilent &&
       insertRequestNotifications(transaction, context, [notification]),
+    status !== 'draft' && invalidateOwnerWarnings(transaction, request),
     requestRegistry
       .getHandler(request.type)
       .applyTransition?.(transaction, context, request, previous),
   ]);
-  return request;
+  return status === 'pending'
+    ? {
+        ...request,
+        warnings: await computeWarnings(transaction, context, request),
+      }
+    : request;
 }
