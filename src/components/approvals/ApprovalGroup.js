@@ -2,13 +2,12 @@ import {Fragment} from 'react';
 import {useCachedList} from '../../hooks/common/useCachedQuery';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {approvalEndpoints} from '../../services/approvals.service';
-import {describeGroup} from '../../utils/approvals/approvalQueue';
 import {FeatherIcon} from '../ui/FeatherIcon';
 import {Hairline} from '../ui/Hairline';
-import {ListRow} from '../ui/ListRow';
 import {QueryBoundary} from '../ui/QueryBoundary';
 import {TextAction} from '../ui/TextAction';
 import {ApprovalRow} from './ApprovalRow';
+import {GroupSummaryRow} from './GroupSummaryRow';
 import {SELECTION_CONTENT_STYLE, SelectionRow} from './SelectionRow';
 
 // A request without an item is not in the group's total, so it has no row.
@@ -60,7 +59,7 @@ export function ApprovalGroup({
   onExpandedChange,
   onDecide,
 }) {
-  const {company, employee} = useProfile();
+  const {employee} = useProfile();
   const {employeeId, employeeName, approverId, approverName} = group;
   const {items, requests} = group;
   const rowProps = {
@@ -79,8 +78,8 @@ export function ApprovalGroup({
         items={items}
         isSelected={selection.isSelected}
         onToggle={selection.toggleItems}>
-        <ListRow
-          {...describeGroup(group, company)}
+        <GroupSummaryRow
+          group={group}
           aria-expanded={isExpanded}
           badges={
             approverId === (filter.approverId ?? employee.id)

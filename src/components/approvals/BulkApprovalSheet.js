@@ -3,7 +3,6 @@ import {FlatList} from 'react-native';
 import {useBulkApproval} from '../../hooks/approvals/useBulkApproval';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {
-  describeGroup,
   describeTotals,
   filterGroupItems,
   listGroupItems,
@@ -13,7 +12,7 @@ import {Banner} from '../ui/Banner';
 import {BottomSheet} from '../ui/BottomSheet';
 import {Hairline} from '../ui/Hairline';
 import {KeyValueRow} from '../ui/KeyValueRow';
-import {ListRow} from '../ui/ListRow';
+import {GroupSummaryRow} from './GroupSummaryRow';
 
 const OUTCOME_LABELS = {
   approved: 'Approved',
@@ -105,8 +104,8 @@ export function BulkApprovalSheet({groups, onApproved, onClose}) {
         renderItem={({item: group}) => (
           <>
             <Hairline />
-            <ListRow
-              {...describeGroup(group, company)}
+            <GroupSummaryRow
+              group={group}
               status={group.outcome && describeOutcome(group.outcome)}
             />
           </>

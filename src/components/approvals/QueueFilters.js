@@ -1,5 +1,5 @@
 import {useProfile} from '../../hooks/profile/useProfile';
-import {RequestTypeFilter} from '../requests/RequestTypeFilter';
+import {REQUEST_DESCRIPTORS} from '../../utils/requests/requestDescriptors';
 import {SegmentedControl} from '../ui/SegmentedControl';
 import {ApproverFilter} from './ApproverFilter';
 
@@ -7,6 +7,19 @@ const SCOPE_OPTIONS = [
   {value: 'assigned', label: 'For me'},
   {value: 'company', label: 'Whole company'},
 ];
+
+const getSegmentLabel = ({queueFilterLabel, filterLabel}) =>
+  queueFilterLabel ?? filterLabel;
+
+// A value is the comma-separated types of its segment.
+const TYPE_OPTIONS = [...new Set(REQUEST_DESCRIPTORS.map(getSegmentLabel))]
+  .filter(Boolean)
+  .map(label => ({
+    label,
+    value: REQUEST_DESCRIPTORS.filter(item => getSegmentLabel(item) === label)
+      .map(({type}) => type)
+      .join(),
+  }));
 
 /** `onChange` gets the changed ones of `scope`, `approver` and `type`. */
 export function QueueFilters({scope, approver, type, totalCount, onChange}) {
@@ -27,9 +40,13 @@ export function QueueFilters({scope, approver, type, totalCount, onChange}) {
           onChange={value => onChange({approver: value})}
         />
       )}
-      <RequestTypeFilter
-        type={type}
-        totalCount={totalCount}
+      <SegmentedControl
+        label="Type"
+        options={[
+          {label: totalCount ? `All ${totalCount}` : 'All'},
+          ...TYPE_OPTIONS,
+        ]}
+        value={type}
         onChange={value => onChange({type: value})}
       />
     </>

@@ -26,6 +26,7 @@ export const punchCorrectionDescriptor = {
   label: 'Correction',
   noun: 'Correction',
   icon: 'edit-3',
+  queueFilterLabel: 'Time',
   summarizeRequest(request, {formatDay}) {
     const {title, times} = describeCorrection(request);
     return {title, details: [formatDay(request.date)], quantity: times || null};

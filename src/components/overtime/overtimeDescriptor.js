@@ -9,6 +9,7 @@ export const overtimeDescriptor = {
   noun: 'Overtime',
   icon: 'clock',
   filterLabel: 'Overtime',
+  queueFilterLabel: 'Time',
   newRequestHint: 'Extra hours that you worked',
   Form: OvertimeForm,
   summarizeRequest: (overtime, {formatDay}) => ({

@@ -6,15 +6,11 @@ const TYPE_OPTIONS = REQUEST_DESCRIPTORS.filter(
 ).map(({type, filterLabel}) => ({value: type, label: filterLabel}));
 
 /** An undefined `type` means all. */
-export function RequestTypeFilter({type, totalCount, onChange}) {
-  const allOption = {
-    value: undefined,
-    label: totalCount ? `All ${totalCount}` : 'All',
-  };
+export function RequestTypeFilter({type, onChange}) {
   return (
     <SegmentedControl
       label="Type"
-      options={[allOption, ...TYPE_OPTIONS]}
+      options={[{value: undefined, label: 'All'}, ...TYPE_OPTIONS]}
       value={type}
       onChange={onChange}
     />

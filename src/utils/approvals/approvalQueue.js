@@ -22,19 +22,18 @@ function sumItems(items, field) {
   return sumDecimals(items.map(item => item[field] ?? 0));
 }
 
-/** Returns the `ListRow` props that sum up one person's requests. */
-export function describeGroup({employeeName, items}, company) {
+/** Returns the `details` and the `amountText`, if any, of one person's `items`. */
+export function summarizeItems(items, company) {
   const amount = sumItems(items, 'amount');
   const warningCount = items.filter(({hasWarnings}) => hasWarnings).length;
   return {
-    title: employeeName,
-    subtitle: joinDetails(
+    details: joinDetails(
       formatCount(items.length, 'request'),
       items.every(({distance}) => distance > 0) &&
         formatDistance(sumItems(items, 'distance'), company.distanceUnit),
       warningCount > 0 && formatCount(warningCount, 'warning'),
     ),
-    value: amount > 0 ? formatMoney(amount, company) : null,
+    amountText: amount > 0 ? formatMoney(amount, company) : null,
   };
 }
 

@@ -4,6 +4,7 @@
 //   Form({descriptor})               the form, built on `useRequestForm`
 //   newRequestHint                   its subtitle in the New request sheet
 //   filterLabel                      its segment in the type filter
+//   queueFilterLabel                 its segment in the approval queue, which types can share
 //   getListRoute(body)               where a submission leads instead of My requests
 //   getQueuedFields(body, profile)   the fields that the server will add to `body`
 //   describeOwner(request)           the detail under the owner's name

@@ -31,11 +31,11 @@ function listQueueColumns(context) {
 
 /** `buildQueueSource` for the `scope` of `filter`, narrowed by its other properties. */
 function buildFilteredSource(context, filter, suffix = empty) {
-  const {scope, type, approverId, employeeId, submittedBefore} = filter;
+  const {scope, type: types, approverId, employeeId, submittedBefore} = filter;
   return buildQueueSource(
     context,
     scope,
-    sql`${type ? sql`AND type = ${type}` : empty}
+    sql`${types ? sql`AND type = ANY (${types}::text[])` : empty}
       ${approverId ? sql`AND approver_id = ${approverId}` : empty}
       ${employeeId ? sql`AND employee_id = ${employeeId}` : empty}
       ${submittedBefore ? sql`AND submitted_at < ${submittedBefore}` : empty} ${suffix}`,

@@ -27,9 +27,14 @@ const scopeSchema = z
   .enum(['assigned', 'company'], 'Use assigned or company.')
   .default('assigned');
 
+const typeListSchema = z
+  .string('Separate several types with commas.')
+  .transform(text => text.split(','))
+  .pipe(z.array(requestTypeSchema));
+
 const QUEUE_FILTERS = {
   scope: scopeSchema,
-  type: requestTypeSchema.optional(),
+  type: typeListSchema.optional(),
   approverId: idSchema.optional(),
 };
 

@@ -85,6 +85,20 @@ test('only requests that need no review are preselected', async () => {
   );
 });
 
+test('the type filter takes several types', async () => {
+  for (const type of ['overtime', 'claim', 'punch_correction']) {
+    await team.postRequest(type);
+  }
+  expect(
+    await team.supervisor.get(
+      '/approvals/groups?type=overtime,punch_correction',
+    ),
+  ).toMatchObject({
+    totalCount: 3,
+    items: [{items: [{type: 'overtime'}, {type: 'punch_correction'}]}],
+  });
+});
+
 test('HR sees who has requests over three days old, and filters by approver', async () => {
   const {hr, supervisor, staff} = team;
   await submitTrips(staff, 2);
