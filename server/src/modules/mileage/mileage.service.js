@@ -4,6 +4,7 @@ import {buildPage} from '../../lib/pagination.js';
 import {getTeamSupervisorId, getVisibleEmployee} from '../access/policy.js';
 import {presentRequest} from '../requests/presentRequest.js';
 import {findRequests, REQUEST_ORDERS} from '../requests/requests.repository.js';
+import {refreshWarnings} from '../requests/warnings.service.js';
 import {
   findMonthTotals,
   findPersonTotals,
@@ -60,7 +61,7 @@ async function listCountedTrips(context, employeeId, month) {
       cursor: trips.at(-1),
       limit: EXPORT_PAGE_SIZE,
     });
-    trips.push(...page);
+    trips.push(...(await refreshWarnings(context, page)));
   } while (page.length > EXPORT_PAGE_SIZE);
   return trips.map(trip => presentRequest(context, trip));
 }

@@ -79,16 +79,18 @@ export async function refreshWarnings(context, requests) {
   const staleRequests = requests.filter(request =>
     hasStaleWarnings(context, request),
   );
-  const warningsById = new Map();
+  const fieldsById = new Map();
   while (staleRequests.length > 0) {
     const batch = staleRequests.splice(0, BATCH_SIZE);
     const results = await evaluateRequests(database, context, batch);
     await saveWarnings(database, actor.companyId, results);
-    results.forEach(({id, warnings}) => warningsById.set(id, warnings));
+    for (const {id, warnings, expiresAt} of results) {
+      fieldsById.set(id, {warnings, warningsExpireAt: expiresAt});
+    }
   }
   return requests.map(request =>
-    warningsById.has(request.id)
-      ? {...request, warnings: warningsById.get(request.id)}
+    fieldsById.has(request.id)
+      ? {...request, ...fieldsById.get(request.id)}
       : request,
   );
 }
