@@ -1,5 +1,8 @@
 import {parseFields} from '@tallyday/domain/common/validation';
 import {z} from 'zod';
+import {DEFAULT_POOL_SIZE} from './lib/database.js';
+
+const BYTES_PER_MIB = 2 ** 20;
 
 export class ConfigError extends Error {}
 
@@ -64,6 +67,11 @@ const environmentSchema = z.object({
     .pipe(z.array(proxyAddressSchema))
     .optional(),
   REGISTRATION_LIMIT_PER_HOUR: createIntegerSchema(0, 1e9).default(20),
+  DATABASE_POOL_SIZE: createIntegerSchema(4, 1000).default(DEFAULT_POOL_SIZE),
+  DATABASE_TIMEOUT_SECONDS: createIntegerSchema(1, 3600).default(10),
+  SHUTDOWN_TIMEOUT_SECONDS: createIntegerSchema(1, 3600).default(20),
+  PHOTO_STORAGE_MIB_PER_PERSON: createIntegerSchema(1, 1e6).default(1024),
+  MIN_FREE_DISK_MIB: createIntegerSchema(1, 1e9).default(100),
 });
 
 /** Reads the settings from `environment`; a blank variable counts as unset. */
@@ -93,5 +101,10 @@ export function readConfig(environment) {
     logLevel: value.LOG_LEVEL,
     trustProxy: value.TRUST_PROXY ?? false,
     registrationLimitPerHour: value.REGISTRATION_LIMIT_PER_HOUR,
+    databasePoolSize: value.DATABASE_POOL_SIZE,
+    databaseTimeoutMs: value.DATABASE_TIMEOUT_SECONDS * 1000,
+    shutdownTimeoutMs: value.SHUTDOWN_TIMEOUT_SECONDS * 1000,
+    photoBytesPerPerson: value.PHOTO_STORAGE_MIB_PER_PERSON * BYTES_PER_MIB,
+    minFreeDiskBytes: value.MIN_FREE_DISK_MIB * BYTES_PER_MIB,
   };
 }

@@ -1,13 +1,23 @@
 import {buildServer} from './buildServer.js';
 import {ConfigError, readConfig} from './config.js';
 
+/** Exits once the work in progress is complete, or after `timeoutMs`. Abandoning that work loses nothing. */
+async function shutDown(server, timeoutMs) {
+  setTimeout(() => {
+    server.log.warn('Shutdown timed out; abandoning the work in progress');
+    process.exit(0);
+  }, timeoutMs);
+  await server.close();
+  process.exit(0);
+}
+
 async function startServer() {
   const config = readConfig(process.env);
   const server = await buildServer({config});
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => {
       server.log.info({signal}, 'Shutting down');
-      server.close();
+      shutDown(server, config.shutdownTimeoutMs);
     });
   }
   await server.listen({host: config.host, port: config.port}).catch(error => {

@@ -1,5 +1,8 @@
+import {runMigrations as migrateJobSchema} from 'graphile-worker';
 import {expect, test} from 'vitest';
 import {createCompany, TEST_PASSWORD} from '../../dev/testing/company.js';
+import {readFixtureJson} from '../../dev/upgrade/fixtureFiles.js';
+import {restoreDatabase} from '../../dev/upgrade/upgradedServer.js';
 import {
   createDeployment,
   holdInvitation,
@@ -55,4 +58,26 @@ test('an invitation that a killed process had locked is sent after 2 minutes', a
   await deployment.startProcess();
   await mailbox.takeMessage('resent@example.com');
   await expectUsableInvitation(deployment);
+});
+
+test('mail that 1.0.0 left queued is sent after the upgrade', async () => {
+  const {variables, database, mailbox, startProcess} = await createDeployment();
+  const {migrationHashes, people} = readFixtureJson('1.0.0', 'index.json');
+  await restoreDatabase(
+    variables.DATABASE_URL,
+    '1.0.0',
+    Object.keys(migrationHashes).length,
+    '',
+  );
+  await migrateJobSchema({connectionString: variables.DATABASE_URL});
+  const message = {to: EMAIL, subject: 'Reset', text: 'Code: 1234'};
+  await database.queryRows(`
+    SELECT graphile_worker.add_job(
+      'sendMail', '${JSON.stringify(message)}', job_key => 'account-code:${people.staff.id}'
+    )`);
+
+  await startProcess();
+  expect(await mailbox.takeCode(EMAIL)).toBe('1234');
+  await pollValue(database.dumpRows).not.toContain('Code: ');
+  expect(mailbox.messages.filter(({to}) => to === EMAIL)).toEqual([]);
 });

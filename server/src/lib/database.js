@@ -1,18 +1,13 @@
-import os from 'node:os';
 import pg from 'pg';
-import sql from 'sql-template-tag';
+import {createPool, getTimeouts} from './connectionPool.js';
+import {QueryRunner, runQuery} from './databaseQueries.js';
+import {createShareLimiters, DatabaseShare} from './databaseShare.js';
 import {ServiceUnavailableError} from './errors.js';
-import {selectJsonRows} from './sqlFragments.js';
 
-const POOL_SIZE = 16;
-const CONNECTION_TIMEOUT_MS = 10_000;
-const PING_TIMEOUT_MS = 5000;
+export const DEFAULT_POOL_SIZE = 16;
 
-// SQLSTATE classes: connection failure, insufficient resources, shutdown.
-const UNAVAILABLE_SQL_STATE = /^(08|53|57)/;
-
-// pg reads its default user from USER, which service managers leave unset.
-pg.defaults.user ??= os.userInfo().username;
+// A bulk statement can write a row for each person of a company.
+const BULK_TIMEOUT_FACTOR = 6;
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, text => text);
@@ -21,61 +16,23 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 // Exact, because stored decimals have at most 15 significant digits.
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-const statementNames = new Map();
-
-function getStatementName(text) {
-  let name = statementNames.get(text);
-  if (name === undefined) {
-    name = `s${statementNames.size}`;
-    statementNames.set(text, name);
-  }
-  return name;
-}
-
-async function runQuery(client, query) {
-  try {
-    return await client.query(query);
-  } catch (error) {
-    const isStatementError =
-      error instanceof pg.DatabaseError &&
-      error.severity !== 'FATAL' &&
-      !UNAVAILABLE_SQL_STATE.test(error.code);
-    throw isStatementError ? error : new ServiceUnavailableError(error);
-  }
-}
-
-/**
- * Runs statements built with the `sql` tag. Each distinct text is prepared once
- * per connection, so a list goes in one array parameter, not in one per item.
- */
-class QueryRunner {
-  constructor(client) {
-    this.client = client;
-  }
-
-  async queryRows({text, values}) {
-    const name = getStatementName(text);
-    return (await runQuery(this.client, {name, text, values})).rows;
-  }
-
-  /** `queryRows` for wide rows of JSON-compatible values. */
-  async queryJsonRows(statement) {
-    return (
-      await this.queryRow(sql`SELECT ${selectJsonRows(statement)} AS rows`)
-    ).rows;
-  }
-
-  /** Returns the first row, or undefined. */
-  async queryRow(statement) {
-    return (await this.queryRows(statement))[0];
-  }
-}
-
 export class Database extends QueryRunner {
-  constructor(databaseUrl, logger) {
-    super(
-      createPool(databaseUrl, logger, {max: POOL_SIZE, types, pipeline: true}),
+  constructor(
+    databaseUrl,
+    logger,
+    {poolSize = DEFAULT_POOL_SIZE, timeoutMs = 0} = {},
+  ) {
+    super(createPool(databaseUrl, logger, {max: poolSize, timeoutMs, types}));
+    this.limiters = createShareLimiters(
+      poolSize,
+      getTimeouts(timeoutMs).queueMs || undefined,
     );
+    this.bulkTimeouts = getTimeouts(timeoutMs * BULK_TIMEOUT_FACTOR);
+  }
+
+  /** Callers whose company is unknown have one share, that of a null `companyId`. */
+  getCompanyShare(companyId) {
+    return new DatabaseShare(this, companyId);
   }
 
   /**
@@ -84,51 +41,37 @@ export class Database extends QueryRunner {
    * connection can exhaust the pool. Statements that it starts together share one
    * round trip, and run in order.
    */
-  async runTransaction(callback) {
+  async runTransaction(callback, {isBulk = false} = {}) {
     const client = await this.client.connect().catch(error => {
       throw new ServiceUnavailableError(error);
     });
-    let rollbackError;
+    const {statementMs, responseMs} = this.bulkTimeouts;
+    let shouldDisconnect = false;
     try {
       const [, result] = await Promise.all([
-        runQuery(client, 'BEGIN'),
-        callback(new QueryRunner(client)),
+        runQuery(
+          client,
+          isBulk
+            ? `BEGIN; SET LOCAL statement_timeout = ${statementMs}`
+            : 'BEGIN',
+        ),
+        callback(new QueryRunner(client, isBulk ? responseMs : undefined)),
       ]);
       await runQuery(client, 'COMMIT');
       return result;
     } catch (error) {
-      await client.query('ROLLBACK').catch(cause => {
-        rollbackError = cause;
+      // After a failover, only a new connection reaches the writable server.
+      shouldDisconnect = error instanceof ServiceUnavailableError;
+      await client.query('ROLLBACK').catch(() => {
+        shouldDisconnect = true;
       });
       throw error;
     } finally {
-      client.release(rollbackError);
+      client.release(shouldDisconnect);
     }
-  }
-
-  /** Throws a 503 unless the database answers within `PING_TIMEOUT_MS`. */
-  async checkConnection() {
-    await runQuery(this.client, {
-      text: 'SELECT 1',
-      query_timeout: PING_TIMEOUT_MS,
-    });
   }
 
   close() {
     return this.client.end();
   }
-}
-
-export function createPool(databaseUrl, logger, options) {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
-    ...options,
-  });
-  // An `error` event without a listener would end the process.
-  const logError = error => logger.warn(error, 'Database connection failed');
-  pool.on('error', logError);
-  pool.on('connect', client => client.on('error', logError));
-  return pool;
 }

@@ -12,7 +12,8 @@ import {
 /**
  * Gives each request the `context` that services take: `{database, config, jwt,
  * now}`, the fields of `composition` and, unless the route has `config.isPublic`,
- * those of `authorizeCaller`. A route under /admin/ is for HR only.
+ * those of `authorizeCaller`. `database` is the share of the caller's company.
+ * A route under /admin/ is for HR only.
  */
 export const authenticationPlugin = fastifyPlugin(
   async (server, {config, clock, composition}) => {
@@ -47,7 +48,13 @@ export const authenticationPlugin = fastifyPlugin(
     server.addHook('onRequest', async request => {
       const now = clock.now();
       const route = request.routeOptions.config;
-      const context = {database, config, jwt, now, ...composition};
+      const context = {
+        database: database.getCompanyShare(null),
+        config,
+        jwt,
+        now,
+        ...composition,
+      };
       if (route.isPublic) {
         request.context = context;
         return;
@@ -56,6 +63,9 @@ export const authenticationPlugin = fastifyPlugin(
         context,
         await loadActor(context, verifyAccessToken(jwt, request, now)),
         {isAdminRoute: route.url.startsWith('/admin/')},
+      );
+      request.context.database = database.getCompanyShare(
+        request.context.actor.companyId,
       );
     });
   },

@@ -3,7 +3,8 @@ import fastifyPlugin from 'fastify-plugin';
 import {runMigrations as migrateJobSchema} from 'graphile-worker';
 import {runner as migrateSchema} from 'node-pg-migrate';
 import {ConfigError} from '../config.js';
-import {createPool, Database} from '../lib/database.js';
+import {createPool} from '../lib/connectionPool.js';
+import {Database} from '../lib/database.js';
 import {createJobLogger} from './jobs.js';
 
 const MIGRATION_DIRECTORY = path.join(import.meta.dirname, '../../migrations');
@@ -21,8 +22,11 @@ async function connectFirstClient(pool) {
 
 // One session lock covers both schemas, so processes that start together
 // migrate one after the other. Closing the pool releases it.
-async function migrateDatabase(databaseUrl, logger) {
-  const pool = createPool(databaseUrl, logger, {max: 2});
+async function migrateDatabase({databaseUrl, databaseTimeoutMs}, logger) {
+  const pool = createPool(databaseUrl, logger, {
+    max: 2,
+    connectionTimeoutMillis: databaseTimeoutMs,
+  });
   const client = await connectFirstClient(pool);
   try {
     await client.query("SELECT pg_advisory_lock(hashtext('migrations'), 0)");
@@ -42,7 +46,13 @@ async function migrateDatabase(databaseUrl, logger) {
 }
 
 export const databasePlugin = fastifyPlugin(async (server, {config}) => {
-  await migrateDatabase(config.databaseUrl, server.log);
-  server.decorate('database', new Database(config.databaseUrl, server.log));
+  await migrateDatabase(config, server.log);
+  server.decorate(
+    'database',
+    new Database(config.databaseUrl, server.log, {
+      poolSize: config.databasePoolSize,
+      timeoutMs: config.databaseTimeoutMs,
+    }),
+  );
   server.addHook('onClose', () => server.database.close());
 });

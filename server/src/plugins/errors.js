@@ -1,7 +1,14 @@
 import fastifyPlugin from 'fastify-plugin';
-import {ApiError, NotFoundError, PayloadTooLargeError} from '../lib/errors.js';
+import {
+  ApiError,
+  NotFoundError,
+  PayloadTooLargeError,
+  ServiceUnavailableError,
+} from '../lib/errors.js';
 
 const ROUTING_ERROR_CODES = ['FST_ERR_BAD_URL', 'FST_ERR_MAX_PARAM_LENGTH'];
+
+const STORAGE_ERROR_CODES = ['ENOSPC', 'EDQUOT', 'EROFS'];
 
 function convertToApiError(error) {
   if (error instanceof ApiError) {
@@ -9,6 +16,9 @@ function convertToApiError(error) {
   }
   if (ROUTING_ERROR_CODES.includes(error.code)) {
     return new NotFoundError();
+  }
+  if (STORAGE_ERROR_CODES.includes(error.code)) {
+    return new ServiceUnavailableError(error);
   }
   if (error.statusCode === 413) {
     return new PayloadTooLargeError();

@@ -4,7 +4,7 @@ import fastifyPlugin from 'fastify-plugin';
 import {Logger, run as startWorker} from 'graphile-worker';
 import sql from 'sql-template-tag';
 import {recurringJobs} from '../composition/recurringJobs.js';
-import {createPool} from '../lib/database.js';
+import {createPool} from '../lib/connectionPool.js';
 import {resumeMail, sendMail} from '../modules/mail/mailDelivery.service.js';
 
 // Twice the share that mailPolicy.js gives one company.
@@ -47,12 +47,14 @@ async function superviseWorker(createWorker, signal, logger) {
 export const jobsPlugin = fastifyPlugin(
   async (server, {config, clock, mailer, composition}) => {
     const {database, log} = server;
+    const shutdown = new AbortController();
     const createContext = () => ({
       ...composition,
       database,
       config,
       mailer,
       logger: log,
+      shutdownSignal: shutdown.signal,
       now: clock.now(),
     });
     async function runRecurringJob(name) {
@@ -60,7 +62,10 @@ export const jobsPlugin = fastifyPlugin(
     }
     server.decorate('runRecurringJob', runRecurringJob);
 
-    const pool = createPool(config.databaseUrl, log, {max: JOB_CONCURRENCY});
+    const pool = createPool(config.databaseUrl, log, {
+      max: JOB_CONCURRENCY,
+      timeoutMs: config.databaseTimeoutMs,
+    });
     const createWorker = () =>
       startWorker({
         pgPool: pool,
@@ -94,7 +99,7 @@ export const jobsPlugin = fastifyPlugin(
         log.warn(error, 'Job recovery failed'),
       );
     }, JOB_RECOVERY_INTERVAL_MS);
-    const shutdown = new AbortController();
+
     const supervision = superviseWorker(createWorker, shutdown.signal, log);
 
     server.addHook('onClose', async () => {

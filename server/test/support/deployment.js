@@ -27,6 +27,7 @@ async function connectDatabaseControl({databaseName, variables}) {
     );
 
   return {
+    name: databaseName,
     queryRows,
     close: () => client.end(),
     restoreConnections: () => allowConnections(true),

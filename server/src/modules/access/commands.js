@@ -6,23 +6,36 @@ import {findSessionActors} from './actor.repository.js';
 import {authorizeCaller} from './caller.js';
 
 // The caller is read again under the lock: its previous holder may have removed them.
-function runCommand(context, acquireLock, command, commandArguments) {
-  return context.database.runTransaction(async transaction => {
-    const [, [actor]] = await Promise.all([
-      acquireLock(transaction, context.actor.companyId),
-      findSessionActors(transaction, [context.actor.sessionId]),
-    ]);
-    const lockedContext = authorizeCaller(
-      {...context, database: transaction},
-      actor,
-      context,
-    );
-    return command(transaction, lockedContext, ...commandArguments);
-  });
+async function runCommand(
+  transaction,
+  context,
+  lockPromise,
+  command,
+  commandArguments,
+) {
+  const [, [actor]] = await Promise.all([
+    lockPromise,
+    findSessionActors(transaction, [context.actor.sessionId]),
+  ]);
+  const lockedContext = authorizeCaller(
+    {...context, database: transaction},
+    actor,
+    context,
+  );
+  return command(transaction, lockedContext, ...commandArguments);
 }
 
 export function runCompanyCommand(context, command, ...commandArguments) {
-  return runCommand(context, lockCompany, command, commandArguments);
+  return context.database.runCompanyTransaction(transaction => {
+    const lockPromise = lockCompany(transaction, context.actor.companyId);
+    return runCommand(
+      transaction,
+      context,
+      lockPromise,
+      command,
+      commandArguments,
+    );
+  });
 }
 
 /** `employeeId` is the person whose records `command` changes, as a value or an SQL expression. */
@@ -32,11 +45,18 @@ export function runEmployeeCommand(
   command,
   ...commandArguments
 ) {
-  return runCommand(
-    context,
-    (transaction, companyId) =>
-      lockEmployee(transaction, companyId, employeeId),
-    command,
-    commandArguments,
-  );
+  return context.database.runEmployeeTransaction(transaction => {
+    const lockPromise = lockEmployee(
+      transaction,
+      context.actor.companyId,
+      employeeId,
+    );
+    return runCommand(
+      transaction,
+      context,
+      lockPromise,
+      command,
+      commandArguments,
+    );
+  });
 }

@@ -1,4 +1,21 @@
-export async function checkHealth({database}) {
-  await database.checkConnection();
+import {READ_ONLY_SQL_STATE} from '../../lib/databaseQueries.js';
+import {assertUploadSpace} from '../uploads/uploadFiles.js';
+import {probeRead, probeWrite} from './health.repository.js';
+
+export async function checkReachability({database}) {
+  await probeRead(database);
+  return {status: 'ok'};
+}
+
+/** Throws a 503 whose `reason` names the fault. */
+export async function checkHealth({database, config}) {
+  await probeWrite(database).catch(error => {
+    const isReadOnly = error.cause?.code === READ_ONLY_SQL_STATE;
+    error.details = {
+      reason: isReadOnly ? 'database_read_only' : 'database_unavailable',
+    };
+    throw error;
+  });
+  await assertUploadSpace(config);
   return {status: 'ok'};
 }

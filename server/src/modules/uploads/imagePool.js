@@ -1,20 +1,28 @@
 import path from 'node:path';
-import Tinypool from 'tinypool';
+import {createFairLimiter} from '../../lib/concurrency.js';
+import {createProcessPool} from '../../lib/poolOfProcesses.js';
 
-const MAX_PROCESS_COUNT = 2;
-const IDLE_TIMEOUT_MS = 30_000;
+const PROCESS_COUNT = 2;
 
-/**
- * Runs `imageWorker.js` in child processes that exit when idle. A decoder crash
- * then cannot stop the server, and the memory of libvips goes back to the system.
- */
-export function createImagePool() {
-  return new Tinypool({
+export function createImagePool(logger) {
+  const pool = createProcessPool({
     filename: path.join(import.meta.dirname, 'imageWorker.js'),
-    runtime: 'child_process',
-    execArgv: [],
-    minThreads: 0,
-    maxThreads: MAX_PROCESS_COUNT,
-    idleTimeout: IDLE_TIMEOUT_MS,
+    processCount: PROCESS_COUNT,
+    logger,
   });
+  const limitLargeImages = createFairLimiter({capacity: 1, share: 1});
+
+  return {
+    close: pool.close,
+
+    /** Returns the result of imageWorker.js. Only one image that needs much memory is decoded at a time. */
+    async convertImage(companyId, paths) {
+      const result = await pool.runTask(companyId, paths);
+      return result.isLarge
+        ? limitLargeImages(companyId, () =>
+            pool.runTask(companyId, {...paths, isLargeAllowed: true}),
+          )
+        : result;
+    },
+  };
 }

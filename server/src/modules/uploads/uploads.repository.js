@@ -3,7 +3,17 @@ import {buildInsert} from '../../lib/sqlFragments.js';
 import {buildViewerCondition} from '../access/requestPolicy.repository.js';
 
 export async function insertUpload(database, companyId, upload) {
-  await database.queryRows(buildInsert('upload', {...upload, companyId}));
+  await database.queryRows(sql`
+    WITH inserted AS (${buildInsert('upload', {...upload, companyId})})
+    INSERT INTO upload_usage VALUES (${companyId}, ${upload.byteCount})
+    ON CONFLICT (company_id) DO UPDATE SET byte_count = upload_usage.byte_count + excluded.byte_count`);
+}
+
+/** `accountCount` includes leavers, whose photos stay. */
+export function findStorageUsage(database, companyId) {
+  return database.queryRow(sql`
+    SELECT coalesce((SELECT byte_count FROM upload_usage WHERE company_id = ${companyId}), 0) AS "byteCount",
+      (SELECT count(password_hash) FROM employee WHERE company_id = ${companyId}) AS "accountCount"`);
 }
 
 /** Returns the argument of `canViewUpload`. */

@@ -30,8 +30,8 @@ async function* readUploadedFile(request) {
 
 export default async function registerUploadRoutes(server, {config}) {
   await prepareUploadDirectory(config);
-  const imagePool = createImagePool();
-  server.addHook('onClose', () => imagePool.destroy());
+  const imagePool = createImagePool(server.log);
+  server.addHook('onClose', () => imagePool.close());
   await server.register(multipart, {
     limits: {fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 8, fieldSize: 1024},
   });

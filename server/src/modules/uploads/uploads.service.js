@@ -1,34 +1,71 @@
 import {getUploadUrl} from '@tallyday/domain/uploads/upload';
-import {NotFoundError, ValidationError} from '../../lib/errors.js';
+import {
+  NotFoundError,
+  requireFound,
+  ValidationError,
+} from '../../lib/errors.js';
 import {createId} from '../../lib/ids.js';
 import {canViewUpload} from '../access/policy.js';
 import {
+  assertUploadSpace,
+  deleteUploadFile,
   openUploadFile,
   prepareUploadPath,
   runWithTemporaryFile,
 } from './uploadFiles.js';
-import {findUploadReferences, insertUpload} from './uploads.repository.js';
+import {
+  findStorageUsage,
+  findUploadReferences,
+  insertUpload,
+} from './uploads.repository.js';
 
-export async function storeUpload(
-  {database, config, actor, now},
-  imagePool,
-  stream,
-) {
-  const id = createId();
-  const outputPath = await prepareUploadPath(config, actor.companyId, id);
-  const inputPath = `${outputPath}.partial`;
-  const error = await runWithTemporaryFile(inputPath, stream, () =>
-    imagePool.run({inputPath, outputPath}),
+// A smaller company gets the storage of this many people.
+const MIN_ACCOUNT_COUNT = 10;
+
+// The check precedes the conversion, so the photos in progress can exceed the limit.
+async function assertCompanyStorage({database, config, actor}) {
+  const {byteCount, accountCount} = await findStorageUsage(
+    database,
+    actor.companyId,
   );
-  if (error) {
-    throw new ValidationError({file: error});
+  if (
+    byteCount >=
+    Math.max(accountCount, MIN_ACCOUNT_COUNT) * config.photoBytesPerPerson
+  ) {
+    throw new ValidationError({
+      file: 'Your company has used all of its photo storage. Tell HR.',
+    });
   }
-  await insertUpload(database, actor.companyId, {
-    id,
-    employeeId: actor.id,
-    createdAt: now,
+}
+
+export function storeUpload(context, imagePool, stream) {
+  const {database, config, actor, now} = context;
+  const {companyId} = actor;
+  // The body is read before any refusal, which a client that is still sending would not receive.
+  return runWithTemporaryFile(context, stream, async inputPath => {
+    await Promise.all([
+      assertUploadSpace(config),
+      assertCompanyStorage(context),
+    ]);
+    const id = createId();
+    const outputPath = await prepareUploadPath(config, companyId, id);
+    const {byteCount, error} = await imagePool
+      .convertImage(companyId, {inputPath, outputPath})
+      .catch(async cause => {
+        await deleteUploadFile(config, companyId, id);
+        throw cause;
+      });
+    if (error) {
+      throw new ValidationError({file: error});
+    }
+    await insertUpload(database, companyId, {
+      id,
+      employeeId: actor.id,
+      byteCount,
+      createdAt: now,
+    });
+    return {url: getUploadUrl(id)};
   });
-  return {url: getUploadUrl(id)};
 }
 
 export async function openUpload(context, uploadId) {
@@ -37,5 +74,5 @@ export async function openUpload(context, uploadId) {
   if (!references || !canViewUpload(actor, references)) {
     throw new NotFoundError();
   }
-  return openUploadFile(config, actor.companyId, uploadId);
+  return requireFound(await openUploadFile(config, actor.companyId, uploadId));
 }

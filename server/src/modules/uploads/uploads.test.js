@@ -42,6 +42,26 @@ test.each(['jpeg', 'png', 'webp'])(
   },
 );
 
+test.each([
+  ['a rotated progressive 48-megapixel photo', [8000, 6000], 6, [1732, 2309]],
+  ['a long receipt', [1000, 16_000], 1, [500, 8000]],
+  ["the app's largest photo", [1800, 1800], 1, [1800, 1800]],
+])(
+  '%s is stored with 4 megapixels at most',
+  async (_, [width, height], orientation, expectedSize) => {
+    const content = await createImage({width, height})
+      .withMetadata({orientation})
+      .jpeg({progressive: true})
+      .toBuffer();
+    const response = await team.staff.send(
+      'GET',
+      await team.staff.uploadImage(content),
+    );
+    const stored = await sharp(response.rawBody).metadata();
+    expect([stored.width, stored.height]).toEqual(expectedSize);
+  },
+);
+
 test('an unattached upload is visible to its uploader only', async () => {
   const url = await team.staff.uploadImage(await createJpeg());
   expectError(await team.supervisor.send('GET', url), 404, 'not_found');
@@ -86,7 +106,9 @@ test('a refused upload leaves no file behind', async () => {
     await staff.send('POST', '/uploads', createUploadForm('text')),
     'file',
   );
-  expect(
-    await readdir(path.join(backend.config.uploadDirectory, staff.companyId)),
-  ).toEqual([]);
+  for (const name of [staff.companyId, 'tmp']) {
+    expect(
+      await readdir(path.join(backend.config.uploadDirectory, name)),
+    ).toEqual([]);
+  }
 });
