@@ -5,6 +5,7 @@ import {MonthReportScreen} from '../screens/supervisor/MonthReportScreen';
 import {TeamMemberScreen} from '../screens/supervisor/TeamMemberScreen';
 import {TeamRequestsScreen} from '../screens/supervisor/TeamRequestsScreen';
 import {TeamScreen} from '../screens/supervisor/TeamScreen';
+import {UpcomingLeaveScreen} from '../screens/supervisor/UpcomingLeaveScreen';
 
 export const approvalRoutes = {Approvals: ApprovalsScreen};
 
@@ -12,6 +13,7 @@ export const teamRoutes = {
   TeamRequests: TeamRequestsScreen,
   Team: TeamScreen,
   TeamMember: TeamMemberScreen,
+  UpcomingLeave: UpcomingLeaveScreen,
   Dashboard: DashboardScreen,
   MonthReport: MonthReportScreen,
   AttendanceExceptions: AttendanceExceptionsScreen,

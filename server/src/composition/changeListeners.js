@@ -20,6 +20,10 @@ import {
   reassignAfterPeopleChange,
   reassignRequests,
 } from '../modules/requests/reassignment.service.js';
+import {
+  invalidateCompanyWarnings,
+  invalidatePeopleWarnings,
+} from '../modules/requests/warnings.service.js';
 
 /**
  * For each name of `publishChange`, its `listener(transaction, context, change)` functions.
@@ -35,6 +39,7 @@ export const changeListeners = {
     reassignAfterPeopleChange,
     recalculateAfterPeopleChange,
     markPayAfterPeopleChange,
+    invalidatePeopleWarnings,
   ],
   // The caller, an HR administrator, has set a password.
   administratorActivation: [reassignRequests],
@@ -43,9 +48,14 @@ export const changeListeners = {
     rederiveAfterSettingsChange,
     recalculateAfterSettingsChange,
     markPayAfterSettingsChange,
+    invalidateCompanyWarnings,
   ],
   // {previous, entry, …}
-  holiday: [recalculateAfterHolidayChange, markPayAfterHolidayChange],
+  holiday: [
+    recalculateAfterHolidayChange,
+    markPayAfterHolidayChange,
+    invalidateCompanyWarnings,
+  ],
   // {previous, entry, …}
   leaveType: [markPayAfterLeaveTypeChange],
   // The ids of requests whose computed fields changed.

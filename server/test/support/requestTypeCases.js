@@ -18,6 +18,8 @@ export const REQUEST_TYPE = rules.matchEnum(
   'overtime',
 );
 
+export const SOURCE_FIELDS = {sourceRequestId: rules.allowMissing(rules.ID)};
+
 /**
  * The cases of a request `type`. A draft has the rules of `fields`, each optional,
  * except those in `draftFields`. With `isPaid`, the fixture's payslip has one.
@@ -36,6 +38,7 @@ export function defineRequestTypeCases(
     type: rules.matchEnum(type),
     isDraft: rules.allowMissing(rules.FLAG),
     idempotencyKey: rules.IDEMPOTENCY_KEY,
+    ...SOURCE_FIELDS,
   };
   const allDraftFields = {...rules.allowAllMissing(fields), ...draftFields};
   const paidCase = defineCase(
@@ -61,7 +64,11 @@ export function defineRequestTypeCases(
     }),
     defineCase(`PATCH /requests/:id ${type}`, allowOwner(200), {
       buildCall: targetRecord(fixture => saveDraft(fixture, {type}), buildBody),
-      fields: {type: rules.allowMissing(commonFields.type), ...allDraftFields},
+      fields: {
+        type: rules.allowMissing(commonFields.type),
+        ...SOURCE_FIELDS,
+        ...allDraftFields,
+      },
     }),
     ...(isPaid ? [paidCase] : []),
   ];
