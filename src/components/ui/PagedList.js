@@ -35,10 +35,12 @@ const HeaderStart = styled.View``;
  * `items` overrides `list.items`. Neighbours with the same `getGroupKey(item)`
  * share a card under `getGroupTitle(item)`. `header` always shows, `summary`
  * once data has loaded, `emptyState` with no items, and `footer` after the last.
+ * `initialItemCount` limits the items of the first frame.
  */
 export function PagedList({
   list,
   items = list.items,
+  initialItemCount,
   renderItem,
   getGroupTitle = () => null,
   getGroupKey = getGroupTitle,
@@ -94,6 +96,7 @@ export function PagedList({
       keyExtractor={item => item.id}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
+      initialNumToRender={initialItemCount}
       windowSize={7}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
