@@ -40,11 +40,13 @@ const Summary = styled.View`
 
 /**
  * `status` and each of `badges` are `{label, tone}`. A pressable row shows a
- * chevron unless `hasChevron` is false. Other props go to the container.
+ * chevron unless `hasChevron` is false. A `titleLineCount` of 0 is unlimited.
+ * Other props go to the container.
  */
 export function ListRow({
   title,
   titleColor,
+  titleLineCount = 3,
   subtitle,
   subtitleLineCount,
   badges,
@@ -63,7 +65,10 @@ export function ListRow({
     <Container {...containerProps} {...(onPress && {onPress: () => onPress()})}>
       {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
       <Body>
-        <AppText variant="strong" color={titleColor} numberOfLines={3}>
+        <AppText
+          variant="strong"
+          color={titleColor}
+          numberOfLines={titleLineCount}>
           {title}
         </AppText>
         {subtitle ? (
