@@ -59,14 +59,14 @@ export const authenticationPlugin = fastifyPlugin(
         request.context = context;
         return;
       }
-      request.context = authorizeCaller(
+      const actor = await loadActor(
         context,
-        await loadActor(context, verifyAccessToken(jwt, request, now)),
-        {isAdminRoute: route.url.startsWith('/admin/')},
+        verifyAccessToken(jwt, request, now),
       );
-      request.context.database = database.getCompanyShare(
-        request.context.actor.companyId,
-      );
+      request.context = authorizeCaller(context, actor, {
+        isAdminRoute: route.url.startsWith('/admin/'),
+      });
+      request.context.database = database.getCompanyShare(actor.companyId);
     });
   },
 );

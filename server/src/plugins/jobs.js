@@ -79,10 +79,7 @@ export const jobsPlugin = fastifyPlugin(
           .map(([name, {schedule}]) => `${schedule} ${name}`)
           .join('\n'),
         taskList: {
-          sendMail: payload =>
-            payload.to
-              ? mailer.sendMail({from: config.mailFrom, ...payload})
-              : sendMail(createContext(), payload),
+          sendMail: payload => sendMail(createContext(), payload),
           resumeMail: payload => resumeMail(createContext(), payload),
           ...Object.fromEntries(
             Object.keys(recurringJobs).map(name => [

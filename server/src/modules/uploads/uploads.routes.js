@@ -1,6 +1,5 @@
-import multipart from '@fastify/multipart';
 import {z} from 'zod';
-import {PayloadTooLargeError, ValidationError} from '../../lib/errors.js';
+import {readUploadedFile, registerMultipart} from '../../lib/multipart.js';
 import {idParamsSchema} from '../../lib/routeSchemas.js';
 import {createImagePool} from './imagePool.js';
 import {prepareUploadDirectory} from './uploadFiles.js';
@@ -8,33 +7,16 @@ import {openUpload, storeUpload} from './uploads.service.js';
 
 const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 
-/** Yields the chunks of the multipart field `file`, or throws the matching 4xx. */
-async function* readUploadedFile(request) {
-  let part;
-  try {
-    part = await request.file();
-    // A misnamed file is read too: unread bytes would block the connection.
-    yield* part?.file ?? [];
-  } catch {
-    part = null;
-  }
-  if (part?.fieldname !== 'file') {
-    throw new ValidationError({
-      file: 'Attach one photo as the multipart field "file".',
-    });
-  }
-  if (part.file.truncated) {
-    throw new PayloadTooLargeError('Use a photo of 10 MB or less.');
-  }
-}
+const FILE_MESSAGES = {
+  missingMessage: 'Attach one photo as the multipart field "file".',
+  sizeMessage: 'Use a photo of 10 MB or less.',
+};
 
 export default async function registerUploadRoutes(server, {config}) {
   await prepareUploadDirectory(config);
   const imagePool = createImagePool(server.log);
   server.addHook('onClose', () => imagePool.close());
-  await server.register(multipart, {
-    limits: {fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 8, fieldSize: 1024},
-  });
+  await registerMultipart(server, MAX_UPLOAD_BYTES);
 
   server.post('/uploads', {
     schema: {
@@ -43,7 +25,11 @@ export default async function registerUploadRoutes(server, {config}) {
       response: {201: z.object({url: z.string()})},
     },
     handler: request =>
-      storeUpload(request.context, imagePool, readUploadedFile(request)),
+      storeUpload(
+        request.context,
+        imagePool,
+        readUploadedFile(request, FILE_MESSAGES),
+      ),
   });
 
   server.get('/uploads/:id', {

@@ -38,23 +38,15 @@ async function assertCompanyStorage({database, config, actor}) {
   }
 }
 
-export function storeUpload(context, imagePool, stream) {
-  const {database, config, actor, now} = context;
+async function saveImage({database, config, actor, now}, imagePool, inputPath) {
   const {companyId} = actor;
-  // The body is read before any refusal, which a client that is still sending would not receive.
-  return runWithTemporaryFile(context, stream, async inputPath => {
-    await Promise.all([
-      assertUploadSpace(config),
-      assertCompanyStorage(context),
-    ]);
-    const id = createId();
-    const outputPath = await prepareUploadPath(config, companyId, id);
-    const {byteCount, error} = await imagePool
-      .convertImage(companyId, {inputPath, outputPath})
-      .catch(async cause => {
-        await deleteUploadFile(config, companyId, id);
-        throw cause;
-      });
+  const id = createId();
+  const outputPath = await prepareUploadPath(config, companyId, id);
+  try {
+    const {byteCount, error} = await imagePool.convertImage(companyId, {
+      inputPath,
+      outputPath,
+    });
     if (error) {
       throw new ValidationError({file: error});
     }
@@ -65,6 +57,20 @@ export function storeUpload(context, imagePool, stream) {
       createdAt: now,
     });
     return {url: getUploadUrl(id)};
+  } catch (error) {
+    await deleteUploadFile(config, companyId, id);
+    throw error;
+  }
+}
+
+// The body is read before any refusal, which a client that is still sending would not receive.
+export function storeUpload(context, imagePool, stream) {
+  return runWithTemporaryFile(context, stream, async inputPath => {
+    await Promise.all([
+      assertUploadSpace(context.config),
+      assertCompanyStorage(context),
+    ]);
+    return saveImage(context, imagePool, inputPath);
   });
 }
 
