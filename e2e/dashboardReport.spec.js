@@ -92,6 +92,6 @@ test('"Check before locking" leads to the people and dates behind its attendance
   await phone.tapControl('Absences 2');
   await phone.expectText(LONG_NAME, 'Mon, 29 Jun');
   await phone.auditScreen('attendance-exceptions-dark');
-  await phone.tapControl('Tue, 30 Jun');
+  await phone.tapButtons('Tue, 30 Jun', 'Open the day');
   await phone.expectText('Tue, 30 Jun · Absent');
 });
