@@ -10,7 +10,12 @@ import {
   readFixtureText,
 } from './fixtureFiles.js';
 
-async function restoreDatabase(databaseUrl, release, migrationCount, setUpSql) {
+export async function restoreDatabase(
+  databaseUrl,
+  release,
+  migrationCount,
+  setUpSql,
+) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   try {
