@@ -1,6 +1,7 @@
 import {sendApprovalReminders} from '../modules/approvals/reminders.service.js';
 import {deleteExpiredCredentials} from '../modules/credentials/session.repository.js';
 import {releaseWaitingMail} from '../modules/mail/mailQueue.service.js';
+import {cleanUpUploads} from '../modules/uploads/uploadCleanup.service.js';
 
 /**
  * One of the processes calls `run(context)` at each time of `schedule`, a cron
@@ -9,6 +10,7 @@ import {releaseWaitingMail} from '../modules/mail/mailQueue.service.js';
  * A test calls `server.runRecurringJob(name)`.
  */
 export const recurringJobs = {
+  cleanUpUploads: {schedule: '30 2 * * *', run: cleanUpUploads},
   deleteExpiredCredentials: {
     schedule: '0 * * * *',
     run: ({database, now}) => deleteExpiredCredentials(database, now),
