@@ -91,12 +91,14 @@ export async function logIn(context, {email, password}, ipAddress) {
   if (!isCorrect) {
     throw new UnauthenticatedError(WRONG_CREDENTIALS_MESSAGE);
   }
-  return database.runTransaction(async transaction => {
-    if (!(await lockUnchangedAccount(transaction, account))) {
-      throw new UnauthenticatedError(WRONG_CREDENTIALS_MESSAGE);
-    }
-    return startSession(transaction, context, account);
-  });
+  return database
+    .getCompanyShare(account.companyId)
+    .runTransaction(async transaction => {
+      if (!(await lockUnchangedAccount(transaction, account))) {
+        throw new UnauthenticatedError(WRONG_CREDENTIALS_MESSAGE);
+      }
+      return startSession(transaction, context, account);
+    });
 }
 
 async function publishActivation(transaction, context, sessionId) {
@@ -126,7 +128,8 @@ export async function setPassword(context, {token, password}, ipAddress) {
   await completeAccountDepartures(context, account.email);
   const passwordHash = await hashPassword(password, companyId);
   return database
-    .runTransaction(async transaction => {
+    .getCompanyShare(companyId)
+    .runCompanyTransaction(async transaction => {
       await lockCompany(transaction, companyId);
       if (!(await findAccountByCode(transaction, codeHash, now))) {
         throw new ValidationError(INVALID_CODE_FIELDS);
@@ -171,14 +174,16 @@ export async function requestPasswordReset(context, {email}) {
     return;
   }
   const {companyId, employeeId} = account;
-  await database.runTransaction(async transaction => {
-    await lockEmployee(transaction, companyId, employeeId);
-    const [person, lockedAccount] = await Promise.all([
-      findPerson(transaction, companyId, employeeId),
-      findRecoverableAccount(transaction, email),
-    ]);
-    if (lockedAccount?.employeeId === employeeId) {
-      await sendAccountCode(transaction, person, now);
-    }
-  });
+  await database
+    .getCompanyShare(companyId)
+    .runEmployeeTransaction(async transaction => {
+      await lockEmployee(transaction, companyId, employeeId);
+      const [person, lockedAccount] = await Promise.all([
+        findPerson(transaction, companyId, employeeId),
+        findRecoverableAccount(transaction, email),
+      ]);
+      if (lockedAccount?.employeeId === employeeId) {
+        await sendAccountCode(transaction, person, now);
+      }
+    });
 }

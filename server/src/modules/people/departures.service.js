@@ -45,12 +45,13 @@ async function completeDeparture(transaction, context, employeeId) {
 }
 
 export async function completeDepartures(context, companyId) {
-  const {database, now} = context;
+  const {now} = context;
+  const database = context.database.getCompanyShare(companyId);
   // Every request comes here during a last shift, and must not lock the company.
   if ((await listDueLeavers(database, companyId, now)).length === 0) {
     return;
   }
-  await database.runTransaction(async transaction => {
+  await database.runCompanyTransaction(async transaction => {
     await lockCompany(transaction, companyId);
     for (const {id} of await listDueLeavers(transaction, companyId, now)) {
       await completeDeparture(transaction, context, id);
