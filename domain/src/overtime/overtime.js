@@ -1,8 +1,7 @@
 import {millisecondsInHour} from 'date-fns/constants';
 import {z} from 'zod';
 import {addDays} from '../common/dates.js';
-import {formatDate, formatDateNear} from '../common/format.js';
-import {getScheduledInterval} from '../schedules/schedule.js';
+import {formatDateNear} from '../common/format.js';
 import {
   addRules,
   createOptionalSchema,
@@ -13,7 +12,7 @@ import {
   MAX_NOTE_LENGTH,
   timeSchema,
 } from '../common/validation.js';
-import {getDayKind, isWorkingDate} from '../schedules/workCalendar.js';
+import {getDayKind} from '../schedules/workCalendar.js';
 import {getTerm} from '../terms/terms.js';
 
 export const MAX_OVERTIME_HOURS = 12;
@@ -51,39 +50,6 @@ export function getOvertimeMultiplier(
 ) {
   const field = MULTIPLIER_SETTINGS[getDayKind(workCalendar, date)];
   return getTerm(companyTerms, field, date, termsVersion);
-}
-
-/** Returns the dates whose scheduled hours can overlap overtime that starts on `date`. */
-export function listAdjacentDates(date) {
-  return [addDays(date, -1), date, addDays(date, 1)];
-}
-
-export function listOvertimeWarnings(overtime, {zone, workCalendar}) {
-  const {start, end} = getOvertimeInterval(overtime, zone);
-  const overlappingDate = listAdjacentDates(overtime.date).find(date => {
-    const shift = getScheduledInterval(
-      zone,
-      workCalendar.getSchedule(date),
-      date,
-    );
-    return (
-      isWorkingDate(workCalendar, date) &&
-      start < shift.end &&
-      end > shift.start
-    );
-  });
-  if (!overlappingDate) {
-    return [];
-  }
-  const {workStart, workEnd} = workCalendar.getSchedule(overlappingDate);
-  return [
-    {
-      code: 'within_schedule',
-      title: 'Inside working hours',
-      label: 'In working hours',
-      message: `This overlaps the normal hours of ${formatDate(overlappingDate)}, ${workStart}–${workEnd}.`,
-    },
-  ];
 }
 
 export const overtimeDraftSchema = z.object({

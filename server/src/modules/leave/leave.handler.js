@@ -9,13 +9,15 @@ import {
   LEAVE_TYPE_MESSAGE,
 } from '@tallyday/domain/leave/leave';
 import {listLeaveDays, sumLeaveDays} from '@tallyday/domain/leave/leaveDays';
+import {listSpanNames} from '@tallyday/domain/leave/leaveSpans';
 import {z} from 'zod';
 import {assertNoFieldErrors} from '../../lib/errors.js';
 import {dateField, idField} from '../../lib/routeSchemas.js';
 import {findCalendars} from '../requests/calendars.repository.js';
+import {lateSubmissionCheck} from '../requests/dateChecks.repository.js';
 import {findEntry} from '../settings/catalog.repository.js';
 import {CATALOGS} from '../settings/catalogs.js';
-import {leaveBalanceSchema} from './leave.schemas.js';
+import {leaveBalanceSchema, leaveSpanSchema} from './leave.schemas.js';
 import {findLeaveBalances} from './leaveBalances.repository.js';
 import {
   approveLeaveDays,
@@ -29,6 +31,7 @@ import {
   shortenLeave,
 } from './leaveDays.service.js';
 import {LEAVE_STORAGE} from './leaveRequests.repository.js';
+import {listOverlappingLeave} from './leaveSpans.service.js';
 
 export const leaveHandler = {
   type: 'leave',
@@ -101,6 +104,8 @@ export const leaveHandler = {
     }
   },
 
+  warningChecks: [lateSubmissionCheck],
+
   applyCalendarChange: reallocateLeave,
 
   async loadPart(database, leave, range) {
@@ -113,22 +118,39 @@ export const leaveHandler = {
 
   removePart: shortenLeave,
 
-  queueFields: {leaveDaysLeft: z.number().nullable()},
+  queueFields: {
+    leaveDaysLeft: z.number().nullable(),
+    alsoOffNames: z.array(z.string()).optional(),
+  },
 
-  presentQueueFields: ({leaveLedger, date}, {canViewOwner}) => ({
+  presentQueueFields: (
+    {leaveLedger, overlappingSpans, date},
+    {canViewOwner},
+  ) => ({
+    alsoOffNames:
+      canViewOwner && overlappingSpans?.length > 0
+        ? listSpanNames(overlappingSpans)
+        : undefined,
     leaveDaysLeft:
       leaveLedger && canViewOwner
         ? getBookableDays(calculateBalance(leaveLedger, getYear(date)))
         : null,
   }),
 
-  detailFields: {leaveBalances: z.array(leaveBalanceSchema)},
+  detailFields: {
+    leaveBalances: z.array(leaveBalanceSchema),
+    alsoOff: z.array(leaveSpanSchema).optional(),
+  },
 
   // For leave, the balances of the years that it covers; else of this year.
-  async loadDetail({database, today}, request, {canViewOwner}) {
+  async loadDetail(context, request, {canViewOwner}) {
+    const {database, today} = context;
     const {companyId, employeeId, type, date, endDate} = request;
     const dates = type === 'leave' && date ? [date, endDate ?? date] : [today];
     return {
+      ...(type === 'leave' && {
+        alsoOff: await listOverlappingLeave(context, request),
+      }),
       leaveBalances: canViewOwner
         ? await findLeaveBalances(
             database,

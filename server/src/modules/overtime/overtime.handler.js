@@ -4,19 +4,27 @@ import {
   formatOvertimePeriod,
   getOvertimeInterval,
   getOvertimeMultiplier,
-  listAdjacentDates,
-  listOvertimeWarnings,
 } from '@tallyday/domain/overtime/overtime';
 import {z} from 'zod';
 import {assertNoFieldErrors, ValidationError} from '../../lib/errors.js';
 import {instantField} from '../../lib/routeSchemas.js';
+import {absenceCheck} from '../attendance/requestEvidence.repository.js';
+import {
+  DAY_PUNCH_FIELDS,
+  loadDayPunches,
+} from '../attendance/requestEvidence.service.js';
 import {findCalendars} from '../requests/calendars.repository.js';
+import {
+  joinDateCheck,
+  lateSubmissionCheck,
+} from '../requests/dateChecks.repository.js';
 import {saveRecalculations} from '../requests/recalculation.service.js';
 import {
   findCountedOvertime,
   findOverlappingOvertime,
   OVERTIME_STORAGE,
 } from './overtime.repository.js';
+import {overtimeCheck} from './overtimeCheck.repository.js';
 
 export const overtimeHandler = {
   type: 'overtime',
@@ -45,13 +53,15 @@ export const overtimeHandler = {
       startAt: new Date(interval.start),
       endAt: new Date(interval.end),
     };
-    const [startDate, , endDate] = listAdjacentDates(date);
     const [overlapping, calendars] = await Promise.all([
       findOverlappingOvertime(transaction, companyId, employeeId, {
         date,
         ...instants,
       }),
-      findCalendars(transaction, companyId, [employeeId], {startDate, endDate}),
+      findCalendars(transaction, companyId, [employeeId], {
+        startDate: date,
+        endDate: date,
+      }),
     ]);
     const calendar = calendars.get(employeeId);
     if (overlapping) {
@@ -63,9 +73,20 @@ export const overtimeHandler = {
       ...instants,
       hours: calculateOvertimeHours(interval).hours,
       multiplier: getOvertimeMultiplier({date}, calendar),
-      warnings: listOvertimeWarnings(overtime, {zone, ...calendar}),
     };
   },
+
+  warningChecks: [
+    overtimeCheck,
+    absenceCheck,
+    joinDateCheck,
+    lateSubmissionCheck,
+  ],
+
+  detailFields: DAY_PUNCH_FIELDS,
+
+  loadDetail: (context, request) =>
+    request.type === 'overtime' ? loadDayPunches(context, request) : {},
 
   async applyCalendarChange(transaction, context, change) {
     const {companyId} = context.actor;
