@@ -1,5 +1,9 @@
 import {z} from 'zod';
-import {idempotencyKeySchema, idSchema} from '../common/validation.js';
+import {
+  flagSchema,
+  idempotencyKeySchema,
+  idSchema,
+} from '../common/validation.js';
 import {MAX_BULK_APPROVAL_COUNT, versionSchema} from '../requests/lifecycle.js';
 
 const ITEMS_MESSAGE = `Choose up to ${MAX_BULK_APPROVAL_COUNT} requests.`;
@@ -12,6 +16,7 @@ export const bulkItemSchema = z.object(
   {
     id: idSchema,
     version: versionSchema,
+    hasWarnings: flagSchema.nullish(),
     ...Object.fromEntries(
       REVIEWED_FIELDS.map(field => [
         field,
@@ -31,7 +36,12 @@ export const bulkApprovalSchema = z.object({
 });
 
 export function hasChangedSinceReview(request, item) {
-  return REVIEWED_FIELDS.some(
-    field => item[field] != null && item[field] !== request[field],
+  const hasNewWarning =
+    item.hasWarnings === false && request.warnings.length > 0;
+  return (
+    hasNewWarning ||
+    REVIEWED_FIELDS.some(
+      field => item[field] != null && item[field] !== request[field],
+    )
   );
 }

@@ -54,6 +54,7 @@ export default [
           version: rules.VERSION,
           amount: REVIEWED_VALUE,
           days: REVIEWED_VALUE,
+          hasWarnings: rules.allowMissing(rules.FLAG),
         }),
         0,
         100,

@@ -100,12 +100,11 @@ export function findQueueApprovers(context, overdueCutoff) {
     GROUP BY request.approver_id ORDER BY min(submitted_at), request.approver_id`);
 }
 
-/** Maps each of `ids` that the caller may try to decide to its request. */
-export async function findDecisionTargets(database, context, ids) {
-  const requests = await findRequestsWithRoles(
+/** Returns the requests among `ids` that the caller may try to decide. */
+export function findDecisionTargets(database, context, ids) {
+  return findRequestsWithRoles(
     database,
     context,
     sql`id = ANY (${ids}::uuid[]) AND ${buildDecisionTargetCondition(context)}`,
   );
-  return new Map(requests.map(request => [request.id, request]));
 }

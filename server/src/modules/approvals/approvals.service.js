@@ -6,6 +6,7 @@ import {
 import {buildPage} from '../../lib/pagination.js';
 import {assertAdministrator, canViewQueuedOwner} from '../access/policy.js';
 import {presentRequest} from '../requests/presentRequest.js';
+import {refreshWarnings} from '../requests/warnings.service.js';
 import {
   findApprovalQueue,
   findOwnerApprovals,
@@ -38,7 +39,7 @@ function createApprovalPresenter(context) {
 export async function listApprovals(context, query) {
   assertScopeAllowed(context.actor, query.scope);
   return buildPage(
-    await findApprovalQueue(context, query),
+    await refreshWarnings(context, await findApprovalQueue(context, query)),
     query.limit,
     row => [new Date(row.submittedAt), row.id],
     createApprovalPresenter(context),
@@ -68,7 +69,10 @@ export async function listApprovalGroups(context, query) {
     ({name, id}) => [name, id],
     ({id}) => id,
   );
-  const rows = await findOwnerApprovals(context, query, ownerIds);
+  const rows = await refreshWarnings(
+    context,
+    await findOwnerApprovals(context, query, ownerIds),
+  );
   return {
     items: groupApprovals(rows.map(createApprovalPresenter(context))),
     nextCursor,

@@ -8,6 +8,7 @@ import {
   applyAction,
   buildDecisionFields,
 } from '../requests/transition.service.js';
+import {refreshWarnings} from '../requests/warnings.service.js';
 import {findDecisionTargets} from './approvals.repository.js';
 import {notifyOfBulkApproval} from './bulkNotification.service.js';
 
@@ -19,6 +20,8 @@ function getClientErrorCode(error) {
 }
 
 const listIds = items => items.map(({id}) => id);
+const indexById = requests =>
+  new Map(requests.map(request => [request.id, request]));
 
 /** Returns the outcome of an `item` that needs no write, or null if `request` is to be approved. */
 function findFinalOutcome(actor, request, item) {
@@ -40,11 +43,12 @@ function findFinalOutcome(actor, request, item) {
 
 /** Returns the outcome of each of `items`, which have one owner. Needs that owner's lock. */
 async function approveBatch(transaction, context, items, bulkId) {
-  const requestsById = await findDecisionTargets(
+  const requests = await findDecisionTargets(
     transaction,
     context,
     listIds(items),
   );
+  const requestsById = indexById(await refreshWarnings(context, requests));
   const approvedById = new Map();
   const outcomes = [];
   for (const item of items) {
@@ -100,10 +104,8 @@ function listBatches(context, items, requestsById) {
 export async function approveRequests(context, body) {
   const {items} = body;
   const bulkId = body.bulkId ?? createId();
-  const requestsById = await findDecisionTargets(
-    context.database,
-    context,
-    listIds(items),
+  const requestsById = indexById(
+    await findDecisionTargets(context.database, context, listIds(items)),
   );
   const outcomesByItem = new Map();
   for (const batch of listBatches(context, items, requestsById)) {

@@ -84,6 +84,17 @@ test('a trip that was repriced since the review stays pending', async () => {
   expect(await approveInBulk([{...trip, amount: 20}])).toEqual(['approved']);
 });
 
+test('a trip that gained a warning since the review stays pending', async () => {
+  const [trip] = await submitTrips(1);
+  await submitTrips(1);
+  expect(await approveInBulk([{...trip, hasWarnings: false}])).toEqual([
+    'changed',
+  ]);
+  expect(await approveInBulk([{...trip, hasWarnings: true}])).toEqual([
+    'approved',
+  ]);
+});
+
 test('the calls of one bulk approval give each person one notification', async () => {
   const colleague = await team.addPerson({supervisorId: team.supervisor.id});
   const [colleagueTrip] = await submitTrips(1, colleague);
