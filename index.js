@@ -4,6 +4,7 @@ import {App} from './src/App';
 import {readApiUrl} from './src/platform/apiUrl';
 import {dateTimePicker} from './src/platform/dateTimePicker';
 import {documentExporter} from './src/platform/documentExporter';
+import {documentPicker} from './src/platform/documentPicker';
 import {fileStorage} from './src/platform/fileStorage';
 import {imagePicker} from './src/platform/imagePicker';
 import {keyValueStorage} from './src/platform/keyValueStorage';
@@ -24,6 +25,7 @@ const platform = {
   imagePicker,
   dateTimePicker,
   documentExporter,
+  documentPicker,
 };
 
 function NativeApp() {

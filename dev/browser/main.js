@@ -2,6 +2,7 @@ import {createRoot} from 'react-dom/client';
 import {App} from '../../src/App';
 import {dateTimePicker} from '../adapters/dateTimePicker';
 import {documentExporter} from '../adapters/documentExporter';
+import {documentPicker} from '../adapters/documentPicker';
 import {fileStorage} from '../adapters/fileStorage';
 import {imagePicker} from '../adapters/imagePicker';
 import {keyValueStorage, tokenStorage} from '../adapters/localStorage';
@@ -33,6 +34,7 @@ const platform = {
   imagePicker,
   dateTimePicker,
   documentExporter,
+  documentPicker,
   pushService,
 };
 

@@ -1,3 +1,4 @@
+import ReactNativeBlobUtil from 'react-native-blob-util';
 import {generatePDF} from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
 import {convertPathToUri, deletePath, fs} from './fileSystem';
@@ -25,6 +26,28 @@ export const documentExporter = {
     const path = await prepareExportPath(fileName);
     await fs.writeFile(path, content, 'utf8');
     await shareFile(path, mimeType);
+  },
+
+  // Native code writes the body to disk. On Android it has no read timeout, so
+  // only `signal` ends a stalled download.
+  async downloadFile({url, headers, fileName, signal}) {
+    const path = await prepareExportPath(fileName);
+    const task = ReactNativeBlobUtil.config({path}).fetch('GET', url, headers);
+    signal.addEventListener('abort', () => task.cancel());
+    try {
+      const {status, headers: responseHeaders} = (await task).info();
+      const contentType = new Headers(responseHeaders).get('content-type');
+      return status === 200
+        ? {status, contentType, file: {path, contentType}}
+        : {status, contentType, errorText: await fs.readFile(path, 'utf8')};
+    } catch (error) {
+      await deletePath(path);
+      throw error;
+    }
+  },
+
+  async shareDownloadedFile({path, contentType}) {
+    await shareFile(path, contentType);
   },
 
   async sharePdf({fileName, html}) {

@@ -61,3 +61,48 @@ test('rejects when the share sheet fails', async () => {
     'not_available',
   );
 });
+
+describe('downloadFile', () => {
+  const {fetchBlob, cancelRequest} = NativeModules.ReactNativeBlobUtil;
+  const headers = {Authorization: 'Bearer token'};
+  const url = 'https://api.example.com/admin/export';
+
+  const downloadFile = ({signal} = new AbortController()) =>
+    documentExporter.downloadFile({url, headers, signal, fileName: 'all.zip'});
+
+  function mockResponse({status, contentType, content, error = null}) {
+    fetchBlob.mockImplementation(({path}, ...callArguments) => {
+      files.set(path, content);
+      callArguments.at(-1)(error, 'path', path, {
+        status,
+        headers: {'Content-Type': contentType},
+      });
+    });
+  }
+
+  test('has native code write the body to a file that can be shared', async () => {
+    mockResponse({status: 200, contentType: 'application/zip', content: 'PK'});
+    await documentExporter.shareDownloadedFile((await downloadFile()).file);
+    expect(fetchBlob.mock.lastCall.slice(2, 5)).toEqual(['GET', url, headers]);
+    expectSharedFile('file:///cache/exports/all.zip', 'application/zip');
+  });
+
+  test('gives the text of an error instead of a file', async () => {
+    const response = {status: 401, contentType: 'application/json'};
+    mockResponse({...response, content: '{}'});
+    expect(await downloadFile()).toEqual({...response, errorText: '{}'});
+  });
+
+  test('deletes an interrupted download', async () => {
+    mockResponse({content: 'P', error: 'Download interrupted.'});
+    await expect(downloadFile()).rejects.toThrow('Download interrupted.');
+    expect([...files.keys()]).toEqual(['/cache/exports']);
+  });
+
+  test('cancels the native request when its signal aborts', async () => {
+    const controller = new AbortController();
+    fetchBlob.mockImplementation(() => setTimeout(() => controller.abort()));
+    await expect(downloadFile(controller)).rejects.toThrow('canceled');
+    expect(cancelRequest).toHaveBeenCalledTimes(1);
+  });
+});

@@ -1,3 +1,4 @@
+import axios, {AxiosError} from 'axios';
 import {FILE_TRANSFER_TIMEOUT_MS} from '../config/constants';
 
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -19,4 +20,42 @@ export async function shareCsvExport(
     // Decoding the response drops the mark that makes spreadsheets read UTF-8.
     content: data.replace(/^\uFEFF?/, BYTE_ORDER_MARK),
   });
+}
+
+/** An axios adapter whose response `data` is the file that the platform wrote the body to. */
+function createDownloadAdapter(documentExporter, fileName) {
+  return async config => {
+    const {status, contentType, file, errorText} =
+      await documentExporter.downloadFile({
+        url: axios.getUri(config),
+        headers: config.headers.toJSON(),
+        signal: config.signal,
+        fileName,
+      });
+    const response = {status, headers: {'content-type': contentType}, config};
+    if (!file) {
+      throw new AxiosError(
+        `The download failed with status ${status}.`,
+        AxiosError.ERR_BAD_RESPONSE,
+        config,
+        null,
+        {...response, data: errorText},
+      );
+    }
+    return {...response, data: file};
+  };
+}
+
+/** Downloads the company's ZIP, which can be larger than memory, and opens the share sheet. */
+export async function shareCompanyExport(
+  {httpClient, platform: {documentExporter}},
+  {fileName, signal},
+) {
+  const {data: file} = await httpClient.sendRequest({
+    url: '/admin/export',
+    responseType: 'blob',
+    adapter: createDownloadAdapter(documentExporter, fileName),
+    signal,
+  });
+  await documentExporter.shareDownloadedFile(file);
 }

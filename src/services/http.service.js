@@ -83,7 +83,9 @@ export function createHttpClient({
 
   async function sendOnce(config) {
     const response = await axiosClient.request(config).catch(error => {
-      onReachability(Boolean(error.response?.data?.code));
+      if (!axios.isCancel(error)) {
+        onReachability(Boolean(error.response?.data?.code));
+      }
       throw new HttpError(describeFailure(error));
     });
     const isApiResponse = !isForeignResponse(response, config);

@@ -1,7 +1,7 @@
 import {api, defineListEndpoint} from './api';
 
 // Headcounts, day statuses, approvers and pay lines derive from people.
-const PERSON_DEPENDENT_TAGS = ['Person', 'Attendance', 'Request', 'Pay'];
+export const PERSON_DEPENDENT_TAGS = ['Person', 'Attendance', 'Request', 'Pay'];
 
 export const {endpoints: peopleEndpoints} = api.injectEndpoints({
   endpoints: builder => ({

@@ -1,7 +1,12 @@
 import {api} from './api';
 
 // Day statuses, leave balances and pay lines derive from settings.
-const SETTINGS_DEPENDENT_TAGS = ['Settings', 'Attendance', 'Request', 'Pay'];
+export const SETTINGS_DEPENDENT_TAGS = [
+  'Settings',
+  'Attendance',
+  'Request',
+  'Pay',
+];
 
 export const {endpoints: settingsEndpoints} = api.injectEndpoints({
   endpoints: builder => ({

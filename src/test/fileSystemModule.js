@@ -16,6 +16,7 @@ export const fileSystemModule = {
   exists: (path, callback) => callback(files.has(path)),
   mkdir: async path => files.set(path, null),
   writeFile: async (path, encoding, content) => files.set(path, content),
+  readFile: async path => files.get(path),
   cp: copyFile,
   mv(sourcePath, targetPath, callback) {
     copyFile(sourcePath, targetPath, callback);

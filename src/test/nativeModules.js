@@ -27,7 +27,7 @@ Object.assign(NativeModules, {
   HtmlToPdf: createModule('convert'),
   ImagePicker: createModule('launchCamera', 'launchImageLibrary'),
   ReactNativeBlobUtil: {
-    ...createModule('fetchBlob', 'fetchBlobForm'),
+    ...createModule('cancelRequest', 'fetchBlob', 'fetchBlobForm'),
     ...fileSystemModule,
   },
   RNBackgroundActions: createModule('start', 'stop'),
@@ -40,6 +40,7 @@ Object.assign(NativeModules, {
     getCurrentState: async () => ({type: 'wifi', isConnected: true}),
   },
   RNCTimePicker: createModule('open', 'dismiss'),
+  RNDocumentPicker: createModule('pick', 'keepLocalCopy'),
   RNFusedLocation: {
     ...createModule('startObserving', 'stopObserving'),
     getCurrentPosition: jest.fn((options, onSuccess) =>

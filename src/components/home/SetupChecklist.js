@@ -77,6 +77,14 @@ export function SetupChecklist({home}) {
           />
         ),
       )}
+      {home.peopleCount === 1 && (
+        <ListRow
+          icon="upload"
+          iconTone="accent"
+          title="Or import your staff list"
+          onPress={() => navigation.navigate('ImportPeople')}
+        />
+      )}
     </ListSection>
   );
 }

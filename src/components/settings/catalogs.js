@@ -83,13 +83,18 @@ const holidays = {
   getDefaultValues: ({date}, {today}) => ({date: date ?? today}),
   getSchema: () => holidaySchema,
   Fields: HolidayFields,
+  bulkAddition: {
+    title: 'Add public holidays',
+    subtitle: 'A whole year for your country or region',
+    routeName: 'HolidayImport',
+  },
 };
 
 /**
  * The lists that HR maintains, by their key in the profile. Every entry has a
  * `name`; `getDefaultValues(entry, context)` and `Fields` cover its other fields.
  * `context`, which `getSchema` and the optional `getDecimalDigits` also take,
- * is `{currencyDigits, today}`.
+ * is `{currencyDigits, today}`. `bulkAddition` is a row that opens a screen for adding many.
  */
 export const CATALOGS = {
   sites,

@@ -1,3 +1,4 @@
+import {InviteEveryoneSection} from '../../components/imports/InviteEveryoneSection';
 import {ActionButton} from '../../components/ui/ActionButton';
 import {getPersonStatus} from '../../utils/people/personStatus';
 import {EmptyPlaceholder} from '../../components/ui/EmptyPlaceholder';
@@ -6,6 +7,7 @@ import {ListRow} from '../../components/ui/ListRow';
 import {PagedList} from '../../components/ui/PagedList';
 import {ScreenLayout} from '../../components/ui/ScreenLayout';
 import {SearchInput} from '../../components/ui/SearchInput';
+import {TextAction} from '../../components/ui/TextAction';
 import {useIsNarrow} from '../../hooks/ui/useIsNarrow';
 import {usePeopleSearch} from '../../hooks/people/usePeopleSearch';
 import {describeRole} from '../../utils/people/roleLabel';
@@ -15,6 +17,7 @@ export function PeopleScreen({navigation}) {
   const {list, search, searchText, setSearchText} = usePeopleSearch();
   const isNarrow = useIsNarrow();
   const isOnlyEmployee = !search && list.items.length === 1;
+  const openImport = () => navigation.navigate('ImportPeople');
 
   function renderPerson(person) {
     const status = getPersonStatus(person);
@@ -35,6 +38,7 @@ export function PeopleScreen({navigation}) {
   return (
     <ScreenLayout
       title="People"
+      headerAction={<TextAction label="Import" onPress={openImport} />}
       isScrollable={false}
       footer={
         <ActionButton
@@ -47,11 +51,14 @@ export function PeopleScreen({navigation}) {
         list={list}
         renderItem={renderPerson}
         header={
-          <SearchInput
-            label="Search by name or e-mail"
-            value={searchText}
-            onChange={setSearchText}
-          />
+          <>
+            <SearchInput
+              label="Search by name or e-mail"
+              value={searchText}
+              onChange={setSearchText}
+            />
+            {!search && <InviteEveryoneSection />}
+          </>
         }
         emptyState={
           <EmptyPlaceholder
@@ -66,6 +73,11 @@ export function PeopleScreen({navigation}) {
               icon="users"
               title="Add your first employee"
               message="Each person gets an e-mail with a code to set their password."
+              action={{
+                icon: 'upload',
+                label: 'Import a spreadsheet',
+                onPress: openImport,
+              }}
             />
           )
         }

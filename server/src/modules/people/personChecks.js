@@ -1,84 +1,122 @@
 import {isDeactivated} from '@tallyday/domain/people/employment';
 import {isPermanentAdministrator} from '@tallyday/domain/people/personChanges';
+import {traceReportingLines} from '@tallyday/domain/people/reportingLines';
 import {
   hasWorkingTimeFrom,
   PERSONAL_SCHEDULE_FIELDS,
 } from '@tallyday/domain/schedules/schedule';
 import {findStartDate} from '@tallyday/domain/terms/termChanges';
-import {ValidationError} from '../../lib/errors.js';
+import {assertNoFieldErrors} from '../../lib/errors.js';
 import {findCompany} from '../settings/company.repository.js';
-import {
-  countPermanentAdministrators,
-  findSupervisorChain,
-} from './people.repository.js';
+import {countPermanentAdministrators} from './people.repository.js';
+import {findReportingLines} from './personChecks.repository.js';
 
 const INACTIVE_PERSON_MESSAGE = 'Choose an active person in your company.';
 
-async function checkSupervisor(transaction, {companyId, id, supervisorId}) {
-  if (supervisorId === null) {
-    return;
-  }
-  const chain = await findSupervisorChain(transaction, companyId, supervisorId);
-  if (chain.length === 0) {
-    throw new ValidationError({supervisorId: INACTIVE_PERSON_MESSAGE});
-  }
-  if (chain.includes(id)) {
-    throw new ValidationError({
-      supervisorId:
-        'Nobody can report to themselves or to someone who reports to them.',
-    });
-  }
+const wasPermanentAdministrator = ({previous}) =>
+  Boolean(previous) && isPermanentAdministrator(previous);
+
+/** Returns what the checks need to know about the company as it would be after all `changes`. */
+async function loadOutcome(database, companyId, changes) {
+  const people = changes.map(({person}) => person);
+  const linkedIds = new Set(
+    people.flatMap(({supervisorId, successorId}) => [
+      supervisorId,
+      successorId,
+    ]),
+  );
+  const [linkedPeople, company, administratorCount] = await Promise.all([
+    findReportingLines(database, companyId, [...linkedIds]),
+    findCompany(database, companyId),
+    countPermanentAdministrators(database, companyId),
+  ]);
+  const knownPeople = [...linkedPeople, ...people];
+  const {cyclicIds} = traceReportingLines(
+    new Map(knownPeople.map(({id, supervisorId}) => [id, supervisorId])),
+  );
+  return {
+    companyTerms: company.terms,
+    activeIds: new Set(
+      knownPeople.filter(({active}) => active).map(({id}) => id),
+    ),
+    cyclicIds,
+    administratorCount:
+      administratorCount -
+      changes.filter(wasPermanentAdministrator).length +
+      people.filter(isPermanentAdministrator).length,
+  };
 }
 
-async function checkSuccessor(transaction, {companyId, id, successorId}) {
-  if (successorId === null) {
-    return;
+function findSupervisorError({person}, {activeIds, cyclicIds}) {
+  if (person.supervisorId !== null && !activeIds.has(person.supervisorId)) {
+    return {supervisorId: INACTIVE_PERSON_MESSAGE};
   }
+  return cyclicIds.has(person.id)
+    ? {
+        supervisorId:
+          'Nobody can report to themselves or to someone who reports to them.',
+      }
+    : null;
+}
+
+function findSuccessorError({person: {id, successorId}}, {activeIds}) {
   if (successorId === id) {
-    throw new ValidationError({successorId: 'Choose someone else.'});
+    return {successorId: 'Choose someone else.'};
   }
-  const chain = await findSupervisorChain(transaction, companyId, successorId);
-  if (chain.length === 0) {
-    throw new ValidationError({successorId: INACTIVE_PERSON_MESSAGE});
-  }
+  return successorId === null || activeIds.has(successorId)
+    ? null
+    : {successorId: INACTIVE_PERSON_MESSAGE};
 }
 
-async function checkSchedule(transaction, {previous, person, fieldChanges}) {
+function findScheduleError({previous, person, fieldChanges}, {companyTerms}) {
   const startDate = previous
     ? findStartDate(fieldChanges, PERSONAL_SCHEDULE_FIELDS)
     : person.addedDate;
-  if (startDate === null) {
-    return;
-  }
-  const company = await findCompany(transaction, person.companyId);
-  if (!hasWorkingTimeFrom(company.terms, person.terms, startDate)) {
-    throw new ValidationError({
-      workEnd: 'These hours leave no working time after the break.',
-    });
-  }
+  return startDate === null ||
+    hasWorkingTimeFrom(companyTerms, person.terms, startDate)
+    ? null
+    : {workEnd: 'These hours leave no working time after the break.'};
 }
 
-async function checkAdministratorRemains(transaction, {previous, person}) {
-  if (
-    previous &&
-    isPermanentAdministrator(previous) &&
-    !isPermanentAdministrator(person) &&
-    (await countPermanentAdministrators(transaction, person.companyId)) === 1
-  ) {
-    const employmentField = isDeactivated(person)
-      ? 'active'
-      : 'terminationDate';
-    throw new ValidationError({
-      [person.role === 'hr' ? employmentField : 'role']:
-        'This is the only HR administrator who can sign in and has no last day. Add another one first.',
-    });
+/** Returns the field whose change stops `person` from being a permanent administrator. */
+function getDisqualifyingField(person) {
+  if (person.role !== 'hr') {
+    return 'role';
   }
+  if (!person.isActivated) {
+    return 'email';
+  }
+  return isDeactivated(person) ? 'active' : 'terminationDate';
 }
 
-/** Throws a 422 if a person `change` breaks a rule that needs other records. */
+function findAdministratorError(change, {administratorCount}) {
+  if (administratorCount > 0 || !wasPermanentAdministrator(change)) {
+    return null;
+  }
+  return {
+    [getDisqualifyingField(change.person)]:
+      'This is the only HR administrator who can sign in and has no last day. Add another one first.',
+  };
+}
+
+/**
+ * Returns `findErrors(change)` for person `changes` that are stored together. It
+ * gives the 422 fields of a broken rule that needs other records, or null.
+ */
+export async function createPersonChecker(database, companyId, changes) {
+  const outcome = await loadOutcome(database, companyId, changes);
+  return change =>
+    findSupervisorError(change, outcome) ??
+    findSuccessorError(change, outcome) ??
+    findScheduleError(change, outcome) ??
+    findAdministratorError(change, outcome);
+}
+
+/** Throws the errors of one person `change` as a 422. */
 export async function checkPersonChange(transaction, change) {
-  await checkSupervisor(transaction, change.person);
-  await checkSuccessor(transaction, change.person);
-  await checkSchedule(transaction, change);
-  await checkAdministratorRemains(transaction, change);
+  const {companyId} = change.person;
+  const findErrors = await createPersonChecker(transaction, companyId, [
+    change,
+  ]);
+  assertNoFieldErrors(findErrors(change));
 }

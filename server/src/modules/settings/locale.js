@@ -37,10 +37,18 @@ export function resolveTimeZone(timeZone) {
     : timeZone;
 }
 
+const findZoneGroup = name =>
+  rawTimeZones.find(({group}) => group.includes(name));
+
+/** Returns the ISO code of the country that `timeZone` is in, if any. */
+export function findCountryCode(timeZone) {
+  return findZoneGroup(timeZone)?.countryCode;
+}
+
 // tzdb groups a country's zones that keep the same time, with their former
 // names. The cities and former names go to the zone that names the group.
 function describeTimeZone(name) {
-  const zoneGroup = rawTimeZones.find(({group}) => group.includes(name));
+  const zoneGroup = findZoneGroup(name);
   const isMainZone = zoneGroup?.name === name;
   return {
     name,

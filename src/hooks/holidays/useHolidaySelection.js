@@ -1,0 +1,26 @@
+import {useState} from 'react';
+import {useProfile} from '../profile/useProfile';
+
+/**
+ * Returns `holidays`, as the server suggests them, with HR's ticks and corrections.
+ * Those outlast a change of region. `editHoliday` takes one of the returned holidays.
+ */
+export function useHolidaySelection(holidays = []) {
+  const storedDates = useProfile().holidays.map(({date}) => date);
+  const [editsById, setEditsById] = useState({});
+  return {
+    holidays: holidays.map(suggestion => {
+      const id = `${suggestion.date} ${suggestion.name}`;
+      const holiday = {
+        ...suggestion,
+        id,
+        isTicked: suggestion.isDayOff,
+        ...editsById[id],
+      };
+      return {...holiday, isStored: storedDates.includes(holiday.date)};
+    }),
+    storedDates,
+    editHoliday: ({id}, changes) =>
+      setEditsById(edits => ({...edits, [id]: {...edits[id], ...changes}})),
+  };
+}
