@@ -4,6 +4,8 @@ import {CompanySettingsScreen} from '../screens/admin/CompanySettingsScreen';
 import {DatedChangesScreen} from '../screens/admin/DatedChangesScreen';
 import {EmploymentScreen} from '../screens/admin/EmploymentScreen';
 import {HistoryScreen} from '../screens/admin/HistoryScreen';
+import {HolidayImportScreen} from '../screens/admin/HolidayImportScreen';
+import {ImportPeopleScreen} from '../screens/admin/ImportPeopleScreen';
 import {LeaveGrantScreen} from '../screens/admin/LeaveGrantScreen';
 import {MileageSettingsScreen} from '../screens/admin/MileageSettingsScreen';
 import {OvertimeSettingsScreen} from '../screens/admin/OvertimeSettingsScreen';
@@ -22,6 +24,7 @@ export const adminRoutes = {
   People: PeopleScreen,
   Person: PersonScreen,
   PersonForm: PersonFormScreen,
+  ImportPeople: ImportPeopleScreen,
   Employment: EmploymentScreen,
   LeaveGrant: LeaveGrantScreen,
   History: HistoryScreen,
@@ -37,5 +40,6 @@ export const adminRoutes = {
   PaySettings: PaySettingsScreen,
   Catalog: CatalogScreen,
   CatalogEntry: CatalogEntryScreen,
+  HolidayImport: HolidayImportScreen,
   PayRun: PayRunScreen,
 };
