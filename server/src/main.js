@@ -1,33 +1,23 @@
-import {buildServer} from './buildServer.js';
-import {ConfigError, readConfig} from './config.js';
+// V8 sizes its heap from the machine's memory, and on a large machine lets garbage
+// double the resident size. A program can set heap limits only for a worker
+// thread, so the server runs in one.
+import {Worker} from 'node:worker_threads';
 
-/** Exits once the work in progress is complete, or after `timeoutMs`. Abandoning that work loses nothing. */
-async function shutDown(server, timeoutMs) {
-  setTimeout(() => {
-    server.log.warn('Shutdown timed out; abandoning the work in progress');
-    process.exit(0);
-  }, timeoutMs);
-  await server.close();
-  process.exit(0);
-}
+const HEAP_LIMITS = {maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 768};
 
-async function startServer() {
-  const config = readConfig(process.env);
-  const server = await buildServer({config});
+// graphile-worker calls `os.homedir()` on import, which throws for a user id
+// that has neither HOME nor a passwd entry.
+process.env.HOME ??= '/';
+
+const serverThread = new Worker(new URL('serverThread.js', import.meta.url), {
+  resourceLimits: HEAP_LIMITS,
+});
+// Until the thread is ready, a signal ends the process at once.
+serverThread.once('message', () => {
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => {
-      server.log.info({signal}, 'Shutting down');
-      shutDown(server, config.shutdownTimeoutMs);
-    });
+    process.once(signal, () => serverThread.postMessage(signal));
   }
-  await server.listen({host: config.host, port: config.port}).catch(error => {
-    throw new ConfigError(`HOST and PORT cannot be bound: ${error.message}.`);
-  });
-}
-
-try {
-  await startServer();
-} catch (error) {
-  console.error(error instanceof ConfigError ? error.message : error);
-  process.exit(1);
-}
+});
+serverThread.on('exit', exitCode => {
+  process.exitCode = exitCode;
+});

@@ -49,6 +49,7 @@ export function createProcessPool({
 
   return {
     runTask: (companyId, task) => limit(companyId, () => runWithRetry(task)),
+    stopIdleProcesses: () => pool.recycleWorkers(),
     close: () => pool.destroy(),
   };
 }

@@ -99,6 +99,7 @@ test('SIGTERM with a stalled download exits at the shutdown timeout', async () =
 test('the server runs under a user id with no passwd entry', async () => {
   const {hr, sendPhoto} = await startCompany({
     USER: undefined,
+    HOME: undefined,
     NODE_OPTIONS: `--import=${new URL('withoutPasswdEntry.js', import.meta.url)}`,
   });
   expect((await sendPhoto(hr)).status).toBe(201);

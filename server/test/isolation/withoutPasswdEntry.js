@@ -1,10 +1,9 @@
-// Preloaded into a server process. These calls fail for a user id with no passwd entry and no HOME.
+// Preloaded into a server process, to behave as under a user id with no passwd entry.
 import {syncBuiltinESMExports} from 'node:module';
 import os from 'node:os';
 
-for (const name of ['userInfo', 'homedir']) {
-  os[name] = () => {
-    throw new Error(`os.${name} returned ENOENT`);
-  };
-}
+os.userInfo = () => {
+  throw new Error('uv_os_get_passwd returned ENOENT');
+};
+os.homedir = () => process.env.HOME ?? os.userInfo().homedir;
 syncBuiltinESMExports();

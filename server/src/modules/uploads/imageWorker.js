@@ -4,12 +4,14 @@ import sharp from 'sharp';
 const MAX_INPUT_PIXELS = 50_000_000;
 // An A4 page at 200 dpi. Limiting the area, not a side, keeps a long receipt legible.
 const MAX_OUTPUT_PIXELS = 4_000_000;
-// The row buffers of a resize grow with the width.
-const MAX_INPUT_WIDTH = 20_000;
+
 const JPEG_QUALITY = 85;
 
-const LARGE_DECODER_BYTES = 24_000_000;
-const MAX_DECODER_BYTES = 300_000_000;
+// Two conversions of the first size, or one of the second, fit in 600 MiB with the server.
+const LARGE_MEMORY_BYTES = 110_000_000;
+const MAX_MEMORY_BYTES = 360_000_000;
+// The most input rows that libvips was measured to hold during a resize.
+const BUFFERED_ROW_COUNT = 2200;
 
 // Each upload is decoded once, so libvips' operation cache would only hold memory.
 sharp.cache(false);
@@ -24,22 +26,26 @@ sharp.unblock({
   ],
 });
 
-/** Returns the memory of a decoder that holds the whole image, as one of a progressive image must. */
-function estimateDecoderBytes({format, width, height, channels, depth}) {
+/** Returns the bytes per pixel that the decoder holds for the whole image, or 0 if it streams. */
+function getDecoderPixelBytes({format, isProgressive}, pixelBytes) {
+  if (format === 'webp') {
+    return 4;
+  }
+  if (!isProgressive) {
+    return 0;
+  }
   // A JPEG is held as 16-bit coefficients.
-  const bytesPerSample = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
-  return width * height * channels * bytesPerSample;
+  return format === 'jpeg' ? pixelBytes * 2 : pixelBytes;
 }
 
-function findSizeError(metadata) {
-  const {width, height, isProgressive} = metadata;
-  if (width * height > MAX_INPUT_PIXELS) {
-    return 'Use a photo of 50 megapixels or less.';
-  }
-  return width > MAX_INPUT_WIDTH ||
-    (isProgressive && estimateDecoderBytes(metadata) > MAX_DECODER_BYTES)
-    ? 'This photo is too large to open. Use a smaller copy.'
-    : null;
+function estimateMemoryBytes(metadata) {
+  const {width, height, channels, depth} = metadata;
+  const pixelBytes = channels * (depth === 'ushort' ? 2 : 1);
+  return (
+    width *
+    (height * getDecoderPixelBytes(metadata, pixelBytes) +
+      BUFFERED_ROW_COUNT * pixelBytes)
+  );
 }
 
 /** Returns an upright JPEG without metadata. */
@@ -57,11 +63,14 @@ async function convertImage(inputPath, isLargeAllowed) {
   // Some phone cameras write JPEG files that decode with a harmless warning.
   const image = sharp(inputPath, {failOn: 'error', limitInputPixels: false});
   const metadata = await image.metadata();
-  const error = findSizeError(metadata);
-  if (error) {
-    return {error};
+  const memoryBytes = estimateMemoryBytes(metadata);
+  if (metadata.width * metadata.height > MAX_INPUT_PIXELS) {
+    return {error: 'Use a photo of 50 megapixels or less.'};
   }
-  if (!isLargeAllowed && estimateDecoderBytes(metadata) > LARGE_DECODER_BYTES) {
+  if (memoryBytes > MAX_MEMORY_BYTES) {
+    return {error: 'This photo is too large to open. Use a smaller copy.'};
+  }
+  if (!isLargeAllowed && memoryBytes > LARGE_MEMORY_BYTES) {
     return {isLarge: true};
   }
   return {content: await encodeImage(image, metadata.autoOrient)};
