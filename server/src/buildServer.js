@@ -34,6 +34,8 @@ export async function buildServer({
     ...createLoggingOptions(config),
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // Closes a socket with no traffic, such as that of a stalled download.
+    connectionTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustProxy,
     frameworkErrors: sendError,
     exposeHeadRoutes: false,

@@ -19,11 +19,15 @@ export function createJobLogger(logger) {
   });
 }
 
-/** Unlocks the jobs of a worker that died, which graphile-worker does only after 4 hours. */
+/**
+ * Unlocks the jobs of a worker that died with a mail job, which graphile-worker
+ * does only after 4 hours. A recurring job can run this long in a live worker.
+ */
 async function recoverJobs(database) {
   await database.queryRows(sql`
     SELECT graphile_worker.force_unlock_workers(ARRAY(
-      SELECT locked_by FROM graphile_worker.jobs WHERE locked_at < now() - interval '2 minutes'
+      SELECT locked_by FROM graphile_worker.jobs
+      WHERE locked_at < now() - interval '2 minutes' AND task_identifier <> ALL (${Object.keys(recurringJobs)})
     ))`);
 }
 

@@ -1,4 +1,5 @@
 import {READ_ONLY_SQL_STATE} from '../../lib/databaseQueries.js';
+import {ServiceUnavailableError} from '../../lib/errors.js';
 import {assertUploadSpace} from '../uploads/uploadFiles.js';
 import {probeRead, probeWrite} from './health.repository.js';
 
@@ -11,10 +12,9 @@ export async function checkReachability({database}) {
 export async function checkHealth({database, config}) {
   await probeWrite(database).catch(error => {
     const isReadOnly = error.cause?.code === READ_ONLY_SQL_STATE;
-    error.details = {
+    throw new ServiceUnavailableError(error.cause ?? error, {
       reason: isReadOnly ? 'database_read_only' : 'database_unavailable',
-    };
-    throw error;
+    });
   });
   await assertUploadSpace(config);
   return {status: 'ok'};

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import {MAIL_CATEGORIES} from './mailPolicy.js';
 
 /** For a query on `employee`: 'queued', 'sent', 'not_delivered', or null without an invitation. */
 export const INVITATION_STATUS = sql`(
@@ -34,7 +35,8 @@ export async function deferMessage(database, {companyId, id}, delaySeconds) {
     )
     SELECT FROM graphile_worker.add_job(
       'resumeMail', ${JSON.stringify({companyId, id})}::json,
-      run_at => now() + make_interval(secs => ${delaySeconds})
+      run_at => now() + make_interval(secs => ${delaySeconds}),
+      priority => ${MAIL_CATEGORIES.invitation.priority}
     )`);
 }
 

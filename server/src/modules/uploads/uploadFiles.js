@@ -30,10 +30,6 @@ function ignoreMissingFile(error) {
   return null;
 }
 
-function createStorageError(reason, cause) {
-  return Object.assign(new ServiceUnavailableError(cause), {details: {reason}});
-}
-
 export async function prepareUploadDirectory({uploadDirectory}) {
   try {
     await mkdir(uploadDirectory, {recursive: true});
@@ -51,15 +47,17 @@ export async function assertUploadSpace({uploadDirectory, minFreeDiskBytes}) {
     statfs(uploadDirectory),
     access(uploadDirectory, constants.W_OK),
   ]).catch(error => {
-    throw createStorageError('upload_directory_not_writable', error);
+    throw new ServiceUnavailableError(error, {
+      reason: 'upload_directory_not_writable',
+    });
   });
   // A file system without a fixed number of inodes reports 0 `files`.
   if (bavail * bsize < minFreeDiskBytes || (files > 0 && ffree === 0)) {
-    throw createStorageError(
-      'upload_disk_full',
+    throw new ServiceUnavailableError(
       new Error(
         'UPLOAD_DIRECTORY has less than MIN_FREE_DISK_MIB free, or no free inode.',
       ),
+      {reason: 'upload_disk_full'},
     );
   }
 }
