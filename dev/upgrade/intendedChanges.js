@@ -19,6 +19,31 @@ function listNightWorkerChanges(
   };
 }
 
+// Saturday 27 June became a work day after unpaid leave around it was approved.
+function listSaturdayLeaveChanges() {
+  const query = 'employeeId=01a2f31f-00c6-76d9-8a37-e46c47b91a97';
+  const dayPath = `hr GET /attendance?${query}&month=2026-06 .body.attendanceDays[26]`;
+  const requestPath =
+    'returner GET /requests/01a2f31f-0851-768b-9399-4fc677494a7f .body';
+  // 4 days × 2,850 ÷ 24.
+  const deductSaturday = line => ({
+    ...line,
+    unpaidLeaveDeduction: 475,
+    net: 2450.5,
+    items: line.items.toSpliced(1, 0, {...line.items[0], date: '2026-06-27'}),
+  });
+  return {
+    [`hr GET /leave-balances?${query} .body.items[3].taken`]: 6,
+    [`${dayPath}.status`]: 'leave',
+    [`${dayPath}.leaveTypeName`]: 'Unpaid leave',
+    [`${dayPath}.leavePart`]: 'full',
+    [`${requestPath}.leaveBalances[3].taken`]: 6,
+    [`${requestPath}.days`]: 6,
+    '$.june.lines[2]': deductSaturday,
+    '$.juneAfterApprovals.lines[2]': deductSaturday,
+  };
+}
+
 const clearUnclaimedAmounts = csv =>
   csv.replace(/,[\d.]+,(Rejected|Withdrawn),/g, ',,$1,');
 
@@ -30,14 +55,15 @@ export const INTENDED_CHANGES = {
     // 2.5 h × 1.75 × 3,300 ÷ 22 ÷ 8.25 h, not × 3,456.78 ÷ 24 ÷ 8.5 h.
     '$.june.lines[7].overtimePay': 147.33,
     '$.june.lines[7].net': 3930.15,
-    '$.june.run.netTotal': 34290.54,
     '$.juneAfterApprovals.lines[7].overtimePay': 215.11,
     '$.juneAfterApprovals.lines[7].net': 4138.27,
     // Likewise unpaid leave of 26 May: 2,450 ÷ 22, not ÷ 24.
     '$.juneAfterApprovals.lines[8].unpaidLeaveDeduction': 111.36,
     '$.juneAfterApprovals.lines[8].net': 2496.04,
-    '$.juneAfterApprovals.run.netTotal': 34468.74,
-    '$.lockedJune.netTotal': 34468.74,
+    ...listSaturdayLeaveChanges(),
+    '$.june.run.netTotal': 34171.79,
+    '$.juneAfterApprovals.run.netTotal': 34349.99,
+    '$.lockedJune.netTotal': 34349.99,
 
     ...listNightWorkerChanges('hr', 9, {presentCount: 2, notClockedInCount: 8}),
     ...listNightWorkerChanges('supervisor', 3, {

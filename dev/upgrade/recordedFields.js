@@ -26,9 +26,11 @@ export function listDifferences(
   path = '$',
   intendedChanges = {},
 ) {
-  if (Array.isArray(recorded) && Array.isArray(actual)) {
-    return actual.length === recorded.length
-      ? recorded.flatMap((item, index) =>
+  const change = path in intendedChanges ? intendedChanges[path] : recorded;
+  const expected = typeof change === 'function' ? change(recorded) : change;
+  if (Array.isArray(expected) && Array.isArray(actual)) {
+    return actual.length === expected.length
+      ? expected.flatMap((item, index) =>
           listDifferences(
             actual[index],
             item,
@@ -38,18 +40,16 @@ export function listDifferences(
         )
       : listDifferences(
           actual.length,
-          recorded.length,
+          expected.length,
           `${path}.length`,
           intendedChanges,
         );
   }
-  if (isObject(recorded) && isObject(actual)) {
-    return Object.entries(recorded).flatMap(([key, value]) =>
+  if (isObject(expected) && isObject(actual)) {
+    return Object.entries(expected).flatMap(([key, value]) =>
       listDifferences(actual[key], value, `${path}.${key}`, intendedChanges),
     );
   }
-  const change = path in intendedChanges ? intendedChanges[path] : recorded;
-  const expected = typeof change === 'function' ? change(recorded) : change;
   const comparedValue =
     isCsv(actual) && isCsv(expected)
       ? omitAddedColumns(actual, expected)

@@ -122,6 +122,14 @@ describe.each(RELEASES)('data written by %s', release => {
     await database.queryRows(sql`
       UPDATE pay_line SET overtime_pay = 147.33, net = 3930.15, item_rates = ${JSON.stringify([mayRate])}
       WHERE pay_run_id = ${index.ids.juneRun} AND employee_id = ${clients.staff.id}`);
+    await clients.hr.post(
+      `/requests/${index.ids.leaveAcrossWorkWeekChange}/cancel`,
+      {
+        reason: 'Works that Saturday',
+        startDate: '2026-06-27',
+        endDate: '2026-06-27',
+      },
+    );
     expect((await sendLock()).body.status).toBe('locked');
   });
 

@@ -1,4 +1,7 @@
-ALTER TABLE leave_type ADD COLUMN requires_attachment boolean NOT NULL DEFAULT false;
+ALTER TABLE leave_type
+  ADD COLUMN requires_attachment boolean NOT NULL DEFAULT false,
+  -- Null for a type that version 1.0.0 stored.
+  ADD COLUMN added_date date;
 UPDATE leave_type SET terms = terms || '{
   "carryOverLimit": [{"effectiveDate": "1950-01-01", "value": 0}],
   "isProrated": [{"effectiveDate": "1950-01-01", "value": false}]
@@ -13,22 +16,46 @@ ALTER TABLE request ADD COLUMN cancelled_ranges jsonb;
 -- Requests follow the calendar in locked months too, and the next run pays the difference.
 DROP TRIGGER leave_day_payment_guard ON leave_day;
 DROP TRIGGER request_payment_guard ON request;
-CREATE TRIGGER request_payment_guard
-  BEFORE UPDATE OF pay_run_id, employee_id, type, date, hours OR DELETE ON request
-  FOR EACH ROW WHEN (OLD.pay_run_id IS NOT NULL) EXECUTE FUNCTION reject_locked_pay_change();
 DROP TRIGGER request_pay_run_assignment_guard ON request;
-CREATE TRIGGER request_pay_run_assignment_guard BEFORE INSERT OR UPDATE OF pay_run_id ON request
-  FOR EACH ROW WHEN (NEW.pay_run_id IS NOT NULL) EXECUTE FUNCTION require_draft_pay_run();
+
+-- Version 1.0.0 fixed a request's dates at its submission. Those after the latest
+-- locked month are allocated again. Those before the join date stay, because
+-- that date defaults to the day on which the person was added.
+CREATE TEMPORARY TABLE unlocked_leave_date AS
+SELECT request.id AS request_id, leave_date,
+  includes_date(employment_periods, leave_date) AND to_jsonb(extract(isodow FROM leave_date)) <@ coalesce(
+    get_term(employee.terms -> 'workDays', leave_date, NULL), get_term(company.terms -> 'workDays', leave_date, NULL)
+  )::jsonb AS is_scheduled
+FROM request
+  JOIN company ON company.id = request.company_id
+  JOIN employee ON employee.id = request.employee_id,
+  LATERAL (SELECT date + generate_series(0, end_date - date) AS leave_date) dates
+WHERE type = 'leave' AND status IN ('pending', 'approved') AND leave_date >= join_date AND NOT EXISTS (
+  SELECT FROM pay_run WHERE company_id = company.id AND status = 'locked' AND month >= to_char(leave_date, 'YYYY-MM')
+);
+
+DELETE FROM leave_day USING unlocked_leave_date unlocked
+WHERE unlocked.request_id = leave_day.request_id AND leave_date = date AND NOT is_scheduled;
+
+-- The unique indexes give each half of a date to the first row that asks for it.
+INSERT INTO leave_day (company_id, request_id, employee_id, leave_type_id, date, part, is_approved)
+SELECT company_id, id, employee_id, leave_type_id, leave_date, part, status = 'approved'
+FROM unlocked_leave_date JOIN request ON id = request_id,
+  unnest(CASE WHEN half_day THEN ARRAY[half_day_part] ELSE '{full,first,second}' END) part
+WHERE is_scheduled
+ORDER BY status <> 'approved', submitted_at, id, part <> 'full'
+ON CONFLICT DO NOTHING;
 
 -- `leave_day` now holds only the dates that a balance is charged for.
-WITH removed_day AS (
-  DELETE FROM leave_day USING holiday
-  WHERE holiday.company_id = leave_day.company_id AND holiday.date = leave_day.date
-  RETURNING request_id, CASE part WHEN 'full' THEN 1 ELSE 0.5 END AS length
-)
-UPDATE request SET days = days - removed.length
-FROM (SELECT request_id, sum(length) AS length FROM removed_day GROUP BY request_id) removed
-WHERE id = removed.request_id;
+DELETE FROM leave_day USING holiday WHERE holiday.company_id = leave_day.company_id AND holiday.date = leave_day.date;
+
+UPDATE request SET days = total.days
+FROM (
+  SELECT id, coalesce(sum(CASE WHEN part = 'full' THEN 1 WHEN part <> 'full' THEN 0.5 END), 0) AS days
+  FROM request LEFT JOIN leave_day ON request_id = id
+  WHERE type = 'leave' AND status IN ('pending', 'approved') GROUP BY id
+) total
+WHERE total.id = request.id AND total.days <> request.days;
 
 -- Overtime can have a multiplier that the settings no longer give its date. Each
 -- such value becomes a superseded term, with a negative version that selects it.

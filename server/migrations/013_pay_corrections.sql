@@ -63,21 +63,18 @@ CREATE TABLE pay_adjustment (
 );
 CREATE INDEX pay_adjustment_employee_index ON pay_adjustment (company_id, employee_id, coalesce(end_month, month));
 
--- The latest locked month when the person was added.
-ALTER TABLE employee ADD COLUMN locked_month_at_addition text;
+-- The latest locked month when the person was added, if they had joined before it.
+ALTER TABLE employee ADD COLUMN last_month_paid_elsewhere text;
 
-UPDATE employee SET locked_month_at_addition = (
+UPDATE employee SET last_month_paid_elsewhere = (
   SELECT max(month) FROM pay_run
-  WHERE company_id = employee.company_id AND locked_at <= employee.created_at
+  WHERE company_id = employee.company_id AND locked_at <= employee.created_at AND month > to_char(join_date, 'YYYY-MM')
     AND NOT EXISTS (SELECT FROM pay_line WHERE employee_id = employee.id AND pay_run_id = pay_run.id)
 );
 
 -- The month of the locked run that took the request. A leave date belongs to the
 -- line of that month or of its own, whichever is later.
 ALTER TABLE request ADD COLUMN pay_month text;
-
-DROP TRIGGER request_payment_guard ON request;
-DROP TRIGGER request_pay_run_assignment_guard ON request;
 
 UPDATE request SET pay_month = month FROM pay_run WHERE pay_run.id = pay_run_id AND type <> 'leave';
 

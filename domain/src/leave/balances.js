@@ -71,9 +71,9 @@ function addSpentNextYear(balances) {
 
 /**
  * `ledger` is all that is stored about one person and leave type: the type's
- * `leaveTypeId`, `name` and `terms`, the person's `addedDate` and `employmentPeriods`,
+ * `leaveTypeId`, `name` and `terms`, the person's `employmentPeriods`,
  * their `usage`, `[{year, taken, pending}]`, and their personal `entitlements`,
- * `[{year, entitled, maxCarriedOver}]`.
+ * `[{year, entitled, maxCarriedOver}]`. `addedDate` is the first date on which both existed.
  */
 export function calculateBalance(ledger, balanceYear) {
   const {leaveTypeId, name, usage, entitlements} = ledger;

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {getMonth} from '../common/dates.js';
 import {MONEY_LIMIT} from '../common/money.js';
 import {
   addRules,
@@ -14,6 +15,27 @@ export const ADJUSTMENT_FIELDS = ['description', 'amount', 'month', 'endMonth'];
 
 /** The `endMonth` of an adjustment that repeats for as long as the person is employed. */
 export const OPEN_END_MONTH = `${MAX_YEAR}-12`;
+
+/**
+ * Whether `adjustment` applies in `month`, which is one of its months. It repeats
+ * within one employment period: the latest that includes its first month, else the next.
+ */
+export function isAdjustmentDue(adjustment, {employmentPeriods}, month) {
+  const periods = employmentPeriods
+    .filter(({startDate, endDate}) => endDate === null || endDate >= startDate)
+    .map(({startDate, endDate}) => ({
+      startMonth: getMonth(startDate),
+      endMonth: endDate ? getMonth(endDate) : OPEN_END_MONTH,
+    }))
+    .filter(({endMonth}) => endMonth >= adjustment.month);
+  const period =
+    periods.findLast(({startMonth}) => startMonth <= adjustment.month) ??
+    periods[0];
+  return (
+    month === adjustment.month ||
+    (Boolean(period) && month >= period.startMonth && month <= period.endMonth)
+  );
+}
 
 /** The zod shape of `ADJUSTMENT_FIELDS`. Without an `endMonth`, the amount is added once. */
 export function createAdjustmentFields(currencyDigits) {

@@ -1,10 +1,9 @@
 import {getYear} from '../common/dates.js';
 import {sumDecimals, sumField} from '../common/decimal.js';
 import {formatMonth, formatMonthName} from '../common/format.js';
-import {getEmploymentDates} from '../people/employment.js';
 import {calculateEarnings} from './earnings.js';
 import {recalculateLegacyLine} from './legacyLine.js';
-import {EARNED_PARTS, getSignedAmount} from './payItems.js';
+import {EARNED_PARTS, getPayDescriptor, getSignedAmount} from './payItems.js';
 
 const EMPTY_LINE = {
   ...Object.fromEntries(EARNED_PARTS.map(({lineField}) => [lineField, 0])),
@@ -19,11 +18,9 @@ export function formatMonthNear(month, currentMonth) {
 }
 
 function wasPaidElsewhere({employee, period}) {
-  const {lockedMonthAtAddition} = employee;
+  const {lastMonthPaidElsewhere} = employee;
   return (
-    lockedMonthAtAddition !== null &&
-    period.month <= lockedMonthAtAddition &&
-    getEmploymentDates(employee).joinDate < `${lockedMonthAtAddition}-01`
+    lastMonthPaidElsewhere !== null && period.month <= lastMonthPaidElsewhere
   );
 }
 
@@ -39,6 +36,15 @@ export function recalculateLockedLine(input) {
   return input.baseline
     ? recalculateLegacyLine(input, input.lockedLine ?? EMPTY_LINE)
     : calculateEarnings(input);
+}
+
+/** Returns the ids of the requests among a locked line's `sources` that `recalculatedLine` no longer pays. */
+export function listReversedIds(sources, recalculatedLine) {
+  const paidIds = new Set(recalculatedLine.items.map(item => item.requestId));
+  return sources
+    .filter(({type}) => !getPayDescriptor(type).isDeduction)
+    .map(({requestId}) => requestId)
+    .filter(requestId => !paidIds.has(requestId));
 }
 
 // A company-wide change is recorded for everyone, also where it alters no amount.

@@ -1,6 +1,7 @@
 import {sumDecimals, sumField} from '../common/decimal.js';
 import {MONEY_LIMIT} from '../common/money.js';
 import {getEmploymentDates, isEmployedOn} from '../people/employment.js';
+import {isAdjustmentDue} from './adjustment.js';
 import {calculateEarnings} from './earnings.js';
 import {addRates, getPayBasis} from './payBasis.js';
 import {getPayDescriptor, sumEarnedAmounts} from './payItems.js';
@@ -47,8 +48,8 @@ export function calculatePayLine(input) {
   const lastEmployedDate = period.dates.findLast(date =>
     isEmployedOn(employee, date),
   );
-  const adjustmentItems = input.adjustments.filter(
-    ({month}) => lastEmployedDate || month === period.month,
+  const adjustmentItems = input.adjustments.filter(adjustment =>
+    isAdjustmentDue(adjustment, employee, period.month),
   );
   const hasEntries = [earnings.items, correctionItems, adjustmentItems].some(
     entries => entries.length > 0,

@@ -108,6 +108,27 @@ test('the preview of leave spans locked and open months, and paid leave changes 
   });
 });
 
+test.each([0, 3000])(
+  "a supervisor's preview does not depend on a salary of %d",
+  async baseSalary => {
+    await team.editStaff({baseSalary});
+    const overtime = await team.addApproved('overtime');
+    const leave = await team.takeLeave('2026-06-30', '2026-07-01', team.unpaid);
+    await lockJune();
+    for (const [request, range, payChange, isCorrection] of [
+      [overtime, {}, 'decrease', true],
+      [leave, {}, 'increase', true],
+      [leave, selectDates('2026-07-01'), 'increase', false],
+    ]) {
+      expect(await getEffect(team.supervisor, request, range)).toMatchObject({
+        payChange,
+        payDifference: null,
+        isCorrection,
+      });
+    }
+  },
+);
+
 test('a date that passes from cancelled leave to unpaid leave is deducted by a correction', async () => {
   const paidLeave = await team.takeLeave('2026-06-19', '2026-06-20');
   await team.takeLeave('2026-06-20', '2026-06-22', team.unpaid);

@@ -4,7 +4,6 @@ import {HALF_DAY_LENGTH} from '@tallyday/domain/leave/leaveDays';
 import sql, {empty, raw} from 'sql-template-tag';
 import {
   buildNameCursorCondition,
-  listColumns,
   selectJsonRow,
   selectJsonRows,
 } from '../../lib/sqlFragments.js';
@@ -19,7 +18,8 @@ const IS_IN_LEDGER = sql`employee_id = employee.id AND leave_type_id = leave_typ
 /** Selects the ledger of each `employee` and `leave_type`; a condition can follow. */
 function selectLedgers(companyId) {
   return sql`
-    SELECT employee.id AS "employeeId", ${listColumns('employee', ['addedDate', 'employmentPeriods'])},
+    SELECT employee.id AS "employeeId", employment_periods AS "employmentPeriods",
+      greatest(employee.added_date, leave_type.added_date) AS "addedDate",
       leave_type.id AS "leaveTypeId", leave_type.name, leave_type.terms,
       ${selectJsonRows(sql`
         SELECT extract(year FROM date) AS year,

@@ -18,6 +18,17 @@ function sendEntitlement(year, entitled) {
   );
 }
 
+test('a new leave type carries nothing from the years before it was added', async () => {
+  team.setToday('2027-01-11');
+  const {id: leaveTypeId} = await team.hr.post('/admin/leave-types', {
+    name: 'Study leave',
+    yearlyDays: 12,
+    carryOverLimit: 5,
+  });
+  expect((await team.getBalance(2027, {leaveTypeId})).available).toBe(12);
+  expect((await team.getBalance(2028, {leaveTypeId})).available).toBe(17);
+});
+
 describe('with 5 of 14 days taken and a carry-over limit of 5', () => {
   beforeEach(async () => {
     await team.editLeaveType({carryOverLimit: 5});

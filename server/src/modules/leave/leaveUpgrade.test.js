@@ -1,5 +1,5 @@
 import {startUpgradedServer} from '@tallyday/dev/upgrade/upgradedServer.js';
-import {afterAll, beforeAll, expect, test} from 'vitest';
+import {afterAll, beforeAll, expect, onTestFinished, test} from 'vitest';
 
 let backend;
 beforeAll(async () => {
@@ -13,7 +13,6 @@ const getRequest = key =>
 // Version 1.0.0 left these at odds with the calendar or the settings.
 test.each([
   'leaveOverDeletedHoliday',
-  'leaveAcrossWorkWeekChange',
   'aprilOvertime',
   'overtimeOnDeletedHoliday',
   'overtimeOnAddedHoliday',
@@ -32,6 +31,37 @@ test.each([
     events,
   ]);
 });
+
+test.each([
+  [
+    'a last day',
+    "UPDATE employee SET active = false, termination_date = '2026-06-29' WHERE name = 'Farid Osman'",
+    3,
+  ],
+  [
+    'a last day before it',
+    "UPDATE employee SET active = false, termination_date = '2026-06-10' WHERE name = 'Farid Osman'",
+    0,
+  ],
+  [
+    'earlier leave that takes half of its Saturday',
+    `UPDATE request SET employee_id = (SELECT id FROM employee WHERE name = 'Farid Osman'), date = '2026-06-27',
+      end_date = '2026-06-27', half_day = true, half_day_part = 'first', status = 'approved', submitted_at = '2026-06-01'
+    WHERE type = 'leave' AND status = 'rejected'`,
+    5.5,
+  ],
+])(
+  'the upgrade fits leave from 26 June to 2 July to %s',
+  async (name, setUpSql, days) => {
+    const {clients, index, close} = await startUpgradedServer('1.0.0', {
+      setUpSql,
+    });
+    onTestFinished(close);
+    expect(
+      await clients.hr.get(`/requests/${index.ids.leaveAcrossWorkWeekChange}`),
+    ).toMatchObject({days});
+  },
+);
 
 test('overtime regains its stored multiplier when a holiday is added and removed', async () => {
   const {hr} = backend.clients;

@@ -11,6 +11,7 @@ const PAY_FIELDS = ['startTime', 'endTime', 'hours', 'multiplier'];
 export const OVERTIME_STORAGE = {
   storedFields: [...PAY_FIELDS, 'endsNextDay'],
   instantFields: ['startAt', 'endAt'],
+  derivedColumns: sql`request.paid_amount = 0 AS "isPayReversed"`,
   monthTotal: {field: 'overtimeHours', column: 'hours'},
   paySources: selectPaySources('overtime', listColumns('request', PAY_FIELDS)),
 };

@@ -71,6 +71,17 @@ test('an adjustment stops repeating when employment ends, but a leaver can get a
   expect((await payroll.calculateStaffLine(AUGUST)).net).toBe(250);
 });
 
+test('a return resumes no adjustment of the earlier employment', async () => {
+  const payroll = await createPayrollFixture(backend);
+  await payroll.addAdjustment(-100, {endMonth: '2026-12'});
+  await payroll.editStaff({terminationDate: '2026-07-15'});
+  await payroll.editStaff({active: true});
+  await payroll.addAdjustment(30, {month: AUGUST, endMonth: '2026-12'});
+  expect((await payroll.calculateStaffLine(JULY)).adjustments).toBe(-100);
+  expect((await payroll.calculateStaffLine(AUGUST)).adjustments).toBe(30);
+  expect((await payroll.calculateStaffLine('2026-09')).adjustments).toBe(30);
+});
+
 test('a change or a removal reaches only unlocked months, and is audited', async () => {
   const {hr, staff, ...payroll} = await createPayrollFixture(backend);
   const {id} = await payroll.addAdjustment(-200, {endMonth: AUGUST});

@@ -1,6 +1,7 @@
 import {addMonths} from '@tallyday/domain/common/dates';
 import {
   buildCorrection,
+  listReversedIds,
   recalculateLockedLine,
 } from '@tallyday/domain/pay/corrections';
 import {calculatePayLine} from '@tallyday/domain/pay/payLine';
@@ -17,7 +18,7 @@ import {
 // Bounds the memory of a run, and the time for which it blocks the event loop.
 const BATCH_SIZE = 100;
 
-/** Returns, by employee id, `{correction, items}` for each locked line whose facts changed. */
+/** Returns, by employee id, `{correction, items, reversedIds}` for each locked line whose facts changed. */
 async function recalculateChangedLines(transaction, context, facts, employees) {
   const employeesById = new Map(employees.map(row => [row.id, row]));
   const lines = employees.flatMap(({id, changedMonths}) =>
@@ -36,6 +37,7 @@ async function recalculateChangedLines(transaction, context, facts, employees) {
       results.get(row.employeeId).push({
         correction: buildCorrection(row, line, facts.period.month),
         items: line.items,
+        reversedIds: listReversedIds(row.sources, line),
       });
     }
   }
@@ -63,14 +65,15 @@ function calculateEmployeePay(facts, employee, recalculations = []) {
       ...line,
     },
     items: [line, ...recalculations].flatMap(result => result?.items ?? []),
+    reversedIds: recalculations.flatMap(({reversedIds}) => reversedIds),
   };
 }
 
 /**
  * Calculates `month` from current data under the company's lock, and writes
- * nothing. Yields `{lines, items, alwaysTakenIds}` for each batch of employees.
- * `items` also has those of the locked lines that it recalculated, and
- * `alwaysTakenIds` are the requests that a lock takes even without an item.
+ * nothing. Yields `{lines, items, reversedIds, alwaysTakenIds}` for each batch of
+ * employees. `items` and `reversedIds` cover the locked lines that it recalculated,
+ * and `alwaysTakenIds` are the requests that a lock takes even without an item.
  * The optional `employeeId` and `firstSourceDate` limit the calculation.
  */
 export async function* iteratePayBatches(
@@ -122,6 +125,7 @@ export async function* iteratePayBatches(
       lines: results.flatMap(({line}) => line ?? []),
       alwaysTakenIds: employees.flatMap(employee => employee.alwaysTakenIds),
       items: results.flatMap(({items}) => items),
+      reversedIds: results.flatMap(({reversedIds}) => reversedIds),
     };
   } while (employees.length === BATCH_SIZE);
 }

@@ -99,13 +99,16 @@ export function markRequestLines(transaction, context, changes) {
   return insertPayChanges(transaction, context, changes, selectLines);
 }
 
-export async function updateLockedMonthAtAddition(
+/** Compares the join date of each of `employeeIds` who has no locked line with the latest locked month. */
+export async function updateLastMonthPaidElsewhere(
   transaction,
   companyId,
   employeeIds,
 ) {
   await transaction.queryRows(sql`
-    UPDATE employee SET locked_month_at_addition = month
+    UPDATE employee SET last_month_paid_elsewhere = CASE WHEN to_char(join_date, 'YYYY-MM') < month THEN month END
     FROM (SELECT max(month) AS month FROM pay_run WHERE company_id = ${companyId} AND status = 'locked') latest
-    WHERE company_id = ${companyId} AND id = ANY (${employeeIds}::uuid[]) AND month IS NOT NULL`);
+    WHERE company_id = ${companyId} AND id = ANY (${employeeIds}::uuid[]) AND month IS NOT NULL
+      AND NOT EXISTS (
+        SELECT FROM pay_line JOIN pay_run ON pay_run.id = pay_run_id WHERE employee_id = employee.id AND status = 'locked')`);
 }

@@ -9,7 +9,7 @@ import {
   markEmployeeLines,
   markHolidayLines,
   markLeaveTypeLines,
-  updateLockedMonthAtAddition,
+  updateLastMonthPaidElsewhere,
 } from './payChanges.repository.js';
 
 export {markRequestLines as markPayAfterRequestChange} from './payChanges.repository.js';
@@ -18,13 +18,18 @@ function getFormatting({actor, today}) {
   return {currencyDigits: actor.currencyDigits, today};
 }
 
+// An edit on the day of an addition is part of that addition.
+function setsInitialJoinDate({person, changedFields}, today) {
+  return changedFields.includes('joinDate') && today <= person.addedDate;
+}
+
 export async function markPayAfterPeopleChange(transaction, context, changes) {
   const formatting = getFormatting(context);
   const addedIds = changes
-    .filter(({previous}) => !previous)
+    .filter(change => setsInitialJoinDate(change, context.today))
     .map(({person}) => person.id);
   if (addedIds.length > 0) {
-    await updateLockedMonthAtAddition(
+    await updateLastMonthPaidElsewhere(
       transaction,
       context.actor.companyId,
       addedIds,

@@ -111,6 +111,26 @@ test.each([
   },
 );
 
+test.each([
+  // One of June's 22 days.
+  ['2026-07-01', '2026-06-30', 136.36],
+  ['2026-06-30', '2026-07-01', 0],
+])(
+  'after an addition with the join date %s, a later edit to %s corrects %d',
+  async (joinDate, newJoinDate, corrections) => {
+    const {hr, ...payroll} = await createPayrollFixture(backend);
+    await payroll.lockMonth(JUNE);
+    await payroll.lockMonth(JULY);
+    const {id} = await payroll.addPerson({name: 'Chloe Wong', joinDate});
+    await payroll.lockMonth(AUGUST);
+    await hr.patch(`/admin/people/${id}`, {joinDate: newJoinDate});
+    const september = await payroll.runMonth('2026-09');
+    expect(await payroll.listLines(september, 'search=Chloe')).toMatchObject([
+      {corrections},
+    ]);
+  },
+);
+
 test('a later last day brings back the unpaid leave that it had cut off', async () => {
   const payroll = await createPayrollFixture(backend);
   await payroll.addApprovedRequest(payroll.buildLeave('2026-06-25'));

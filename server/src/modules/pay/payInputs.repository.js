@@ -15,7 +15,7 @@ const EMPLOYEE_COLUMNS = listColumns('employee', [
   'staffNumber',
   'terms',
   'employmentPeriods',
-  'lockedMonthAtAddition',
+  'lastMonthPaidElsewhere',
 ]);
 
 const LOCKED_LINE_COLUMNS = listColumns('pay_line', [
@@ -33,14 +33,9 @@ const BASELINE_COLUMNS = listColumns('pay_baseline', [
   'holidayDates',
 ]);
 
-/**
- * The `sources` and `earlierClaimsByMonth` of a line of the `employee` row in
- * scope: the requests that meet `isTaken`, and the dates from `startDate` of
- * those that earlier runs took.
- */
-function buildSourceColumns(requestRegistry, {isTaken, startDate, endDate}) {
-  const isTakenEarlier = sql`status = 'approved' AND pay_month < to_char(${startDate}, 'YYYY-MM')`;
-  const selectRequestSources = join(
+/** The `date` and `fields` of each source of the `request` row in scope. */
+function selectRequestSources(requestRegistry) {
+  return join(
     requestRegistry
       .listValues('paySources')
       .map(
@@ -48,6 +43,15 @@ function buildSourceColumns(requestRegistry, {isTaken, startDate, endDate}) {
       ),
     ' UNION ALL ',
   );
+}
+
+/**
+ * The `sources` and `earlierClaimsByMonth` of a line of the `employee` row in
+ * scope: the requests that meet `isTaken`, and the dates from `startDate` of
+ * those that earlier runs took.
+ */
+function buildSourceColumns(requestRegistry, {isTaken, startDate, endDate}) {
+  const isTakenEarlier = sql`status = 'approved' AND pay_month < to_char(${startDate}, 'YYYY-MM')`;
   return sql`
     (
       SELECT coalesce(json_strip_nulls(json_agg(fields ORDER BY source.date, request.id)), '[]')
@@ -57,7 +61,7 @@ function buildSourceColumns(requestRegistry, {isTaken, startDate, endDate}) {
         UNION ALL
         SELECT *, ${startDate} FROM request
         WHERE employee_id = employee.id AND ${isTakenEarlier} AND end_date >= ${startDate}
-      ) request, LATERAL (${selectRequestSources}) source
+      ) request, LATERAL (${selectRequestSources(requestRegistry)}) source
       WHERE source.date BETWEEN first_date AND ${endDate}
     ) AS sources,
     ${selectEarlierClaims(sql`status = 'approved' AND ${isTaken}`, isTakenEarlier)} AS "earlierClaimsByMonth"`;
@@ -143,6 +147,19 @@ export function findCorrectionInputs(
       JOIN pay_run ON pay_run.company_id = ${companyId} AND pay_run.month = line.month,
       LATERAL (SELECT "employeeId" AS id) employee
     ORDER BY line.month`);
+}
+
+/** Returns the `sources` and `payMonth` of a request, and its owner's `employmentPeriods`. */
+export function findRequestPayInput(
+  transaction,
+  {requestRegistry, actor: {companyId}},
+  requestId,
+) {
+  return transaction.queryRow(sql`
+    SELECT to_json(ARRAY(SELECT fields FROM (${selectRequestSources(requestRegistry)}) source)) AS sources,
+      pay_month AS "payMonth",
+      (SELECT employment_periods FROM employee WHERE id = request.employee_id) AS "employmentPeriods"
+    FROM request WHERE company_id = ${companyId} AND id = ${requestId}`);
 }
 
 export async function findHolidayDates(transaction, companyId) {

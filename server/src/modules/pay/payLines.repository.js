@@ -91,12 +91,22 @@ export function findPayslips(database, companyId, employeeId, {cursor, limit}) {
     ORDER BY month DESC LIMIT ${limit + 1}`);
 }
 
-/** Returns the lines of `employeeIds` in a run, by employee id. */
-export function findEmployeeLines(transaction, {id, companyId}, employeeIds) {
+/** Returns a Map from employee id to the id of their line in a run. */
+export async function findLineIds(transaction, {id, companyId}) {
+  const rows = await transaction.queryRows(sql`
+    SELECT employee_id AS "employeeId", id FROM pay_line WHERE company_id = ${companyId} AND pay_run_id = ${id}`);
+  return new Map(rows.map(row => [row.employeeId, row.id]));
+}
+
+/**
+ * Returns lines in the order of their employee ids. Statistics lack a new run, so
+ * a lookup by run and employee, instead of `lineIds`, scans the run once per line.
+ */
+export function findLinesByIds(transaction, companyId, lineIds) {
   return transaction.queryRows(sql`
-    SELECT line.* FROM unnest(${employeeIds}::uuid[]) owner_id,
-      LATERAL (${buildLineSelect(companyId)} AND pay_run_id = ${id} AND employee_id = owner_id LIMIT 1) line
-    ORDER BY owner_id`);
+    SELECT line.* FROM unnest(${lineIds}::uuid[]) line_id,
+      LATERAL (${buildLineSelect(companyId)} AND pay_line.id = line_id LIMIT 1) line
+    ORDER BY "employeeId"`);
 }
 
 /** Returns a run's `totals` of each amount, and its `flagCounts`. */

@@ -13,7 +13,7 @@ export async function assignRequestsToPayRun(transaction, run, requests) {
     FROM json_to_recordset(${JSON.stringify(requests)})
       AS taken ("requestId" uuid, "hasItem" boolean, "paidAmount" numeric)
     WHERE company_id = ${run.companyId} AND id = "requestId"
-      AND (pay_month IS NULL OR "hasItem" AND pay_run_id IS NULL OR paid_amount <> "paidAmount")`);
+      AND (pay_month IS NULL OR "hasItem" AND pay_run_id IS NULL OR paid_amount IS DISTINCT FROM "paidAmount")`);
 }
 
 /** Indexes the corrections of `run`, and deletes the changes that they settle. */

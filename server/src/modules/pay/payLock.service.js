@@ -4,7 +4,7 @@ import {ConflictError} from '../../lib/errors.js';
 import {insertNotifications} from '../notifications/notifications.repository.js';
 import {presentPayRun} from './pay.schemas.js';
 import {iteratePayBatches} from './payCalculation.js';
-import {findEmployeeLines} from './payLines.repository.js';
+import {findLineIds, findLinesByIds} from './payLines.repository.js';
 import {
   assignRequestsToPayRun,
   settleCorrections,
@@ -49,10 +49,13 @@ function matchesStoredLine(line, storedLine) {
   );
 }
 
-function listTakenRequests({alwaysTakenIds, items}) {
+function listTakenRequests({alwaysTakenIds, reversedIds, items}) {
   const requests = new Map(
     alwaysTakenIds.map(requestId => [requestId, {requestId, hasItem: false}]),
   );
+  for (const requestId of reversedIds) {
+    requests.set(requestId, {requestId, hasItem: false, paidAmount: 0});
+  }
   for (const {requestId, paidAmount} of items) {
     requests.set(requestId, {requestId, hasItem: true, paidAmount});
   }
@@ -80,12 +83,13 @@ export async function lockPayRun(transaction, context, payRunId, version) {
   assertDraftIsCurrent(run.version === version);
 
   const companyFields = getCompanyFields(payMonth.company);
+  const lineIds = await findLineIds(transaction, run);
   let lineCount = 0;
   for await (const batch of iteratePayBatches(transaction, context, payMonth)) {
-    const storedLines = await findEmployeeLines(
+    const storedLines = await findLinesByIds(
       transaction,
-      run,
-      batch.lines.map(line => line.employeeId),
+      companyId,
+      batch.lines.map(line => lineIds.get(line.employeeId)),
     );
     assertDraftIsCurrent(
       batch.lines.every((line, index) =>

@@ -1,6 +1,7 @@
 import {useTestServer} from '@tallyday/dev/testing/useTestServer.js';
 import {expect, test} from 'vitest';
 import {
+  AUGUST,
   buildOvertime,
   createPayrollFixture,
   JULY,
@@ -76,6 +77,22 @@ test('overtime after the last day is not paid, until the last day moves past it'
     overtimePay: 43.27,
     correctionItems: [{amount: 1227.27, reasons: ['last day']}],
   });
+});
+
+test('paid overtime is marked as reversed while a correction has taken it back', async () => {
+  const payroll = await createPayrollFixture(backend);
+  const overtime = await payroll.addApprovedRequest(
+    buildOvertime('2026-06-25'),
+  );
+  for (const [month, terminationDate, isPayReversed] of [
+    [JUNE, null, false],
+    [JULY, '2026-06-17', true],
+    [AUGUST, '2026-06-30', false],
+  ]) {
+    await payroll.editStaff({terminationDate});
+    await payroll.lockMonth(month);
+    expect(await payroll.getRequest(overtime)).toMatchObject({isPayReversed});
+  }
 });
 
 test('a month of unpaid leave leaves no base pay', async () => {

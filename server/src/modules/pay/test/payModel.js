@@ -143,9 +143,7 @@ export function calculateExpectedParts(company, person, month) {
   const listLineItems = type =>
     listItems(company, person, type).filter(item => item.lineMonth === month);
   const claims = listItems(company, person, 'claim');
-  const {lockedMonthAtAddition = ''} = person;
-  const wasPaidElsewhere =
-    month <= lockedMonthAtAddition && person.joinDate < lockedMonthAtAddition;
+  const wasPaidElsewhere = person.monthsPaidElsewhere.includes(month);
   const base = wasPaidElsewhere ? 0n : prorateTerm(person.baseSalary);
   const leaveDates = listLineItems('leave').map(({date}) => date);
   return {

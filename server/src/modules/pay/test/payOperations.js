@@ -22,6 +22,7 @@ function createPerson({id}, fields) {
     monthlyAllowances: {'': 0n},
     requests: [],
     adjustments: [],
+    monthsPaidElsewhere: [],
     ...fields,
   };
 }
@@ -70,6 +71,12 @@ export async function createPaySimulation(backend) {
   };
   const lockedRuns = [];
   const selectPerson = choice => selectEntry([staff, ...people], choice);
+  const listMonthsPaidElsewhere = joinDate =>
+    lockedRuns.some(({month}) => joinDate < month)
+      ? lockedRuns.map(({month}) => month)
+      : [];
+  const hasLockedLine = ({id}) =>
+    lockedRuns.some(({lines}) => lines.some(line => line.employeeId === id));
   const editPerson = ({id}, changes) =>
     hr.patch(`/admin/people/${id}`, changes);
 
@@ -174,11 +181,10 @@ export async function createPaySimulation(backend) {
         baseSalary: 3000,
         joinDate,
       };
-      const lockedMonthAtAddition = lockedRuns.at(-1)?.month;
       people.push(
         createPerson(await hr.post('/admin/people', body), {
           joinDate,
-          lockedMonthAtAddition,
+          monthsPaidElsewhere: listMonthsPaidElsewhere(joinDate),
         }),
       );
     },
@@ -186,6 +192,10 @@ export async function createPaySimulation(backend) {
       const person = selectEntry(people, choice);
       if (!person.lastDay || date <= person.lastDay) {
         person.joinDate = date;
+        // Everyone but `staff` was added today.
+        if (person !== staff && !hasLockedLine(person)) {
+          person.monthsPaidElsewhere = listMonthsPaidElsewhere(date);
+        }
         await editPerson(person, {joinDate: date});
       }
     },
