@@ -55,11 +55,12 @@ export class RateLimitError extends ApiError {
 }
 
 export class ServiceUnavailableError extends ApiError {
-  constructor(cause) {
+  constructor(cause, details) {
     super(
       503,
       'service_unavailable',
       'Tallyday is unavailable. Try again shortly.',
+      details,
     );
     this.cause = cause;
   }
