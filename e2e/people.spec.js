@@ -43,7 +43,7 @@ test('acceptance check 2: invitation', async ({backend, openPhone}) => {
   await hrPhone.auditScreen('person-form');
   await hrPhone.tapControl('Send invitation');
   await hrPhone.expectText(
-    `Invitation sent to ${email}`,
+    `Sending an invitation to ${email}`,
     'Staff · Reports to Aisha Rahman',
     'Invited',
   );

@@ -25,7 +25,7 @@ test('HR resends an invitation, deactivates with a last day and reactivates', as
   await phone.expectText('RM 123,456.78', 'Invited', 'No leave types yet');
   await phone.auditScreen('person');
   await phone.tapControl('Resend invitation');
-  await phone.expectText(`New invitation sent to ${email}`);
+  await phone.expectText(`Sending an invitation to ${email}`);
   expect(await backend.mailbox.takeCode(email)).not.toBe(firstCode);
 
   await phone.tapControl('Deactivate');

@@ -18,6 +18,13 @@ function defineSignInEndpoint(builder, path) {
   });
 }
 
+function definePostEndpoint(builder, url, invalidatedTags = []) {
+  return builder.mutation({
+    query: data => ({method: 'POST', url, data}),
+    invalidatesTags: invalidatedTags,
+  });
+}
+
 export const {endpoints: accountEndpoints} = api.injectEndpoints({
   endpoints: builder => ({
     signIn: defineSignInEndpoint(builder, 'login'),
@@ -33,6 +40,20 @@ export const {endpoints: accountEndpoints} = api.injectEndpoints({
       query: () => ({url: '/me'}),
       providesTags: ['Person', 'Settings'],
     }),
+    getAccount: builder.query({
+      query: () => ({url: '/me/account'}),
+      providesTags: ['Person'],
+    }),
+    changePassword: definePostEndpoint(builder, '/me/password'),
+    requestEmailChange: definePostEndpoint(builder, '/me/email', ['Person']),
+    confirmEmailChange: definePostEndpoint(builder, '/me/email/confirm', [
+      'Person',
+    ]),
+    endOtherSessions: builder.mutation({
+      query: () => ({method: 'DELETE', url: '/me/other-sessions'}),
+    }),
+    deleteAccount: definePostEndpoint(builder, '/me/delete'),
+    deleteCompany: definePostEndpoint(builder, '/admin/company/delete'),
     getHome: builder.query({
       query: () => ({url: '/home'}),
       providesTags: ['Attendance', 'Notification', 'Request'],

@@ -2,8 +2,13 @@ import {useState} from 'react';
 import {IconAction} from '../ui/IconAction';
 import {FormInput} from './FormInput';
 
-/** The last field of its form: the keyboard's Go key submits. */
-export function PasswordInput({form, label = 'Password', isNew}) {
+/** The keyboard's Go key submits the form. Other props go to the `FormInput`. */
+export function PasswordInput({
+  form,
+  label = 'Password',
+  isNew,
+  ...inputProps
+}) {
   const [isRevealed, setIsRevealed] = useState(false);
   return (
     <FormInput
@@ -26,6 +31,7 @@ export function PasswordInput({form, label = 'Password', isNew}) {
           onPress={() => setIsRevealed(!isRevealed)}
         />
       }
+      {...inputProps}
     />
   );
 }

@@ -12,7 +12,6 @@ import {
   formatDecimalInput,
   withDecimalFields,
 } from '../../utils/forms/formValues';
-import {EmailInput} from '../forms/EmailInput';
 import {FormScreen} from '../forms/FormScreen';
 import {FormGroup} from '../forms/FormGroup';
 import {MoneyInput} from '../forms/MoneyInput';
@@ -20,6 +19,7 @@ import {EffectiveDateInput} from '../terms/EffectiveDateInput';
 import {JoinDateInput} from './JoinDateInput';
 import {NameInputs} from './NameInputs';
 import {PersonalScheduleInputs} from './PersonalScheduleInputs';
+import {PersonEmailInput} from './PersonEmailInput';
 import {RoleInput} from './RoleInput';
 import {SupervisorPicker} from './SupervisorPicker';
 
@@ -74,7 +74,7 @@ export function PersonEditor({person}) {
     onSubmit: fields => savePerson({id: person?.id, ...fields}).unwrap(),
     getSuccessMessage: ({email, active, isActivated}) =>
       active && !isActivated && email !== person?.email
-        ? `Invitation sent to ${email}`
+        ? `Sending an invitation to ${email}`
         : 'Changes saved',
   });
   const renderFromRow = name =>
@@ -93,7 +93,7 @@ export function PersonEditor({person}) {
       title={person ? 'Edit person' : 'Add person'}
       submitLabel={person ? 'Save' : 'Send invitation'}>
       <NameInputs form={form} />
-      <EmailInput form={form} autoComplete="off" />
+      <PersonEmailInput form={form} />
       <RoleInput form={form} />
       <SupervisorPicker
         form={form}

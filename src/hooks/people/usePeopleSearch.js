@@ -1,6 +1,7 @@
 import {peopleEndpoints} from '../../services/people.service';
 import {useCachedList} from '../common/useCachedQuery';
 import {useSearchText} from '../common/useSearchText';
+import {useInvitationPolling} from './useInvitationPolling';
 
 /** Lists the people that match `filters` and `search`, the debounced `searchText`. */
 export function usePeopleSearch(filters) {
@@ -9,5 +10,6 @@ export function usePeopleSearch(filters) {
     ...filters,
     search,
   });
+  useInvitationPolling(list, list.items);
   return {list, search, searchText, setSearchText};
 }

@@ -5,7 +5,10 @@ import {EntitlementSection} from '../../components/leave/EntitlementSection';
 import {OpeningDistanceSection} from '../../components/mileage/OpeningDistanceSection';
 import {InvitationRow} from '../../components/people/InvitationRow';
 import {PersonDetails} from '../../components/people/PersonDetails';
-import {getPersonStatus} from '../../utils/people/personStatus';
+import {
+  getInvitationStatus,
+  getPersonStatus,
+} from '../../utils/people/personStatus';
 import {HistorySection} from '../../components/terms/HistorySection';
 import {ListRow} from '../../components/ui/ListRow';
 import {ListSection} from '../../components/ui/ListSection';
@@ -13,6 +16,7 @@ import {PersonHeading} from '../../components/people/PersonHeading';
 import {QueryBoundary} from '../../components/ui/QueryBoundary';
 import {ScreenLayout} from '../../components/ui/ScreenLayout';
 import {useCachedQuery} from '../../hooks/common/useCachedQuery';
+import {useInvitationPolling} from '../../hooks/people/useInvitationPolling';
 import {api} from '../../services/api';
 import {peopleEndpoints} from '../../services/people.service';
 import {listPersonSubjects} from '../../utils/terms/datedValues';
@@ -21,6 +25,7 @@ export function PersonScreen({navigation, route}) {
   const {id} = route.params;
   const dispatch = useDispatch();
   const query = useCachedQuery(peopleEndpoints.getPerson, id);
+  useInvitationPolling(query, [query.data]);
 
   function refreshScreen() {
     // Refetches the entitlements and the company's schedule.
@@ -50,9 +55,7 @@ export function PersonScreen({navigation, route}) {
               status={getPersonStatus(person)}
             />
             <ListSection>
-              {person.active && !person.isActivated && (
-                <InvitationRow person={person} />
-              )}
+              {getInvitationStatus(person) && <InvitationRow person={person} />}
               <ListRow
                 icon="calendar"
                 title="Attendance and requests"

@@ -12,8 +12,14 @@ export function PasswordResetScreen({navigation, route}) {
     defaultValues: {email: route.params?.email ?? ''},
     schema: forgotPasswordSchema,
     async onSubmit(input) {
-      await requestPasswordReset(input).unwrap();
-      navigation.replace('SetPassword', input);
+      const {error} = await requestPasswordReset(input);
+      if (error && error.code !== 'rate_limited') {
+        throw error;
+      }
+      navigation.replace('SetPassword', {
+        ...input,
+        limitMessage: error?.message,
+      });
     },
   });
   return (

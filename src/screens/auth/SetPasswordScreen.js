@@ -2,7 +2,7 @@ import {setPasswordSchema} from '@tallyday/domain/auth/account';
 import {ActionButton} from '../../components/ui/ActionButton';
 import {AuthLayout} from '../../components/auth/AuthLayout';
 import {Banner} from '../../components/ui/Banner';
-import {FormInput} from '../../components/forms/FormInput';
+import {CodeInput} from '../../components/forms/CodeInput';
 import {PasswordInput} from '../../components/forms/PasswordInput';
 import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
 import {accountEndpoints} from '../../services/account.service';
@@ -21,21 +21,16 @@ export function SetPasswordScreen({route}) {
       links={['ForgotPassword', 'SignIn', 'Register']}>
       {route.params && (
         <Banner
-          tone="success"
+          tone={route.params.limitMessage ? 'warning' : 'success'}
           icon="mail"
           title="Check your e-mail"
-          message={`If ${route.params.email} has an account, a code is on its way.`}
+          message={
+            route.params.limitMessage ??
+            `If ${route.params.email} has an account, a code is on its way.`
+          }
         />
       )}
-      <FormInput
-        form={form}
-        name="token"
-        label="Code"
-        placeholder="XXXX-XXXX-XXXX-XXXX"
-        autoComplete="one-time-code"
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <CodeInput form={form} />
       <PasswordInput form={form} label="New password" isNew />
       <ActionButton
         label="Set password"

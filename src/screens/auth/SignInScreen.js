@@ -10,7 +10,7 @@ import {APP_NAME, APP_TAGLINE} from '../../config/constants';
 import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
 import {accountEndpoints} from '../../services/account.service';
 
-const isNonRetryableError = error => error?.code === 'unauthenticated';
+const PASSWORD_ERROR_CODES = ['unauthenticated', 'rate_limited'];
 
 export function SignInScreen({navigation}) {
   const [signIn, {error: signInError}] = accountEndpoints.signIn.useMutation();
@@ -20,7 +20,7 @@ export function SignInScreen({navigation}) {
     async onSubmit(credentials) {
       const {error} = await signIn(credentials);
       if (error) {
-        throw isNonRetryableError(error)
+        throw PASSWORD_ERROR_CODES.includes(error.code)
           ? {fields: {password: error.message}}
           : error;
       }
@@ -51,7 +51,7 @@ export function SignInScreen({navigation}) {
           onPress={form.submit}
         />
       </Stack>
-      {isNonRetryableError(signInError) && (
+      {signInError?.code === 'unauthenticated' && (
         <Banner
           tone="accent"
           title="First time here?"

@@ -6,6 +6,8 @@ import {
 import {applyScheduleOverride} from '@tallyday/domain/schedules/schedule';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
+import {SignInSection} from '../../components/account/SignInSection';
+import {ReminderSection} from '../../components/approvals/ReminderSection';
 import {ActionButton} from '../../components/ui/ActionButton';
 import {ConfirmSheet} from '../../components/ui/ConfirmSheet';
 import {KeyValueRow} from '../../components/ui/KeyValueRow';
@@ -72,6 +74,8 @@ export function AccountScreen() {
           value={formatMoney(employee.monthlyAllowances, company)}
         />
       </ListSection>
+      <ReminderSection />
+      <SignInSection />
       {isConfirming && (
         <ConfirmSheet
           isDestructive

@@ -170,6 +170,12 @@ export function createDriveRecorder({keyValueStorage, locationTracker}) {
 
     discardDrive: () => runSerially(stopTracking, null),
 
+    /** Deletes the stored drive of a signed-out employee, after their sign-out has saved it. */
+    eraseDrive: driverId =>
+      runSerially(() =>
+        createDriveStorage(keyValueStorage, driverId).saveDrive(null),
+      ),
+
     addStop: () => isRecording(state.drive) && updateDrive(endLeg(state.drive)),
 
     // Of two names at one point, the earlier in the list wins.

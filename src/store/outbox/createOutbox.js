@@ -58,6 +58,10 @@ export function createOutbox({
 
   return {
     flushEntries,
+    readEntries: storage.readEntries,
+
+    /** Removes every entry and photo of a signed-out `employeeId`. */
+    eraseEntries: storage.eraseEntries,
 
     /** `flushEntries` for a button: it rejects if an entry is still waiting. */
     async retryNow() {

@@ -90,6 +90,12 @@ export function createOutboxStorage({keyValueStorage, fileStorage, onChange}) {
       }),
     updateEntries,
 
+    eraseEntries: employeeId =>
+      runSerially(async () => {
+        await deleteFiles(listFileNames(await loadEntries(employeeId)));
+        await keyValueStorage.removeItem(STORAGE_KEY_PREFIX + employeeId);
+      }),
+
     /** Queues an entry, with a durable copy of each picked `{uri}`, which is temporary. */
     async addEntry(employeeId, {photos, ...fields}) {
       const entry = {

@@ -8,8 +8,11 @@ export async function markCompanyDeleted(transaction, companyId) {
   const statements = [
     sql`INSERT INTO deleted_company (id) VALUES (${companyId})`,
     // Without the references between people, any batch of them can be deleted.
-    sql`UPDATE employee SET active = false, password_hash = NULL, supervisor_id = NULL, successor_id = NULL
+    // Leavers become inactive, so that no departure writes during the purge.
+    sql`UPDATE employee SET password_hash = NULL, supervisor_id = NULL, successor_id = NULL,
+        active = termination_date IS NULL
       WHERE company_id = ${companyId}`,
+    sql`DELETE FROM session WHERE employee_id IN (${employeeIds})`,
     sql`DELETE FROM account_code WHERE employee_id IN (${employeeIds})`,
     sql`DELETE FROM mail_message WHERE employee_id IN (${employeeIds})`,
     sql`SELECT 1 FROM graphile_worker.add_job('purgeDeletedCompanies', queue_name => ${PURGE_QUEUE_NAME})`,

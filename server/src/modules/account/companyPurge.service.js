@@ -43,6 +43,7 @@ function* generateDeletions(tables, companyId, employeeIds) {
     ) {
       yield buildEmployeeRowDeletion(
         table,
+        companyId,
         employeeIds.slice(index, index + EMPLOYEES_PER_STATEMENT),
       );
     }

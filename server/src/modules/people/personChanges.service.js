@@ -109,7 +109,10 @@ async function updateAccess(transaction, {now}, {previous, person}) {
   const storedPerson = await findPerson(transaction, companyId, id);
   if (!person.active) {
     await deleteEmployeeSessions(transaction, companyId, id);
-  } else if (!storedPerson.isActivated) {
+  } else if (
+    !storedPerson.isActivated &&
+    previous.invitationStatus !== 'not_invited'
+  ) {
     await sendAccountCode(transaction, storedPerson, now);
   }
 }

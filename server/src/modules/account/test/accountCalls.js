@@ -1,4 +1,6 @@
 import {TEST_PASSWORD} from '@tallyday/dev/testing/company.js';
+import {expect} from 'vitest';
+import {findDeletedCompanyIds} from '../companyDeletion.repository.js';
 
 /** Calls that return the whole response, and never renew a token. */
 export function createAccountCalls(backend) {
@@ -20,4 +22,10 @@ export function createAccountCalls(backend) {
       return responses.some(({status}) => status === 200);
     },
   };
+}
+
+export function waitForPurge({database}) {
+  return expect
+    .poll(() => findDeletedCompanyIds(database), {timeout: 20_000})
+    .toEqual([]);
 }
