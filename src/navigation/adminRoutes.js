@@ -1,5 +1,6 @@
 import {CatalogEntryScreen} from '../screens/admin/CatalogEntryScreen';
 import {CatalogScreen} from '../screens/admin/CatalogScreen';
+import {CompanyDeletionScreen} from '../screens/admin/CompanyDeletionScreen';
 import {CompanySettingsScreen} from '../screens/admin/CompanySettingsScreen';
 import {DatedChangesScreen} from '../screens/admin/DatedChangesScreen';
 import {EmploymentScreen} from '../screens/admin/EmploymentScreen';
@@ -31,6 +32,7 @@ export const adminRoutes = {
   DatedChanges: DatedChangesScreen,
   Settings: SettingsOverviewScreen,
   CompanySettings: CompanySettingsScreen,
+  CompanyDeletion: CompanyDeletionScreen,
   WorkHoursSettings: WorkHoursSettingsScreen,
   MileageSettings: MileageSettingsScreen,
   VehicleTypes: VehicleTypesScreen,

@@ -1,3 +1,6 @@
+import {AccountDeletionScreen} from '../screens/employee/AccountDeletionScreen';
+import {AccountEmailScreen} from '../screens/employee/AccountEmailScreen';
+import {AccountPasswordScreen} from '../screens/employee/AccountPasswordScreen';
 import {AccountScreen} from '../screens/employee/AccountScreen';
 import {AttendanceCalendarScreen} from '../screens/employee/AttendanceCalendarScreen';
 import {CancellationScreen} from '../screens/employee/CancellationScreen';
@@ -10,6 +13,7 @@ import {OutboxScreen} from '../screens/employee/OutboxScreen';
 import {PayItemsScreen} from '../screens/employee/PayItemsScreen';
 import {PayslipDetailScreen} from '../screens/employee/PayslipDetailScreen';
 import {PayslipListScreen} from '../screens/employee/PayslipListScreen';
+import {PrivacyScreen} from '../screens/employee/PrivacyScreen';
 import {PunchScreen} from '../screens/employee/PunchScreen';
 import {RequestDetailScreen} from '../screens/employee/RequestDetailScreen';
 import {RequestFormScreen} from '../screens/employee/RequestFormScreen';
@@ -17,6 +21,10 @@ import {RequestFormScreen} from '../screens/employee/RequestFormScreen';
 export const employeeRoutes = {
   Home: HomeScreen,
   Account: AccountScreen,
+  AccountPassword: AccountPasswordScreen,
+  AccountEmail: AccountEmailScreen,
+  AccountDeletion: AccountDeletionScreen,
+  Privacy: PrivacyScreen,
   Outbox: OutboxScreen,
   MyRequests: MyRequestsScreen,
   RequestDetail: RequestDetailScreen,
