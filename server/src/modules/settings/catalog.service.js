@@ -91,6 +91,7 @@ export async function addEntry(transaction, context, catalog, body) {
   await checkNameIsUnused(context, catalog, input.name);
   const entry = await insertEntry(transaction, companyId, catalog, {
     ...buildEntryRow(catalog, input),
+    ...(catalog.hasAddedDate && {addedDate: context.today}),
     id,
   });
   const record = presentEntry(entry, context.today);

@@ -73,6 +73,8 @@ export const CATALOGS = {
     table: 'leave_type',
     createInputSchema: () => leaveTypeSchema,
     changeName: 'leaveType',
+    // No days carry over from the years before it.
+    hasAddedDate: true,
     fields: {allowHalfDay: z.boolean(), requiresAttachment: z.boolean()},
     termFields: {
       yearlyDays: z.number().nullable(),
