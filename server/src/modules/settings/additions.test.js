@@ -27,7 +27,11 @@ test.each([
       hr.send('POST', path, body),
     ]);
     expect(responses.map(({status}) => status).sort()).toEqual([200, 201]);
-    expect(responses[0].body).toEqual(responses[1].body);
+    // An invitation may be delivered between the two responses.
+    const records = responses.map(
+      ({body: {invitationStatus, ...record}}) => record,
+    );
+    expect(records[0]).toEqual(records[1]);
 
     expectError(
       await hr.send('POST', path, {...body, name: 'Annual'}),
