@@ -25,7 +25,7 @@ async function pickFile(phone, buttonName, name, content) {
   phone.tapCount += 1;
 }
 
-test('a new company imports and invites 60 people with balances in 6 taps', async ({
+test('a new company imports and invites 60 people with balances in 5 taps', async ({
   backend,
   openPhone,
 }) => {
@@ -43,7 +43,7 @@ test('a new company imports and invites 60 people with balances in 6 taps', asyn
   await phone.auditScreen('import-result');
   await phone.tapControl('Invite everyone');
   await phone.expectText('Sending 60 invitations', 'Person 1');
-  expect(phone.tapCount).toBe(6);
+  expect(phone.tapCount).toBe(5);
 
   const staffPhone = await openPhone();
   await staffPhone.tapControl('Invited? Set password');

@@ -5,6 +5,7 @@ import {
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {invalidatePeople, sendPeopleFile} from '../../services/imports.service';
+import {hideToast} from '../../utils/ui/toast';
 import {useAction} from '../common/useAction';
 import {useServices} from '../common/useServices';
 
@@ -42,6 +43,7 @@ export function usePeopleImport() {
 
   async function importFile() {
     const {file, dateOrder} = state;
+    hideToast();
     try {
       const preview = await sendPeopleFile(services, file, {dateOrder});
       setState({file, preview, isImported: true});

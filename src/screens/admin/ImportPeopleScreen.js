@@ -98,7 +98,7 @@ export function ImportPeopleScreen() {
           />
         )
       }>
-      <OfflineBanner message="Importing needs a connection." />
+      {!error && <OfflineBanner message="Importing needs a connection." />}
       {fileSection ?? <ImportIntroduction />}
       {file && !error && <Spinner />}
       {error && <PreviewFailure error={error} onRetry={previewFile} />}

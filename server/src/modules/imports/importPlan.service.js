@@ -47,7 +47,7 @@ async function addLeaveDays({database, actor, today}, leaveTypes, personRows) {
     database,
     actor.companyId,
     getYear(today),
-    rows.flatMap(row => row.leaveDays),
+    rows.filter(row => row.previous).flatMap(row => row.leaveDays),
   );
   return rows.map(row => ({
     ...row,
