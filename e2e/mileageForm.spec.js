@@ -74,6 +74,7 @@ test('a recorded leg can be deleted or edited, and the approver sees the edit', 
   const legs = [
     ['Depot', 9, '08:10', '08:30'],
     ['Sunway Medical', 12.1, '08:42', '09:05'],
+    ['Gym', 5, '10:00', '10:15'],
     ['IOI Mall', 12.8, '11:30', '12:02', 3],
   ].map(([toPlace, distance, startTime, endTime, gapMinutes]) => ({
     toPlace,
@@ -91,11 +92,11 @@ test('a recorded leg can be deleted or edited, and the approver sees the edit', 
     expenses: [{kind: 'toll', amount: 2.1}],
   });
   const phone = await openPhone(staff);
-  await phone.tapButtons('Requests', 'Home → 2 stops → IOI Mall');
+  await phone.tapButtons('Requests', 'Home → 3 stops → IOI Mall');
   await phone.expectText('Signal lost for 3 min: check this');
   await phone.page.emulateMedia({colorScheme: 'dark'});
   await phone.auditScreen('trip-recorded');
-  await phone.tapControl('Delete stop 1');
+  await phone.tapButtons('Delete stop 3', 'Delete stop 1');
   await phone.fillInputs({'Distance to stop 2': '13.4'});
   await phone.tapControl('Submit');
   await phone.expectText('Trip sent to Aisha');
@@ -116,6 +117,7 @@ test('a recorded leg can be deleted or edited, and the approver sees the edit', 
     'Left 08:42',
     'Recorded',
     'Edited from 12.8 km',
+    /^From an unclaimed stop/,
   );
   await approverPhone.auditScreen('trip-detail');
 });

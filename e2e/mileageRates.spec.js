@@ -1,6 +1,11 @@
 import {createTeam} from '@tallyday/dev/testing/company.js';
 import {expect, test} from './support/fixtures.js';
-import {fillTrip, listRequests, submitTrip} from './support/requests.js';
+import {
+  dropSubmissionResponses,
+  fillTrip,
+  listRequests,
+  submitTrip,
+} from './support/requests.js';
 
 async function createTieredTeam(backend) {
   const team = await createTeam(backend);
@@ -97,6 +102,25 @@ test('offline, the form counts queued trips towards the tiers', async ({
   await expect
     .poll(async () => (await listRequests(staff)).map(({amount}) => amount))
     .toEqual([170, 212.5, 267.5]);
+});
+
+test('a trip whose response was lost counts once towards the tiers', async ({
+  backend,
+  openPhone,
+}) => {
+  const {staff} = await createTieredTeam(backend);
+  const phone = await openPhone(staff);
+  await dropSubmissionResponses(phone);
+  await phone.tapControl('Log a trip');
+  await fillTrip(phone, {Distance: '250'});
+  await phone.tapControl('Submit');
+  await expect.poll(() => listRequests(staff)).toHaveLength(1);
+  // Only a new response of the server has this trip.
+  await submitTrip(staff, {km: 200});
+  await phone.restartApp();
+  await phone.tapControl('Log a trip');
+  await fillTrip(phone, {Distance: '350'});
+  await phone.expectText('RM 267.50');
 });
 
 test('an opening distance reprices a trip, and the payslip shows both parts', async ({

@@ -1,18 +1,13 @@
 import {createTeam} from '@tallyday/dev/testing/company.js';
 import {expect, test} from './support/fixtures.js';
-import {fillTrip, listRequests, submitTrip} from './support/requests.js';
+import {
+  dropSubmissionResponses,
+  fillTrip,
+  listRequests,
+  submitTrip,
+} from './support/requests.js';
 
 /** The server stores each submission, but the phone never gets the response. */
-function dropSubmissionResponses({page}) {
-  return page.route('**/api/requests', async route => {
-    if (route.request().method() !== 'POST') {
-      return route.fallback();
-    }
-    const response = await route.fetch();
-    return response.ok() ? route.abort() : route.fulfill({response});
-  });
-}
-
 test('three trips queued offline arrive once and in order when the first response is lost', async ({
   backend,
   openPhone,

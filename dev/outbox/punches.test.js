@@ -150,6 +150,19 @@ test.each([
   },
 );
 
+test('the correction request from a clock that is days behind says so', async () => {
+  const {app, phone, hr} = await openApp();
+  backend.clock.set(THREE_DAYS_LATER);
+  phone.readClock = () => new Date(DEFAULT_INSTANT);
+  await app.outbox.submitEntry(CLOCK_IN);
+  expect(await listRequests(hr)).toMatchObject([
+    {
+      deviceTime: CLOCK_IN.body.deviceTime,
+      reason: expect.stringContaining('clock was 72 h behind'),
+    },
+  ]);
+});
+
 async function openVersion1Punch(buildFields) {
   const {phone, hr} = await openApp();
   const body = {deviceTime: DEFAULT_INSTANT, note: 'Gate'};

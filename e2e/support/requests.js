@@ -48,3 +48,14 @@ export function fillTrip(phone, inputs) {
     ...inputs,
   });
 }
+
+/** Lets the server store each new request, and withholds its response. */
+export function dropSubmissionResponses({page}) {
+  return page.route('**/api/requests', async route => {
+    if (route.request().method() !== 'POST') {
+      return route.fallback();
+    }
+    const response = await route.fetch();
+    return response.ok() ? route.abort() : route.fulfill({response});
+  });
+}

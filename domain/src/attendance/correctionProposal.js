@@ -5,7 +5,7 @@ import {addDays} from '../common/dates.js';
 import {getDayTerms} from './attendanceCalendar.js';
 import {applyCorrection} from './correction.js';
 import {summarizeWorkDate} from './day.js';
-import {findScheduledDate} from './derivation.js';
+import {findScheduledDate, MAX_OPEN_INTERVAL_MS} from './derivation.js';
 import {DUPLICATE_WINDOW_MS, getEpochMinute} from './punches.js';
 
 function summarizeWorkDay({attendanceCalendar, punches, date}) {
@@ -31,7 +31,15 @@ export function suggestCorrectionTimes(workDay, now) {
   const times = {inTime: workStart, outTime: workEnd};
   if (unpairedOut) {
     const isAfterFirstIn = firstIn !== null && firstIn < unpairedOut.timestamp;
-    const isStartLikely = start < unpairedOut.timestamp && !isAfterFirstIn;
+    // Without its "in", an "out" after the end of a night has the next work date.
+    const inTimestamp = resolveInTimestamp(
+      workDay,
+      workStart,
+      unpairedOut.timestamp,
+    );
+    const isStartLikely =
+      !isAfterFirstIn &&
+      unpairedOut.timestamp - inTimestamp <= MAX_OPEN_INTERVAL_MS;
     return {...times, mode: 'in', inTime: isStartLikely ? workStart : null};
   }
   if (!unpairedIn) {

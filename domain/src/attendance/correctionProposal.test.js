@@ -123,3 +123,22 @@ test.each([
     ).toMatchObject(expected);
   },
 );
+
+test.each([
+  ['out 04 06:00', '03 22:00'],
+  ['out 03 06:05', '02 22:00'],
+])(
+  "for a night worker's unpaired %s, the proposed clock-in is at %s",
+  (punch, expectedTime) => {
+    const workDay = createWorkDay([punch], NIGHT_SCHEDULE);
+    expect(workDay.punches).toMatchObject([{workDate: DATE}]);
+    const times = suggestCorrectionTimes(
+      workDay,
+      Date.parse(toInstant('05 12:00')),
+    );
+    const {correction} = proposeCorrection(workDay, times);
+    expect(Date.parse(correction.deviceTime)).toBe(
+      Date.parse(toInstant(expectedTime)),
+    );
+  },
+);

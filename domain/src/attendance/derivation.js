@@ -13,13 +13,20 @@ export const MAX_BREAK_MS = 3 * millisecondsInHour;
 /** The longest time for which an "in" of an earlier date is presumed to be a shift in progress. */
 export const MAX_OPEN_INTERVAL_MS = 16 * millisecondsInHour;
 
-/** Returns the date whose hours, from its cut-off, contain `timestamp`, or null. */
-export function findScheduledDate(attendanceCalendar, timestamp, calendarDate) {
+/** Returns the date whose hours, from its cut-off, contain `timestamp`, or null. Their end contains only an "out". */
+export function findScheduledDate(
+  attendanceCalendar,
+  timestamp,
+  calendarDate,
+  kind = 'in',
+) {
+  const isWithinEnd = ({end}) =>
+    kind === 'out' ? timestamp <= end : timestamp < end;
   return (
     [addDays(calendarDate, 1), calendarDate, addDays(calendarDate, -1)].find(
       date =>
         timestamp >= getCutOff(attendanceCalendar, date) &&
-        timestamp < getDayTerms(attendanceCalendar, date).end,
+        isWithinEnd(getDayTerms(attendanceCalendar, date)),
     ) ?? null
   );
 }
@@ -38,12 +45,12 @@ function findCutOffDate(attendanceCalendar, timestamp, calendarDate) {
     : null;
 }
 
-function getCalendarFacts(attendanceCalendar, {timestamp, isKindStated}) {
+function getCalendarFacts(attendanceCalendar, {timestamp, kind, isKindStated}) {
   const calendarDate = attendanceCalendar.zone.getDate(timestamp);
   const findDate = isKindStated ? findScheduledDate : findCutOffDate;
   return {
     calendarDate,
-    scheduledDate: findDate(attendanceCalendar, timestamp, calendarDate),
+    scheduledDate: findDate(attendanceCalendar, timestamp, calendarDate, kind),
   };
 }
 

@@ -24,6 +24,8 @@ const recordingFields = {
   endPoint: z.object({lat: latitudeSchema, lng: longitudeSchema}).nullish(),
   gapMinutes: z.int().min(0).max(MAX_GAP_MINUTES).nullish(),
   hasPoorSignal: flagSchema.nullish(),
+  // The leg then starts at a place that the trip does not list.
+  isAfterDeletedLeg: flagSchema.nullish(),
 };
 
 function createLegsSchema(fields) {
@@ -47,22 +49,25 @@ export const legsSchema = createLegsSchema({
   }),
 });
 
-/** Returns each leg of any submitted `trip` as `{fromPlace, toPlace, distance}`, one way. */
+/** Returns each leg between two listed places of a submitted `trip` as `{fromPlace, toPlace, distance}`, one way. */
 export function listRouteLegs(trip) {
   const {fromPlace, toPlace, legs} = trip;
   if (legs.length === 0) {
     const distance = calculateOneWayDistance(trip.distance, trip.isRoundTrip);
     return [{fromPlace, toPlace, distance}];
   }
-  return legs.map((leg, index) => ({
-    fromPlace: index === 0 ? fromPlace : legs[index - 1].toPlace,
-    toPlace: leg.toPlace,
-    distance: leg.distance,
-  }));
+  return legs
+    .map((leg, index) => ({
+      fromPlace: index === 0 ? fromPlace : legs[index - 1].toPlace,
+      toPlace: leg.toPlace,
+      distance: leg.distance,
+    }))
+    .filter((_, index) => index === 0 || !legs[index].isAfterDeletedLeg);
 }
 
-export function omitRecording({toPlace, distance}) {
-  return {toPlace, distance};
+/** Returns a leg for another trip. Its `distance` from the previous stop is null if unknown. */
+export function omitRecording({toPlace, distance, isAfterDeletedLeg}) {
+  return {toPlace, distance: isAfterDeletedLeg ? null : distance};
 }
 
 export function isRecordedLeg(leg) {

@@ -20,11 +20,15 @@ export const MAX_TIER_COUNT = 10;
 const MAX_MILEAGE_RATE = 999_999_999;
 const RATE_MESSAGE = 'Enter a rate.';
 
-export const mileageRateSchema = createDecimalSchema({
+const RATE_OPTIONS = {
   fractionDigits: RATE_DIGITS,
-  isPositive: true,
   max: MAX_MILEAGE_RATE,
   requiredMessage: RATE_MESSAGE,
+};
+
+export const mileageRateSchema = createDecimalSchema({
+  ...RATE_OPTIONS,
+  isPositive: true,
 });
 
 function findLimitError({upTo}, index, tiers) {
@@ -44,10 +48,20 @@ function findLimitError({upTo}, index, tiers) {
 const tierSchema = z.object(
   {
     upTo: createOptionalSchema(createDistanceSchema({isPositive: true})),
-    rate: mileageRateSchema,
+    rate: createDecimalSchema(RATE_OPTIONS),
   },
   RATE_MESSAGE,
 );
+
+function checkTiers(tiers, context) {
+  const addIssue = (path, message) =>
+    message && context.addIssue({code: 'custom', path, message});
+  // A later rate of 0 expresses a scheme that pays nothing above a limit.
+  addIssue([0, 'rate'], tiers[0]?.rate === 0 && 'Enter more than 0.');
+  tiers
+    .map(findLimitError)
+    .forEach((message, index) => addIssue([index, 'upTo'], message));
+}
 
 export const rateTableSchema = z.object({
   effectiveDate: createOptionalSchema(dateSchema),
@@ -55,13 +69,7 @@ export const rateTableSchema = z.object({
     .array(tierSchema, RATE_MESSAGE)
     .min(1, RATE_MESSAGE)
     .max(MAX_TIER_COUNT, `Use at most ${MAX_TIER_COUNT} tiers.`)
-    .superRefine((tiers, context) => {
-      tiers.map(findLimitError).forEach((message, index) => {
-        if (message) {
-          context.addIssue({code: 'custom', path: [index, 'upTo'], message});
-        }
-      });
-    }),
+    .superRefine(checkTiers),
 });
 
 /** `date` selects the period, and 0 removes its opening distance. */

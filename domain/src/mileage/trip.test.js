@@ -78,6 +78,17 @@ test.each([
   expect(Object.keys(errors)).toEqual([field]);
 });
 
+test.each([{distance: 40}, {legs: LEGS}, {odometerStart: 10, odometerEnd: 50}])(
+  '%j, entered in km, is refused after the unit has changed to miles',
+  fields => {
+    const queuedTrip = schema.parse({...TRIP, ...fields});
+    const errors = parseFields(createSchema('mi'), queuedTrip).fields;
+    expect(Object.values(errors)).toEqual([
+      expect.stringContaining('Enter the distance in mi.'),
+    ]);
+  },
+);
+
 test('an empty form reports every required field at once', () => {
   expect(Object.keys(parseFields(schema, {}).fields).sort()).toEqual([
     'date',

@@ -8,7 +8,7 @@ import {
 } from './distance.js';
 import {DISTANCE_MESSAGE} from './legs.js';
 
-function withDistance(trip, distance, unit) {
+function setDistance(trip, distance, unit) {
   const km = distance === null ? null : convertDistance(distance, unit, 'km');
   return {...trip, distance, km};
 }
@@ -17,14 +17,14 @@ function withDistance(trip, distance, unit) {
 export function deriveDistanceFields(trip, unit) {
   const {legs, distance = null, km = null} = trip;
   if (legs.length > 0) {
-    return withDistance(
+    return setDistance(
       {...trip, toPlace: legs.at(-1).toPlace},
       sumDecimals(legs.map(leg => leg.distance ?? 0)),
       unit,
     );
   }
   return km === null
-    ? withDistance(trip, distance, unit)
+    ? setDistance(trip, distance, unit)
     : {...trip, distance: distance ?? convertDistance(km, 'km', unit)};
 }
 
@@ -32,7 +32,7 @@ export function deriveDistanceFields(trip, unit) {
 export function resolveDistance(trip, unit) {
   const derivedTrip = deriveDistanceFields(trip, unit);
   return derivedTrip.distance === null
-    ? withDistance(trip, calculateOdometerDistance(trip), unit)
+    ? setDistance(trip, calculateOdometerDistance(trip), unit)
     : derivedTrip;
 }
 
@@ -76,7 +76,8 @@ function findOdometerErrors(trip, field, unit) {
 
 function hasMatchingKm({distance, km}, unit) {
   return (
-    distance === null ||
+    distance == null ||
+    km == null ||
     km === convertDistance(distance, unit, 'km') ||
     distance === convertDistance(km, 'km', unit)
   );
@@ -85,12 +86,13 @@ function hasMatchingKm({distance, km}, unit) {
 /** Returns the errors by field, or null. */
 export function findDistanceErrors(input, unit) {
   const field = getDistanceField(input);
-  const trip = deriveDistanceFields(input, unit);
-  if (!hasMatchingKm(trip, unit)) {
+  // Also with legs, which replace both: a mismatch shows that they are in another unit.
+  if (!hasMatchingKm(input, unit)) {
     return {
-      [field]: `${formatDistance(trip.distance, unit)} and ${formatDistance(trip.km, 'km')} differ. Enter the distance in ${unit}.`,
+      [field]: `${formatDistance(input.distance, unit)} and ${formatDistance(input.km, 'km')} differ. Enter the distance in ${unit}.`,
     };
   }
+  const trip = deriveDistanceFields(input, unit);
   if (trip.isRoundTrip && trip.legs.length > 0) {
     return {isRoundTrip: 'Add the way back as a stop instead.'};
   }

@@ -1,5 +1,7 @@
 import {formatDistance} from '@tallyday/domain/mileage/distance';
+import {joinDetails} from '../../utils/common/text';
 import {
+  describeLegStart,
   describeRecording,
   describeSignalFault,
 } from '../../utils/mileage/tripText';
@@ -30,7 +32,10 @@ export function TripStops({request: {fromPlace, legs, distanceUnit}}) {
             key={index}
             leading={<FeatherIcon name="map-pin" size={16} color="accent" />}
             title={leg.toPlace}
-            subtitle={leg.endTime && `Arrived ${leg.endTime}`}
+            subtitle={joinDetails(
+              describeLegStart(leg),
+              leg.endTime && `Arrived ${leg.endTime}`,
+            )}
             badges={listBadges(leg, distanceUnit)}
             value={formatDistance(leg.distance, distanceUnit)}
           />

@@ -49,7 +49,7 @@ export function describeDistance({nearestSiteName, siteDistanceM, accuracyM}) {
   );
 }
 
-function describeClock({clockOffsetMinutes: minutes}) {
+export function describeClockOffset(minutes) {
   return (
     minutes &&
     `The phone's clock was ${formatDuration(Math.abs(minutes))} ${minutes > 0 ? 'ahead' : 'behind'}`
@@ -62,6 +62,6 @@ export function listEvidence(punch, today) {
     describeDistance(punch),
     (punch.isDelayed || punch.clockOffsetMinutes) &&
       `Arrived ${formatDateTime(punch.serverTime, today)}`,
-    describeClock(punch),
+    describeClockOffset(punch.clockOffsetMinutes),
   ].filter(Boolean);
 }

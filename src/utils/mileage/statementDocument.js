@@ -19,7 +19,7 @@ import {
 import {joinDetails} from '../common/text';
 import {createStyleElement, html} from '../pay/markup';
 import {PAYSLIP_STYLES} from '../pay/payslipStyles';
-import {describeRecording, formatOdometer} from './tripText';
+import {describeLegStart, describeRecording, formatOdometer} from './tripText';
 
 // A table's head and foot repeat on each page, and so give it its margins.
 const STATEMENT_STYLES = `${PAYSLIP_STYLES}
@@ -50,6 +50,7 @@ function renderRoute({fromPlace, toPlace, legs, isRoundTrip, distanceUnit}) {
       formatDistance(leg.distance, distanceUnit),
       leg.startTime && leg.endTime && `${leg.startTime}–${leg.endTime}`,
       describeRecording(leg, distanceUnit)?.label,
+      describeLegStart(leg),
     );
   return html`<p><bdi>${fromPlace}</bdi></p>
     ${legs.map(

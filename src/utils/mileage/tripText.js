@@ -83,6 +83,11 @@ export function describeSignalFault({gapMinutes, hasPoorSignal}) {
   return hasPoorSignal ? 'Weak signal' : null;
 }
 
+/** Returns the note on a leg that did not start at the previous stop, or null. */
+export function describeLegStart({isAfterDeletedLeg}) {
+  return isAfterDeletedLeg ? 'From an unclaimed stop' : null;
+}
+
 /** Returns the `{label, tone}` of a submitted leg, or null if it was typed. */
 export function describeRecording(leg, unit) {
   if (!isRecordedLeg(leg)) {

@@ -86,21 +86,31 @@ export function getRecentRouteValues(route, values, previousRoute) {
   };
 }
 
-/**
- * Returns the values without the leg at `index`. A recorded leg was really driven,
- * so the others keep their distances. After a typed one, the next distance is unknown.
- */
+// A recorded leg was really driven, so the next keeps its distance. After a typed one, that is unknown.
+function updateNextLeg(leg, removedLeg, isAfterDeletedLeg) {
+  if (removedLeg.recording) {
+    return {
+      ...leg,
+      recording: leg.recording && {...leg.recording, isAfterDeletedLeg},
+    };
+  }
+  return removedLeg.toPlace && !leg.recording ? {...leg, distance: null} : leg;
+}
+
+/** Returns the values without the leg at `index`. A recorded trip starts where its first remaining leg did. */
 export function removeLeg({fromPlace, legs}, index) {
-  const {recording, toPlace} = legs[index];
+  const [removedLeg, nextLeg, ...laterLegs] = legs.slice(index);
+  const nextFromPlace = nextLeg?.recording?.isAfterDeletedLeg
+    ? ''
+    : removedLeg.toPlace;
   return {
-    fromPlace: recording && index === 0 ? toPlace : fromPlace,
+    fromPlace: removedLeg.recording && index === 0 ? nextFromPlace : fromPlace,
     legs: legs
-      .map((leg, legIndex) =>
-        legIndex === index + 1 && toPlace && !recording && !leg.recording
-          ? {...leg, distance: null}
-          : leg,
-      )
-      .filter((_, legIndex) => legIndex !== index),
+      .slice(0, index)
+      .concat(
+        nextLeg ? updateNextLeg(nextLeg, removedLeg, index > 0) : [],
+        laterLegs,
+      ),
   };
 }
 

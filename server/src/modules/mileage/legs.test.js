@@ -209,6 +209,20 @@ test('a known distance is the median of approved legs either way, else the lates
   ]);
 });
 
+test('a leg after a deleted one gives no distance between the listed stops', async () => {
+  const legs = [
+    RECORDED_LEG,
+    {...RECORDED_LEG, toPlace: 'Mall', distance: 40, isAfterDeletedLeg: true},
+  ];
+  expect((await approveTrip({...DAY, legs})).distance).toBe(53.4);
+  expect((await getSuggestions()).knownDistances).toMatchObject([
+    {placeKeys: ['clinic', 'depot']},
+  ]);
+  expect((await team.staff.get('/mileage/routes')).items).toMatchObject([
+    {legs: [{distance: 13.4}, {toPlace: 'Mall', distance: null}]},
+  ]);
+});
+
 test('each vehicle type has its own odometer', async () => {
   const van = await addVehicleType(team, buildTiers(0.3));
   const carTrip = await submitTrip({odometerStart: 100, odometerEnd: 125});

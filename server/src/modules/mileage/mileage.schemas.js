@@ -12,6 +12,7 @@ export const legSchema = z.object({
   endPoint: z.object({lat: z.number(), lng: z.number()}).optional(),
   gapMinutes: z.int().nullish(),
   hasPoorSignal: z.boolean().nullish(),
+  isAfterDeletedLeg: z.boolean().nullish(),
 });
 
 export const tripFields = {

@@ -13,6 +13,7 @@ import {CATALOGS} from '../settings/catalogs.js';
 import {repricePeriod} from './repricing.service.js';
 import {
   findCountedTrips,
+  findOpeningDistances,
   findPeriodTotals,
   replaceOpeningDistance,
 } from './tiers.repository.js';
@@ -60,9 +61,16 @@ async function resolveOpening(context, personId, body) {
 /** Returns the totals of the trips whose amounts `setOpeningDistance` would change. */
 export async function previewOpeningDistance(context, personId, body) {
   const {database, actor} = context;
-  const {opening} = await resolveOpening(context, personId, body);
+  const {opening, period} = await resolveOpening(context, personId, body);
+  const [openings, trips] = await Promise.all([
+    findOpeningDistances(database, opening),
+    findCountedTrips(database, opening),
+  ]);
+  const otherOpenings = openings.filter(
+    ({date}) => date < period.startDate || date > period.endDate,
+  );
   const changes = repriceTrips(
-    [opening, ...(await findCountedTrips(database, opening))],
+    [opening, ...otherOpenings, ...trips],
     actor.currencyDigits,
   ).filter(({trip, price}) => price.amount !== trip.amount);
   return {

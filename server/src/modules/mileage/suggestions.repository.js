@@ -6,6 +6,7 @@ import {selectLegs, selectMedianDistance} from './legs.repository.js';
 const MAX_PLACE_COUNT = 100;
 const MAX_KNOWN_DISTANCE_COUNT = 500;
 const MAX_STOP_COUNT = 500;
+const LATEST_TRIP_COUNT = 20;
 
 // About 110 m of latitude, which is within the radius that names a stop.
 const STOP_GRID_DIGITS = 3;
@@ -96,11 +97,12 @@ export function findStops(database, actor) {
     ORDER BY trip_index, name LIMIT ${MAX_STOP_COUNT}`);
 }
 
-/** Returns `{purpose, vehicleTypeId}` of the last trip submitted, or undefined. */
-export function findLastTrip(database, actor) {
-  return database.queryRow(sql`
-    SELECT reason AS purpose, vehicle_type_id AS "vehicleTypeId" FROM ${buildOwnTripSource(actor)}
-    ORDER BY submission_number DESC NULLS LAST, submitted_at DESC LIMIT 1`);
+/** Returns the last trips submitted, latest first. */
+export function findLatestTrips(database, actor) {
+  return database.queryRows(sql`
+    SELECT id, idempotency_key AS "idempotencyKey", reason AS purpose, vehicle_type_id AS "vehicleTypeId"
+    FROM ${buildOwnTripSource(actor)}
+    ORDER BY submission_number DESC NULLS LAST, submitted_at DESC LIMIT ${LATEST_TRIP_COUNT}`);
 }
 
 /**

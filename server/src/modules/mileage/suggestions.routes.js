@@ -43,6 +43,10 @@ const suggestionsSchema = z.object({
     }),
   ),
   periodTotals: z.array(periodTotalSchema),
+  // They identify a queued trip that `periodTotals` already counts.
+  latestTrips: z.array(
+    z.object({id: z.string(), idempotencyKey: z.string().nullable()}),
+  ),
   lastOdometer: z.number().nullable(),
   lastPurpose: z.string().nullable(),
   lastVehicleTypeId: z.string().nullable(),

@@ -15,7 +15,7 @@ import {findEntries} from '../settings/catalog.repository.js';
 import {CATALOGS} from '../settings/catalogs.js';
 import {
   findKnownDistances,
-  findLastTrip,
+  findLatestTrips,
   findOdometers,
   findPlaces,
   findRoutes,
@@ -76,21 +76,23 @@ async function listRecentPeriodTotals({database, actor, today}) {
 export async function getSuggestions(context) {
   const {database, actor} = context;
   const firstVehicleTypeId = getFirstVehicleTypeId(actor.companyId);
-  const [places, knownDistances, stops, odometers, lastTrip, periodTotals] =
+  const [places, knownDistances, stops, odometers, latestTrips, periodTotals] =
     await Promise.all([
       findPlaces(database, actor),
       findKnownDistances(database, actor),
       findStops(database, actor),
       findOdometers(database, actor, firstVehicleTypeId),
-      findLastTrip(database, actor),
+      findLatestTrips(database, actor),
       listRecentPeriodTotals(context),
     ]);
+  const [lastTrip] = latestTrips;
   return {
     places,
     knownDistances,
     stops,
     odometers,
     periodTotals,
+    latestTrips,
     lastOdometer:
       odometers.find(({vehicleTypeId}) => vehicleTypeId === firstVehicleTypeId)
         ?.reading ?? null,

@@ -87,8 +87,7 @@ export async function replaceOpeningDistance(transaction, opening, period) {
   await Promise.all([
     transaction.queryRows(sql`
       DELETE FROM opening_distance
-      WHERE company_id = ${companyId} AND employee_id = ${employeeId} AND vehicle_type_id = ${vehicleTypeId}
-        AND date BETWEEN ${period.startDate} AND ${period.endDate}`),
+      WHERE ${buildScopeCondition(opening)} AND date BETWEEN ${period.startDate} AND ${period.endDate}`),
     distance > 0 &&
       transaction.queryRows(sql`
         INSERT INTO opening_distance (company_id, employee_id, vehicle_type_id, date, distance)

@@ -42,6 +42,15 @@ test('8,000 km at 0.73 to 5,000, then 0.67, are 5,660.00', async () => {
   expect(await sumConcurrentTrips(van, 10, 800)).toBe(5660);
 });
 
+test('above a limit with a rate of 0, a trip pays only once an earlier one leaves the count', async () => {
+  const van = await addVehicleType(team, buildTiers(0.88, 500, 0));
+  const firstTrip = await van.submitTrip(600);
+  const secondTrip = await van.submitTrip(100);
+  expect([firstTrip.amount, secondTrip.amount]).toEqual([440, 0]);
+  await sendWithdrawal(team.staff, firstTrip);
+  expect((await readTrip(secondTrip)).amount).toBe(88);
+});
+
 test('a rejection reprices the later trip, which keeps its version', async () => {
   const van = await addMonthlyVan();
   const first = await van.submitTrip(450);
@@ -134,6 +143,20 @@ test('an opening distance counts first, in its period only', async () => {
   ).toContainEqual(total);
   await setOpening(0);
   expect((await readTrip(trip)).amount).toBe(85);
+});
+
+test("an opening distance's preview counts the other openings in a trip's period", async () => {
+  const van = await addVehicleType(team, buildTiers(0.85, 500, 0.75), {
+    resetPeriod: 'year',
+  });
+  const url = `/admin/people/${team.staff.id}/opening-distances`;
+  const opening = {vehicleTypeId: van.id, distance: 240};
+  const trip = await van.submitTrip(100);
+  await team.hr.put(url, {...opening, date: '2026-03-01'});
+  await team.hr.patch(`/admin/vehicle-types/${van.id}`, {resetPeriod: 'month'});
+  expect((await team.hr.post(`${url}/preview`, opening)).newAmount).toBe(77);
+  await team.hr.put(url, opening);
+  expect((await readTrip(trip)).amount).toBe(77);
 });
 
 test('a repriced paid trip is a correction in the next run, once', async () => {

@@ -1,6 +1,8 @@
+import {getClockOffsetMinutes} from '@tallyday/domain/attendance/punchInput';
 import {formatDateTime, getInstantDate} from '@tallyday/domain/common/format';
 import {createZone} from '@tallyday/domain/common/zone';
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
+import {describeClockOffset} from '../../../utils/attendance/punchEvidence';
 import {punchBodySchema} from './punchBodySchema';
 import {buildPhotoEntry} from './punchPhotoCommand';
 import {postRequest} from './requestCalls';
@@ -23,9 +25,17 @@ function estimatePunchTime({deviceTime, sentAt, serverTime}) {
 
 /** By the `reason` for which a punch was refused, the fields that its correction request adds. */
 const CORRECTION_BUILDERS = {
-  punch_too_old: () => ({
-    reason: 'Saved on the phone, which could not send it within 24 hours.',
-  }),
+  punch_too_old({sentAt, serverTime}) {
+    const offsetMinutes = getClockOffsetMinutes(
+      new Date(sentAt),
+      new Date(serverTime),
+    );
+    return {
+      reason: offsetMinutes
+        ? `${describeClockOffset(offsetMinutes)} when it sent this punch, so the time may be wrong.`
+        : 'Saved on the phone, which could not send it within 24 hours.',
+    };
+  },
   clock_ahead: times => ({
     deviceTime: estimatePunchTime(times),
     reason: `The phone's clock was ahead and showed ${formatDateTime(times.deviceTime)}, so this time is an estimate.`,
