@@ -133,7 +133,7 @@ test('the only HR administrator deletes the company instead', async ({
 }) => {
   const {hr} = await createCompany(backend);
   const phone = await openPhone(hr, {colorScheme: 'dark'});
-  await phone.tapButtons('Settings', 'Company');
+  await phone.tapButtons('Settings', 'Selat Logistics');
   await phone.expectText('Delete company');
   await phone.auditScreen('company-data');
   await phone.restartApp();

@@ -5,7 +5,7 @@ export const PRIVACY_SECTIONS = [
     rows: [
       {
         icon: 'map-pin',
-        title: 'Your location when you clock in or out',
+        title: 'Where you clock in and out',
         subtitle:
           'One position per punch, with its accuracy, and whether it was simulated or your clock was wrong. Without location you can still punch, and the punch says so.',
       },
@@ -36,7 +36,7 @@ export const PRIVACY_SECTIONS = [
         icon: 'repeat',
         title: 'A colleague who covers for them',
         subtitle:
-          'The requests that they are asked to decide, with their photos and warnings.',
+          'The requests that they are asked to decide, with their photos and that day’s punch times. Whoever decides a request can open it later.',
       },
       {
         icon: 'briefcase',
