@@ -34,6 +34,8 @@ export const overtimeDescriptor = {
       title: `Now ${formatDecimal(details.newValue)}×, not ${formatDecimal(details.oldValue)}×: the rate of this date changed`,
     }),
   },
+  describePartialPayment: ({isPayReversed}) =>
+    isPayReversed ? 'Not paid: after last day' : null,
   describePayItem: ({hours, multiplier}) => ({
     value: `${formatHours(hours)} at ${formatDecimal(multiplier)}×`,
   }),

@@ -38,11 +38,13 @@ export const overtimeHandler = {
     multiplier: z.number().nullable(),
     start: instantField.nullable(),
     end: instantField.nullable(),
+    isPayReversed: z.boolean(),
   },
 
   presentFields: (overtime, zone) => ({
     start: zone.formatInstant(overtime.startAt),
     end: zone.formatInstant(overtime.endAt),
+    isPayReversed: Boolean(overtime.isPayReversed),
   }),
 
   async prepareSubmission(transaction, {zone, today}, overtime) {
