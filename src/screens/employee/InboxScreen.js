@@ -51,6 +51,11 @@ const NOTIFICATION_KINDS = {
     tone: 'accent',
     getRoute: ({refDate}) => ['AttendanceHistory', {date: refDate}],
   },
+  account_deleted: {
+    icon: 'user-x',
+    tone: 'warning',
+    getRoute: ({refId}) => ['Person', {id: refId}],
+  },
   payslip_published: {
     icon: 'credit-card',
     tone: 'info',
