@@ -1,5 +1,6 @@
 import {APPROVAL_GROUPS} from './approvalGroups';
 import {DATED_TERMS} from './datedTerms';
+import {INVITATION_STATUS} from './invitationStatus';
 import {LEAVE_POLICY} from './leavePolicy';
 import {STATED_PUNCHES} from './statedPunches';
 import {TRIP_DETAILS} from './tripDetails';
@@ -18,6 +19,7 @@ const STEPS = [
   TRIP_DETAILS,
   STATED_PUNCHES,
   APPROVAL_GROUPS,
+  INVITATION_STATUS,
 ];
 
 export const SNAPSHOT_VERSION = STEPS.length + 1;
