@@ -3,6 +3,8 @@ import {persistReducer, persistStore} from 'redux-persist';
 import {api} from '../services/api';
 import {createHttpClient} from '../services/http.service';
 import {hideToast, showErrorToast, showSuccessToast} from '../utils/ui/toast';
+import {accountDeletionSlice} from './account/accountDeletionSlice';
+import {handleSessionRevocation} from './account/handleSessionRevocation';
 import {authSlice, setEmployeeId} from './authSlice';
 import {connectDriveRecorder} from './drive/connectDriveRecorder';
 import {networkSlice, setIsApiReachable} from './networkSlice';
@@ -35,6 +37,11 @@ export function createStore({platform, apiUrl}) {
         hideToast();
       }
     },
+    onSessionRevoked: employeeId =>
+      handleSessionRevocation(
+        {store, outbox, driveRecorder, platform},
+        employeeId,
+      ),
   });
 
   const outbox = createOutbox({
@@ -55,6 +62,10 @@ export function createStore({platform, apiUrl}) {
 
   const store = configureStore({
     reducer: combineSlices(api, authSlice, networkSlice, outboxSlice, {
+      accountDeletion: persistReducer(
+        {key: 'accountDeletion', storage: keyValueStorage, timeout: 0},
+        accountDeletionSlice.reducer,
+      ),
       openForms: persistReducer(
         {key: 'openForms', storage: keyValueStorage, timeout: 0},
         openFormsSlice.reducer,
