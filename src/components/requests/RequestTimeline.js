@@ -96,7 +96,7 @@ export function RequestTimeline({request, onWriteComment}) {
           />
         );
       })}
-      {request.status === 'pending' && (
+      {request.status === 'pending' && !request.hasUnansweredQuestion && (
         <ListRow
           icon="clock"
           iconTone="warning"
