@@ -73,7 +73,8 @@ test('every input field has a rule in server/test/cases/', () => {
 for (const routeCase of CASES) {
   const {title, route, access, buildCall} = routeCase;
   test(`${title} names each invalid field and never answers 500`, async () => {
-    const client = access.owner < 400 ? fixture.owner : fixture.hr;
+    const role = access.owner < 400 ? 'owner' : 'hr';
+    const client = fixture[role];
     const random = createRandom(`${SEED}:${title}`);
     let call = await buildCall(fixture);
 
@@ -109,7 +110,7 @@ for (const routeCase of CASES) {
     // The unchanged call is valid, and restores the company's settings. The
     // wrong passwords above have exhausted the sign-in limit.
     expect((await sendCall(client, route, call)).status).toBe(
-      route === 'POST /auth/login' ? 429 : Math.min(access.owner, access.hr),
+      route === 'POST /auth/login' ? 429 : access[role],
     );
   });
 }
