@@ -52,13 +52,15 @@ function isForeignResponse({status, data, headers}, {responseType}) {
 /**
  * Creates the app's HTTP client, which owns the tokens. `onSessionChange` gets
  * the signed-in employee's id, or null. `onReachability` gets whether the API
- * answered each call.
+ * answered each call. `onSessionRevoked` gets the id of an employee whom the
+ * server has signed out.
  */
 export function createHttpClient({
   apiUrl,
   tokenStorage,
   onSessionChange,
   onReachability,
+  onSessionRevoked,
 }) {
   const axiosClient = axios.create({
     baseURL: apiUrl,
@@ -126,6 +128,7 @@ export function createHttpClient({
     } catch (error) {
       if (error.body?.code === 'unauthenticated' && callSession === session) {
         await clearSession();
+        await onSessionRevoked?.(employeeId);
       }
       throw error;
     } finally {

@@ -26,6 +26,7 @@ export const {endpoints: peopleEndpoints} = api.injectEndpoints({
         url: `/admin/people/${id}/invitation`,
         data: {},
       }),
+      invalidatesTags: ['Person'],
     }),
     listPersonEntitlements: defineListEndpoint(builder, {
       query: params => ({url: '/leave-balances', params}),
