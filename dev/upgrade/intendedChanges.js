@@ -44,6 +44,33 @@ function listSaturdayLeaveChanges() {
   };
 }
 
+// A pending request has the warnings that are true now. Each entry has its owner,
+// its id, its index in the queue and in the owner's recorded list, and its new code.
+const NEW_WARNINGS = [
+  ['nightWorker', '06f2-7500-95b6-88d0381e6ff0', 0, null, 'absent_on_date'],
+  ['staff', '090e-7423-be9b-a6007c1daad9', 2, 21, 'absent_on_date'],
+  ['staff', '093d-7678-bc5a-aa1f178a0a22', 3, 16, 'absent_on_date'],
+  ['staff', '0987-711b-93f4-98a81cb3fb3c', 4, 11, 'over_monthly_cap'],
+  ['joiner', '0a17-70b9-b538-ad2ccb4b84f6', 6, null, 'duplicate_trip'],
+];
+
+function listWarningChanges() {
+  const entries = NEW_WARNINGS.flatMap(
+    ([owner, id, queueIndex, listIndex, code]) =>
+      [
+        ...[owner, ...(queueIndex === 0 ? ['hr', 'supervisor'] : [])].map(
+          caller => `${caller} GET /requests/01a2f31f-${id} .body`,
+        ),
+        `hr GET /approvals?scope=company .body.items[${queueIndex}]`,
+        `supervisor GET /approvals .body.items[${queueIndex}]`,
+        ...(listIndex === null
+          ? []
+          : [`${owner} GET /requests?limit=100 .body.items[${listIndex}]`]),
+      ].map(path => [`${path}.warnings`, [{code}]]),
+  );
+  return Object.fromEntries(entries);
+}
+
 const clearUnclaimedAmounts = csv =>
   csv.replace(/,[\d.]+,(Rejected|Withdrawn),/g, ',,$1,');
 
@@ -73,6 +100,8 @@ export const INTENDED_CHANGES = {
     // Half a day of leave excuses that half only.
     'hr GET /attendance?employeeId=01a2f31e-ff88-74eb-8421-4ff4ff16f062&month=2026-04 .body.attendanceDays[23].status':
       'absent',
+
+    ...listWarningChanges(),
 
     // A route offers the median of its approved legs: 36.7, 42 and 43.5 km.
     'staff GET /mileage/routes .body.items[0].km': 42,
