@@ -5,7 +5,8 @@ import {ConfigError, readConfig} from './config.js';
 /** Exits once the work in progress is complete, or after `timeoutMs`. Abandoning that work loses nothing. */
 async function shutDown(server, timeoutMs) {
   setTimeout(() => {
-    server.log.warn('Shutdown timed out; abandoning the work in progress');
+    // The logger does not flush when a worker thread exits.
+    console.error('Shutdown timed out; abandoning the work in progress.');
     process.exit(0);
   }, timeoutMs);
   await server.close();
