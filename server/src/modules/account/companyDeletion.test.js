@@ -102,9 +102,9 @@ test.each([
 test('writes that race the deletion leave nothing behind', async () => {
   const {hr, addPerson} = await createCompany(backend);
   const staff = await addPerson();
-  let deletion;
+  let isDeleted = false;
   async function writeUntilDeleted(url, body) {
-    while (!deletion) {
+    while (!isDeleted) {
       await staff.send('POST', url, body);
     }
   }
@@ -112,7 +112,8 @@ test('writes that race the deletion leave nothing behind', async () => {
     writeUntilDeleted('/requests', TRIP),
     writeUntilDeleted('/attendance', {deviceTime: backend.clock.now()}),
   ];
-  deletion = await sendDeletion(hr);
+  const deletion = await sendDeletion(hr);
+  isDeleted = true;
   await Promise.all(writers);
   expect(deletion.status).toBe(204);
   await waitForPurge(backend);
