@@ -65,8 +65,16 @@ export const utcOffsetsSchema = z.array(
   z.object({startTime: z.string(), offsetMinutes: z.number()}),
 );
 
+export const CORRECTION_FIELDS = {
+  deviceTime: instantField.nullable(),
+  kind: punchKindSchema.nullable(),
+  replacesRecordId: idField.nullable(),
+  clockOutTime: instantField.nullable(),
+  clockOutReplacesRecordId: idField.nullable(),
+};
+
 export const pendingCorrectionsSchema = z.array(
-  z.object({id: idField, date: dateField}),
+  z.object({id: idField, date: dateField, ...CORRECTION_FIELDS}),
 );
 
 export function presentLocation(location) {

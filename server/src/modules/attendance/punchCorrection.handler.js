@@ -6,14 +6,13 @@ import {
 } from '@tallyday/domain/attendance/correction';
 import {buildDay} from '@tallyday/domain/attendance/day';
 import {previewDay} from '@tallyday/domain/attendance/dayPreview';
-import {punchKindSchema} from '@tallyday/domain/attendance/punchInput';
 import {locatePunch} from '@tallyday/domain/attendance/punchLocation';
 import {z} from 'zod';
 import {assertNoFieldErrors} from '../../lib/errors.js';
-import {idField, instantField} from '../../lib/routeSchemas.js';
 import {canViewRequestDay} from '../access/policy.js';
 import {lateSubmissionCheck} from '../requests/dateChecks.repository.js';
 import {
+  CORRECTION_FIELDS,
   daySchema,
   LOCATION_FIELDS,
   presentDay,
@@ -41,11 +40,7 @@ export const punchCorrectionHandler = {
   storedFields: ['punchCorrection'],
 
   responseFields: {
-    deviceTime: instantField.nullable(),
-    kind: punchKindSchema.nullable(),
-    replacesRecordId: idField.nullable(),
-    clockOutTime: instantField.nullable(),
-    clockOutReplacesRecordId: idField.nullable(),
+    ...CORRECTION_FIELDS,
     replacedPunches: punchListSchema,
     note: z.string().nullable(),
     ...LOCATION_FIELDS,
