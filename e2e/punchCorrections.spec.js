@@ -117,6 +117,31 @@ test("Friday's offline clock-out becomes a correction request on Monday", async 
   await phone.auditScreen('correction-from-punch');
 });
 
+test('Clock out is offered while the clock-in waits for approval', async ({
+  backend,
+  openPhone,
+  setTime,
+}) => {
+  const {staff, supervisor} = await createTeam(backend);
+  await setTime(getJuneInstant(1, '17:00'));
+  const {id, version} = await staff.post('/requests', {
+    type: 'punch_correction',
+    kind: 'in',
+    deviceTime: getJuneInstant(1, '09:00'),
+    reason: 'Forgot to punch',
+  });
+  const phone = await openPhone(staff);
+  await phone.expectText(/worked since Mon, 1 Jun, 09:00/);
+  await phone.auditScreen('home-clock-in-requested');
+  await phone.tapButtons('Clock out', 'Clock out');
+  await phone.expectHome();
+  await supervisor.post(`/requests/${id}/decide`, {
+    version,
+    decision: 'approve',
+  });
+  await expect.poll(() => getWorkedMinutes(staff, 1)).toBe(480);
+});
+
 test('a day worker who covers a night clocks out in the morning, also offline', async ({
   backend,
   openPhone,

@@ -1,4 +1,5 @@
 import {getClockState} from './clockState.js';
+import {applyCorrection} from './correction.js';
 import {applyPunchChanges} from './derivation.js';
 import {
   createPunch,
@@ -26,11 +27,18 @@ export function listHomeRecords({today, recentRecords}) {
 
 /**
  * Returns the caller's `getClockState` at `now`, from a cached `GET /home` response
- * of any age and the `unlistedPunches` of `mergePunches`, with:
+ * of any age, the `unlistedPunches` of `mergePunches` and their `pendingCorrections`, with:
+ *   hasKindChoice  also true if approving the corrections would make the other kind next
+ *   openSince      the instant of the "in", stored or requested, that an "out" would close
  *   punches        those of the current work date
  *   workedMinutes  the closed intervals, plus a shift in progress up to `now`
  */
-export function deriveTodayState(home, unlistedPunches, zone, now) {
+export function deriveTodayState(
+  home,
+  {unlistedPunches, pendingCorrections},
+  zone,
+  now,
+) {
   const attendanceCalendar = {zone, scheduleHistory: home.scheduleHistory};
   const allPunches = mergePunches(
     attendanceCalendar,
@@ -39,6 +47,15 @@ export function deriveTodayState(home, unlistedPunches, zone, now) {
   );
   const clockState = getClockState(attendanceCalendar, allPunches, now);
   const {date, nextPunchKind, openPunch} = clockState;
+  const correctedState = getClockState(
+    attendanceCalendar,
+    pendingCorrections.reduce(
+      (result, correction) =>
+        applyCorrection(attendanceCalendar, result, correction),
+      allPunches,
+    ),
+    now,
+  );
   const punches = allPunches.filter(punch => punch.workDate === date);
   const openMinutes =
     nextPunchKind === 'out'
@@ -46,6 +63,13 @@ export function deriveTodayState(home, unlistedPunches, zone, now) {
       : 0;
   return {
     ...clockState,
+    hasKindChoice:
+      clockState.hasKindChoice ||
+      correctedState.hasKindChoice ||
+      correctedState.nextPunchKind !== nextPunchKind,
+    openSince: zone.formatInstant(
+      (correctedState.openPunch ?? openPunch)?.timestamp ?? null,
+    ),
     punches,
     workedMinutes: summarizePunches(punches).workedMinutes + openMinutes,
   };

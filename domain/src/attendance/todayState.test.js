@@ -9,13 +9,22 @@ import {
 } from './test/fixtures.js';
 import {deriveTodayState} from './todayState.js';
 
-function deriveState({stored = [], queued = [], now, schedule}) {
+function deriveState({
+  stored = [],
+  queued = [],
+  requested = [],
+  now,
+  schedule,
+}) {
   const attendanceCalendar = createCalendar(schedule);
   const {zone, scheduleHistory} = attendanceCalendar;
   const records = createRecords(attendanceCalendar, stored);
   return deriveTodayState(
     {today: {records}, recentRecords: [], scheduleHistory},
-    queued.map(parsePunch),
+    {
+      unlistedPunches: queued.map(parsePunch),
+      pendingCorrections: requested.map(parsePunch),
+    },
     zone,
     new Date(toInstant(now)),
   );
@@ -35,6 +44,24 @@ test('an open interval counts up to now, from the first of repeated clock-ins', 
     workedMinutes: 134,
   });
 });
+
+test.each([
+  [[], ['in 03 09:00'], '03 17:00', true],
+  [[], ['in 03 09:00'], '04 03:00', true],
+  [[], ['in 03 09:00'], '04 09:01', false],
+  [['in 03 09:00'], ['out 03 12:00'], '03 13:00', true],
+  [['out 03 17:00'], ['in 03 09:00'], '03 18:00', false],
+])(
+  'with %j stored and %j requested, at %s hasKindChoice is %s',
+  (stored, requested, now, hasKindChoice) => {
+    const {nextPunchKind, workedMinutes} = deriveState({stored, now});
+    expect(deriveState({stored, requested, now})).toMatchObject({
+      hasKindChoice,
+      nextPunchKind,
+      workedMinutes,
+    });
+  },
+);
 
 test('a queued punch without a kind alternates with stored ones in time order', () => {
   expect(

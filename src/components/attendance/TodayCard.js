@@ -73,7 +73,7 @@ function summarizeToday({day, punches, workedMinutes}, homeQuery) {
 
 function PunchButtons({todayState}) {
   const navigation = useNavigation();
-  const {nextPunchKind, hasKindChoice, openPunch} = todayState;
+  const {nextPunchKind, hasKindChoice, openSince} = todayState;
   const kinds = hasKindChoice ? ['in', 'out'] : [nextPunchKind];
   return (
     <Stack gap="sm">
@@ -93,7 +93,7 @@ function PunchButtons({todayState}) {
       </Stack>
       {hasKindChoice && nextPunchKind === 'in' && (
         <AppText variant="caption">
-          {`Clock out only if you have worked since ${formatDateTime(openPunch.deviceTime)}.`}
+          {`Clock out only if you have worked since ${formatDateTime(openSince)}.`}
         </AppText>
       )}
     </Stack>

@@ -4,7 +4,7 @@ import {useQueuedRequests} from '../requests/useQueuedRequests';
 
 /**
  * Returns the `pendingCorrections` of the response of `query` and, if `isOwn`, those
- * in the outbox, each as `{date, statusText, openRequest}`.
+ * in the outbox, each with its `statusText` and `openRequest`.
  */
 export function usePendingCorrections(query, {isOwn}) {
   const navigation = useNavigation();
@@ -13,7 +13,7 @@ export function usePendingCorrections(query, {isOwn}) {
     ...(query.data?.pendingCorrections ?? []),
     ...(isOwn ? queuedRequests : []),
   ].map(request => ({
-    date: request.date,
+    ...request,
     statusText: request.outboxEntry
       ? 'Waiting to send'
       : 'Waiting for approval',

@@ -70,7 +70,7 @@ export function usePunchForm(getCoordinates, chosenKind) {
     }
     return entryKind === 'punch'
       ? describeResult(record)
-      : `Your phone's clock is ahead, so this punch went to ${getFirstName(record.approverName)} for approval.`;
+      : `Your phone's clock is wrong, so this punch went to ${getFirstName(record.approverName)} for approval.`;
   }
 
   const form = useValidatedForm({

@@ -6,8 +6,14 @@ import {getInstantDate} from '@tallyday/domain/common/format';
 import {useEffect, useRef} from 'react';
 import {useCompanyClock} from '../profile/useCompanyClock';
 import {useOutboxPunches} from './useOutboxPunches';
+import {usePendingCorrections} from './usePendingCorrections';
 
-function buildTodayState(home, outboxPunches, {now, zone, today}) {
+function buildTodayState(
+  home,
+  outboxPunches,
+  pendingCorrections,
+  {now, zone, today},
+) {
   if (!home) {
     return {
       date: today,
@@ -18,7 +24,12 @@ function buildTodayState(home, outboxPunches, {now, zone, today}) {
       ),
     };
   }
-  const state = deriveTodayState(home, outboxPunches, zone, now);
+  const state = deriveTodayState(
+    home,
+    {unlistedPunches: outboxPunches, pendingCorrections},
+    zone,
+    now,
+  );
   return {...state, day: home.today.date === state.date ? home.today : null};
 }
 
@@ -33,7 +44,13 @@ export function useTodayState(homeQuery) {
     homeQuery,
     home && listHomeRecords(home),
   );
-  const state = buildTodayState(home, outboxPunches, useCompanyClock());
+  const pendingCorrections = usePendingCorrections(homeQuery, {isOwn: true});
+  const state = buildTodayState(
+    home,
+    outboxPunches,
+    pendingCorrections,
+    useCompanyClock(),
+  );
 
   const previousDateRef = useRef(state.date);
   useEffect(() => {

@@ -100,7 +100,10 @@ test("yesterday's response and a queued punch give the offline state", async () 
   expect(
     deriveTodayState(
       await staff.get('/home'),
-      [{deviceTime: toInstant('06-02 06:00'), kind: 'out'}],
+      {
+        unlistedPunches: [{deviceTime: toInstant('06-02 06:00'), kind: 'out'}],
+        pendingCorrections: [],
+      },
       createZone(() => 480),
       new Date(toInstant('06-02 07:00')),
     ),
