@@ -12,6 +12,17 @@ import {
 import {startUpgradedServer} from '@tallyday/dev/upgrade/upgradedServer.js';
 import {test as baseTest, expect} from './support/fixtures.js';
 
+// A pending request has the warnings that are true now.
+const CURRENT_WARNINGS = {
+  '1.0.0': {
+    '$.requests[0].warnings': [{code: 'absent_on_date'}],
+    '$.requests[15].warnings': [{code: 'over_monthly_cap'}],
+    '$.requests[20].warnings': [{code: 'absent_on_date'}],
+    '$.requests[25].warnings': [{code: 'absent_on_date'}],
+    '$.requests[26].warnings': [{code: 'absent_on_date'}],
+  },
+};
+
 function createReleaseTest(release) {
   return baseTest.extend({
     backend: [
@@ -116,6 +127,8 @@ for (const release of RELEASES) {
         listDifferences(
           maskGeneratedIds(release, await readStoredEntries(staff)),
           recorded.storedEntries,
+          '$',
+          CURRENT_WARNINGS[release],
         ),
       )
       .toEqual([]);
