@@ -1,4 +1,6 @@
+import {setImmediate as yieldEventLoop} from 'node:timers/promises';
 import {getUploadUrl} from '@tallyday/domain/uploads/upload';
+import {createKeyedLimiter} from '../../lib/concurrency.js';
 import {
   NotFoundError,
   requireFound,
@@ -21,6 +23,18 @@ import {
 
 // A smaller company gets the storage of this many people.
 const MIN_ACCOUNT_COUNT = 10;
+
+const limitChunks = createKeyedLimiter({capacity: 1});
+
+/** Yields `stream` at one chunk per company per turn of the event loop, since parsing many bodies at once blocks it. */
+async function* throttleStream(stream, companyId) {
+  const waitForTurn = () => limitChunks(companyId, () => yieldEventLoop());
+  await waitForTurn();
+  for await (const chunk of stream) {
+    yield chunk;
+    await waitForTurn();
+  }
+}
 
 // The check precedes the conversion, so the photos in progress can exceed the limit.
 async function assertCompanyStorage({database, config, actor}) {
@@ -65,7 +79,8 @@ async function saveImage({database, config, actor, now}, imagePool, inputPath) {
 
 // The body is read before any refusal, which a client that is still sending would not receive.
 export function storeUpload(context, imagePool, stream) {
-  return runWithTemporaryFile(context, stream, async inputPath => {
+  const chunks = throttleStream(stream, context.actor.companyId);
+  return runWithTemporaryFile(context, chunks, async inputPath => {
     await Promise.all([
       assertUploadSpace(context.config),
       assertCompanyStorage(context),
