@@ -73,7 +73,7 @@ describe('downloadFile', () => {
   function mockResponse({status, contentType, content, error = null}) {
     fetchBlob.mockImplementation(({path}, ...callArguments) => {
       files.set(path, content);
-      callArguments.at(-1)(error, 'path', path, {
+      setTimeout(callArguments.at(-1), 0, error, 'path', path, {
         status,
         headers: {'Content-Type': contentType},
       });
