@@ -83,7 +83,10 @@ test('acceptance check 11: offline punch', async ({
   await phone.expectText('Clocked in', 'Waiting to send');
   await phone.auditScreen('punch-offline');
   await phone.tapControl('History');
+  await phone.expectText('Waiting to send');
+  await phone.tapControl('Previous month');
   await phone.expectText('This loads when you reconnect.', 'Waiting to send');
+  await phone.tapControl('Next month');
 
   await setTime(getJuneInstant(1, '10:30'));
   await phone.setOffline(false);

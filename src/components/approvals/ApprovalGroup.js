@@ -39,7 +39,7 @@ function FetchedGroupRows({filter, ...rowProps}) {
               <Hairline />
               <TextAction
                 label="Show more"
-                isDisabled={list.isFetching}
+                isDisabled={!list.canLoadNextPage}
                 onPress={list.loadNextPage}
               />
             </>

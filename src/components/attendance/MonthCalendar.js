@@ -16,9 +16,15 @@ import {PressTarget} from '../ui/PressTarget';
 import {Stack} from '../ui/Stack';
 import {StatusLegend} from './StatusLegend';
 
+const COLUMN_WIDTH = `${100 / daysInWeek}%`;
+
+const EmptyCell = styled.View`
+  width: ${COLUMN_WIDTH};
+`;
+
 // The border is the gap between cells, so the gap is part of the touch target.
 const Cell = styled(PressTarget)`
-  flex-grow: 1;
+  width: ${COLUMN_WIDTH};
   align-items: center;
   min-height: 46px;
   padding: ${({theme}) => theme.spacing.xs}px 0;
@@ -91,17 +97,18 @@ export function MonthCalendar({days, selectedDate, onSelect}) {
         </Stack>
         {splitIntoWeeks(days).map((week, weekIndex) => (
           <Stack key={weekIndex} isRow align="stretch">
-            {week.map((day, index) => (
-              <Stack key={index} flex={1}>
-                {day && (
-                  <DayCell
-                    day={day}
-                    isSelected={day.date === selectedDate}
-                    onSelect={onSelect}
-                  />
-                )}
-              </Stack>
-            ))}
+            {week.map((day, index) =>
+              day ? (
+                <DayCell
+                  key={index}
+                  day={day}
+                  isSelected={day.date === selectedDate}
+                  onSelect={onSelect}
+                />
+              ) : (
+                <EmptyCell key={index} />
+              ),
+            )}
           </Stack>
         ))}
       </Stack>

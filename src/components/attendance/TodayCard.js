@@ -1,8 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {formatDateTime, formatDuration} from '@tallyday/domain/common/format';
 import {isWorkDay} from '@tallyday/domain/schedules/schedule';
+import {useSelector} from 'react-redux';
 import styled from 'styled-components/native';
 import {useTodayState} from '../../hooks/attendance/useTodayState';
+import {accountEndpoints} from '../../services/account.service';
 import {
   describeDayStatus,
   describePunch,
@@ -21,6 +23,8 @@ import {Spinner} from '../ui/Spinner';
 import {Stack} from '../ui/Stack';
 import {StatusLabel} from '../ui/StatusLabel';
 
+const selectHomeResult = accountEndpoints.getHome.select();
+
 const Summary = styled(PressTarget)`
   padding: ${({theme}) => theme.spacing.lg}px;
   padding-bottom: ${({theme}) => theme.spacing.sm}px;
@@ -31,8 +35,7 @@ const ButtonArea = styled.View`
   padding-top: ${({theme}) => theme.spacing.xs}px;
 `;
 
-function summarizeToday({day, punches, workedMinutes}, homeQuery) {
-  const {data: home, error, isFetching} = homeQuery;
+function summarizeToday({day, punches, workedMinutes}, home, isLoading) {
   const lastPunch = punches.findLast(
     punch => !punch.isVoided && !punch.isDuplicate,
   );
@@ -50,7 +53,6 @@ function summarizeToday({day, punches, workedMinutes}, homeQuery) {
     };
   }
   if (!day) {
-    const isLoading = !error && (isFetching || !home);
     return {
       isLoading,
       headline: isLoading ? 'Loading your day' : 'Today has not loaded',
@@ -103,11 +105,15 @@ function PunchButtons({todayState}) {
 /** The caller's day and its punch button, under the load state of `homeQuery`. */
 export function TodayCard({homeQuery}) {
   const navigation = useNavigation();
-  const {data: home, error, isFetching, refetch} = homeQuery;
+  const {data: home, error, isRetrying, refetch} = homeQuery;
   const todayState = useTodayState(homeQuery);
+  const isLoadingDay = useSelector(
+    state => !todayState.day && !error && !selectHomeResult(state).isSuccess,
+  );
   const {headline, detail, status, isLoading} = summarizeToday(
     todayState,
-    homeQuery,
+    home,
+    isLoadingDay,
   );
   return (
     <>
@@ -117,7 +123,7 @@ export function TodayCard({homeQuery}) {
           icon="cloud-off"
           title="Could not load this"
           message={error.message}
-          action={{label: 'Retry', isDisabled: isFetching, onPress: refetch}}
+          action={{label: 'Retry', isDisabled: isRetrying, onPress: refetch}}
         />
       )}
       <Card>

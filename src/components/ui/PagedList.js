@@ -78,15 +78,15 @@ export function PagedList({
   }
 
   function loadNextPage() {
-    if (list.hasNextPage && !list.isFetching && !list.error) {
+    if (list.canLoadNextPage && !list.error) {
       list.loadNextPage();
     }
   }
 
-  const nextPageControl = list.isFetching ? (
-    <Spinner />
-  ) : (
+  const nextPageControl = list.canLoadNextPage ? (
     <TextAction label="Show more" onPress={list.loadNextPage} />
+  ) : (
+    <Spinner />
   );
 
   return (

@@ -26,7 +26,7 @@ function describeFailure(error, isOnline) {
  */
 export function QueryBoundary({query, hasBanner = true, children}) {
   const isOnline = useSelector(selectIsOnline);
-  const {data, error, isFetching, refetch} = query;
+  const {data, error, isRetrying, refetch} = query;
   if (data !== undefined) {
     return (
       <>
@@ -43,7 +43,7 @@ export function QueryBoundary({query, hasBanner = true, children}) {
       action={{
         label: 'Retry',
         icon: 'refresh-cw',
-        isBusy: isFetching,
+        isBusy: isRetrying,
         onPress: refetch,
       }}
     />

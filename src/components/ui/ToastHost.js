@@ -1,9 +1,13 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useState, useSyncExternalStore} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import styled, {useTheme} from 'styled-components/native';
 import {useIsActiveToastHost} from '../../hooks/ui/useIsActiveToastHost';
-import {restoreLatestToast} from '../../utils/ui/toast';
+import {
+  getCurrentToast,
+  hideToast,
+  subscribeToToast,
+} from '../../utils/ui/toast';
 import {AppText} from './AppText';
 import {FeatherIcon} from './FeatherIcon';
 
@@ -40,14 +44,15 @@ function ToastMessage({type, message, onHeightChange}) {
   );
 }
 
-function ToastStrip({hasBottomInset}) {
+function ToastStrip({toast, hasBottomInset}) {
   const {spacing} = useTheme();
   const insets = useSafeAreaInsets();
   const [toastHeight, setToastHeight] = useState(0);
   const bottomOffset = spacing.sm + (hasBottomInset ? insets.bottom : 0);
 
-  // A screen or a sheet often closes right after showing a toast.
-  useEffect(() => restoreLatestToast(), []);
+  useEffect(() => {
+    Toast.show({type: toast.type, text1: toast.message});
+  }, [toast]);
 
   const renderToast = ({type, text1, isVisible}) =>
     isVisible && (
@@ -64,6 +69,8 @@ function ToastStrip({hasBottomInset}) {
         position="bottom"
         bottomOffset={bottomOffset}
         avoidKeyboard={false}
+        autoHide={false}
+        onHide={hideToast}
       />
     </Strip>
   );
@@ -74,7 +81,9 @@ function ToastStrip({hasBottomInset}) {
  * cover nothing. The host of the focused screen or the top sheet `isNested`.
  */
 export function ToastHost({isNested}) {
+  const isActive = useIsActiveToastHost(!isNested);
+  const toast = useSyncExternalStore(subscribeToToast, getCurrentToast);
   return (
-    useIsActiveToastHost(!isNested) && <ToastStrip hasBottomInset={!isNested} />
+    isActive && toast && <ToastStrip toast={toast} hasBottomInset={!isNested} />
   );
 }

@@ -3,57 +3,61 @@ import {useContext, useEffect, useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {isAccessError, selectSnapshot} from '../../store/snapshotsSlice';
 
-function useSnapshotFallback(endpoint, argument, result) {
-  const {refetch, isUninitialized} = result;
-  const snapshot = useSelector(state =>
-    selectSnapshot(state, endpoint.name, argument),
-  );
+// Only values that a screen shows are selected, so that a refetch renders nothing
+// when it starts, nor when its response is unchanged.
+function useSnapshotFallback(useEndpointQuery, endpoint, argument, options) {
+  const selectOwnSnapshot = state =>
+    selectSnapshot(state, endpoint.name, argument);
+  const snapshotData = useSelector(state => selectOwnSnapshot(state)?.data);
+  const query = useEndpointQuery(argument, {
+    ...options,
+    selectFromResult: ({currentData, error, isFetching, hasNextPage}) => ({
+      data: isAccessError(error) ? undefined : (currentData ?? snapshotData),
+      error,
+      isRetrying: isFetching && Boolean(error),
+      hasNextPage,
+      canLoadNextPage: Boolean(hasNextPage) && !isFetching,
+    }),
+  });
+
+  const {refetch} = query;
+  const isSkipped = options?.skip;
   // Undefined above the navigator, where the profile is loaded.
   const navigation = useContext(NavigationContext);
-
   useEffect(
     () =>
-      isUninitialized
-        ? undefined
-        : navigation?.addListener('focus', () => refetch()),
-    [navigation, refetch, isUninitialized],
+      isSkipped ? undefined : navigation?.addListener('focus', () => refetch()),
+    [navigation, refetch, isSkipped],
   );
 
   return {
-    data: isAccessError(result.error)
-      ? undefined
-      : (result.currentData ?? snapshot?.data),
-    error: result.error,
-    isFetching: result.isFetching,
-    requestedAt: snapshot?.requestedAt ?? result.fulfilledTimeStamp,
-    refetch,
+    ...query,
+    selectRequestedAt: state =>
+      selectOwnSnapshot(state)?.requestedAt ??
+      endpoint.select(argument)(state).fulfilledTimeStamp,
   };
 }
 
 /**
- * Subscribes to a query `endpoint`. `data` is the persisted snapshot until the
- * response arrives, and the query is refetched whenever the screen gains focus.
+ * Subscribes to a query `endpoint`, and returns `{data, error, isRetrying, refetch,
+ * selectRequestedAt}`. `data` is the persisted snapshot until the response arrives,
+ * and the query is refetched whenever the screen gains focus.
  */
 export function useCachedQuery(endpoint, argument, options) {
-  return useSnapshotFallback(
-    endpoint,
-    argument,
-    endpoint.useQuery(argument, options),
-  );
+  return useSnapshotFallback(endpoint.useQuery, endpoint, argument, options);
 }
 
-/** `useCachedQuery` for a list endpoint; adds `items` and `loadNextPage`. */
+/** `useCachedQuery` for a list endpoint; adds `items`, `hasNextPage`, `canLoadNextPage` and `loadNextPage`. */
 export function useCachedList(endpoint, argument, options) {
-  const result = endpoint.useInfiniteQuery(argument, options);
-  const query = useSnapshotFallback(endpoint, argument, result);
+  const {fetchNextPage, ...query} = useSnapshotFallback(
+    endpoint.useInfiniteQuery,
+    endpoint,
+    argument,
+    options,
+  );
   const items = useMemo(
     () => query.data?.pages.flatMap(page => page.items) ?? [],
     [query.data],
   );
-  return {
-    ...query,
-    items,
-    hasNextPage: result.hasNextPage,
-    loadNextPage: result.fetchNextPage,
-  };
+  return {...query, items, loadNextPage: fetchNextPage};
 }

@@ -1,19 +1,19 @@
 import {useMemo} from 'react';
-import {useSelector} from 'react-redux';
+import {shallowEqual, useSelector} from 'react-redux';
 import {selectOutboxEntries} from '../../store/outbox/outboxSlice';
 
 /**
  * Returns the outbox entries that the response of `query` may not reflect, oldest
  * first: waiting and refused ones, and those sent since it was requested.
  */
-export function useUnsyncedEntries({requestedAt = 0}) {
-  const entries = useSelector(selectOutboxEntries);
-  return useMemo(
-    () =>
-      entries.filter(
-        ({status, sentAt}) => status !== 'sent' || sentAt > requestedAt,
+export function useUnsyncedEntries({selectRequestedAt}) {
+  return useSelector(
+    state =>
+      selectOutboxEntries(state).filter(
+        ({status, sentAt}) =>
+          status !== 'sent' || sentAt > (selectRequestedAt(state) ?? 0),
       ),
-    [entries, requestedAt],
+    shallowEqual,
   );
 }
 

@@ -16,6 +16,10 @@ export function usePayLine({id, payRunId}) {
     line => line.id === id,
   );
   return !query.data && listedLine
-    ? {...query, data: listedLine, requestedAt: listSnapshot.requestedAt}
+    ? {
+        ...query,
+        data: listedLine,
+        selectRequestedAt: () => listSnapshot.requestedAt,
+      }
     : query;
 }

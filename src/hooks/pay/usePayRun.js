@@ -13,6 +13,7 @@ const EXPLAINED_CONFLICTS = ['pay_run_locked', 'pay_run_out_of_order'];
  */
 export function usePayRun(month) {
   const query = useCachedQuery(payEndpoints.getPayMonth, month);
+  const {isFetching} = payEndpoints.getPayMonth.useQueryState(month);
   const run = query.data?.run;
   const [sendRun, runResult] = payEndpoints.runPayMonth.useMutation();
   const [sendLock] = payEndpoints.lockPayRun.useMutation();
@@ -50,7 +51,7 @@ export function usePayRun(month) {
   }
 
   const isLoadingNewVersion =
-    query.isFetching &&
+    isFetching &&
     runResult.data?.month === month &&
     runResult.data.version > (run?.version ?? 0);
   return {

@@ -5,6 +5,7 @@ import {Greeting} from '../../components/home/Greeting';
 import {HomeHeader} from '../../components/home/HomeHeader';
 import {HomeTiles} from '../../components/home/HomeTiles';
 import {SetupChecklist} from '../../components/home/SetupChecklist';
+import {SnapshotPrefetcher} from '../../components/home/SnapshotPrefetcher';
 import {UnfinishedForms} from '../../components/requests/UnfinishedForms';
 import {InitialsAvatar} from '../../components/ui/InitialsAvatar';
 import {LeaveBalancePanel} from '../../components/leave/LeaveBalancePanel';
@@ -23,6 +24,7 @@ export function HomeScreen({navigation}) {
     <ScreenLayout
       header={<HomeHeader unreadCount={home?.unreadNotificationCount} />}
       onRefresh={homeQuery.refetch}>
+      <SnapshotPrefetcher />
       <Greeting />
       <DriveBanner />
       <TodayCard homeQuery={homeQuery} />

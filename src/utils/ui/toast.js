@@ -1,25 +1,36 @@
 import {AccessibilityInfo} from 'react-native';
-import Toast from 'react-native-toast-message';
 
 const ERROR_VISIBILITY_MS = 6000;
 const SUCCESS_VISIBILITY_MS = 3000;
 
-let latestToast = {expiresAt: 0};
+// The toast outlives its host: a screen or a sheet often closes right after showing one.
+let currentToast = null;
+let hideTimer;
+const listeners = new Set();
 
-/** Makes the host that is now on top show the latest toast for its remaining time, or none. */
-export function restoreLatestToast() {
-  const {type, message, expiresAt} = latestToast;
-  const visibilityTime = expiresAt - performance.now();
-  if (visibilityTime > 0) {
-    Toast.show({type, text1: message, visibilityTime});
-  } else {
-    Toast.hide();
-  }
+function setCurrentToast(toast) {
+  clearTimeout(hideTimer);
+  currentToast = toast;
+  listeners.forEach(notify => notify());
+}
+
+/** Returns the `{type, message}` to show, or null. */
+export function getCurrentToast() {
+  return currentToast;
+}
+
+export function subscribeToToast(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function hideToast() {
+  setCurrentToast(null);
 }
 
 function showToast(type, message, visibilityMs) {
-  latestToast = {type, message, expiresAt: performance.now() + visibilityMs};
-  restoreLatestToast();
+  setCurrentToast({type, message});
+  hideTimer = setTimeout(hideToast, visibilityMs);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -29,9 +40,4 @@ export function showSuccessToast(message) {
 
 export function showErrorToast({message}) {
   showToast('error', message, ERROR_VISIBILITY_MS);
-}
-
-export function hideToast() {
-  latestToast = {expiresAt: 0};
-  Toast.hide();
 }
