@@ -1,13 +1,21 @@
-import {createApi} from '@reduxjs/toolkit/query/react';
+import {
+  copyWithStructuralSharing,
+  createApi,
+} from '@reduxjs/toolkit/query/react';
 
-async function sendBaseQuery(config, {extra}) {
+async function sendBaseQuery(config, {extra, getState, queryCacheKey}) {
   const meta = {
     requestedAt: Date.now(),
     isPersistable: !config.isPublic && !config.data && !config.params?.search,
   };
   try {
     const {data, status, headers} = await extra.httpClient.sendRequest(config);
-    return {data, meta: {...meta, statusCode: status, etag: headers.etag}};
+    const snapshot = getState().snapshots.entries[queryCacheKey];
+    return {
+      // An unchanged response keeps the identity of the snapshot that is on screen.
+      data: copyWithStructuralSharing(snapshot?.data, data),
+      meta: {...meta, statusCode: status, etag: headers.etag},
+    };
   } catch (error) {
     return {error: error.body ?? {message: error.message}};
   }
