@@ -84,7 +84,7 @@ test('signing out removes the tokens and the cached data', async ({
   await phone.tapControl('Account');
   await phone.expectText('Aisha Rahman', 'RM 3,000.00');
   await phone.auditScreen('account');
-  await phone.tapControl('Sign out');
+  await phone.tapControl(/^Sign out$/);
   await phone.expectText('Your hours, trips and pay');
   await expect
     .poll(() => phone.page.evaluate(() => JSON.stringify(localStorage)))

@@ -168,10 +168,10 @@ test('an interrupted form is offered only to its owner, until it is discarded', 
   await phone.tapControl('Log a trip');
   await fillTrip(phone);
   await phone.restartApp();
-  await phone.tapButtons('Account', 'Sign out');
+  await phone.tapButtons('Account', /^Sign out$/);
   await phone.signIn(supervisor);
   await phone.expectNoText('Unfinished trip');
-  await phone.tapButtons('Account', 'Sign out');
+  await phone.tapButtons('Account', /^Sign out$/);
   await phone.signIn(staff);
   await phone.tapButtons('Continue', 'Back', 'Discard');
   await phone.expectHome();

@@ -107,9 +107,9 @@ test("an entry waits through another person's sign-in", async ({
   await fillTrip(phone);
   await phone.tapControl('Submit');
   await phone.expectText('Mileage log');
-  await phone.tapButtons('Back', 'Account', 'Sign out');
+  await phone.tapButtons('Back', 'Account', /^Sign out$/);
   await phone.expectText('1 item not sent yet');
-  await phone.tapControl('Sign out');
+  await phone.tapControl(/^Sign out$/);
   await phone.getControl('Sign in').hover();
   // No retry here: the toast would also expire by itself.
   expect(await phone.page.getByTestId('toast').count()).toBe(0);
@@ -120,7 +120,7 @@ test("an entry waits through another person's sign-in", async ({
   await phone.expectText('Nothing submitted yet');
   await phone.auditScreen('my-requests-empty');
   expect(await listRequests(staff)).toEqual([]);
-  await phone.tapButtons('Back', 'Account', 'Sign out');
+  await phone.tapButtons('Back', 'Account', /^Sign out$/);
   await phone.signIn(staff);
   await phone.expectText('1 pending');
   expect(await listRequests(supervisor)).toEqual([]);

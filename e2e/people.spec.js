@@ -56,7 +56,7 @@ test('acceptance check 2: invitation', async ({backend, openPhone}) => {
   });
   await staffPhone.tapButtons('Set password', 'Account');
   await staffPhone.expectText('RM 3,200.50', 'RM 0.00');
-  await staffPhone.tapControl('Sign out');
+  await staffPhone.tapControl(/^Sign out$/);
   await staffPhone.signIn({email, password: TEST_PASSWORD});
   await staffPhone.expectText(
     'Good morning, Ravi',
