@@ -20,7 +20,7 @@ export function ImportPreview({preview, rowGroups, header, onRefresh}) {
     <PagedList
       list={{
         data: preview,
-        requestedAt: preview.requestedAt,
+        selectRequestedAt: () => preview.requestedAt,
         refetch: onRefresh,
       }}
       items={Object.values(rowGroups).flat()}
