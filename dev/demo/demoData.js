@@ -7,9 +7,11 @@ export const DEMO_LOGINS = {
   Staff: 'staff@example.com',
 };
 
+export const DEPOT = {name: 'Depot', lat: 3.0733, lng: 101.5185, radiusM: 300};
+
 export const SITES = [
   {name: 'Head office', lat: 3.1478, lng: 101.6953, radiusM: 150},
-  {name: 'Depot', lat: 3.0733, lng: 101.5185, radiusM: 300},
+  DEPOT,
 ];
 
 export const LEAVE_TYPES = [
@@ -59,6 +61,13 @@ export const ROUTES = [
   },
 ];
 
+/** The round from the depot; `position` is in metres east and north of it. */
+export const DRIVE_STOPS = [
+  {name: 'Subang Medical', position: [4200, 2600]},
+  {name: 'Bukit Jelutong Bakery', position: [1500, 4900]},
+  {name: DEPOT.name, position: [0, 0]},
+];
+
 export const SUPERVISOR = {
   name: 'Aisha Rahman',
   email: DEMO_LOGINS.Supervisor,
@@ -66,11 +75,17 @@ export const SUPERVISOR = {
   monthlyAllowances: 400,
 };
 
+export const STAFF = {
+  name: 'Ravi Kumar',
+  email: DEMO_LOGINS.Staff,
+  baseSalary: 3000,
+  monthlyAllowances: 150,
+};
+
 const EARLY_SHIFT = {workStart: '06:00', workEnd: '14:00'};
 
-/** The supervisor's reports; the first is the staff login. */
+/** The supervisor's reports other than `STAFF`. */
 export const REPORTS = [
-  {name: 'Ravi Kumar', email: DEMO_LOGINS.Staff, baseSalary: 3000},
   {name: 'Mei Ling Tan', email: 'meiling@example.com', baseSalary: 3600},
   {
     name: 'Amir Hassan',

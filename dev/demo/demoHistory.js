@@ -2,12 +2,16 @@ import {addDays, getIsoWeekday, listDates} from '@tallyday/domain/common/dates';
 import {millisecondsInMinute} from 'date-fns/constants';
 import {createRandom} from '../random.js';
 import {EXPENSES, ROUTES, SITES} from './demoData.js';
+import {createClaimBody, decideRequest} from './demoRequests.js';
 
 const SHIFT_MINUTES = 480;
 const DECISION_DELAY_DAYS = 3;
 const REJECTION_COMMENT = 'Please check the details and send it again.';
 
-/** Returns the `{timestamp, run}` events of the demo company's working days. */
+/**
+ * Returns the `{timestamp, run}` events of the demo company's working days. A
+ * person's `missingPunchDate` gets a clock-in only.
+ */
 export function planHistory({
   people,
   startDate,
@@ -22,13 +26,14 @@ export function planHistory({
   const drawBoolean = probability => random.getFraction() < probability;
   const events = [];
 
-  function planPunch({client, site}, timestamp) {
+  function planPunch({client, site}, kind, timestamp) {
     const offset = drawBoolean(0.04) ? 0.05 : random.getFraction() * 0.0006;
     const location = drawBoolean(0.03)
       ? {}
-      : {lat: site.lat + offset, lng: site.lng};
+      : {lat: site.lat + offset, lng: site.lng, accuracyM: 12};
     const delayMinutes = drawBoolean(0.03) ? 25 : 0;
     const body = {
+      kind,
       deviceTime: zone.formatInstant(timestamp),
       note: offset > 0.01 ? "At a client's site" : null,
       ...location,
@@ -44,10 +49,11 @@ export function planHistory({
     const arrivalMinutes = drawBoolean(0.1)
       ? random.getInteger(11, 30)
       : random.getInteger(-25, 6);
-    planPunch(person, start + arrivalMinutes * millisecondsInMinute);
-    if (!drawBoolean(0.01)) {
+    planPunch(person, 'in', start + arrivalMinutes * millisecondsInMinute);
+    if (date !== person.missingPunchDate) {
       planPunch(
         person,
+        'out',
         start +
           (SHIFT_MINUTES + extraMinutes + random.getInteger(0, 25)) *
             millisecondsInMinute,
@@ -78,16 +84,16 @@ export function planHistory({
         timestamp:
           zone.getTimestamp(addDays(date, DECISION_DELAY_DAYS), '10:00') +
           minutes,
-        run: () =>
-          approver.post(`/requests/${request.id}/decide`, {
-            version: request.version,
-            ...decision,
-          }),
+        run: () => decideRequest(approver, request, decision),
       },
     );
   }
 
   function planDay(person, date) {
+    if (date === person.missingPunchDate) {
+      planShift(person, date, 0);
+      return;
+    }
     const noticeDate = addDays(date, -DECISION_DELAY_DAYS - 1);
     if (noticeDate >= startDate && drawBoolean(0.06)) {
       const leaveTypeId = (
@@ -131,12 +137,12 @@ export function planHistory({
     if (drawBoolean(0.07)) {
       const index = random.getInteger(0, EXPENSES.length - 1);
       planRequest(person, date, async () => ({
-        type: 'claim',
+        ...(await createClaimBody(
+          {categories, receipts},
+          person.client,
+          index,
+        )),
         date,
-        categoryId: categories[index].id,
-        amount: EXPENSES[index].amount,
-        reason: EXPENSES[index].reason,
-        attachments: [await person.client.uploadImage(receipts[index])],
       }));
     }
   }

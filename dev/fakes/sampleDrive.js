@@ -1,19 +1,20 @@
-import {SITES} from '../demo/demoData.js';
+import {DEPOT, DRIVE_STOPS} from '../demo/demoData.js';
 import {createSimulatedVehicle} from './generatedDrive.js';
 
 const PLAYBACK_INTERVAL_MS = 40;
 
 /** Returns a round from the demo company's depot to two customers and back, which ends now. */
 function generateSampleFixes() {
+  const [firstStop, secondStop, lastStop] = DRIVE_STOPS;
   const {fixes} = createSimulatedVehicle({
-    origin: SITES.find(({name}) => name === 'Depot'),
+    origin: DEPOT,
     intervalS: 5,
   })
-    .driveTo([4200, 2600])
+    .driveTo(firstStop.position)
     .parkFor(8)
-    .driveTo([1500, 4900])
+    .driveTo(secondStop.position)
     .parkFor(7)
-    .driveTo([0, 0]);
+    .driveTo(lastStop.position);
   const offsetMs = Date.now() - fixes.at(-1).timestampMs;
   return fixes.map(fix => ({...fix, timestampMs: fix.timestampMs + offsetMs}));
 }
