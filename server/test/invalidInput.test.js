@@ -14,7 +14,7 @@ const {fixture, routeSchemas} = useRouteFixture();
 /** A path parameter is an id unless `fields` has a rule of its name. */
 function listFields({route, fields}) {
   const parameterNames = route.match(/(?<=:)\w+/g) ?? [];
-  const inputPart = route.startsWith('GET') ? 'query' : 'body';
+  const inputPart = routeSchemas.get(route).querystring ? 'query' : 'body';
   return Object.entries({
     ...Object.fromEntries(parameterNames.map(name => [name, ID])),
     ...fields,
