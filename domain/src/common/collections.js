@@ -1,0 +1,24 @@
+/** Returns a Map of the `items` with each key, in their order. Node 20 lacks `Map.groupBy`. */
+export function groupByKey(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) {
+      groups.set(key, []);
+    }
+    groups.get(key).push(item);
+  }
+  return groups;
+}
+
+export function splitIntoBatches(items, batchSize) {
+  return Array.from({length: Math.ceil(items.length / batchSize)}, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
+
+export function mapValues(record, mapValue) {
+  return Object.fromEntries(
+    Object.entries(record).map(([field, value]) => [field, mapValue(value)]),
+  );
+}
