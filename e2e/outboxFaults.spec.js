@@ -19,7 +19,7 @@ test('a photo that keeps failing holds up no punch, and can be discarded', async
     .toMatchObject([{kind: 'in', photoUrl: null}]);
   await phone.tapControl(/^1 item/);
   await phone.expectText('Photo for a punch', 'Still trying');
-  await phone.auditScreen('outbox-stuck');
+  await phone.auditScreen('outbox-failing');
   await phone.tapButtons('Photo for a punch', 'Discard');
   await phone.expectText('Everything is sent');
 });

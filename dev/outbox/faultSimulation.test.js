@@ -98,8 +98,8 @@ function injectFaults(phone, drawFault, conditions) {
   return misattributedTexts;
 }
 
-/** Asserts that `rows` are exactly `orderedRows` and `otherRows`, and that only a stuck entry was passed. */
-function expectRows(rows, {orderedRows, otherRows = [], stuckIds}) {
+/** Asserts that `rows` are exactly `orderedRows` and `otherRows`, and that only a failing entry was passed. */
+function expectRows(rows, {orderedRows, otherRows = [], failingIds}) {
   const sortByText = items =>
     items.toSorted((left, right) => left.text.localeCompare(right.text));
   expect(sortByText(rows)).toMatchObject(
@@ -107,7 +107,7 @@ function expectRows(rows, {orderedRows, otherRows = [], stuckIds}) {
   );
   const expectedOrder = orderedRows
     .map(({text}) => text)
-    .filter(text => !stuckIds.has(text));
+    .filter(text => !failingIds.has(text));
   expect(
     rows.map(({text}) => text).filter(text => expectedOrder.includes(text)),
   ).toEqual(expectedOrder);
@@ -131,13 +131,13 @@ async function expectFinalState(
     })),
   );
 
-  const {stuckIds} = phone;
+  const {failingIds} = phone;
   const rows = await findStoredRows(person.id);
   const isPunch = ({type}) => ['record', 'punch_correction'].includes(type);
-  expectRows(rows.filter(isPunch), {orderedRows: punchRows, stuckIds});
+  expectRows(rows.filter(isPunch), {orderedRows: punchRows, failingIds});
   expectRows(
     rows.filter(row => !isPunch(row)),
-    {orderedRows: requestRows, otherRows: drafts.rows, stuckIds},
+    {orderedRows: requestRows, otherRows: drafts.rows, failingIds},
   );
   expect(rows.map(({type}) => type)).toContain('punch_correction');
 }
@@ -195,7 +195,7 @@ test(
     expect([...misattributedTexts, ...finalMisattributedTexts]).toEqual([]);
     expect(occurredFaults).toEqual(new Set(Object.keys(FAULT_PROBABILITIES)));
     expect(occurredSteps).toEqual(new Set(DRAFT_STEPS));
-    expect(phone.stuckIds.size).toBeGreaterThan(0);
+    expect(phone.failingIds.size).toBeGreaterThan(0);
   },
   TEST_TIMEOUT_MS,
 );

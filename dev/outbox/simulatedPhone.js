@@ -1,7 +1,7 @@
 import {onTestFinished, vi} from 'vitest';
 import {createHttpClient} from '../../src/services/http.service.js';
 import {createOutbox} from '../../src/store/outbox/createOutbox.js';
-import {isEntryStuck} from '../../src/store/outbox/entryState.js';
+import {isEntryFailing} from '../../src/store/outbox/entryState.js';
 import {parseOutbox} from '../../src/store/outbox/outboxFormat.js';
 
 /** Returns `methods`, each awaiting `passCheckpoint` before and after its effect. */
@@ -94,7 +94,9 @@ function createApp(phone) {
   const listener = {
     onEntriesChange(entries) {
       app.shownEntries = entries;
-      entries.filter(isEntryStuck).forEach(({id}) => phone.stuckIds.add(id));
+      entries
+        .filter(isEntryFailing)
+        .forEach(({id}) => phone.failingIds.add(id));
     },
     onUploadProgress() {},
     onEntrySent() {},
@@ -142,8 +144,8 @@ export function createPhone(apiUrl, readClock, gallery) {
     items: new Map(),
     files: new Map(),
     fileCount: 0,
-    // Every entry that has been stuck at some time.
-    stuckIds: new Set(),
+    // Every entry that has been failing at some time.
+    failingIds: new Set(),
     isStorageFull: () => false,
     shouldFailRead: () => false,
     shouldKillApp: () => false,

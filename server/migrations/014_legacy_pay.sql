@@ -100,8 +100,8 @@ UPDATE leave_type SET terms = jsonb_set(leave_type.terms, '{isPaid}', (leave_typ
 ))
 FROM restored_terms, company WHERE owner_id = leave_type.id AND company.id = company_id;
 
--- The facts behind an employee's lines up to last_month, as they were at the
--- upgrade. domain/src/pay/legacyLine.js measures later changes against them.
+-- The inputs behind an employee's lines up to last_month, as they were at the
+-- upgrade. domain/src/pay/baselineLine.js measures later changes against them.
 CREATE TABLE pay_baseline (
   employee_id uuid PRIMARY KEY,
   company_id uuid NOT NULL,

@@ -1,6 +1,6 @@
-// Derivation has two steps. `getCalendarFacts` reads the calendar, and its result is
+// Derivation has two steps. `getCalendarFields` reads the calendar, and its result is
 // stored with the punch, so a later schedule or time zone cannot move it. The work
-// date and the kind then follow from those facts and the earlier punches alone.
+// date and the kind then follow from those fields and the earlier punches alone.
 import {millisecondsInHour} from 'date-fns/constants';
 import {addDays} from '../common/dates.js';
 import {isOvernight} from '../schedules/schedule.js';
@@ -45,7 +45,10 @@ function findCutOffDate(attendanceCalendar, timestamp, calendarDate) {
     : null;
 }
 
-function getCalendarFacts(attendanceCalendar, {timestamp, kind, isKindStated}) {
+function getCalendarFields(
+  attendanceCalendar,
+  {timestamp, kind, isKindStated},
+) {
   const calendarDate = attendanceCalendar.zone.getDate(timestamp);
   const findDate = isKindStated ? findScheduledDate : findCutOffDate;
   return {
@@ -96,10 +99,10 @@ export function derivePunches(
   punches,
   startTimestamp = -Infinity,
 ) {
-  const addCalendarFacts = punch =>
+  const addCalendarFields = punch =>
     punch.calendarDate
       ? punch
-      : {...punch, ...getCalendarFacts(attendanceCalendar, punch)};
+      : {...punch, ...getCalendarFields(attendanceCalendar, punch)};
   const earlierPunches = [];
   const duplicates = new Set();
   return sortPunches(punches)
@@ -107,7 +110,7 @@ export function derivePunches(
       const punch =
         inputPunch.timestamp < startTimestamp
           ? inputPunch
-          : derivePunch(addCalendarFacts(inputPunch), earlierPunches);
+          : derivePunch(addCalendarFields(inputPunch), earlierPunches);
       if (!punch.isVoided) {
         const previousPunch = earlierPunches.at(-1);
         if (isRepetition(previousPunch, punch)) {

@@ -71,7 +71,7 @@ export function refreshStoredTerms(
   };
 }
 
-// A punch without stored calendar facts would otherwise take those of the new terms.
+// A punch without stored calendar fields would otherwise take those of the new terms.
 function keepWorkDate(punch, zone) {
   const {calendarDate, workDate, timestamp} = punch;
   return calendarDate

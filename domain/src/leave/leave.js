@@ -121,23 +121,25 @@ function findAttachmentErrors({leaveType, attachmentCount}) {
 }
 
 /**
- * `facts` has the chosen `leaveType`, if it exists, the `attachmentCount`, and the
+ * `leaveContext` has the chosen `leaveType`, if it exists, the `attachmentCount`, and the
  * owner's `workCalendar`, `employee`, `bookedDays` and `balances`, of any types
  * and years; a year that has no balance is not checked. `ownerName` is set if
  * someone else enters the leave.
  */
-export function findLeaveErrors(leave, facts) {
-  const leaveDays = listLeaveDays(leave, facts.workCalendar);
+export function findLeaveErrors(leave, leaveContext) {
+  const leaveDays = listLeaveDays(leave, leaveContext.workCalendar);
   return (
-    findTypeErrors(leave, facts) ??
-    findDateErrors(leaveDays, facts) ??
-    findBalanceErrors(leaveDays, facts) ??
-    findAttachmentErrors(facts)
+    findTypeErrors(leave, leaveContext) ??
+    findDateErrors(leaveDays, leaveContext) ??
+    findBalanceErrors(leaveDays, leaveContext) ??
+    findAttachmentErrors(leaveContext)
   );
 }
 
-export function createLeaveSchema(facts) {
-  return addRules(leaveFieldsSchema, leave => findLeaveErrors(leave, facts));
+export function createLeaveSchema(leaveContext) {
+  return addRules(leaveFieldsSchema, leave =>
+    findLeaveErrors(leave, leaveContext),
+  );
 }
 
 /** An `entitled` of null restores the leave type's `yearlyDays`. */

@@ -2,7 +2,7 @@ import {getYear} from '../common/dates.js';
 import {sumDecimals, sumField} from '../common/decimal.js';
 import {formatMonth, formatMonthName} from '../common/format.js';
 import {calculateEarnings} from './earnings.js';
-import {recalculateLegacyLine} from './legacyLine.js';
+import {recalculateFromBaseline} from './baselineLine.js';
 import {EARNED_PARTS, getPayDescriptor, getSignedAmount} from './payItems.js';
 
 const EMPTY_LINE = {
@@ -25,7 +25,7 @@ function wasPaidElsewhere({employee, period}) {
 }
 
 /**
- * Returns the earned amounts and the `items` of a locked month by today's facts.
+ * Returns the earned amounts and the `items` of a locked month by today's inputs.
  * `input` is that of `calculateEarnings`, with the `lockedLine` and, for a month
  * that version 1.0.0 locked, the `baseline`. Either may be null.
  */
@@ -34,7 +34,7 @@ export function recalculateLockedLine(input) {
     return EMPTY_LINE;
   }
   return input.baseline
-    ? recalculateLegacyLine(input, input.lockedLine ?? EMPTY_LINE)
+    ? recalculateFromBaseline(input, input.lockedLine ?? EMPTY_LINE)
     : calculateEarnings(input);
 }
 

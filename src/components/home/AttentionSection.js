@@ -8,7 +8,7 @@ import {useSelector} from 'react-redux';
 import {useMissingPunches} from '../../hooks/attendance/useMissingPunches';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {useProfile} from '../../hooks/profile/useProfile';
-import {isEntryStuck} from '../../store/outbox/entryState';
+import {isEntryFailing} from '../../store/outbox/entryState';
 import {selectOutboxEntries} from '../../store/outbox/outboxSlice';
 import {describeReceivedDelegations} from '../../utils/delegation/delegationText';
 import {ListRow} from '../ui/ListRow';
@@ -46,7 +46,8 @@ export function AttentionSection({homeQuery}) {
     <ListSection title="Needs your attention">
       {OUTBOX_ROWS.map(({status, icon, tone, suffix, subtitle}) => {
         const entryCount = outboxEntries.filter(
-          entry => (isEntryStuck(entry) ? 'refused' : entry.status) === status,
+          entry =>
+            (isEntryFailing(entry) ? 'refused' : entry.status) === status,
         ).length;
         return (
           entryCount > 0 && (

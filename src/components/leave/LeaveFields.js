@@ -27,11 +27,11 @@ function buildTypeOption({id, name, terms}, date, {balances, ownerName}) {
   };
 }
 
-/** The inputs of a leave form. `facts` are those of `findLeaveErrors`. */
-export function LeaveFields({form, values, facts}) {
+/** The inputs of a leave form. `leaveContext` is that of `findLeaveErrors`. */
+export function LeaveFields({form, values, leaveContext}) {
   const {leaveTypes} = useProfile();
   const options = leaveTypes.map(type =>
-    buildTypeOption(type, values.startDate, facts),
+    buildTypeOption(type, values.startDate, leaveContext),
   );
   return (
     <>
@@ -54,7 +54,7 @@ export function LeaveFields({form, values, facts}) {
       <LeaveDateFields
         form={form}
         values={values}
-        allowHalfDay={facts.leaveType?.allowHalfDay}
+        allowHalfDay={leaveContext.leaveType?.allowHalfDay}
       />
       <FormInput
         form={form}
@@ -64,8 +64,8 @@ export function LeaveFields({form, values, facts}) {
       />
       <LeavePhotoField
         form={form}
-        photoCount={facts.attachmentCount}
-        isRequired={facts.leaveType?.requiresAttachment}
+        photoCount={leaveContext.attachmentCount}
+        isRequired={leaveContext.leaveType?.requiresAttachment}
       />
     </>
   );

@@ -1,5 +1,5 @@
 import {useWatch} from 'react-hook-form';
-import {useOwnLeaveFacts} from '../../hooks/leave/useOwnLeaveFacts';
+import {useOwnLeaveContext} from '../../hooks/leave/useOwnLeaveContext';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {useRefreshedProfile} from '../../hooks/profile/useProfile';
 import {useRequestForm} from '../../hooks/requests/useRequestForm';
@@ -7,7 +7,7 @@ import {describeLeaveTotal} from '../../utils/leave/leavePreview';
 import {
   createLeaveFormSchema,
   getLeaveValues,
-  getValueFacts,
+  getValueContext,
 } from '../../utils/leave/leaveValues';
 import {DelegationRow} from '../delegation/DelegationRow';
 import {RequestFormLayout} from '../requests/RequestFormLayout';
@@ -19,19 +19,19 @@ export function LeaveForm({descriptor}) {
   const form = useRequestForm({
     descriptor,
     getValues: leave => getLeaveValues(leave, {leaveTypes, today}),
-    getSchema: options => createLeaveFormSchema(facts, options),
+    getSchema: options => createLeaveFormSchema(leaveContext, options),
   });
   const values = useWatch({control: form.control});
-  const facts = {
-    ...useOwnLeaveFacts(values),
-    ...getValueFacts(values, leaveTypes),
+  const leaveContext = {
+    ...useOwnLeaveContext(values),
+    ...getValueContext(values, leaveTypes),
   };
   return (
     <RequestFormLayout
       form={form}
       title="Apply for leave"
-      {...describeLeaveTotal(values, facts)}>
-      <LeaveFields form={form} values={values} facts={facts} />
+      {...describeLeaveTotal(values, leaveContext)}>
+      <LeaveFields form={form} values={values} leaveContext={leaveContext} />
       <DelegationRow startDate={values.startDate} endDate={values.endDate} />
     </RequestFormLayout>
   );

@@ -17,7 +17,7 @@ import {describeLeaveTotal} from '../../utils/leave/leavePreview';
 import {
   createLeaveFormSchema,
   getLeaveValues,
-  getValueFacts,
+  getValueContext,
 } from '../../utils/leave/leaveValues';
 import {FormScreen} from '../forms/FormScreen';
 import {LockedMonthBanner} from '../terms/LockedMonthBanner';
@@ -43,7 +43,7 @@ export function LeaveGrantForm({title, person, date}) {
     defaultValues: getLeaveValues({startDate: date}, {leaveTypes, today}),
     // After a lost answer the balances include this leave, so only the server checks them.
     getSchema: options =>
-      createLeaveFormSchema({...facts, balances: []}, options),
+      createLeaveFormSchema({...leaveContext, balances: []}, options),
     async onSubmit(fields) {
       const attachments = await Promise.all(
         fields.attachments.map(uploadPhoto),
@@ -58,8 +58,8 @@ export function LeaveGrantForm({title, person, date}) {
     onSuccess: () => form.closeScreen(`Leave added for ${ownerName}`),
   });
   const values = useWatch({control: form.control});
-  const facts = {
-    ...getValueFacts(values, leaveTypes),
+  const leaveContext = {
+    ...getValueContext(values, leaveTypes),
     ownerName,
     employee: person,
     workCalendar: createWorkCalendar({
@@ -73,7 +73,7 @@ export function LeaveGrantForm({title, person, date}) {
       endYear: getYear(values.endDate),
     }),
   };
-  const {total, caption} = describeLeaveTotal(values, facts);
+  const {total, caption} = describeLeaveTotal(values, leaveContext);
   return (
     <FormScreen
       form={form}
@@ -99,14 +99,14 @@ export function LeaveGrantForm({title, person, date}) {
           subtitle={`Approved at once. ${ownerName} is notified.`}
         />
       </ListSection>
-      {facts.leaveType &&
-        !getTerm(facts.leaveType.terms, 'isPaid', values.startDate) && (
+      {leaveContext.leaveType &&
+        !getTerm(leaveContext.leaveType.terms, 'isPaid', values.startDate) && (
           <LockedMonthBanner
             date={values.startDate}
             message="These unpaid days are deducted in the next pay run."
           />
         )}
-      <LeaveFields form={form} values={values} facts={facts} />
+      <LeaveFields form={form} values={values} leaveContext={leaveContext} />
     </FormScreen>
   );
 }

@@ -3,7 +3,7 @@ import {isEntryDiscardable} from '../../store/outbox/entryState';
 import {describeRequestDiscard} from '../../utils/outbox/entryText';
 import {ConfirmButton} from '../ui/ConfirmButton';
 
-/** Discards the refused or stuck outbox entry of a request `form`, or deletes its draft. */
+/** Discards the refused or failing outbox entry of a request `form`, or deletes its draft. */
 export function RemoveRequestButton({form}) {
   const {outbox} = useServices();
   const {entry, draftId, isReadOnly} = form;

@@ -1,7 +1,10 @@
 import {useAction} from '../../hooks/common/useAction';
 import {useServices} from '../../hooks/common/useServices';
-import {isEntryStuck} from '../../store/outbox/entryState';
-import {describeEntryStatus, STUCK_MESSAGE} from '../../utils/outbox/entryText';
+import {isEntryFailing} from '../../store/outbox/entryState';
+import {
+  describeEntryStatus,
+  FAILING_ENTRY_MESSAGE,
+} from '../../utils/outbox/entryText';
 import {ActionButton} from '../ui/ActionButton';
 import {AppText} from '../ui/AppText';
 import {Banner} from '../ui/Banner';
@@ -66,10 +69,10 @@ export function RequestFormLayout({form, title, total, caption, children}) {
           message="Tallyday keeps trying, even if you leave. It cannot be edited now, as it may have arrived."
         />
       )}
-      {isWaiting && isEntryStuck(form.entry) && (
+      {isWaiting && isEntryFailing(form.entry) && (
         <Banner
           tone="warning"
-          title={STUCK_MESSAGE}
+          title={FAILING_ENTRY_MESSAGE}
           message="Your other requests are not held up."
         />
       )}

@@ -1,22 +1,22 @@
 import pLimit from 'p-limit';
 import {OUTBOX_COMMANDS} from './commands';
-import {isEntryStuck} from './entryState';
+import {isEntryFailing} from './entryState';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-/** The oldest entry, except that a stuck one that times out would delay the others on every pass. */
+/** The oldest entry, except that a failing one that times out would delay the others on every pass. */
 function selectNextEntry(entries) {
   return (
     entries.find(
-      entry => !isEntryStuck(entry) || entry.lastFailure?.code !== 'timeout',
+      entry => !isEntryFailing(entry) || entry.lastFailure?.code !== 'timeout',
     ) ?? entries[0]
   );
 }
 
 /**
  * Creates the queue `name`, which sends its commands' entries one at a time, in
- * order. A failure ends a pass and schedules the next, unless the entry is stuck.
+ * order. A failure ends a pass and schedules the next, unless `isEntryFailing`.
  */
 export function createQueue(name, {storage, sender, getEmployeeId}) {
   let retryTimer;
@@ -46,7 +46,7 @@ export function createQueue(name, {storage, sender, getEmployeeId}) {
     );
   }
 
-  /** Returns the error of a stuck `entry`, and rejects with that of any other. */
+  /** Returns the error of a failing `entry`, and rejects with that of any other. */
   async function attemptEntry(employeeId, entry) {
     try {
       const outcome = await sender.deliverEntry(employeeId, entry);
@@ -55,7 +55,9 @@ export function createQueue(name, {storage, sender, getEmployeeId}) {
         resolveOutcome(entry.id, outcome);
       }
     } catch (error) {
-      if (isEntryStuck(await sender.recordFailure(employeeId, entry, error))) {
+      if (
+        isEntryFailing(await sender.recordFailure(employeeId, entry, error))
+      ) {
         return error;
       }
       // The server answers, so later entries must not wait for a long backoff.
@@ -66,24 +68,24 @@ export function createQueue(name, {storage, sender, getEmployeeId}) {
 
   /** Attempts each entry once, and rejects if any is still waiting. */
   async function attemptEntries(employeeId) {
-    const stuckIds = new Set();
-    let stuckError;
+    const failingIds = new Set();
+    let latestError;
     while (employeeId === getEmployeeId()) {
       const entries = await listWaitingEntries(employeeId);
       const entry = selectNextEntry(
-        entries.filter(({id}) => !stuckIds.has(id)),
+        entries.filter(({id}) => !failingIds.has(id)),
       );
       if (!entry) {
         break;
       }
       const error = await attemptEntry(employeeId, entry);
       if (error) {
-        stuckIds.add(entry.id);
-        stuckError = error;
+        failingIds.add(entry.id);
+        latestError = error;
       }
     }
-    if (stuckError) {
-      throw stuckError;
+    if (latestError) {
+      throw latestError;
     }
   }
 

@@ -56,7 +56,7 @@ export function describeClockOffset(minutes) {
   );
 }
 
-/** Returns the facts behind the badges of `punch`. */
+/** Returns the details behind the badges of `punch`. */
 export function listEvidence(punch, today) {
   return [
     describeDistance(punch),

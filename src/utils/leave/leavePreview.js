@@ -21,7 +21,7 @@ function describeDaysLeft({year, days, bookableDays}, suffix, ownerName) {
 
 /**
  * Returns the day count of `leave` as `total`, and the balance after approval as
- * `caption`. The second argument is the `facts` of `findLeaveErrors`.
+ * `caption`. The second argument is the `leaveContext` of `findLeaveErrors`.
  */
 export function describeLeaveTotal(leave, {workCalendar, balances, ownerName}) {
   if (

@@ -20,16 +20,16 @@ export function getLeaveValues(leave, {leaveTypes, today}) {
   };
 }
 
-/** Returns those `facts` of `findLeaveErrors` that follow from a form's `values`. */
-export function getValueFacts(values, leaveTypes) {
+/** Returns the part of the `leaveContext` of `findLeaveErrors` that follows from a form's `values`. */
+export function getValueContext(values, leaveTypes) {
   return {
     leaveType: leaveTypes.find(({id}) => id === values.leaveTypeId),
     attachmentCount: values.attachments.length,
   };
 }
 
-export function createLeaveFormSchema(facts, {isDraft}) {
-  return (isDraft ? leaveDraftSchema : createLeaveSchema(facts)).and(
+export function createLeaveFormSchema(leaveContext, {isDraft}) {
+  return (isDraft ? leaveDraftSchema : createLeaveSchema(leaveContext)).and(
     photosSchema,
   );
 }

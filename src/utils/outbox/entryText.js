@@ -1,11 +1,11 @@
 import {REQUEST_STATUS_LABELS} from '../../config/requestLabels';
-import {isEntryStuck} from '../../store/outbox/entryState';
+import {isEntryFailing} from '../../store/outbox/entryState';
 
-export const STUCK_MESSAGE = 'The server keeps failing on this one';
+export const FAILING_ENTRY_MESSAGE = 'The server keeps failing on this one';
 
 /** Returns the `{label, tone}` of an unsent `entry`. */
 export function describeEntryStatus(entry) {
-  if (isEntryStuck(entry)) {
+  if (isEntryFailing(entry)) {
     return {label: 'Still trying', tone: 'warning'};
   }
   const isDraft = entry.status === 'waiting' && entry.body.isDraft;
@@ -17,19 +17,21 @@ export function listEntryBadges(entry) {
   if (entry.status === 'refused') {
     return [{label: entry.error.message, tone: 'danger'}];
   }
-  return isEntryStuck(entry) ? [{label: STUCK_MESSAGE, tone: 'warning'}] : [];
+  return isEntryFailing(entry)
+    ? [{label: FAILING_ENTRY_MESSAGE, tone: 'warning'}]
+    : [];
 }
 
 /** Returns the `title`, `message` and `resultMessage` for discarding a request's `entry`. */
 export function describeRequestDiscard(entry) {
   const hasDraft = entry.draftId || entry.savedDraft;
-  const stateText = isEntryStuck(entry)
+  const stateText = isEntryFailing(entry)
     ? 'Tallyday stops trying. It may have arrived, so check My requests before you send it again.'
     : 'It was never sent, and is removed from this phone.';
   return hasDraft
     ? {
         title: 'Discard these changes?',
-        message: isEntryStuck(entry)
+        message: isEntryFailing(entry)
           ? stateText
           : 'The draft stays as you last saved it.',
         resultMessage: 'Changes discarded',

@@ -46,10 +46,10 @@ export async function getCancellationEffect(
     canViewPay(actor, employeeId) ||
     getPayDescriptor(target.type).isReimbursement;
   const getPayEffect = isAmountVisible ? measurePayEffect : inferPayEffect;
-  const facts = {target, company, latestLockedMonth};
+  const effectInput = {target, company, latestLockedMonth};
   return {
     days,
     remainingDays: days === null ? null : target.days - days,
-    ...(await getPayEffect(transaction, context, cancellation, facts)),
+    ...(await getPayEffect(transaction, context, cancellation, effectInput)),
   };
 }

@@ -1,5 +1,5 @@
 // Both functions return the `{payChange, payDifference, isCorrection}` of a
-// cancellation. `facts` has its `target`, the `company` and the `latestLockedMonth`.
+// cancellation. `effectInput` has its `target`, the `company` and the `latestLockedMonth`.
 import {getRequestRange} from '@tallyday/domain/cancellation/cancellation';
 import {getMonth, listDates} from '@tallyday/domain/common/dates';
 import {sumDecimals, sumField} from '@tallyday/domain/common/decimal';
@@ -30,11 +30,11 @@ export async function measurePayEffect(
   transaction,
   context,
   cancellation,
-  facts,
+  effectInput,
 ) {
   const {today} = context;
   const {employeeId} = cancellation;
-  const {company, latestLockedMonth} = facts;
+  const {company, latestLockedMonth} = effectInput;
   const months = listAffectedMonths(
     getRequestRange(cancellation),
     today,
@@ -73,9 +73,9 @@ export async function inferPayEffect(
   transaction,
   context,
   cancellation,
-  facts,
+  effectInput,
 ) {
-  const {target, company, latestLockedMonth} = facts;
+  const {target, company, latestLockedMonth} = effectInput;
   const {createItemBuilder, isDeduction} = getPayDescriptor(target.type);
   const {sources, employmentPeriods, payMonth} = await findRequestPayInput(
     transaction,

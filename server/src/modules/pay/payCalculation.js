@@ -18,8 +18,13 @@ import {
 // Bounds the memory of a run, and the time for which it blocks the event loop.
 const BATCH_SIZE = 100;
 
-/** Returns, by employee id, `{correction, items, reversedIds}` for each locked line whose facts changed. */
-async function recalculateChangedLines(transaction, context, facts, employees) {
+/** Returns, by employee id, `{correction, items, reversedIds}` for each locked line whose inputs changed. */
+async function recalculateChangedLines(
+  transaction,
+  context,
+  runInput,
+  employees,
+) {
   const employeesById = new Map(employees.map(row => [row.id, row]));
   const lines = employees.flatMap(({id, changedMonths}) =>
     changedMonths.map(month => ({employeeId: id, month})),
@@ -29,13 +34,13 @@ async function recalculateChangedLines(transaction, context, facts, employees) {
     const batch = lines.splice(0, BATCH_SIZE);
     for (const row of await findCorrectionInputs(transaction, context, batch)) {
       const line = recalculateLockedLine({
-        ...facts,
+        ...runInput,
         ...row,
         employee: employeesById.get(row.employeeId),
         period: createPayPeriod(row.month),
       });
       results.get(row.employeeId).push({
-        correction: buildCorrection(row, line, facts.period.month),
+        correction: buildCorrection(row, line, runInput.period.month),
         items: line.items,
         reversedIds: listReversedIds(row.sources, line),
       });
@@ -44,11 +49,11 @@ async function recalculateChangedLines(transaction, context, facts, employees) {
   return results;
 }
 
-function calculateEmployeePay(facts, employee, recalculations = []) {
+function calculateEmployeePay(runInput, employee, recalculations = []) {
   const {sources, earlierClaimsByMonth, adjustments, previousShortfall} =
     employee;
   const line = calculatePayLine({
-    ...facts,
+    ...runInput,
     employee,
     sources,
     earlierClaimsByMonth,
@@ -92,7 +97,7 @@ export async function* iteratePayBatches(
     disableJit(transaction),
   ]);
   const period = createPayPeriod(month);
-  const facts = {period, company, holidayDates};
+  const runInput = {period, company, holidayDates};
   const previousMonth = addMonths(month, -1);
   let employees = [];
   do {
@@ -108,12 +113,12 @@ export async function* iteratePayBatches(
     const recalculations = await recalculateChangedLines(
       transaction,
       context,
-      facts,
+      runInput,
       previousMonth === latestLockedMonth ? employees : [],
     );
     const results = employees.map(employee =>
       calculateEmployeePay(
-        facts,
+        runInput,
         {
           ...employee,
           sources: employee.sources.filter(({date}) => date >= firstSourceDate),

@@ -1,4 +1,4 @@
-// Listeners that mark the locked lines whose facts a change alters.
+// Listeners that mark the locked lines whose inputs a change alters.
 import {
   listEmploymentPayChanges,
   listHolidayPayChanges,

@@ -107,7 +107,7 @@ function checkLatestLine({company, lockedRuns}, person) {
 }
 
 test(
-  'no locked line changes, and each plus its corrections equals a calculation from the final facts',
+  'no locked line changes, and each plus its corrections equals a calculation from the final inputs',
   async () => {
     const coveredCases = new Set();
     await fc.assert(

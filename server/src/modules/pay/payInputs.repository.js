@@ -115,7 +115,7 @@ export function findPayInputs(
     ORDER BY id LIMIT ${rowCount}`);
 }
 
-/** Returns the facts behind each of the locked `lines`, `[{employeeId, month}]`, in month order. */
+/** Returns the inputs of each of the locked `lines`, `[{employeeId, month}]`, in month order. */
 export function findCorrectionInputs(
   transaction,
   {requestRegistry, actor: {companyId}},

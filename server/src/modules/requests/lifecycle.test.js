@@ -172,7 +172,7 @@ describe('an idempotency key', () => {
     expect((await team.staff.get('/requests')).items).toMatchObject([{km: 25}]);
   });
 
-  test('belongs to one employee, and stays unused after a refusal', async () => {
+  test('belongs to one employee, and stays unused after a 422', async () => {
     await team.supervisor.post('/requests', team.buildBody('mileage', KEY));
     expectFieldError(await team.sendRequest('mileage', {...KEY, km: 0}), 'km');
     expect((await team.sendRequest('mileage', KEY)).status).toBe(201);

@@ -63,7 +63,7 @@ test('a salary that is corrected on the day of adding covers earlier months', as
   ]);
 });
 
-test('a time zone takes no date, and a refusal changes nothing', async () => {
+test('a time zone takes no date, and a 422 changes nothing', async () => {
   const {hr} = fixture;
   const changes = {
     timeZone: 'Europe/London',

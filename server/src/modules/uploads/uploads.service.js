@@ -77,7 +77,7 @@ async function saveImage({database, config, actor, now}, imagePool, inputPath) {
   }
 }
 
-// The body is read before any refusal, which a client that is still sending would not receive.
+// The body is read before any error response, which a client that is still sending would not receive.
 export function storeUpload(context, imagePool, stream) {
   const chunks = throttleStream(stream, context.actor.companyId);
   return runWithTemporaryFile(context, chunks, async inputPath => {

@@ -1,6 +1,6 @@
 // An independent calculation of pay in exact fractions. It imports nothing from
 // the product. Amounts are BigInt cents, and a fraction is `[numerator, denominator]`.
-export const HALF_MULTIPLIERS = {weekday: 3n, restDay: 4n, holiday: 6n};
+const HALF_MULTIPLIERS = {weekday: 3n, restDay: 4n, holiday: 6n};
 
 export const sumIntegers = values =>
   values.reduce((total, value) => total + value, 0n);

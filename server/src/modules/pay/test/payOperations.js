@@ -1,4 +1,4 @@
-// Applies each operation to the API and to the facts of payModel.js.
+// Applies each operation to the API and to the inputs of payModel.js.
 import {buildOvertime, buildTrip, createPayrollFixture} from './payFixture.js';
 import {listCountedDates, listMonthDates} from './payModel.js';
 
@@ -53,7 +53,7 @@ async function submitRequests({buildClaim, buildLeave, submitRequest}) {
   return requests;
 }
 
-/** Returns the facts, and `operations` that take `{date, choice}`, a date and an integer. */
+/** Returns the inputs, and `operations` that take `{date, choice}`, a date and an integer. */
 export async function createPaySimulation(backend) {
   const payroll = await createPayrollFixture(backend);
   const {hr} = payroll;

@@ -11,8 +11,8 @@ import {useQueuedRequests} from '../requests/useQueuedRequests';
 import {useWorkCalendar} from '../schedules/useWorkCalendar';
 import {useLeaveBalances} from './useLeaveBalances';
 
-/** Returns the caller's `facts` of `findLeaveErrors` for `leave`, counting the requests queued on this phone. */
-export function useOwnLeaveFacts(leave) {
+/** Returns the caller's `leaveContext` of `findLeaveErrors` for `leave`, counting the requests queued on this phone. */
+export function useOwnLeaveContext(leave) {
   const {employee} = useProfile();
   const workCalendar = useWorkCalendar();
   // Home's snapshot has this year's balances, so they are there offline too.

@@ -1,6 +1,6 @@
-// Today's rules and facts need not reproduce a line that version 1.0.0 locked.
+// Today's rules and inputs need not reproduce a line that version 1.0.0 locked.
 // Such a line therefore keeps its locked amounts, and moves only by what has
-// changed since its `baseline`: the facts as they were at the upgrade.
+// changed since its `baseline`: the inputs as they were at the upgrade.
 import {isSameValue} from '../audit/fieldChanges.js';
 import {sumDecimals} from '../common/decimal.js';
 import {calculateEarnings} from './earnings.js';
@@ -59,7 +59,7 @@ function limitChange(change, difference) {
   return [0, change, difference].sort((left, right) => left - right)[1];
 }
 
-export function recalculateLegacyLine(input, lockedLine) {
+export function recalculateFromBaseline(input, lockedLine) {
   const baselineInput = buildBaselineInput(input, lockedLine);
   const items = mergeItems(input, baselineInput, lockedLine);
   const itemsByKey = indexByKey(items);

@@ -33,7 +33,7 @@ const failFirstEntry = ({body}) =>
   body?.idempotencyKey === 'first' && SERVER_ERROR;
 
 test.each(ENTRIES)(
-  'a stuck $kind lets the next one pass, and is still retried',
+  'a failing $kind lets the next one pass, and is still retried',
   async entry => {
     const app = await openWithTwoEntries(entry, failFirstEntry);
     expect(listStatuses(app)).toEqual(['waiting', 'sent']);
@@ -43,7 +43,7 @@ test.each(ENTRIES)(
   },
 );
 
-test.each(ENTRIES)('a stuck $kind can be discarded', async entry => {
+test.each(ENTRIES)('a failing $kind can be discarded', async entry => {
   const app = await openWithTwoEntries(entry, failFirstEntry);
   await app.outbox.discardEntry('first');
   expect(app.shownEntries).toMatchObject([{id: 'second'}]);
