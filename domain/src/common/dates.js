@@ -11,7 +11,7 @@ export const getEpochDay = memoize(
   date => Date.parse(date) / millisecondsInDay,
 );
 
-export const formatEpochDay = memoize(epochDay =>
+const formatEpochDay = memoize(epochDay =>
   new Date(epochDay * millisecondsInDay).toISOString().slice(0, 10),
 );
 
@@ -36,6 +36,11 @@ export function listDates(startDate, endDate) {
 
 /** Returns 1 for Monday through 7 for Sunday. */
 export const getIsoWeekday = memoize(date => new Date(date).getUTCDay() || 7);
+
+/** Both ends of the range are inclusive. */
+export function isInRange({startDate, endDate}, date) {
+  return date >= startDate && date <= endDate;
+}
 
 export function getMonth(date) {
   return date.slice(0, 7);
