@@ -1,3 +1,4 @@
+import {groupByKey} from '../common/collections.js';
 import {getRequestType} from '../requests/requestTypes.js';
 
 // A page includes the whole requests of short groups only, and at most this many.
@@ -35,12 +36,7 @@ export function buildApprovalItem(request) {
  * `items` for each request, and `requests` is null unless the page includes them.
  */
 export function groupApprovals(requests) {
-  const requestsByOwner = new Map(
-    requests.map(({employeeId}) => [employeeId, []]),
-  );
-  for (const request of requests) {
-    requestsByOwner.get(request.employeeId).push(request);
-  }
+  const requestsByOwner = groupByKey(requests, ({employeeId}) => employeeId);
   let remainingCount = MAX_INCLUDED_REQUEST_COUNT;
   return [...requestsByOwner.values()].map(ownerRequests => {
     const [{employeeId, employeeName, approverId, approverName}] =

@@ -1,13 +1,12 @@
 // A cancellation takes back its `target`, an approved request, or the part of it in a `range`.
 import {z} from 'zod';
-import {listDates} from '../common/dates.js';
+import {isInRange, listDates} from '../common/dates.js';
 import {formatDateRange} from '../common/format.js';
 import {
   createTextSchema,
   dateSchema,
   MAX_NOTE_LENGTH,
 } from '../common/validation.js';
-import {isInRange} from '../leave/leaveDays.js';
 
 export const cancellationRangeSchema = z.object({
   startDate: dateSchema.nullish(),

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {isInRange} from '../common/dates.js';
 import {addRules, createIdSchema, dateSchema} from '../common/validation.js';
 
 export const delegationSchema = addRules(
@@ -13,6 +14,6 @@ export const delegationSchema = addRules(
       : null,
 );
 
-export function isDelegationCurrent({startDate, endDate}, today) {
-  return startDate <= today && today <= endDate;
+export function isDelegationCurrent(delegation, today) {
+  return isInRange(delegation, today);
 }

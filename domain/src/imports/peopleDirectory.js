@@ -1,16 +1,13 @@
+import {groupByKey} from '../common/collections.js';
 import {getCellText, quoteCell} from './cellText.js';
 
 const getKey = text => getCellText(text).toLowerCase();
 
 function groupPeople(people, field) {
-  const groups = new Map();
-  for (const person of people.filter(item => item[field])) {
-    const key = getKey(person[field]);
-    if (!groups.has(key)) {
-      groups.set(key, []);
-    }
-    groups.get(key).push(person);
-  }
+  const groups = groupByKey(
+    people.filter(person => person[field]),
+    person => getKey(person[field]),
+  );
   return text => groups.get(getKey(text)) ?? [];
 }
 

@@ -1,5 +1,5 @@
 // A leave day is `{date, part}`, where `part` is `full`, `first` or `second`.
-import {getYear, listDates} from '../common/dates.js';
+import {getYear, isInRange, listDates} from '../common/dates.js';
 import {sumDecimals} from '../common/decimal.js';
 import {isEmployedOn} from '../people/employment.js';
 import {isWorkingDate} from '../schedules/workCalendar.js';
@@ -9,10 +9,6 @@ export const HALF_DAY_LENGTH = 0.5;
 export const HALF_DAY_PARTS = ['first', 'second'];
 
 const listHalves = part => (part === 'full' ? HALF_DAY_PARTS : [part]);
-
-export function isInRange({startDate, endDate}, date) {
-  return date >= startDate && date <= endDate;
-}
 
 /** Returns the leave days that the entered fields ask for: one for each working date. */
 export function listLeaveDays(leave, workCalendar) {

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import {isInRange} from '../common/dates.js';
 import {sumDecimals, sumField} from '../common/decimal.js';
 import {roundMoney} from '../common/money.js';
 
@@ -54,12 +55,10 @@ export function getDistanceAmount(trip) {
   return Big(trip.amount).minus(sumExpenses(trip)).toNumber();
 }
 
-/** Sums the claimed distance of the `entries` that are dated in a period. */
-export function sumPeriodDistance(entries, {startDate, endDate}) {
+/** Sums the claimed distance of the `entries` that are dated in `period`. */
+export function sumPeriodDistance(entries, period) {
   return sumDecimals(
-    entries
-      .filter(({date}) => date >= startDate && date <= endDate)
-      .map(getClaimedDistance),
+    entries.filter(({date}) => isInRange(period, date)).map(getClaimedDistance),
   );
 }
 

@@ -1,15 +1,10 @@
 // The `terms` of a company, a person or a leave type map each dated field to its history.
+import {mapValues} from '../common/collections.js';
 import {
   createHistory,
   findEffectiveEntry,
   listCurrentEntries,
 } from './history.js';
-
-function mapValues(record, mapValue) {
-  return Object.fromEntries(
-    Object.entries(record).map(([field, value]) => [field, mapValue(value)]),
-  );
-}
 
 /** Creates terms in which each of `values` covers all dates. */
 export function createTerms(values) {

@@ -1,13 +1,12 @@
 import {useState} from 'react';
 import {Platform} from 'react-native';
+import {LOCATION_TIMEOUT_MS} from '../../hooks/attendance/useDeviceLocation';
 import {useAction} from '../../hooks/common/useAction';
 import {useServices} from '../../hooks/common/useServices';
 import {ActionButton} from '../ui/ActionButton';
 import {Banner} from '../ui/Banner';
 import {DecimalInput} from '../forms/DecimalInput';
 import {FormInput} from '../forms/FormInput';
-
-const LOCATION_TIMEOUT_MS = 15_000;
 
 // Six decimals of a degree are about 0.1 m.
 const LOCATION_DIGITS = 6;

@@ -1,5 +1,6 @@
 import {nanoid} from '@reduxjs/toolkit';
 import {bulkItemSchema} from '@tallyday/domain/approvals/bulkApproval';
+import {splitIntoBatches} from '@tallyday/domain/common/collections';
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {api} from '../../services/api';
@@ -36,8 +37,8 @@ export function useBulkApproval(items, onApproved) {
     const remainingItems = items.filter(({id}) => !outcomesById?.[id]);
     setOutcomesById(outcomes => outcomes ?? {});
     try {
-      while (remainingItems.length > 0) {
-        await approveBatch(remainingItems.splice(0, BATCH_SIZE));
+      for (const batch of splitIntoBatches(remainingItems, BATCH_SIZE)) {
+        await approveBatch(batch);
       }
     } finally {
       dispatch(api.util.invalidateTags(REQUEST_DEPENDENT_TAGS));

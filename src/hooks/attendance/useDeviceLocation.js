@@ -5,7 +5,7 @@ import {useServices} from '../common/useServices';
 const CHECK_INTERVAL_MS = 1000;
 const SLOW_THRESHOLD_MS = 5000;
 const REFRESH_INTERVAL_MS = 10_000;
-const LOCATION_TIMEOUT_MS = 15_000;
+export const LOCATION_TIMEOUT_MS = 15_000;
 const MAX_LOCATION_AGE_MS = 30_000;
 
 const LOCATING = {status: 'locating'};

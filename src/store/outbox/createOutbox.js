@@ -111,7 +111,7 @@ export function createOutbox({
         : {status: 'waiting'};
     },
 
-    /** Removes a refused or stuck entry. Any other stays, as the server may hold it. */
+    /** Removes a refused or failing entry. Any other stays, as the server may hold it. */
     async discardEntry(entryId) {
       await storage.updateEntries(activeEmployeeId, entries =>
         removeEntry(entries, entryId),

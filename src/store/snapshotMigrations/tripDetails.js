@@ -1,4 +1,5 @@
 // In these snapshots, every trip is a plain one in kilometres, at one flat rate.
+import {mapValues} from '@tallyday/domain/common/collections';
 import {expandPlainTrip} from '@tallyday/domain/mileage/pricing';
 import {createFlatTable} from '@tallyday/domain/mileage/rates';
 import {
@@ -64,11 +65,6 @@ export const TRIP_DETAILS = {
   }),
   getMileageSummary: ({month, ...totalsByStatus}) => ({
     month,
-    ...Object.fromEntries(
-      Object.entries(totalsByStatus).map(([status, totals]) => [
-        status,
-        addDistance(totals),
-      ]),
-    ),
+    ...mapValues(totalsByStatus, addDistance),
   }),
 };

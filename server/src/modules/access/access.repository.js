@@ -1,4 +1,11 @@
-import sql from 'sql-template-tag';
+import sql, {raw} from 'sql-template-tag';
+
+/** The `table` row in scope is an HR administrator who can sign in: the predicate of `employee_administrator_index`. */
+export function buildAdministratorCondition(table = 'employee') {
+  return raw(
+    `(${table}.role = 'hr' AND ${table}.active AND ${table}.password_hash IS NOT NULL)`,
+  );
+}
 
 export function findEmployeeIdentity(database, companyId, employeeId) {
   return database.queryRow(sql`

@@ -1,6 +1,7 @@
 // Who approves, may decide and may see a request. Each rule is an SQL expression,
 // so that single reads, queues and counts apply the same one.
 import sql, {empty} from 'sql-template-tag';
+import {buildAdministratorCondition} from './access.repository.js';
 import {isAdministrator, listDelegatorIds} from './policy.js';
 
 /**
@@ -12,7 +13,7 @@ export const APPROVER_ID = sql`coalesce(
   (
     SELECT administrator.id FROM employee administrator
     WHERE administrator.company_id = employee.company_id AND administrator.id <> employee.id
-      AND administrator.role = 'hr' AND administrator.active AND administrator.password_hash IS NOT NULL
+      AND ${buildAdministratorCondition('administrator')}
     ORDER BY administrator.created_at, administrator.id LIMIT 1
   ),
   employee.id
@@ -105,7 +106,7 @@ export function buildQueueSource(context, scope, suffix = empty) {
     ${selectUnavailableIds(context)}
     UNION SELECT unnest(${approverIds}::uuid[])
     UNION SELECT id FROM employee
-    WHERE company_id = ${actor.companyId} AND role = 'hr' AND active AND password_hash IS NOT NULL
+    WHERE company_id = ${actor.companyId} AND ${buildAdministratorCondition()}
   ) approver (id), LATERAL ${selectPending(sql`
     approver_id = approver.id AND (approver_id = ANY (${approverIds}::uuid[])
       OR ${OWNER_SUPERVISOR_ID} IS NULL OR ${buildUnattendedCondition(context)})`)}`;

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import {buildAdministratorCondition} from '../access/access.repository.js';
 
 export async function markAccountDeleted(transaction, companyId, employeeId) {
   await transaction.queryRows(sql`
@@ -8,6 +9,6 @@ export async function markAccountDeleted(transaction, companyId, employeeId) {
 export async function findAdministratorIds(database, companyId) {
   const rows = await database.queryRows(sql`
     SELECT id FROM employee
-    WHERE company_id = ${companyId} AND role = 'hr' AND active AND password_hash IS NOT NULL`);
+    WHERE company_id = ${companyId} AND ${buildAdministratorCondition()}`);
   return rows.map(row => row.id);
 }

@@ -1,5 +1,6 @@
 // A purge is many short, repeatable statements, and removes its marker last. It
 // therefore meets the statement timeout at any size, and resumes after a crash.
+import {splitIntoBatches} from '@tallyday/domain/common/collections';
 import {deleteCompanyFiles} from '../uploads/uploadFiles.js';
 import {
   deleteDeletionMarker,
@@ -31,21 +32,14 @@ function sortForDeletion(tables) {
 }
 
 function* generateDeletions(tables, companyId, employeeIds) {
+  const batches = splitIntoBatches(employeeIds, EMPLOYEES_PER_STATEMENT);
   for (const table of sortForDeletion(tables)) {
     if (!table.employeeColumn) {
       yield buildCompanyRowDeletion(table, companyId);
       continue;
     }
-    for (
-      let index = 0;
-      index < employeeIds.length;
-      index += EMPLOYEES_PER_STATEMENT
-    ) {
-      yield buildEmployeeRowDeletion(
-        table,
-        companyId,
-        employeeIds.slice(index, index + EMPLOYEES_PER_STATEMENT),
-      );
+    for (const batch of batches) {
+      yield buildEmployeeRowDeletion(table, companyId, batch);
     }
   }
 }

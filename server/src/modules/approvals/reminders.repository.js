@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import {buildAdministratorCondition} from '../access/access.repository.js';
 import {selectUnavailableIds} from '../access/requestPolicy.repository.js';
 import {buildSignInCondition} from '../terms/terms.repository.js';
 
@@ -28,7 +29,7 @@ export async function findReminderCandidateIds(database, cutoff) {
     SELECT approver_id AS id FROM queue
     UNION SELECT delegate_id FROM delegation WHERE employee_id IN (SELECT approver_id FROM queue)
     UNION SELECT id FROM employee
-    WHERE company_id IN (SELECT company_id FROM queue) AND role = 'hr' AND active AND password_hash IS NOT NULL`);
+    WHERE company_id IN (SELECT company_id FROM queue) AND ${buildAdministratorCondition()}`);
   return candidates.map(({id}) => id);
 }
 

@@ -1,4 +1,5 @@
 import {refreshStoredTerms} from '@tallyday/domain/attendance/storedTerms';
+import {splitIntoBatches} from '@tallyday/domain/common/collections';
 import {addDays} from '@tallyday/domain/common/dates';
 import {findStartDate} from '@tallyday/domain/terms/termChanges';
 import {COMPANY_CALENDAR_FIELDS} from './attendanceCalendar.repository.js';
@@ -26,8 +27,7 @@ export async function rederiveAttendance(
   },
 ) {
   const lockedIds = await lockAttendance(transaction, companyId, employeeIds);
-  while (lockedIds.length > 0) {
-    const batch = lockedIds.splice(0, batchSize);
+  for (const batch of splitIntoBatches(lockedIds, batchSize)) {
     const logs = await findPunchLogs(transaction, companyId, batch, start);
     const results = logs.map(log => deriveChanges(prepareLog(log)));
     await saveChanges(transaction, companyId, {

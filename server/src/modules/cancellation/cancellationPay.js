@@ -1,9 +1,8 @@
 // Both functions return the `{payChange, payDifference, isCorrection}` of a
 // cancellation. `effectInput` has its `target`, the `company` and the `latestLockedMonth`.
 import {getRequestRange} from '@tallyday/domain/cancellation/cancellation';
-import {getMonth, listDates} from '@tallyday/domain/common/dates';
+import {getMonth, isInRange, listDates} from '@tallyday/domain/common/dates';
 import {sumDecimals, sumField} from '@tallyday/domain/common/decimal';
-import {isInRange} from '@tallyday/domain/leave/leaveDays';
 import {
   getPayDescriptor,
   sumEarnedAmounts,

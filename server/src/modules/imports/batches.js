@@ -1,12 +1,13 @@
 import {setImmediate} from 'node:timers/promises';
+import {splitIntoBatches} from '@tallyday/domain/common/collections';
 
 const BATCH_SIZE = 100;
 
 /** Yields `items` in batches, and lets the event loop serve other requests between them. */
 export async function* iterateBatches(items) {
-  for (let index = 0; index < items.length; index += BATCH_SIZE) {
+  for (const batch of splitIntoBatches(items, BATCH_SIZE)) {
     await setImmediate();
-    yield items.slice(index, index + BATCH_SIZE);
+    yield batch;
   }
 }
 

@@ -1,3 +1,4 @@
+import {groupByKey} from '@tallyday/domain/common/collections';
 import {formatDate} from '@tallyday/domain/common/format';
 import {
   reallocateLeaveDays,
@@ -31,12 +32,7 @@ export async function reallocateLeave(transaction, context, change) {
   if (allLeaves.length === 0) {
     return [];
   }
-  const leavesByEmployeeId = new Map(
-    allLeaves.map(leave => [leave.employeeId, []]),
-  );
-  allLeaves.forEach(leave =>
-    leavesByEmployeeId.get(leave.employeeId).push(leave),
-  );
+  const leavesByEmployeeId = groupByKey(allLeaves, leave => leave.employeeId);
   const calendars = await findCalendars(
     transaction,
     companyId,

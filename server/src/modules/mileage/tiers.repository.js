@@ -1,3 +1,4 @@
+import {isInRange} from '@tallyday/domain/common/dates';
 import sql from 'sql-template-tag';
 import {listColumns} from '../../lib/sqlFragments.js';
 import {IS_PENDING_OR_APPROVED} from '../requests/requestFragments.repository.js';
@@ -68,8 +69,7 @@ export async function findCountedTrips(database, scope) {
     ) span (first_date, last_date), request
     WHERE ${isCounted} AND type = 'mileage' AND date BETWEEN first_date AND last_date
     ORDER BY submission_number NULLS FIRST`);
-  const isAffected = ({tariff}) =>
-    tariff && tariff.startDate <= date && date <= tariff.endDate;
+  const isAffected = ({tariff}) => tariff && isInRange(tariff, date);
   return trips.map(trip => (isAffected(trip) ? trip : {...trip, tariff: null}));
 }
 

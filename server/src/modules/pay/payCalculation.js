@@ -1,3 +1,4 @@
+import {splitIntoBatches} from '@tallyday/domain/common/collections';
 import {addMonths} from '@tallyday/domain/common/dates';
 import {
   buildCorrection,
@@ -30,8 +31,7 @@ async function recalculateChangedLines(
     changedMonths.map(month => ({employeeId: id, month})),
   );
   const results = new Map(employees.map(({id}) => [id, []]));
-  while (lines.length > 0) {
-    const batch = lines.splice(0, BATCH_SIZE);
+  for (const batch of splitIntoBatches(lines, BATCH_SIZE)) {
     for (const row of await findCorrectionInputs(transaction, context, batch)) {
       const line = recalculateLockedLine({
         ...runInput,

@@ -7,6 +7,7 @@ import {
   getColumnName,
   listColumns,
 } from '../../lib/sqlFragments.js';
+import {buildAdministratorCondition} from '../access/access.repository.js';
 import {INVITATION_STATUS} from '../mail/mailDelivery.repository.js';
 
 const FIXED_FIELDS = ['id', 'addedDate', 'createdAt'];
@@ -118,7 +119,7 @@ export async function findSupervisorChain(transaction, companyId, employeeId) {
 export async function countPermanentAdministrators(transaction, companyId) {
   const {count} = await transaction.queryRow(sql`
     SELECT count(*) FROM employee
-    WHERE company_id = ${companyId} AND role = 'hr' AND active AND password_hash IS NOT NULL
+    WHERE company_id = ${companyId} AND ${buildAdministratorCondition()}
       AND termination_date IS NULL`);
   return count;
 }

@@ -1,3 +1,4 @@
+import {mapValues} from '@tallyday/domain/common/collections';
 import {z} from 'zod';
 import {reminderSettingSchema} from '../approvals/approvals.schemas.js';
 import {delegationsSchema} from '../delegation/delegation.schemas.js';
@@ -15,12 +16,7 @@ const profileSchema = z.object({
   scheduleHistory: scheduleHistorySchema,
   company: companySchema,
   settings: settingsSchema,
-  ...Object.fromEntries(
-    Object.entries(CATALOGS).map(([name, {entrySchema}]) => [
-      name,
-      z.array(entrySchema),
-    ]),
-  ),
+  ...mapValues(CATALOGS, ({entrySchema}) => z.array(entrySchema)),
 });
 
 export default async function registerProfileRoutes(server) {

@@ -1,5 +1,5 @@
-// SQL forms of the domain's `getTerm`, `isEmployedOn`, `isTrackedOn` and
-// `hasAccessOn`. `date` and `asOf` are values or SQL expressions.
+// SQL forms of the domain's `getTerm` and `hasAccessOn`. `date` and `asOf` are
+// values or SQL expressions.
 import sql, {raw} from 'sql-template-tag';
 
 /** The value of `field` in the terms of the `table` row in scope, as text. */
@@ -11,15 +11,6 @@ export function selectTerm(table, field, date, asOf = sql`NULL`) {
 export function selectTerms(table, fields) {
   const pairs = fields.map(field => `'${field}', ${table}.terms -> '${field}'`);
   return raw(`jsonb_build_object(${pairs.join(', ')})`);
-}
-
-export function buildEmployedCondition(date, table = 'employee') {
-  return sql`includes_date(${raw(table)}.employment_periods, ${date})`;
-}
-
-export function buildTrackedCondition(date, table = 'employee') {
-  return sql`(${raw(table)}.added_date <= ${date} AND ${buildEmployedCondition(date, table)}
-    AND NOT includes_date(${raw(table)}.access_gaps, ${date}))`;
 }
 
 /** The person has a password, and access on `date`, which is today or later. */

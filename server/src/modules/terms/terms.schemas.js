@@ -1,3 +1,4 @@
+import {mapValues} from '@tallyday/domain/common/collections';
 import {dateSchema} from '@tallyday/domain/common/validation';
 import {getTerms, omitSupersededEntries} from '@tallyday/domain/terms/terms';
 import {z} from 'zod';
@@ -6,11 +7,8 @@ import {dateField} from '../../lib/routeSchemas.js';
 /** The `terms` of a response; `valueSchemas` maps each field to the schema of its value. */
 export function createTermsSchema(valueSchemas) {
   return z.object(
-    Object.fromEntries(
-      Object.entries(valueSchemas).map(([field, value]) => [
-        field,
-        z.array(z.object({effectiveDate: dateField, value})),
-      ]),
+    mapValues(valueSchemas, value =>
+      z.array(z.object({effectiveDate: dateField, value})),
     ),
   );
 }
