@@ -1,4 +1,4 @@
-import {getDriveDistance} from '@tallyday/domain/mileage/drive';
+import {getDriveDistance} from '@tallyday/domain/drive/drive';
 import {millisecondsInHour} from 'date-fns/constants';
 import {afterEach, beforeEach, expect, test, vi} from 'vitest';
 import {createDriveRecorder} from '../../src/store/drive/createDriveRecorder.js';

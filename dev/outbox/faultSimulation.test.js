@@ -119,7 +119,7 @@ async function expectFinalState(
 ) {
   const app = await getSignedInApp(phone, person);
   await app.outbox.retryNow();
-  await drafts.discardRefusal();
+  await drafts.discardRefusedEntry();
   await app.outbox.retryNow();
   expect(
     app.shownEntries.filter(({status}) => status !== 'sent'),

@@ -67,7 +67,7 @@ test.each([
   ['an unknown status', {...PUNCH, status: 'paused'}],
   ['an invalid body', {...PUNCH, body: {deviceTime: 'noon'}}],
   ['a request with no body', {id: 'a', kind: 'request'}],
-  ['a refusal with no error', {...PUNCH, status: 'refused'}],
+  ['a refused entry with no error', {...PUNCH, status: 'refused'}],
 ])(
   '%s is kept and shown, and the next entry is sent',
   async (_, storedEntry) => {

@@ -12,7 +12,7 @@ export const DRAFT_STEPS = [
 /** Takes one draft at a time through random steps. `rows` has the expected final state of each. */
 export function createDraftModel({actions, random, database, occurredSteps}) {
   const rows = [];
-  // The open draft: its `entryId`, its `row`, and whether a refusal is to be discarded.
+  // The open draft: its `entryId`, its `row`, and whether a refused entry is to be discarded.
   let draft = null;
 
   /** As in the app, a draft with no unsent entry opens from the server's list under a new entry id. */
@@ -63,7 +63,7 @@ export function createDraftModel({actions, random, database, occurredSteps}) {
         body: {...TRIP, purpose: text, date: '2099-01-01'},
         photos: [],
       });
-      draft.hasRefusal = true;
+      draft.isRefused = true;
     } else {
       await saveDraft(ids, text, step !== 'submit');
     }
@@ -73,24 +73,24 @@ export function createDraftModel({actions, random, database, occurredSteps}) {
     occurredSteps.add(step);
   }
 
-  async function discardRefusal() {
+  async function discardRefusedEntry() {
     if (
-      draft?.hasRefusal &&
+      draft?.isRefused &&
       actions.findEntry(draft.entryId).status === 'refused'
     ) {
       await actions.discardEntry(draft.entryId);
-      draft.hasRefusal = false;
+      draft.isRefused = false;
     }
   }
 
   return {
     rows,
-    discardRefusal,
+    discardRefusedEntry,
 
-    /** Queues the next step, or returns false while the draft waits for its refusal. */
+    /** Queues the next step, or returns false while the draft waits to be refused. */
     async enqueueStep(text) {
-      await discardRefusal();
-      if (draft?.hasRefusal) {
+      await discardRefusedEntry();
+      if (draft?.isRefused) {
         return false;
       }
       if (draft) {

@@ -6,7 +6,7 @@ import {createPhoneActions} from './phoneActions.js';
 const PHOTO = {uri: 'photo.jpg'};
 
 /**
- * Enters random entries as `person`, and lists the rows and refusals to expect.
+ * Enters random entries as `person`, and lists the rows and refused entries to expect.
  * An entry's `id` is also its text, which identifies its row in the database.
  */
 export function createPersonModel(

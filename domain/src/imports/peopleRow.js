@@ -1,4 +1,4 @@
-import {emailSchema} from '../auth/account.js';
+import {emailSchema} from '../auth/auth.js';
 import {
   getCellText,
   isBlankCell,

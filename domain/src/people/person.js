@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {emailSchema} from '../auth/account.js';
+import {emailSchema} from '../auth/auth.js';
 import {memoize} from '../common/memoize.js';
 import {workDaysSchema} from '../schedules/schedule.js';
 import {

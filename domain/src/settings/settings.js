@@ -3,7 +3,7 @@ import {
   companyNameSchema,
   currencySchema,
   timeZoneSchema,
-} from '../auth/account.js';
+} from '../auth/auth.js';
 import {memoize} from '../common/memoize.js';
 import {RATE_DIGITS} from '../common/money.js';
 import {distanceUnitSchema} from '../mileage/distance.js';

@@ -1,4 +1,4 @@
-import {companyDeletionSchema} from '@tallyday/domain/auth/account';
+import {companyDeletionSchema} from '@tallyday/domain/account/account';
 import {useDeletionForm} from '../../hooks/account/useDeletionForm';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {accountEndpoints} from '../../services/account.service';

@@ -1,4 +1,4 @@
-import {emailChangeSchema} from '@tallyday/domain/auth/account';
+import {emailChangeSchema} from '@tallyday/domain/account/account';
 import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {accountEndpoints} from '../../services/account.service';

@@ -1,4 +1,4 @@
-import {codeSchema} from '@tallyday/domain/auth/account';
+import {codeSchema} from '@tallyday/domain/auth/auth';
 import {useValidatedForm} from '../../hooks/forms/useValidatedForm';
 import {accountEndpoints} from '../../services/account.service';
 import {CodeInput} from '../forms/CodeInput';

@@ -1,4 +1,4 @@
-import {canEndLeg} from '@tallyday/domain/mileage/drive';
+import {canEndLeg} from '@tallyday/domain/drive/drive';
 import {useState} from 'react';
 import {useServices} from '../../hooks/common/useServices';
 import {convertLeg, isRecording} from '../../utils/drive/driveTrips';

@@ -1,4 +1,4 @@
-import {emailSchema} from '@tallyday/domain/auth/account';
+import {emailSchema} from '@tallyday/domain/auth/auth';
 import {OWN_EMAIL_MESSAGE} from '@tallyday/domain/people/person';
 import {useWatch} from 'react-hook-form';
 import {useProfile} from '../../hooks/profile/useProfile';

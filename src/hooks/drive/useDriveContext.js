@@ -1,6 +1,6 @@
 import {formatDecimal} from '@tallyday/domain/common/format';
 import {convertMetres} from '@tallyday/domain/mileage/distance';
-import {findStopName} from '@tallyday/domain/mileage/stops';
+import {findStopName} from '@tallyday/domain/drive/stops';
 import {useTripSuggestions} from '../mileage/useTripSuggestions';
 import {useCompanyClock} from '../profile/useCompanyClock';
 import {useProfile} from '../profile/useProfile';

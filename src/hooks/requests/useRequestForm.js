@@ -48,8 +48,8 @@ export function useRequestForm({
     isRestored: Boolean(params.restoredValues),
     isReadOnly: Boolean(entry) && !isEntryEditable(entry),
   };
-  // A refusal of what this form itself sent need not outlive the form.
-  const [isRefusalTemporary] = useState(
+  // A refused entry that this form itself sent need not outlive the form.
+  const [isRefusedEntryTemporary] = useState(
     !formState.isReadOnly && entry?.status !== 'refused',
   );
   const [initialFields] = useState(() =>
@@ -72,7 +72,7 @@ export function useRequestForm({
     if (outcome.status === 'refused') {
       // The open form holds the contents, so the outbox need not.
       if (
-        isRefusalTemporary &&
+        isRefusedEntryTemporary &&
         navigation.isFocused() &&
         !hasQueuedPhoto(revision)
       ) {
@@ -150,7 +150,7 @@ export function useRequestForm({
     closeScreen,
     onDiscard() {
       dropBackup();
-      if (isRefusalTemporary && entry?.status === 'refused') {
+      if (isRefusedEntryTemporary && entry?.status === 'refused') {
         outbox.discardEntry(entryId).catch(showErrorToast);
       }
     },

@@ -1,4 +1,4 @@
-import {forgotPasswordSchema} from '@tallyday/domain/auth/account';
+import {forgotPasswordSchema} from '@tallyday/domain/auth/auth';
 import {ActionButton} from '../../components/ui/ActionButton';
 import {AuthLayout} from '../../components/auth/AuthLayout';
 import {EmailInput} from '../../components/forms/EmailInput';

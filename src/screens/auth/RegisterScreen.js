@@ -1,4 +1,4 @@
-import {registrationSchema} from '@tallyday/domain/auth/account';
+import {registrationSchema} from '@tallyday/domain/auth/auth';
 import {ActionButton} from '../../components/ui/ActionButton';
 import {AuthLayout} from '../../components/auth/AuthLayout';
 import {DiscardGuard} from '../../components/forms/DiscardGuard';

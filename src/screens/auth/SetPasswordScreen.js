@@ -1,4 +1,4 @@
-import {setPasswordSchema} from '@tallyday/domain/auth/account';
+import {setPasswordSchema} from '@tallyday/domain/auth/auth';
 import {ActionButton} from '../../components/ui/ActionButton';
 import {AuthLayout} from '../../components/auth/AuthLayout';
 import {Banner} from '../../components/ui/Banner';

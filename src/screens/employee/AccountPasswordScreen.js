@@ -1,4 +1,4 @@
-import {passwordChangeSchema} from '@tallyday/domain/auth/account';
+import {passwordChangeSchema} from '@tallyday/domain/account/account';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {PasswordInput} from '../../components/forms/PasswordInput';
 import {AppText} from '../../components/ui/AppText';

@@ -6,7 +6,7 @@ import {
   hasGoodAccuracy,
   INITIAL_DRIVE,
   MAX_DRIVE_DURATION_MS,
-} from '@tallyday/domain/mileage/drive';
+} from '@tallyday/domain/drive/drive';
 import pLimit from 'p-limit';
 import {
   isDrivePending,

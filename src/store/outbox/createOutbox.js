@@ -96,7 +96,7 @@ export function createOutbox({
      * waits for the first attempt, for at most `timeoutMs`. It returns
      * `{status: 'sent', kind, record}`, `{status: 'refused', error}` or
      * `{status: 'waiting'}`, which has the `error` of a failed attempt or `isSending`.
-     * An `id` can be reused only after a refusal or a draft.
+     * An `id` can be reused only after a refused entry or a draft.
      */
     async submitEntry(entry, {timeoutMs} = {}) {
       const employeeId = activeEmployeeId;

@@ -73,7 +73,7 @@ export function createSender({
     return sentEntry;
   }
 
-  function saveRefusal(employeeId, entry, error) {
+  function markEntryRefused(employeeId, entry, error) {
     if (!isNonRetryableError(error)) {
       throw error;
     }
@@ -88,7 +88,7 @@ export function createSender({
     async deliverEntry(employeeId, entry) {
       try {
         return await runCommand(employeeId, entry).catch(error =>
-          saveRefusal(employeeId, entry, error),
+          markEntryRefused(employeeId, entry, error),
         );
       } catch (error) {
         if (error instanceof StaleEntryError) {

@@ -1,4 +1,4 @@
-import {MAX_DRIVE_HOURS} from '@tallyday/domain/mileage/drive';
+import {MAX_DRIVE_HOURS} from '@tallyday/domain/drive/drive';
 
 /** What each failure of the recorder means. `hasSetting` if the app's settings page fixes it. */
 export const FAILURE_TEXTS = {

@@ -1,6 +1,6 @@
 import {sumDecimals} from '@tallyday/domain/common/decimal';
 import {MAX_TRIP_KM} from '@tallyday/domain/mileage/distance';
-import {getDriveDistance, hasPoorSignal} from '@tallyday/domain/mileage/drive';
+import {getDriveDistance, hasPoorSignal} from '@tallyday/domain/drive/drive';
 import {MAX_LEG_COUNT} from '@tallyday/domain/mileage/legs';
 import {secondsInMinute} from 'date-fns/constants';
 

@@ -1,10 +1,10 @@
 import {
   accountDeletionSchema,
-  codeSchema,
   companyDeletionSchema,
   emailChangeSchema,
   passwordChangeSchema,
-} from '@tallyday/domain/auth/account';
+} from '@tallyday/domain/account/account';
+import {codeSchema} from '@tallyday/domain/auth/auth';
 import {z} from 'zod';
 import {noContentResponse} from '../../lib/routeSchemas.js';
 import {runCompanyCommand, runEmployeeCommand} from '../access/commands.js';

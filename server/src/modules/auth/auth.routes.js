@@ -3,7 +3,7 @@ import {
   loginSchema,
   registrationSchema,
   setPasswordSchema,
-} from '@tallyday/domain/auth/account';
+} from '@tallyday/domain/auth/auth';
 import {z} from 'zod';
 import {noContentResponse} from '../../lib/routeSchemas.js';
 import {personSchema} from '../people/people.schemas.js';

@@ -117,7 +117,7 @@ test('each error names its row, and any error stops the whole import', async () 
   });
   const leaver = await addPerson({name: 'Former Lead'});
   await hr.patch(`/admin/people/${leaver.id}`, {active: false});
-  const {hr: outsider} = await createCompany(backend);
+  const {hr: otherCompanyHr} = await createCompany(backend);
   await addAnnualLeave(hr);
   const cases = [
     ['Aisha Rahman,a@example.com,,,,,', null],
@@ -127,7 +127,7 @@ test('each error names its row, and any error stops the whole import', async () 
     ['Typo,c@,,,,,', 'not an e-mail address'],
     ['Siva,d@example.com,Aisha Rahman,,,,', 'More than one person is called'],
     [
-      `Omar,e@example.com,${outsider.email},,,,`,
+      `Omar,e@example.com,${otherCompanyHr.email},,,,`,
       'not in the file or in your company',
     ],
     ['Farah,f@example.com,Former Lead,,,,', 'Choose an active person'],

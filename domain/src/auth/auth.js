@@ -22,7 +22,7 @@ export const emailSchema = z
   .max(254, {error: EMAIL_MESSAGE, abort: true})
   .check(z.email({pattern: EMAIL_PATTERN, error: EMAIL_MESSAGE}));
 
-const newPasswordSchema = z
+export const newPasswordSchema = z
   .string(PASSWORD_MESSAGE)
   .refine(password => {
     const characterCount = [...password].length;
@@ -58,7 +58,7 @@ export const registrationSchema = z
     error: 'Choose an end that differs from the start.',
   });
 
-const currentPasswordSchema = z
+export const currentPasswordSchema = z
   .string('Enter your password.')
   .min(1, 'Enter your password.')
   .max(256, PASSWORD_MESSAGE);
@@ -77,20 +77,3 @@ export const setPasswordSchema = codeSchema.extend({
 });
 
 export const forgotPasswordSchema = z.object({email: emailSchema});
-
-export const passwordChangeSchema = z.object({
-  currentPassword: currentPasswordSchema,
-  password: newPasswordSchema,
-});
-
-/** `email` is the new address, and `password` the current one. */
-export const emailChangeSchema = loginSchema;
-
-export const accountDeletionSchema = z.object({
-  password: currentPasswordSchema,
-});
-
-export const companyDeletionSchema = z.object({
-  companyName: companyNameSchema,
-  password: currentPasswordSchema,
-});

@@ -18,8 +18,8 @@ import {
   expectDistance,
   ORIGIN,
   SPEED_MODES,
-} from './test/driveFixtures.js';
-import {measureTrackDistance} from './track.js';
+} from '../mileage/test/driveFixtures.js';
+import {measureTrackDistance} from '../mileage/track.js';
 
 function expectLegDistances({legs}, expectedDistances) {
   expect(legs).toHaveLength(expectedDistances.length);

@@ -2,14 +2,14 @@
 // `progress`, whose size is fixed, unless it sets the origin or ends a leg.
 import {millisecondsInHour, secondsInMinute} from 'date-fns/constants';
 import {calculateDistance} from '../common/geo.js';
-import {STOP_RADIUS_M} from './stops.js';
 import {
   advanceTrack,
   finishTrack,
   INITIAL_TRACK,
   MIN_MOVE_FROM_REST_M,
-} from './track.js';
-import {calculateSpeed, getElapsedSeconds} from './trackFilter.js';
+} from '../mileage/track.js';
+import {calculateSpeed, getElapsedSeconds} from '../mileage/trackFilter.js';
+import {STOP_RADIUS_M} from './stops.js';
 
 export const MAX_DRIVE_HOURS = 16;
 export const MAX_DRIVE_DURATION_MS = MAX_DRIVE_HOURS * millisecondsInHour;

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {emailSchema} from './account.js';
+import {emailSchema} from './auth.js';
 
 test.each([
   'r&d@example.com',
