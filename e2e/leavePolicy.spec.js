@@ -60,7 +60,7 @@ test('HR sets carry-over and a certificate, and the form follows both', async ({
   await phone.auditScreen('leave-form-certificate');
   await phone.tapControl('Submit');
   await phone.expectText('Leave request sent to Aisha');
-  await phone.tapControl('Medical leave');
+  await phone.tapControl(/^Medical leave.*20 Jan 2027/);
   await phone.expectText('Photos', '2.5 carried over from 2026');
   await phone.auditScreen('request-leave-carry-over');
 });

@@ -71,6 +71,19 @@ function listWarningChanges() {
   return Object.fromEntries(entries);
 }
 
+// "To approve" stays unread only at `pendingIndexes`, whose requests wait for `caller`.
+function listInboxChanges(caller, unreadCount, pendingIndexes = []) {
+  return {
+    [`${caller} GET /home .body.unreadNotificationCount`]: unreadCount,
+    [`${caller} GET /notifications?limit=100 .body.items`]: items =>
+      items.map((item, index) =>
+        item.kind === 'request_submitted' && !pendingIndexes.includes(index)
+          ? {...item, read: true}
+          : item,
+      ),
+  };
+}
+
 const clearUnclaimedAmounts = csv =>
   csv.replace(/,[\d.]+,(Rejected|Withdrawn),/g, ',,$1,');
 
@@ -102,6 +115,9 @@ export const INTENDED_CHANGES = {
       'absent',
 
     ...listWarningChanges(),
+    ...listInboxChanges('hr', 2),
+    ...listInboxChanges('otherHr', 0),
+    ...listInboxChanges('supervisor', 15, [0, 1, 3, 4, 8, 12, 16, 20, 23]),
 
     // A route offers the median of its approved legs: 36.7, 42 and 43.5 km.
     'staff GET /mileage/routes .body.items[0].km': 42,

@@ -7,7 +7,11 @@ ALTER TABLE notification
   ADD COLUMN total_amount numeric;
 
 UPDATE notification SET recipient_role = 'approver' FROM request
-WHERE kind = 'request_submitted' AND request.id = ref_id AND request.status = 'pending';
+WHERE kind = 'request_submitted' AND request.id = ref_id AND request.status = 'pending'
+  AND request.approver_id = notification.employee_id;
+
+-- Their requests are decided, withdrawn or reassigned.
+UPDATE notification SET read = true WHERE kind = 'request_submitted' AND recipient_role IS NULL AND NOT read;
 
 CREATE INDEX notification_decider_index ON notification (ref_id) WHERE recipient_role IS NOT NULL;
 

@@ -91,6 +91,7 @@ test("submissions behind another process's company lock hold only their share", 
 test('punches behind a time zone change hold only their share, and delay no read', async () => {
   const {database, hr, staff, countLockWaiters, expectOtherCompanyServed} =
     await startCompanies();
+  await staff.post('/requests', TRIP);
   await sendPunch(staff);
   // The change stops at this row, as it does for seconds in a large company.
   await database.queryRows(
@@ -103,6 +104,8 @@ test('punches behind a time zone change hold only their share, and delay no read
 
   await expectOtherCompanyServed();
   expect((await staff.send('GET', '/home')).status).toBe(200);
+  // This read also caches the trip's warnings.
+  expect((await staff.send('GET', '/requests')).status).toBe(200);
   expect(await countLockWaiters()).toBe(SHARE + 1);
 
   await database.unblockWrites();

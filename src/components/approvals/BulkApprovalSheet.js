@@ -17,6 +17,7 @@ import {GroupSummaryRow} from './GroupSummaryRow';
 const OUTCOME_LABELS = {
   approved: 'Approved',
   changed: 'Changed: check again',
+  unanswered_question: 'Needs a reply',
   already_decided: 'Already decided',
   forbidden: 'No longer yours',
   not_found: 'No longer yours',

@@ -38,6 +38,9 @@ function findFinalOutcome(actor, request, item) {
   } catch (error) {
     return getClientErrorCode(error);
   }
+  if (request.hasUnansweredQuestion) {
+    return 'unanswered_question';
+  }
   return hasChangedSinceReview(request, item) ? 'changed' : null;
 }
 
@@ -48,7 +51,9 @@ async function approveBatch(transaction, context, items, bulkId) {
     context,
     listIds(items),
   );
-  const requestsById = indexById(await refreshWarnings(context, requests));
+  const requestsById = indexById(
+    await refreshWarnings(context, requests, {shouldCache: false}),
+  );
   const approvedById = new Map();
   const outcomes = [];
   for (const item of items) {

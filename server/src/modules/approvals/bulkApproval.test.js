@@ -95,6 +95,21 @@ test('a trip that gained a warning since the review stays pending', async () => 
   ]);
 });
 
+test('a request with an unanswered question stays pending until its owner replies', async () => {
+  const trips = await submitTrips(2);
+  const url = `/requests/${trips[0].id}/comments`;
+  await team.hr.post(url, {text: 'Which client was this?'});
+  expect(await approveInBulk(trips)).toEqual([
+    'unanswered_question',
+    'approved',
+  ]);
+  expect(await readAllIds(team.supervisor, '/approvals')).toEqual([
+    trips[0].id,
+  ]);
+  await team.staff.post(url, {text: 'Westports'});
+  expect(await approveInBulk([trips[0]])).toEqual(['approved']);
+});
+
 test('the calls of one bulk approval give each person one notification', async () => {
   const colleague = await team.addPerson({supervisorId: team.supervisor.id});
   const [colleagueTrip] = await submitTrips(1, colleague);

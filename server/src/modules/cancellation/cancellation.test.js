@@ -47,7 +47,11 @@ test.each(['leave', 'mileage', 'claim', 'overtime'])(
       events: [
         {},
         {},
-        {kind: 'cancelled', details: {cancellationId: cancellation.id}},
+        {
+          kind: 'cancelled',
+          status: 'approved',
+          details: {cancellationId: cancellation.id},
+        },
       ],
     });
     expect(

@@ -162,6 +162,14 @@ describe("HR's own queue", () => {
     expect((await team.hr.get('/home')).pendingApprovalCount).toBe(2);
   });
 
+  test('has them again when the delegate is deactivated', async () => {
+    const trip = await team.postRequest('mileage');
+    await grantLeave(team.supervisor);
+    await sendDelegation();
+    await team.hr.patch(`/admin/people/${delegate.id}`, {active: false});
+    expect(await listQueueIds(team.hr)).toEqual([trip.id]);
+  });
+
   test('keeps them over a weekend inside the leave, but not on a cancelled date', async () => {
     const trip = await team.postRequest('mileage');
     const leave = await grantLeave(team.supervisor);

@@ -7,6 +7,7 @@ import {
 } from '@tallyday/domain/imports/peopleFile';
 import {z} from 'zod';
 import {csvRouteSchema, sendCsv} from '../../lib/csv.js';
+import {parseInput} from '../../lib/errors.js';
 import {readUploadedFile, registerMultipart} from '../../lib/multipart.js';
 import {createProcessPool} from '../../lib/poolOfProcesses.js';
 import {runCompanyCommand} from '../access/commands.js';
@@ -27,6 +28,27 @@ const FILE_MESSAGES = {
   sizeMessage: FILE_SIZE_MESSAGE,
 };
 
+const importOptionsSchema = z.object({
+  isDryRun: z.stringbool('Use true or false.').optional(),
+  dateOrder: z.enum(DATE_ORDERS, 'Use dmy or mdy.').optional(),
+});
+
+/** Returns the file's `content` and the options, each from the query or else from a multipart field. */
+async function readImportRequest(request) {
+  const fields = {};
+  const onField = (name, value) => {
+    fields[name] = value || undefined;
+  };
+  const content = await buffer(
+    readUploadedFile(request, {...FILE_MESSAGES, onField}),
+  );
+  return {
+    content,
+    ...parseInput(importOptionsSchema, fields),
+    ...request.query,
+  };
+}
+
 export default async function registerImportRoutes(server) {
   const parserPool = createProcessPool({
     filename: path.join(import.meta.dirname, 'spreadsheetWorker.js'),
@@ -43,21 +65,19 @@ export default async function registerImportRoutes(server) {
       summary:
         'Preview or import a CSV or XLSX file, sent as the multipart field "file"',
       consumes: ['multipart/form-data'],
-      querystring: z.object({
-        isDryRun: z.stringbool('Use true or false.').optional(),
-        dateOrder: z.enum(DATE_ORDERS, 'Use dmy or mdy.').optional(),
-      }),
+      querystring: importOptionsSchema,
       response: {200: importResultSchema},
     },
     async handler(request) {
-      const {context, query} = request;
+      const {context} = request;
+      const {content, dateOrder, isDryRun} = await readImportRequest(request);
       const file = await parseImportFile(
         context,
         parserPool,
-        await buffer(readUploadedFile(request, FILE_MESSAGES)),
-        query.dateOrder,
+        content,
+        dateOrder,
       );
-      return query.isDryRun
+      return isDryRun
         ? previewImport(context, file)
         : runCompanyCommand(context, importPeople, file);
     },

@@ -1,11 +1,15 @@
 import {getUploadUrl} from '@tallyday/domain/uploads/upload';
 
+// A decision is final, so a cancelled request still reads as approved.
+function presentStatus(status) {
+  return status === 'cancelled' ? 'approved' : status;
+}
+
 /** Converts a stored request to its response, which is also valid form input. */
 export function presentRequest({requestRegistry, zone, actor}, request) {
   const {responseFields, presentFields} = requestRegistry.getHandler(
     request.type,
   );
-  const isCancelled = request.status === 'cancelled';
   const response = {
     id: request.id,
     companyId: request.companyId,
@@ -14,9 +18,8 @@ export function presentRequest({requestRegistry, zone, actor}, request) {
     approverId: request.approverId,
     approverName: request.approverName,
     type: request.type,
-    // A decision is final, so a cancelled request still reads as approved.
-    status: isCancelled ? 'approved' : request.status,
-    isCancelled,
+    status: presentStatus(request.status),
+    isCancelled: request.status === 'cancelled',
     version: request.version,
     date: request.date,
     reason: request.reason ?? null,
@@ -43,5 +46,9 @@ export function presentRequest({requestRegistry, zone, actor}, request) {
 }
 
 export function presentEvent({zone}, event) {
-  return {...event, createdAt: zone.formatInstant(event.createdAt)};
+  return {
+    ...event,
+    status: presentStatus(event.status),
+    createdAt: zone.formatInstant(event.createdAt),
+  };
 }

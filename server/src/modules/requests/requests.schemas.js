@@ -16,6 +16,7 @@ export const requestTypeSchema = createTypeSchema(REQUEST_TYPES);
 export const submittableTypeSchema = createTypeSchema(SUBMITTABLE_TYPES);
 
 export const requestStatusSchema = z.enum(REQUEST_STATUSES, 'Choose a status.');
+const responseStatusSchema = requestStatusSchema.exclude(['cancelled']);
 
 /** The query parameters of `resolveOwnerFilter`. */
 export const ownerFilterFields = {
@@ -34,7 +35,7 @@ const commonFieldsSchema = z.object({
   decidedByName: nullableString,
   isSelfApproved: z.boolean(),
   type: requestTypeSchema,
-  status: requestStatusSchema.exclude(['cancelled']),
+  status: responseStatusSchema,
   isCancelled: z.boolean(),
   version: z.int(),
   date: dateField.nullable(),
@@ -62,7 +63,7 @@ const commonFieldsSchema = z.object({
 export const eventSchema = z.object({
   id: idField,
   kind: z.string(),
-  status: requestStatusSchema,
+  status: responseStatusSchema,
   actorId: idField,
   actorName: z.string(),
   comment: nullableString,
