@@ -8,20 +8,32 @@ export function registerMultipart(server, maxBytes) {
   });
 }
 
-/** Yields the chunks of the multipart field `file`, or throws the matching 4xx. */
-export async function* readUploadedFile(request, {missingMessage, sizeMessage}) {
-  let part;
+/**
+ * Yields the chunks of the multipart field `file`, or throws the matching 4xx.
+ * Calls `onField(name, value)` for each text field, before or after the file.
+ */
+export async function* readUploadedFile(
+  request,
+  {missingMessage, sizeMessage, onField},
+) {
+  let filePart;
   try {
-    part = await request.file();
-    // A misnamed file is read too: unread bytes would block the connection.
-    yield* part?.file ?? [];
+    for await (const part of request.parts({throwFileSizeLimit: false})) {
+      if (part.file) {
+        filePart = part;
+        // A misnamed file is read too: unread bytes would block the connection.
+        yield* part.file;
+      } else {
+        onField?.(part.fieldname, part.value);
+      }
+    }
   } catch {
-    part = null;
+    filePart = null;
   }
-  if (part?.fieldname !== 'file') {
+  if (filePart?.fieldname !== 'file') {
     throw new ValidationError({file: missingMessage});
   }
-  if (part.file.truncated) {
+  if (filePart.file.truncated) {
     throw new PayloadTooLargeError(sizeMessage);
   }
 }
