@@ -17,6 +17,9 @@ test('/health reports a read-only database until it is writable again', async ()
   const {anonymous, database, variables} = deployment;
   await deployment.startProcess();
   const {hr} = await createCompany(deployment);
+  // The second trip makes the warnings of the first stale.
+  const trip = await hr.post('/requests', TRIP);
+  await hr.post('/requests', TRIP);
   const setReadOnly = value =>
     runMaintenanceStatement(
       variables.DATABASE_URL,
@@ -33,6 +36,9 @@ test('/health reports a read-only database until it is writable again', async ()
   await pollValue(getHealth).toMatchObject(buildFailure('database_read_only'));
   expect((await hr.send('POST', '/requests', TRIP)).status).toBe(503);
   expect((await hr.send('GET', '/me')).status).toBe(200);
+  expect((await hr.get(`/requests/${trip.id}`)).warnings).toContainEqual(
+    expect.objectContaining({code: 'duplicate_trip'}),
+  );
   expect((await anonymous.send('HEAD', '/health')).status).toBe(200);
 
   await setReadOnly(false);
