@@ -194,7 +194,7 @@ test('a supervisor sees why a punch is doubtful, and half a day of absence', asy
   await phone.tapButtons('Ravi Kumar', 'Today');
   await phone.expectText(
     '1.5 km from Head office · accurate to 2 km',
-    'Arrived Tue, 2 Jun, 10:30',
+    'Punch received Tue, 2 Jun, 10:30',
     "The phone's clock was 1 h 35 min behind",
     'Repeated, not counted',
   );

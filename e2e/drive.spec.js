@@ -92,7 +92,9 @@ test('an eight-stop day, offline and with a restart, takes 5 taps and is paid', 
   });
 
   const supervisorPhone = await openPhone(team.supervisor);
-  await supervisorPhone.tapButtons('Approvals', /RM\s20\.40/);
+  await supervisorPhone.tapControl('Approvals');
+  await supervisorPhone.expectText('Recorded');
+  await supervisorPhone.tapControl(/RM\s20\.40/);
   await expect(supervisorPhone.getAllByText('Recorded')).toHaveCount(8);
   await supervisorPhone.auditScreen('drive-request');
   await supervisorPhone.tapControl('Approve');

@@ -40,7 +40,7 @@ test('one submission shows every error, and an edit removes only those that it f
   await phone.fillInputs({Distance: '600'});
   await phone.tapControl('Round trip', 'switch');
   await phone.tapControl('Submit');
-  await phone.expectText(/^This trip comes to 1,200 km/);
+  await phone.expectText(/^This trip comes to 1,200\skm/);
   await phone.tapControl('Round trip', 'switch');
   await phone.expectNoText(/^This trip comes to/);
   await phone.expectText('Say what the trip was for.');

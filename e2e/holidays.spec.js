@@ -1,5 +1,6 @@
 import {createCompany} from '@tallyday/dev/testing/company.js';
 import {expect, test} from './support/fixtures.js';
+import {createPayTeam} from './support/payFixtures.js';
 
 test('HR ticks and corrects the public holidays of a region', async ({
   backend,
@@ -33,4 +34,19 @@ test('HR ticks and corrects the public holidays of a region', async ({
     'Labour Day': '2026-05-04',
   });
   expect(datesByName).not.toHaveProperty('Thaipusam');
+});
+
+test('a public holiday in a locked month starts unticked', async ({
+  backend,
+  setTime,
+  openPhone,
+}) => {
+  const team = await createPayTeam({backend, setTime});
+  await team.lockMonth('2026-05');
+  const phone = await openPhone(team.hr);
+  await phone.tapButtons('Settings', 'Holidays', 'Add public holidays');
+  await expect(phone.getControl('Christmas Day', 'checkbox')).toBeChecked();
+  await expect(phone.getControl('Labour Day', 'checkbox')).not.toBeChecked();
+  await phone.tapControl('Labour Day', 'checkbox');
+  await phone.expectText('Pay is locked up to May 2026');
 });

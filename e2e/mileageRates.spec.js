@@ -39,12 +39,12 @@ test('HR enters a scheme in miles with tiers and a second vehicle', async ({
   );
   await phone.expectText('Enter a rate.');
   await phone.fillInputs({
-    'Rate 1': '0,45',
-    'Rate 1 up to': '10000',
+    'First rate': '0,45',
+    'First rate up to': '10000',
     'Rate after that': '0.25',
   });
   await phone.pickDateTime('The year starts on', '2026-04-06');
-  await phone.expectText('A 100 mi trip after 9,975 mi', 'RM 30.00');
+  await phone.expectText('6 April', 'A 100 mi trip after 9,975 mi', 'RM 30.00');
   await phone.auditScreen('rates-tiers');
   await phone.tapButtons('Save', 'Add vehicle type');
   await phone.fillInputs({Name: 'Motorbike'});
@@ -143,7 +143,7 @@ test('an opening distance reprices a trip, and the payslip shows both parts', as
   await hr.post(`/requests/${id}/decide`, {version: 1, decision: 'approve'});
   const run = await hr.post('/admin/pay-runs/run', {month: '2026-06'});
   await hr.post(`/admin/pay-runs/${run.id}/lock`, {version: run.version});
-  const parts = /20 km × RM\s0\.85, then 80 km × RM\s0\.75 above 500 km/;
+  const parts = /20\skm × RM\s0\.85, then 80\skm × RM\s0\.75 above 500\skm/;
   const driverPhone = await openPhone(staff);
   await driverPhone.tapControl('Mileage log');
   await driverPhone.expectText(parts);

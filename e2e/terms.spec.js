@@ -68,7 +68,7 @@ test('a settings form shows each default date, and a date alone moves the saved 
   ).toBeVisible();
   await phone.auditScreen('settings-from-dark');
   await phone.tapControl('Save');
-  await phone.expectText(/30 min break/);
+  await phone.expectText(/30\smin break/);
 
   await phone.tapControl('Work hours');
   await phone.pickDateTime('From', '2026-07-06');

@@ -59,7 +59,7 @@ const FIELDS = {
   otMultiplierRestDay: ['Rest day overtime', formatMultiplier],
   otMultiplierHoliday: ['Holiday overtime', formatMultiplier],
   tiers: ['Mileage rate', formatRateTable],
-  resetPeriod: ['Tiers restart each'],
+  resetPeriod: ['Distance count restarts', period => `Every ${period}`],
   yearStart: [
     'Year starts',
     monthAndDay => formatDate(`2000-${monthAndDay}`, 'd MMMM'),

@@ -16,8 +16,12 @@ export function getLockConstraints(
     : ([...draftMonths].sort()[0] ?? null);
   return {
     openMonth,
-    isClosed: Boolean(latestLockedMonth) && month <= latestLockedMonth,
+    isClosed: isClosedMonth(month, latestLockedMonth),
     isOutOfOrder: openMonth !== null && month > openMonth,
     isFuture: month > getMonth(today),
   };
+}
+
+export function isClosedMonth(month, latestLockedMonth) {
+  return Boolean(latestLockedMonth) && month <= latestLockedMonth;
 }

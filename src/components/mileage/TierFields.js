@@ -6,6 +6,19 @@ import {DecimalInput} from '../forms/DecimalInput';
 import {Stack} from '../ui/Stack';
 import {TextAction} from '../ui/TextAction';
 
+// One for each of the `MAX_TIER_COUNT` tiers but the last.
+const RATE_LABELS = [
+  'First',
+  'Second',
+  'Third',
+  'Fourth',
+  'Fifth',
+  'Sixth',
+  'Seventh',
+  'Eighth',
+  'Ninth',
+].map(ordinal => `${ordinal} rate`);
+
 /** The `tiers` of `form`: a rate for each, and a limit for all but the last. */
 export function TierFields({form}) {
   const {currencySymbol, distanceUnit} = useProfile().company;
@@ -29,7 +42,7 @@ export function TierFields({form}) {
             isStretched
             form={form}
             name={`tiers.${index}.rate`}
-            label={`Rate ${index + 1}`}
+            label={RATE_LABELS[index]}
             unit={currencySymbol}
           />
           <DecimalInput
@@ -37,7 +50,7 @@ export function TierFields({form}) {
             form={form}
             name={`tiers.${index}.upTo`}
             label="Up to"
-            aria-label={`Rate ${index + 1} up to`}
+            aria-label={`${RATE_LABELS[index]} up to`}
             unit={distanceUnit}
           />
         </Stack>
@@ -49,7 +62,7 @@ export function TierFields({form}) {
         label={lastIndex > 0 ? 'Rate after that' : `Rate per ${distanceUnit}`}
         unit={rateUnit}
         action={
-          lastIndex > 0 && {label: 'Remove tier', onPress: removeLastTier}
+          lastIndex > 0 && {label: 'Remove this rate', onPress: removeLastTier}
         }
       />
       {fields.length < MAX_TIER_COUNT && (

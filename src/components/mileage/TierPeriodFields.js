@@ -24,7 +24,12 @@ export function TierPeriodFields({form}) {
         />
       </FieldFrame>
       {value === 'year' && (
-        <DateInput form={form} name="yearStart" label="The year starts on" />
+        <DateInput
+          form={form}
+          name="yearStart"
+          label="The year starts on"
+          pattern="d MMMM"
+        />
       )}
     </>
   );

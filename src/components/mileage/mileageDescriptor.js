@@ -20,6 +20,7 @@ import {
   formatRouteTitle,
   formatTripDistance,
   hasSinglePart,
+  summarizeRecording,
 } from '../../utils/mileage/tripText';
 import {
   AMOUNT_TOTAL,
@@ -105,6 +106,7 @@ export const mileageDescriptor = {
     return {
       title: trip.fromPlace || trip.toPlace ? formatRouteTitle(trip) : 'Trip',
       details: [formatDay(trip.date), ...listPriceDetails(trip, company)],
+      pendingBadge: summarizeRecording(trip),
       // The server prices a trip when it arrives.
       quantity: amountText && trip.outboxEntry ? `≈ ${amountText}` : amountText,
     };

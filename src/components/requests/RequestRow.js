@@ -12,7 +12,7 @@ import {getRequestDescriptor} from '../../utils/requests/requestDescriptors';
 import {joinDetails} from '../../utils/common/text';
 import {ListRow} from '../ui/ListRow';
 
-function listBadges(request) {
+function listBadges(request, pendingBadge) {
   const {status, warnings, outboxEntry} = request;
   if (outboxEntry) {
     return listEntryBadges(outboxEntry);
@@ -21,7 +21,7 @@ function listBadges(request) {
     request.resubmissionId && {label: 'Resubmitted'},
     request.hasUnansweredQuestion && {label: 'Needs a reply', tone: 'info'},
     ...(status === 'pending'
-      ? warnings.map(({label}) => ({label, tone: 'warning'}))
+      ? [pendingBadge, ...warnings.map(({label}) => ({label, tone: 'warning'}))]
       : []),
   ].filter(Boolean);
 }
@@ -36,13 +36,16 @@ export const RequestRow = memo(function RequestRow({
   const formatting = useRequestFormatting();
   const isNarrow = useIsNarrow();
   const {icon, summarizeRequest} = getRequestDescriptor(request.type);
-  const {title, details, quantity} = summarizeRequest(request, formatting);
+  const {title, details, quantity, pendingBadge} = summarizeRequest(
+    request,
+    formatting,
+  );
   return (
     <ListRow
       icon={isNarrow ? null : icon}
       title={title}
       subtitle={joinDetails(...details, extraDetail)}
-      badges={listBadges(request)}
+      badges={listBadges(request, pendingBadge)}
       value={quantity}
       status={
         request.outboxEntry

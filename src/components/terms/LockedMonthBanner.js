@@ -1,5 +1,6 @@
 import {getMonth} from '@tallyday/domain/common/dates';
 import {formatMonth} from '@tallyday/domain/common/format';
+import {isClosedMonth} from '@tallyday/domain/pay/lockOrder';
 import {useRefreshedProfile} from '../../hooks/profile/useProfile';
 import {Banner} from '../ui/Banner';
 
@@ -9,7 +10,7 @@ export function LockedMonthBanner({
   message = 'Published payslips stay as they are. Any difference goes into the next pay run as a correction.',
 }) {
   const {latestLockedMonth} = useRefreshedProfile().settings;
-  return date && latestLockedMonth && getMonth(date) <= latestLockedMonth ? (
+  return date && isClosedMonth(getMonth(date), latestLockedMonth) ? (
     <Banner
       tone="warning"
       icon="lock"

@@ -8,18 +8,22 @@ import {useQueuedRequests} from '../requests/useQueuedRequests';
  */
 export function usePendingCorrections(query, {isOwn}) {
   const navigation = useNavigation();
-  const queuedRequests = useQueuedRequests('punch_correction', query);
-  return [
-    ...(query.data?.pendingCorrections ?? []),
-    ...(isOwn ? queuedRequests : []),
-  ].map(request => ({
-    ...request,
-    statusText: request.outboxEntry
-      ? 'Waiting to send'
-      : 'Waiting for approval',
-    openRequest: () =>
-      navigation.navigate(
-        ...getRequestRoute({type: 'punch_correction', ...request}),
-      ),
-  }));
+  const storedRequests = query.data?.pendingCorrections;
+  const queuedRequests = useQueuedRequests(
+    'punch_correction',
+    query,
+    storedRequests,
+  );
+  return [...(storedRequests ?? []), ...(isOwn ? queuedRequests : [])].map(
+    request => ({
+      ...request,
+      statusText: request.outboxEntry
+        ? 'Waiting to send'
+        : 'Waiting for approval',
+      openRequest: () =>
+        navigation.navigate(
+          ...getRequestRoute({type: 'punch_correction', ...request}),
+        ),
+    }),
+  );
 }

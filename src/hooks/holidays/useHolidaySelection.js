@@ -1,12 +1,17 @@
+import {getMonth} from '@tallyday/domain/common/dates';
+import {isClosedMonth} from '@tallyday/domain/pay/lockOrder';
 import {useState} from 'react';
 import {useProfile} from '../profile/useProfile';
 
 /**
  * Returns `holidays`, as the server suggests them, with HR's ticks and corrections.
- * Those outlast a change of region. `editHoliday` takes one of the returned holidays.
+ * Those outlast a change of region. A date in a locked month starts unticked, because
+ * it can change pay. `editHoliday` takes one of the returned holidays.
  */
 export function useHolidaySelection(holidays = []) {
-  const storedDates = useProfile().holidays.map(({date}) => date);
+  const profile = useProfile();
+  const {latestLockedMonth} = profile.settings;
+  const storedDates = profile.holidays.map(({date}) => date);
   const [editsById, setEditsById] = useState({});
   return {
     holidays: holidays.map(suggestion => {
@@ -14,7 +19,9 @@ export function useHolidaySelection(holidays = []) {
       const holiday = {
         ...suggestion,
         id,
-        isTicked: suggestion.isDayOff,
+        isTicked:
+          suggestion.isDayOff &&
+          !isClosedMonth(getMonth(suggestion.date), latestLockedMonth),
         ...editsById[id],
       };
       return {...holiday, isStored: storedDates.includes(holiday.date)};

@@ -14,7 +14,11 @@ export function useTripSuggestions() {
   const profile = useProfile();
   const {today} = useCompanyClock();
   const query = useCachedQuery(mileageEndpoints.getMileageSuggestions);
-  const queuedTrips = useQueuedRequests('mileage', query);
+  const queuedTrips = useQueuedRequests(
+    'mileage',
+    query,
+    query.data?.latestTrips,
+  );
   return useMemo(
     () =>
       mergeSuggestions(query.data ?? EMPTY_SUGGESTIONS, queuedTrips, {

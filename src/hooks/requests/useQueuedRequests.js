@@ -2,6 +2,7 @@ import {useRoute} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {
   convertEntriesToRequests,
+  isEntryOfRequest,
   listRequestEntries,
 } from '../../utils/requests/queuedRequests';
 import {useUnsyncedEntries} from '../outbox/useOutboxEntries';
@@ -11,9 +12,10 @@ import {useFormEntryId} from './useFormEntry';
 /**
  * Returns the caller's requests of `type` that the response of `query` may not
  * reflect, oldest first: waiting submissions, drafts on this phone, and those sent
- * since. It omits refused ones, and the request of the form that calls it.
+ * since. It omits refused ones, the request of the form that calls it, and the
+ * response's `storedRequests`, `[{id, idempotencyKey}]`, which stay queued after a lost response.
  */
-export function useQueuedRequests(type, query) {
+export function useQueuedRequests(type, query, storedRequests) {
   const profile = useProfile();
   const entries = useUnsyncedEntries(query);
   const formEntryId = useFormEntryId();
@@ -22,10 +24,13 @@ export function useQueuedRequests(type, query) {
     () =>
       convertEntriesToRequests(
         listRequestEntries(entries).filter(
-          ({id, status}) => status !== 'refused' && id !== formEntryId,
+          entry =>
+            entry.status !== 'refused' &&
+            entry.id !== formEntryId &&
+            !storedRequests?.some(request => isEntryOfRequest(entry, request)),
         ),
         profile,
       ).filter(request => request.type === type && request.id !== formDraftId),
-    [entries, profile, type, formEntryId, formDraftId],
+    [entries, storedRequests, profile, type, formEntryId, formDraftId],
   );
 }

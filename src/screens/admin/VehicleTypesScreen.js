@@ -22,7 +22,9 @@ function DistanceUnitControl({distanceUnit}) {
     option => option.value !== distanceUnit,
   );
   return (
-    <FieldFrame label="Distance unit" hint="Fixed once a trip exists.">
+    <FieldFrame
+      label="Distance unit"
+      hint="It cannot change after the first trip.">
       <SegmentedControl
         label="Distance unit"
         options={UNIT_OPTIONS}

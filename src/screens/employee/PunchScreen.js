@@ -53,7 +53,7 @@ export function PunchScreen({navigation, route}) {
         form={form}
         name="note"
         label="Note (optional)"
-        placeholder="Anything your supervisor should know"
+        placeholder="For your supervisor"
         enterKeyHint="done"
       />
       <PhotoField

@@ -37,7 +37,10 @@ export const LEAVE_POLICY = {
     ...profile,
     leaveTypes: profile.leaveTypes.map(migrateLeaveType),
   }),
-  getHome: (home, context) => migrateBalances(home, 'leaveBalances', context),
+  getHome: (home, context) => ({
+    ...migrateBalances(home, 'leaveBalances', context),
+    latestLeaveRequests: [],
+  }),
   getRequest: (request, context) => ({
     ...migrateBalances(request, 'leaveBalances', context),
     cancellations: [],

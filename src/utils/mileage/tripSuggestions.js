@@ -18,7 +18,6 @@ export const EMPTY_SUGGESTIONS = {
   stops: [],
   odometers: [],
   periodTotals: [],
-  latestTrips: [],
   lastPurpose: null,
   lastVehicleTypeId: null,
 };
@@ -61,21 +60,10 @@ function listStops(trip) {
     .map(leg => ({name: leg.toPlace, ...leg.endPoint}));
 }
 
-// A trip whose response was lost is both queued and stored.
-function isStoredTrip(trip, {latestTrips}) {
-  return latestTrips.some(
-    ({id, idempotencyKey}) =>
-      id === trip.id ||
-      (idempotencyKey !== null && idempotencyKey === trip.idempotencyKey),
-  );
-}
-
 /** Joins the server's `suggestions` with `queuedTrips`, the trips and drafts that it may lack, oldest first. */
 export function mergeSuggestions(suggestions, queuedTrips, context) {
   const {company, vehicleTypes, sites, today} = context;
-  const trips = queuedTrips.filter(
-    trip => trip.status !== 'draft' && !isStoredTrip(trip, suggestions),
-  );
+  const trips = queuedTrips.filter(trip => trip.status !== 'draft');
   const distancesByPair = indexDistances(suggestions.knownDistances, trips);
   const odometers = [
     ...suggestions.odometers,

@@ -88,17 +88,31 @@ export function describeLegStart({isAfterDeletedLeg}) {
   return isAfterDeletedLeg ? 'From an unclaimed stop' : null;
 }
 
+const RECORDED_BADGE = {label: 'Recorded', tone: 'success'};
+
+const isUneditedLeg = leg => leg.recordedDistance === leg.distance;
+
 /** Returns the `{label, tone}` of a submitted leg, or null if it was typed. */
 export function describeRecording(leg, unit) {
   if (!isRecordedLeg(leg)) {
     return null;
   }
-  return leg.recordedDistance === leg.distance
-    ? {label: 'Recorded', tone: 'success'}
+  return isUneditedLeg(leg)
+    ? RECORDED_BADGE
     : {
         label: `Edited from ${formatDistance(leg.recordedDistance, unit)}`,
         tone: 'warning',
       };
+}
+
+/** Returns the `{label, tone}` of a trip's `legs` together, or null if all were typed. */
+export function summarizeRecording({legs}) {
+  if (!legs.some(isRecordedLeg)) {
+    return null;
+  }
+  return legs.every(isUneditedLeg)
+    ? RECORDED_BADGE
+    : {label: 'Recorded, then edited'};
 }
 
 /** "in June", or "since 6 Apr 2026". */

@@ -40,8 +40,8 @@ export function convertEntriesToRequests(requestEntries, profile) {
     .map(entry => convertEntryToRequest(entry, profile));
 }
 
-// An entry whose response was lost has only its idempotency key to match by.
-function isEntryOfRequest(entry, request) {
+/** An entry whose response was lost has only its idempotency key to match by. */
+export function isEntryOfRequest(entry, request) {
   return (
     getRequestId(entry) === request.id || entry.id === request.idempotencyKey
   );

@@ -2,6 +2,7 @@ import {punchKindSchema} from '@tallyday/domain/attendance/punchInput';
 import {getUploadUrl} from '@tallyday/domain/uploads/upload';
 import {z} from 'zod';
 import {dateField, idField, instantField} from '../../lib/routeSchemas.js';
+import {requestReferenceSchema} from '../requests/requests.schemas.js';
 
 const nullableText = z.string().nullable();
 
@@ -74,7 +75,7 @@ export const CORRECTION_FIELDS = {
 };
 
 export const pendingCorrectionsSchema = z.array(
-  z.object({id: idField, date: dateField, ...CORRECTION_FIELDS}),
+  requestReferenceSchema.extend({date: dateField, ...CORRECTION_FIELDS}),
 );
 
 export function presentLocation(location) {

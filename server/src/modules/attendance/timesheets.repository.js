@@ -77,7 +77,8 @@ function selectTimesheets(companyId, {startDate, endDate}, employeeClause) {
         ORDER BY device_time, sequence_number`)} AS punches,
       ${selectStoredTerms(sql`date BETWEEN ${startDate} AND ${endDate}`)},
       ${selectJsonRows(sql`
-        SELECT id, date, correction.* FROM request, jsonb_to_record(punch_correction) AS correction(
+        SELECT id, idempotency_key AS "idempotencyKey", date, correction.*
+        FROM request, jsonb_to_record(punch_correction) AS correction(
           kind text, "deviceTime" text, "replacesRecordId" text, "clockOutTime" text, "clockOutReplacesRecordId" text)
         WHERE employee_id = employee.id AND status = 'pending' AND type = 'punch_correction'
           AND date BETWEEN ${startDate} AND ${endDate}

@@ -7,6 +7,7 @@ import {
   utcOffsetsSchema,
 } from '../attendance/attendance.schemas.js';
 import {leaveBalanceSchema} from '../leave/leave.schemas.js';
+import {requestReferenceSchema} from '../requests/requests.schemas.js';
 import {
   scheduleHistorySchema,
   scheduleSchema,
@@ -23,6 +24,8 @@ const homeSchema = z.object({
   missingClockOutDates: z.array(z.string()),
   pendingCorrections: pendingCorrectionsSchema,
   leaveBalances: z.array(leaveBalanceSchema),
+  // They identify a queued request that `leaveBalances` already counts.
+  latestLeaveRequests: z.array(requestReferenceSchema),
   pendingRequestCount: z.int(),
   pendingApprovalCount: z.int(),
   oldestPendingApprovalAt: z.string().nullable(),

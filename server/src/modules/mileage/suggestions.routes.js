@@ -5,6 +5,7 @@ import {
   createListSchema,
   NAME_CURSOR,
 } from '../../lib/pagination.js';
+import {requestReferenceSchema} from '../requests/requests.schemas.js';
 import {legSchema, periodTotalSchema} from './mileage.schemas.js';
 import {getSuggestions, listRoutes} from './suggestions.service.js';
 
@@ -44,9 +45,7 @@ const suggestionsSchema = z.object({
   ),
   periodTotals: z.array(periodTotalSchema),
   // They identify a queued trip that `periodTotals` already counts.
-  latestTrips: z.array(
-    z.object({id: z.string(), idempotencyKey: z.string().nullable()}),
-  ),
+  latestTrips: z.array(requestReferenceSchema),
   lastOdometer: z.number().nullable(),
   lastPurpose: z.string().nullable(),
   lastVehicleTypeId: z.string().nullable(),
