@@ -2,7 +2,7 @@ import {punchKindSchema} from '@tallyday/domain/attendance/punchInput';
 import {getUploadUrl} from '@tallyday/domain/uploads/upload';
 import {z} from 'zod';
 import {dateField, idField, instantField} from '../../lib/routeSchemas.js';
-import {requestReferenceSchema} from '../requests/requests.schemas.js';
+import {requestReferenceSchema} from '../requests/requestReference.schemas.js';
 
 const nullableText = z.string().nullable();
 

@@ -7,7 +7,7 @@ import {
   utcOffsetsSchema,
 } from '../attendance/attendance.schemas.js';
 import {leaveBalanceSchema} from '../leave/leave.schemas.js';
-import {requestReferenceSchema} from '../requests/requests.schemas.js';
+import {requestReferenceSchema} from '../requests/requestReference.schemas.js';
 import {
   scheduleHistorySchema,
   scheduleSchema,

@@ -5,7 +5,7 @@ import {
   createListSchema,
   NAME_CURSOR,
 } from '../../lib/pagination.js';
-import {requestReferenceSchema} from '../requests/requests.schemas.js';
+import {requestReferenceSchema} from '../requests/requestReference.schemas.js';
 import {legSchema, periodTotalSchema} from './mileage.schemas.js';
 import {getSuggestions, listRoutes} from './suggestions.service.js';
 
