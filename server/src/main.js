@@ -3,7 +3,7 @@
 // thread, so the server runs in one.
 import {Worker} from 'node:worker_threads';
 
-const HEAP_LIMITS = {maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 512};
+const HEAP_LIMITS = {maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 512};
 
 // graphile-worker calls `os.homedir()` on import, which throws for a user id
 // that has neither HOME nor a passwd entry.

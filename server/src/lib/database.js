@@ -2,6 +2,7 @@ import pg from 'pg';
 import {createPool, getTimeouts} from './connectionPool.js';
 import {QueryRunner, runQuery} from './databaseQueries.js';
 import {createShareLimiters, DatabaseShare} from './databaseShare.js';
+import {BatchingSocket} from './databaseSocket.js';
 import {ServiceUnavailableError} from './errors.js';
 
 export const DEFAULT_POOL_SIZE = 16;
@@ -22,7 +23,14 @@ export class Database extends QueryRunner {
     logger,
     {poolSize = DEFAULT_POOL_SIZE, timeoutMs = 0} = {},
   ) {
-    super(createPool(databaseUrl, logger, {max: poolSize, timeoutMs, types}));
+    super(
+      createPool(databaseUrl, logger, {
+        max: poolSize,
+        timeoutMs,
+        types,
+        stream: () => new BatchingSocket(),
+      }),
+    );
     this.limiters = createShareLimiters(
       poolSize,
       getTimeouts(timeoutMs).queueMs || undefined,
@@ -48,13 +56,10 @@ export class Database extends QueryRunner {
     const {statementMs, responseMs} = this.bulkTimeouts;
     let shouldDisconnect = false;
     try {
-      const [, result] = await Promise.all([
-        runQuery(
-          client,
-          isBulk
-            ? `BEGIN; SET LOCAL statement_timeout = ${statementMs}`
-            : 'BEGIN',
-        ),
+      const [, , result] = await Promise.all([
+        runQuery(client, {name: 'begin', text: 'BEGIN'}),
+        isBulk &&
+          runQuery(client, `SET LOCAL statement_timeout = ${statementMs}`),
         callback(new QueryRunner(client, isBulk ? responseMs : undefined)),
       ]);
       await runQuery(client, 'COMMIT');

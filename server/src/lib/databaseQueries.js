@@ -34,6 +34,19 @@ export async function runQuery(client, query) {
 }
 
 /**
+ * `Promise.all` for statements of one transaction. A failure also fails those that
+ * follow it, so this waits for all of `promises` and throws the first one's error.
+ */
+export async function awaitStatements(promises) {
+  const results = await Promise.allSettled(promises);
+  const failure = results.find(({status}) => status === 'rejected');
+  if (failure) {
+    throw failure.reason;
+  }
+  return results.map(({value}) => value);
+}
+
+/**
  * Runs statements built with the `sql` tag. Each distinct text is prepared once
  * per connection, so a list goes in one array parameter, not in one per item.
  */

@@ -23,7 +23,7 @@ export function findEmployeeActor(database, employeeId) {
 /** Returns the actor of each of `sessionIds`, or null for a revoked session. */
 export async function findSessionActors(database, sessionIds) {
   // The subquery and LIMIT keep this on one cached plan of index lookups.
-  const rows = await database.queryRows(sql`
+  const rows = await database.queryJsonRows(sql`
     SELECT actor.* FROM unnest((SELECT ${sessionIds}::uuid[])) session_id, LATERAL (
       SELECT session_id AS "sessionId", ${ACTOR_COLUMNS}
       FROM session

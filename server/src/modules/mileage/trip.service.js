@@ -16,7 +16,7 @@ import {findPeriodTotals, findPricingInput} from './tiers.repository.js';
 /** The statuses of trips that count towards totals and tiers. */
 export const COUNTED_STATUSES = ['pending', 'approved'];
 
-function listKeyedLegs(trip) {
+export function listKeyedLegs(trip) {
   return listRouteLegs(trip).map(leg => ({
     ...leg,
     fromKey: normalizePlace(leg.fromPlace),
@@ -25,7 +25,7 @@ function listKeyedLegs(trip) {
 }
 
 /** Returns the keys by which trips through the same places are one route. */
-function getRouteKeys(trip) {
+export function getRouteKeys(trip) {
   const legs = listKeyedLegs(trip);
   const toKeys = legs.map(leg => leg.toKey);
   return {

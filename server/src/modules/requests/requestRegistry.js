@@ -23,7 +23,8 @@ import {createResponseSchemas} from './requests.schemas.js';
  *   need stored data, and returns the computed fields.
  * - `warningChecks`: the sources of its warnings; see warnings.service.js.
  * - `applyTransition(transaction, context, request, previous)`: writes other
- *   tables after the request is stored, with any status.
+ *   tables after the request is stored, with any status. The warnings of a submission
+ *   see only the statements that it starts before its first `await`.
  * - `applyCalendarChange(transaction, context, change)`: recalculates its pending
  *   and approved requests; calendarChanges.service.js describes `change`.
  * - `loadPart(database, request, range)` and `removePart(transaction, context,

@@ -37,14 +37,20 @@ export async function findDecisionTarget(database, context, requestId) {
   return (await findRequestsWithRoles(database, context, condition))[0];
 }
 
-export function findRequestByKey(
+/** Most keys are new, so the wide `columns` are read only for a repeat. */
+export async function findRequestByKey(
   database,
   {columns},
   {companyId, employeeId, idempotencyKey},
 ) {
-  return database.queryRow(sql`
-    SELECT ${columns}, body_hash AS "bodyHash" FROM request
-    WHERE company_id = ${companyId} AND employee_id = ${employeeId} AND idempotency_key = ${idempotencyKey}`);
+  const findColumns = selection =>
+    database.queryRow(sql`
+      SELECT ${selection} FROM request
+      WHERE company_id = ${companyId} AND employee_id = ${employeeId} AND idempotency_key = ${idempotencyKey}`);
+  return (
+    (await findColumns(sql`id`)) &&
+    findColumns(sql`${columns}, body_hash AS "bodyHash"`)
+  );
 }
 
 function buildOwnerScope(companyId, {employeeId, supervisorId}) {

@@ -1,5 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {TRANSITIONS} from '@tallyday/domain/requests/lifecycle';
+import {awaitStatements} from '../../lib/databaseQueries.js';
 import {
   insertRequestNotifications,
   markDeciderNotificationsRead,
@@ -41,19 +42,18 @@ export async function applyAction(
     fields.warnings = await loadWarnings(transaction, context, previous);
   }
   const request = {...previous, ...fields};
-  await (previous.version === 0
-    ? insertRequest(transaction, requestRegistry, request)
-    : updateRequest(transaction, requestRegistry, request, fields));
-  if (!isDeepStrictEqual(request.uploadIds, previous.uploadIds)) {
-    await replaceAttachments(transaction, request, actor.id);
-  }
   const notification = buildEventNotification(
     kind,
     request,
     actor,
     context.today,
   );
-  await Promise.all([
+  const results = await awaitStatements([
+    previous.version === 0
+      ? insertRequest(transaction, requestRegistry, request)
+      : updateRequest(transaction, requestRegistry, request, fields),
+    !isDeepStrictEqual(request.uploadIds, previous.uploadIds) &&
+      replaceAttachments(transaction, request, actor.id),
     kind &&
       insertRequestEvents(transaction, context, [
         {
@@ -73,11 +73,9 @@ export async function applyAction(
     requestRegistry
       .getHandler(request.type)
       .applyTransition?.(transaction, context, request, previous),
+    status === 'pending'
+      ? computeWarnings(transaction, context, request)
+      : request.warnings,
   ]);
-  return status === 'pending'
-    ? {
-        ...request,
-        warnings: await computeWarnings(transaction, context, request),
-      }
-    : request;
+  return {...request, warnings: results.at(-1)};
 }

@@ -9,6 +9,10 @@ export function createImagePool(logger) {
     filename: path.join(import.meta.dirname, 'imageWorker.js'),
     processCount: PROCESS_COUNT,
     logger,
+    execArgv: [
+      '--require',
+      path.join(import.meta.dirname, 'lowerPriority.cjs'),
+    ],
     // With a fixed threshold, glibc returns each freed image buffer to the system.
     env: {MALLOC_MMAP_THRESHOLD_: '131072'},
   });
