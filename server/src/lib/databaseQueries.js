@@ -15,7 +15,9 @@ export function describeStatement(text) {
   if (!statements.has(text)) {
     statements.set(text, {
       name: `s${statements.size}`,
-      isWrite: /\b(INSERT|UPDATE|DELETE|SHARE)\b/.test(text),
+      isWrite:
+        /\b(INSERT|UPDATE|DELETE|SHARE)\b/.test(text) &&
+        !text.includes('SKIP LOCKED'),
     });
   }
   return statements.get(text);

@@ -9,6 +9,7 @@
 //
 // A column may read the owner's requests, leave, punches and `employee` row, the
 // company's settings and its holidays. Any other source must invalidate warnings.
+import {ServiceUnavailableError} from '../../lib/errors.js';
 import {
   findWarningInputs,
   invalidateWarnings,
@@ -70,11 +71,23 @@ export async function loadWarnings(transaction, context, request) {
     : request.warnings;
 }
 
+// A database that is read-only or full still serves reads; their warnings stay stale.
+function ignoreUnavailableError(error) {
+  if (!(error instanceof ServiceUnavailableError)) {
+    throw error;
+  }
+}
+
 /**
  * Returns `requests` with their current `warnings`. Each needs its `id`, `type`,
- * `warnings` and `WARNING_EXPIRY_COLUMN`. If none is stale, no query runs.
+ * `warnings` and `WARNING_EXPIRY_COLUMN`. If none is stale, no query runs. A command
+ * that writes disables `shouldCache`: an ignored error would abort its transaction.
  */
-export async function refreshWarnings(context, requests) {
+export async function refreshWarnings(
+  context,
+  requests,
+  {shouldCache = true} = {},
+) {
   const {database, actor} = context;
   const staleRequests = requests.filter(request =>
     hasStaleWarnings(context, request),
@@ -83,7 +96,11 @@ export async function refreshWarnings(context, requests) {
   while (staleRequests.length > 0) {
     const batch = staleRequests.splice(0, BATCH_SIZE);
     const results = await evaluateRequests(database, context, batch);
-    await saveWarnings(database, actor.companyId, results);
+    if (shouldCache) {
+      await saveWarnings(database, actor.companyId, results).catch(
+        ignoreUnavailableError,
+      );
+    }
     for (const {id, warnings, expiresAt} of results) {
       fieldsById.set(id, {warnings, warningsExpireAt: expiresAt});
     }
