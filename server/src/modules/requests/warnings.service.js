@@ -9,6 +9,7 @@
 //
 // A column may read the owner's requests, leave, punches and `employee` row, the
 // company's settings and its holidays. Any other source must invalidate warnings.
+import {splitIntoBatches} from '@tallyday/domain/common/collections';
 import {ServiceUnavailableError} from '../../lib/errors.js';
 import {
   findWarningInputs,
@@ -93,8 +94,7 @@ export async function refreshWarnings(
     hasStaleWarnings(context, request),
   );
   const fieldsById = new Map();
-  while (staleRequests.length > 0) {
-    const batch = staleRequests.splice(0, BATCH_SIZE);
+  for (const batch of splitIntoBatches(staleRequests, BATCH_SIZE)) {
     const results = await evaluateRequests(database, context, batch);
     if (shouldCache) {
       await saveWarnings(database, actor.companyId, results).catch(
