@@ -1,4 +1,6 @@
 import {locatePunch} from '@tallyday/domain/attendance/punchLocation';
+import {useImperativeHandle} from 'react';
+import {useDeviceLocation} from '../../hooks/attendance/useDeviceLocation';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {
   FLAG_BADGES,
@@ -69,8 +71,13 @@ function describeNearestSite(sites, location) {
   };
 }
 
-/** `location` comes from `useDeviceLocation`. */
-export function LocationSection({location, onRetry}) {
+/**
+ * Tracks the location itself, so that a new reading does not render the form
+ * around it. `ref` gets the `getCoordinates` of `useDeviceLocation`.
+ */
+export function LocationSection({ref}) {
+  const {location, getCoordinates, retryLocation} = useDeviceLocation();
+  useImperativeHandle(ref, () => ({getCoordinates}));
   const {sites} = useProfile();
   const {canRetry, footnote, ...rowProps} =
     ROWS_WITHOUT_LOCATION[location.status] ??
@@ -78,7 +85,7 @@ export function LocationSection({location, onRetry}) {
   return (
     <ListSection
       title="Location"
-      action={canRetry && {label: 'Try again', onPress: onRetry}}
+      action={canRetry && {label: 'Try again', onPress: retryLocation}}
       footnote={footnote}>
       <ListRow icon="map-pin" {...rowProps} />
     </ListSection>

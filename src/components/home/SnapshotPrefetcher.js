@@ -18,12 +18,10 @@ const fetchMissingSnapshot = (endpoint, argument) => (dispatch, getState) => {
  * Fetches the data of the most used screens where the phone has none, so that their
  * first opening shows no spinner and works offline.
  */
-export function SnapshotPrefetcher() {
+export function SnapshotPrefetcher({hasPendingApprovals}) {
   const dispatch = useDispatch();
-  const {employee, permissions} = useProfile();
-  const employeeId = employee.id;
+  const employeeId = useProfile().employee.id;
   const month = getMonth(useCompanyClock().today);
-  const isApprover = permissions.includes('decideRequests');
 
   useEffect(() => {
     dispatch(fetchMissingSnapshot(mileageEndpoints.listMileageRoutes));
@@ -33,14 +31,14 @@ export function SnapshotPrefetcher() {
         month,
       }),
     );
-    if (isApprover) {
+    if (hasPendingApprovals) {
       dispatch(
         fetchMissingSnapshot(approvalEndpoints.listApprovals, {
           scope: 'assigned',
         }),
       );
     }
-  }, [dispatch, employeeId, month, isApprover]);
+  }, [dispatch, employeeId, month, hasPendingApprovals]);
 
   return null;
 }

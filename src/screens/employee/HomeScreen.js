@@ -24,7 +24,9 @@ export function HomeScreen({navigation}) {
     <ScreenLayout
       header={<HomeHeader unreadCount={home?.unreadNotificationCount} />}
       onRefresh={homeQuery.refetch}>
-      <SnapshotPrefetcher />
+      <SnapshotPrefetcher
+        hasPendingApprovals={home?.pendingApprovalCount > 0}
+      />
       <Greeting />
       <DriveBanner />
       <TodayCard homeQuery={homeQuery} />
