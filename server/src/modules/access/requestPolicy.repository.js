@@ -27,7 +27,8 @@ export function selectDelegateId({today}, approverId, ownerId) {
   return sql`
     SELECT delegate_id FROM delegation
     WHERE delegation.employee_id = ${approverId} AND delegate_id <> ${ownerId}
-      AND ${today} BETWEEN delegation.start_date AND delegation.end_date`;
+      AND ${today} BETWEEN delegation.start_date AND delegation.end_date
+      AND (SELECT active FROM employee WHERE id = delegate_id)`;
 }
 
 /** The caller is today's delegate for the `request` row in scope. */

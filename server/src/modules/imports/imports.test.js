@@ -1,3 +1,4 @@
+import {createUploadForm} from '@tallyday/dev/apiClient.js';
 import {expectFieldError} from '@tallyday/dev/testing/assertions.js';
 import {createCompany, createTeam} from '@tallyday/dev/testing/company.js';
 import {createPeopleRows} from '@tallyday/dev/testing/spreadsheets.js';
@@ -161,6 +162,18 @@ test('dates that the file does not settle need dateOrder', async () => {
   expectFieldError(await sendImport(hr, lines), 'dateOrder');
   const {body} = await sendImport(hr, lines, 'dateOrder=mdy');
   expect(body.rows[0].person.joinDate).toBe('2021-03-02');
+});
+
+test('isDryRun and dateOrder also work as multipart fields after the file', async () => {
+  const {hr} = await createCompany(backend);
+  const form = createUploadForm(
+    'Name,E-mail,Joined\nAmir,amir@example.com,03/02/2021',
+  );
+  form.append('dateOrder', 'dmy');
+  form.append('isDryRun', 'true');
+  const {rows} = await hr.post('/admin/imports/people', form);
+  expect(rows[0].person.joinDate).toBe('2021-02-03');
+  expect(await countRows(hr, sql`employee`)).toBe(1);
 });
 
 test('concurrent imports of one file add each person once, after their supervisor', async () => {
