@@ -17,7 +17,11 @@ export function useOwnLeaveContext(leave) {
   const workCalendar = useWorkCalendar();
   // Home's snapshot has this year's balances, so they are there offline too.
   const homeQuery = useCachedQuery(accountEndpoints.getHome);
-  const queuedLeaves = useQueuedRequests('leave', homeQuery)
+  const queuedLeaves = useQueuedRequests(
+    'leave',
+    homeQuery,
+    homeQuery.data?.latestLeaveRequests,
+  )
     .filter(({status}) => status === 'pending')
     .map(queued => ({
       ...queued,

@@ -61,7 +61,7 @@ export function listEvidence(punch, today) {
   return [
     describeDistance(punch),
     (punch.isDelayed || punch.clockOffsetMinutes) &&
-      `Arrived ${formatDateTime(punch.serverTime, today)}`,
+      `Punch received ${formatDateTime(punch.serverTime, today)}`,
     describeClockOffset(punch.clockOffsetMinutes),
   ].filter(Boolean);
 }
