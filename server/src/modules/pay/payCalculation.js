@@ -17,7 +17,7 @@ import {
 } from './payInputs.repository.js';
 
 // Bounds the memory of a run, and the time for which it blocks the event loop.
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 25;
 
 /** Returns, by employee id, `{correction, items, reversedIds}` for each locked line whose inputs changed. */
 async function recalculateChangedLines(
