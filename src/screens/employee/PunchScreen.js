@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {ActionButton} from '../../components/ui/ActionButton';
 import {CurrentTime} from '../../components/attendance/CurrentTime';
 import {LocationSection} from '../../components/attendance/LocationSection';
@@ -9,14 +10,13 @@ import {ListSection} from '../../components/ui/ListSection';
 import {OfflineBanner} from '../../components/ui/OfflineBanner';
 import {PhotoField} from '../../components/uploads/PhotoField';
 import {ScreenLayout} from '../../components/ui/ScreenLayout';
-import {useDeviceLocation} from '../../hooks/attendance/useDeviceLocation';
 import {usePunchForm} from '../../hooks/attendance/usePunchForm';
 import {describePunchKind} from '../../utils/attendance/attendanceLabels';
 
 export function PunchScreen({navigation, route}) {
-  const {location, getCoordinates, retryLocation} = useDeviceLocation();
+  const locationRef = useRef(null);
   const {form, todayState, kind} = usePunchForm(
-    getCoordinates,
+    () => locationRef.current.getCoordinates(),
     route.params?.kind,
   );
   const {date, punches} = todayState;
@@ -37,7 +37,7 @@ export function PunchScreen({navigation, route}) {
       }>
       <CurrentTime />
       <OfflineBanner message="Your punch keeps this time and is sent when you reconnect." />
-      <LocationSection location={location} onRetry={retryLocation} />
+      <LocationSection ref={locationRef} />
       <ListSection
         title="Today"
         action={{
