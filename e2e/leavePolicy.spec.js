@@ -30,6 +30,28 @@ test('of two offline requests for the last 2 days, the form stops the second', a
   );
 });
 
+test('queued leave whose response was lost counts once in the balance', async ({
+  backend,
+  openPhone,
+}) => {
+  const {hr, staff} = await createTeam(backend);
+  await hr.post('/admin/leave-types', {name: 'Annual leave', yearlyDays: 9});
+  const phone = await openPhone(staff);
+  await phone.page.route('**/api/requests', route =>
+    route.fetch().then(() => route.fulfill({status: 502})),
+  );
+  await phone.tapControl('Apply');
+  await phone.pickDateTime('Last day', '2026-06-02');
+  await phone.tapControl('Submit');
+  await expect.poll(() => listRequests(staff)).toHaveLength(1);
+
+  await phone.restartApp();
+  await phone.expectText('1 item in your outbox', '7');
+  await phone.tapControl('Apply');
+  await phone.expectText('7 days left');
+  await phone.page.unrouteAll({behavior: 'ignoreErrors'});
+});
+
 test('HR sets carry-over and a certificate, and the form follows both', async ({
   backend,
   openPhone,

@@ -65,7 +65,15 @@ export function HolidayImportScreen({navigation}) {
           />
         )}
       </ListSection>
-      <LockedMonthBanner date={selection.map(({date}) => date).sort()[0]} />
+      <LockedMonthBanner
+        date={
+          holidays
+            .filter(({isStored}) => !isStored)
+            .map(({date}) => date)
+            .sort()[0]
+        }
+        message="Dates up to then start unticked. If you tick one, any difference in pay becomes a correction."
+      />
       <ListSection title="Tick your days off" footnote={CREDIT}>
         {holidays.map(holiday => (
           <HolidayChoiceRow
