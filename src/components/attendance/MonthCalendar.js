@@ -49,13 +49,17 @@ function splitIntoWeeks(days) {
 function findMarker(day) {
   const {records, missingPunchCount} = day;
   if (records.some(punch => punch.errorMessage)) {
-    return {label: 'Not sent', icon: 'alert-circle'};
+    return {label: 'Not sent', icon: 'alert-circle', tone: 'danger'};
   }
   if (records.some(punch => punch.isWaiting)) {
     return {label: FLAG_BADGES.isWaiting.label, icon: 'upload-cloud'};
   }
   return missingPunchCount > 0
-    ? {label: describeMissingPunch(day), icon: 'alert-triangle'}
+    ? {
+        label: describeMissingPunch(day),
+        icon: 'alert-triangle',
+        tone: 'warning',
+      }
     : null;
 }
 
@@ -77,7 +81,9 @@ function DayCell({day, isSelected, onSelect}) {
       <AppText variant={status ? 'button' : 'body'} color={color}>
         {formatDate(day.date, 'd')}
       </AppText>
-      {icon && <FeatherIcon name={icon} size={12} color={color} />}
+      {icon && (
+        <FeatherIcon name={icon} size={12} color={marker?.tone ?? color} />
+      )}
     </Cell>
   );
 }

@@ -3,6 +3,7 @@ import {Text} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {bindCurrencySymbol} from '../../utils/ui/bindCurrencySymbol';
+import {bindUnits} from '../../utils/ui/bindUnits';
 
 const DEFAULT_COLORS = {
   label: 'secondary',
@@ -36,7 +37,7 @@ export function AppText({
       ]}>
       {Children.map(children, child =>
         currencySymbol && typeof child === 'string'
-          ? bindCurrencySymbol(child, currencySymbol)
+          ? bindUnits(bindCurrencySymbol(child, currencySymbol))
           : child,
       )}
     </Text>

@@ -1,4 +1,5 @@
 import styled from 'styled-components/native';
+import {useIsNarrow} from '../../hooks/ui/useIsNarrow';
 import {AppText} from './AppText';
 import {FeatherIcon} from './FeatherIcon';
 import {Stack} from './Stack';
@@ -8,6 +9,13 @@ const DEFAULT_ICONS = {
   warning: 'alert-triangle',
   danger: 'alert-circle',
   success: 'check-circle',
+};
+
+// The negative margins offset the touch target's own padding.
+const STACKED_ACTION_STYLE = {
+  alignSelf: 'flex-start',
+  marginLeft: -4,
+  marginBottom: -10,
 };
 
 const Container = styled.View`
@@ -20,7 +28,7 @@ const Container = styled.View`
   background-color: ${({theme, $tone}) => theme.tones[$tone].tint};
 `;
 
-/** `action` is `{label, onPress}`. */
+/** `action` is `{label, onPress}`. On a narrow screen it goes below the text. */
 export function Banner({
   tone = 'neutral',
   icon = DEFAULT_ICONS[tone] ?? 'info',
@@ -28,6 +36,7 @@ export function Banner({
   message,
   action,
 }) {
+  const isNarrow = useIsNarrow();
   return (
     <Container role={tone === 'danger' ? 'alert' : 'status'} $tone={tone}>
       <Stack isRow flex={1} gap="md" align="flex-start">
@@ -43,9 +52,12 @@ export function Banner({
               {message}
             </AppText>
           ) : null}
+          {action && isNarrow && (
+            <TextAction {...action} style={STACKED_ACTION_STYLE} />
+          )}
         </Stack>
       </Stack>
-      {action && <TextAction {...action} />}
+      {action && !isNarrow && <TextAction {...action} />}
     </Container>
   );
 }

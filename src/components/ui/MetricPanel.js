@@ -1,4 +1,5 @@
 import {Fragment} from 'react';
+import {useWindowDimensions} from 'react-native';
 import styled, {css} from 'styled-components/native';
 import {AppText} from './AppText';
 import {PressTarget} from './PressTarget';
@@ -6,6 +7,9 @@ import {Stack} from './Stack';
 
 // Above this many characters in a row, the figures use the smaller size.
 const MAX_FULL_SIZE_CHARACTERS = 21;
+
+// The window width per figure, at the default font size, below which a label breaks mid-word.
+const MIN_METRIC_WIDTH = 75;
 
 const metricLayout = css`
   flex: 1;
@@ -26,8 +30,7 @@ const Separator = styled.View`
   background-color: ${({theme}) => theme.colors.border};
 `;
 
-/** A row of figures inside a `ListSection`: `[{label, value, tone?, onPress?}]`. */
-export function MetricPanel({metrics}) {
+function MetricRow({metrics}) {
   const longestLength = Math.max(
     ...metrics.map(({value}) => String(value).length),
   );
@@ -58,5 +61,20 @@ export function MetricPanel({metrics}) {
         );
       })}
     </Stack>
+  );
+}
+
+/** Figures inside a `ListSection`, `[{label, value, tone?, onPress?}]`: one row, or two with large text. */
+export function MetricPanel({metrics}) {
+  const {width, fontScale} = useWindowDimensions();
+  if (width / fontScale >= metrics.length * MIN_METRIC_WIDTH) {
+    return <MetricRow metrics={metrics} />;
+  }
+  const columnCount = Math.ceil(metrics.length / 2);
+  return (
+    <>
+      <MetricRow metrics={metrics.slice(0, columnCount)} />
+      <MetricRow metrics={metrics.slice(columnCount)} />
+    </>
   );
 }

@@ -30,7 +30,7 @@ export function ScreenHeader({title, action}) {
           onPress={navigation.goBack}
         />
       </StartSide>
-      <AppText role="heading" variant="title" align="center" numberOfLines={1}>
+      <AppText role="heading" variant="title" align="center" numberOfLines={2}>
         {title}
       </AppText>
       <EndSide $hasAction={Boolean(action)}>{action}</EndSide>
