@@ -1,7 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import {splitIntoBatches} from '@tallyday/domain/common/collections';
 
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 25;
 
 /** Yields `items` in batches, and lets the event loop serve other requests between them. */
 export async function* iterateBatches(items) {
