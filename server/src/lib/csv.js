@@ -2,7 +2,8 @@ import {pipeline, Readable} from 'node:stream';
 import {stringify} from 'csv-stringify';
 import {z} from 'zod';
 
-export const EXPORT_PAGE_SIZE = 500;
+// Bounds the time for which parsing a page blocks the event loop.
+export const EXPORT_PAGE_SIZE = 100;
 
 /** Spread into the schema of a route that answers with `sendCsv`. */
 export const csvRouteSchema = {
