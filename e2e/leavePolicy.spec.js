@@ -97,7 +97,7 @@ test('HR adds leave with a photo for someone else, once despite a lost answer', 
   await phone.tapButtons('People', 'Ravi Kumar', 'Add leave');
   await phone.pickDateTime('Last day', '2026-06-05');
   await phone.expectText('2 days', '0 days left after this');
-  await phone.auditScreen('leave-grant');
+  await phone.auditScreen('leave-on-behalf');
   await phone.tapControl('Add a photo');
   await phone.pickPhotos('Library');
   await phone.expectText('Remove');

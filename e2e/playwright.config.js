@@ -1,3 +1,4 @@
+import os from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {findChromium} from '@tallyday/dev/chromium.js';
 
@@ -6,7 +7,8 @@ export default defineConfig({
   globalSetup: './support/globalSetup.js',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  // Each worker opens a connection pool; more would exceed PostgreSQL's default limit.
+  workers: Math.min(os.availableParallelism(), 4),
   timeout: 120_000,
   expect: {timeout: 15_000},
   reporter: 'list',

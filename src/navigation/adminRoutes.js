@@ -7,7 +7,7 @@ import {EmploymentScreen} from '../screens/admin/EmploymentScreen';
 import {HistoryScreen} from '../screens/admin/HistoryScreen';
 import {HolidayImportScreen} from '../screens/admin/HolidayImportScreen';
 import {ImportPeopleScreen} from '../screens/admin/ImportPeopleScreen';
-import {LeaveGrantScreen} from '../screens/admin/LeaveGrantScreen';
+import {LeaveOnBehalfScreen} from '../screens/admin/LeaveOnBehalfScreen';
 import {MileageSettingsScreen} from '../screens/admin/MileageSettingsScreen';
 import {OvertimeSettingsScreen} from '../screens/admin/OvertimeSettingsScreen';
 import {PayRunScreen} from '../screens/admin/PayRunScreen';
@@ -27,7 +27,7 @@ export const adminRoutes = {
   PersonForm: PersonFormScreen,
   ImportPeople: ImportPeopleScreen,
   Employment: EmploymentScreen,
-  LeaveGrant: LeaveGrantScreen,
+  LeaveOnBehalf: LeaveOnBehalfScreen,
   History: HistoryScreen,
   DatedChanges: DatedChangesScreen,
   Settings: SettingsOverviewScreen,

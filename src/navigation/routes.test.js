@@ -36,7 +36,9 @@ const PARAM_LOADERS = {
       `/admin/people/${await fetchFirstId('/admin/people')}`,
     ),
   }),
-  LeaveGrant: async () => ({employeeId: await fetchFirstId('/admin/people')}),
+  LeaveOnBehalf: async () => ({
+    employeeId: await fetchFirstId('/admin/people'),
+  }),
   PayItems: fetchMileageRowParams,
   Payslip: async () => ({id: await fetchFirstId('/payslips')}),
   Person: async () => ({id: await fetchFirstId('/admin/people')}),

@@ -7,7 +7,7 @@ export const {endpoints: leaveEndpoints} = api.injectEndpoints({
       query: params => ({url: '/team/leave', params}),
       providesTags: ['Request', 'Person'],
     }),
-    grantLeave: builder.mutation({
+    enterLeaveOnBehalf: builder.mutation({
       query: fields => ({
         method: 'POST',
         url: '/requests',

@@ -14,6 +14,6 @@ export const leaveRequest = {
     `${leaveTypeName}, ${formatDateRange(date, endDate, today)} (${halfDay && days > 0 ? 'half a day' : formatCount(days, 'day')})`,
   getSchemas: () => ({draft: leaveDraftSchema, submission: leaveFieldsSchema}),
   cancellation: {noun: 'leave', hasParts: true},
-  isGrantable: true,
+  allowsEntryOnBehalf: true,
   pay: leavePay,
 };

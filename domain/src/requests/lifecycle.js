@@ -54,7 +54,7 @@ export const TRANSITIONS = {
   },
   revoke: {from: ['approved'], to: 'cancelled', event: 'cancelled'},
   // Someone else enters the request for its owner.
-  grant: {from: ['draft'], to: 'approved', event: 'granted'},
+  enterOnBehalf: {from: ['draft'], to: 'approved', event: 'granted'},
   // Another request has left this one nothing to do.
   supersede: {from: ['pending'], to: 'withdrawn', event: 'superseded'},
 };

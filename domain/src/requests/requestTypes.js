@@ -10,7 +10,7 @@ import * as registry from './registry.js';
  * - `cancellation`, if an approved one can be cancelled: its `noun`, and
  *   `hasParts` if dates can select a part of it.
  * - `needsReview(request)`, if one can be unfit for bulk approval without a warning.
- * - `isGrantable`, if HR can enter it for someone else.
+ * - `allowsEntryOnBehalf`, if HR can enter it for someone else.
  * - `pay`, if the type affects pay; pay/payItems.js documents it.
  */
 export const REQUEST_TYPE_DESCRIPTORS = Object.values(registry).sort(

@@ -61,5 +61,5 @@ export const changeListeners = {
   // The ids of requests whose computed fields changed.
   recalculatedRequests: [refreshPendingCancellations],
   // [{requestId, reason, description, dates}]
-  payFacts: [markPayAfterRequestChange],
+  payInputs: [markPayAfterRequestChange],
 };

@@ -13,7 +13,7 @@ const RANGE_FIELDS = rules.allowAllMissing({
   endDate: rules.DATE,
 });
 
-function grantLeave(fixture) {
+function enterLeaveOnBehalf(fixture) {
   return fixture.hr.post('/requests', {
     ...REQUEST_BODIES.leave(fixture),
     employeeId: fixture.owner.id,
@@ -22,7 +22,7 @@ function grantLeave(fixture) {
 
 async function requestCancellation(fixture) {
   return fixture.owner.post(
-    `/requests/${(await grantLeave(fixture)).id}/cancel`,
+    `/requests/${(await enterLeaveOnBehalf(fixture)).id}/cancel`,
     BODY,
   );
 }
@@ -32,7 +32,7 @@ export default [
     'POST /requests/:id/cancel',
     defineAccess(201, 404, 201, 201, 404),
     {
-      buildCall: targetRecord(grantLeave, () => BODY),
+      buildCall: targetRecord(enterLeaveOnBehalf, () => BODY),
       fields: {
         ...RANGE_FIELDS,
         reason: rules.NOTE,
@@ -41,7 +41,7 @@ export default [
     },
   ),
   defineCase('GET /requests/:id/cancellation-effect', OWNER_AND_MANAGERS, {
-    buildCall: targetRecord(grantLeave),
+    buildCall: targetRecord(enterLeaveOnBehalf),
     fields: RANGE_FIELDS,
   }),
   defineCase(

@@ -27,8 +27,8 @@ export const allowAnyone = status => defineAccess(...Array(6).fill(status));
 export const allowSignedIn = status => defineAccess(...Array(5).fill(status));
 export const allowAnyHr = status => defineAccess(403, 403, 403, status, status);
 export const allowOwnHr = status => defineAccess(403, 403, 403, status, 404);
-export const allowOwner = (status, refusal = 404) =>
-  defineAccess(status, ...Array(4).fill(refusal));
+export const allowOwner = (status, deniedStatus = 404) =>
+  defineAccess(status, ...Array(4).fill(deniedStatus));
 
 export const OWNER_AND_MANAGERS = defineAccess(200, 404, 200, 200, 404);
 export const MANAGERS = defineAccess(403, 403, 200, 200, 200);

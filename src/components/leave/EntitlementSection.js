@@ -61,7 +61,7 @@ export function EntitlementSection({employeeId}) {
           leaveTypes.length > 0 &&
           employeeId !== employee.id && {
             label: 'Add leave',
-            onPress: () => navigation.navigate('LeaveGrant', {employeeId}),
+            onPress: () => navigation.navigate('LeaveOnBehalf', {employeeId}),
           }
         }
       />

@@ -11,7 +11,7 @@ export const EXCEPTION_KINDS = {
         icon: 'sun',
         label: 'Record as leave',
         subtitle: 'Paid or unpaid',
-        route: ['LeaveGrant', {employeeId, date}],
+        route: ['LeaveOnBehalf', {employeeId, date}],
       },
     ],
   },

@@ -10,6 +10,7 @@ import {lockCompany, lockEmployee} from '../../lib/locks.js';
 import {getCompanyZone} from '../../lib/timeZones.js';
 import {findSessionActors} from '../access/actor.repository.js';
 import {authorizeCaller} from '../access/caller.js';
+import {isAdministrator} from '../access/policy.js';
 import {completeAccountDepartures} from '../people/departures.service.js';
 import {findPerson, insertPeople} from '../people/people.repository.js';
 import {insertCompany} from '../settings/company.repository.js';
@@ -143,7 +144,7 @@ export async function setPassword(context, {token, password}, ipAddress) {
       );
       await deleteEmployeeSessions(transaction, companyId, employeeId);
       const tokens = await startSession(transaction, context, account);
-      if (tokens.employee.role === 'hr') {
+      if (isAdministrator(tokens.employee)) {
         await publishActivation(transaction, context, tokens.sessionId);
       }
       return tokens;

@@ -64,7 +64,7 @@ export async function applyCancellation(transaction, context, cancellation) {
     ]);
     await handler.removePart(transaction, context, target, range);
   }
-  await publishChange(transaction, context, 'payFacts', [
+  await publishChange(transaction, context, 'payInputs', [
     {
       requestId: target.id,
       reason: `cancelled ${handler.cancellation.noun}`,

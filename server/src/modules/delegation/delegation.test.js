@@ -144,7 +144,7 @@ test('the delegate is another person who can sign in, chosen by name', async () 
 });
 
 describe("HR's own queue", () => {
-  const grantLeave = ({id}, fields) =>
+  const enterLeaveOnBehalf = ({id}, fields) =>
     team.hr.post('/requests', {
       ...team.buildBody('leave', {startDate: '2026-06-01', ...fields}),
       employeeId: id,
@@ -154,17 +154,17 @@ describe("HR's own queue", () => {
     const trip = await team.postRequest('mileage');
     const delegateTrip = await delegate.post('/requests', buildTrip());
     expect(await listQueueIds(team.hr)).toEqual([]);
-    await grantLeave(team.supervisor);
+    await enterLeaveOnBehalf(team.supervisor);
     expect(await listQueueIds(team.hr)).toEqual([trip.id, delegateTrip.id]);
     await sendDelegation();
     expect(await listQueueIds(team.hr)).toEqual([delegateTrip.id]);
-    await grantLeave(delegate);
+    await enterLeaveOnBehalf(delegate);
     expect((await team.hr.get('/home')).pendingApprovalCount).toBe(2);
   });
 
   test('has them again when the delegate is deactivated', async () => {
     const trip = await team.postRequest('mileage');
-    await grantLeave(team.supervisor);
+    await enterLeaveOnBehalf(team.supervisor);
     await sendDelegation();
     await team.hr.patch(`/admin/people/${delegate.id}`, {active: false});
     expect(await listQueueIds(team.hr)).toEqual([trip.id]);
@@ -172,7 +172,7 @@ describe("HR's own queue", () => {
 
   test('keeps them over a weekend inside the leave, but not on a cancelled date', async () => {
     const trip = await team.postRequest('mileage');
-    const leave = await grantLeave(team.supervisor);
+    const leave = await enterLeaveOnBehalf(team.supervisor);
     await team.hr.post(`/requests/${leave.id}/cancel`, {
       reason: 'Back early',
       startDate: '2026-06-09',

@@ -87,7 +87,7 @@ export async function releaseLeaveDays(transaction, context, leave, range) {
     employeeIds: [leave.employeeId],
     isDateChanged: (calendar, date) => leaveDays.some(day => day.date === date),
   });
-  const payFacts = gains.flatMap(gain =>
+  const payInputs = gains.flatMap(gain =>
     gain.leaveDays.map(({date}) => ({
       requestId: gain.id,
       reason: 'leave',
@@ -95,8 +95,8 @@ export async function releaseLeaveDays(transaction, context, leave, range) {
       dates: [date],
     })),
   );
-  if (payFacts.length > 0) {
-    await publishChange(transaction, context, 'payFacts', payFacts);
+  if (payInputs.length > 0) {
+    await publishChange(transaction, context, 'payInputs', payInputs);
   }
 }
 

@@ -53,14 +53,14 @@ export async function repricePeriod(transaction, context, scope, cause) {
     'recalculatedRequests',
     changes.map(({trip}) => trip.id),
   );
-  const payFacts = changes
+  const payInputs = changes
     .filter(({trip}) => trip.status === 'approved')
     .map(({trip, price}) => ({
       requestId: trip.id,
       reason: 'mileage rate',
       description: `${formatRoute(trip)}, ${formatDate(trip.date, 'd MMM')}: ${formatMoney(trip.amount, actor)} → ${formatMoney(price.amount, actor)}`,
     }));
-  if (payFacts.length > 0) {
-    await publishChange(transaction, context, 'payFacts', payFacts);
+  if (payInputs.length > 0) {
+    await publishChange(transaction, context, 'payInputs', payInputs);
   }
 }

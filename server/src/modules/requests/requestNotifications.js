@@ -29,7 +29,7 @@ function buildDecisionNotification(request, currency, today) {
   };
 }
 
-function buildGrantNotification(request, currency, today) {
+function buildOnBehalfNotification(request, currency, today) {
   const {label} = getRequestType(request.type);
   return {
     ...buildDecisionNotification(
@@ -44,7 +44,7 @@ function buildGrantNotification(request, currency, today) {
 const BUILDERS_BY_EVENT_KIND = {
   submitted: buildSubmissionNotification,
   approved: buildDecisionNotification,
-  granted: buildGrantNotification,
+  granted: buildOnBehalfNotification,
   rejected: buildDecisionNotification,
 };
 

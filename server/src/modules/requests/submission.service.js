@@ -63,7 +63,7 @@ export function submitRequest(transaction, context, previous, fields) {
   };
   return previous.employeeId === actor.id
     ? applyAction(transaction, context, previous, 'submit', changes)
-    : applyAction(transaction, context, previous, 'grant', {
+    : applyAction(transaction, context, previous, 'enterOnBehalf', {
         ...changes,
         ...buildDecisionFields(context),
       });
@@ -118,7 +118,7 @@ async function loadOwner(context, body) {
   );
   if (
     owner.id !== actor.id &&
-    !requestRegistry.getHandler(body.type).isGrantable
+    !requestRegistry.getHandler(body.type).allowsEntryOnBehalf
   ) {
     throw new ForbiddenError('People send this kind of request themselves.');
   }

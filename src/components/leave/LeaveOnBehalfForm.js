@@ -30,11 +30,11 @@ import {Stack} from '../ui/Stack';
 import {LeaveFields} from './LeaveFields';
 
 /** HR's form for the leave of `person`, which starts on `date` if that is given. */
-export function LeaveGrantForm({title, person, date}) {
+export function LeaveOnBehalfForm({title, person, date}) {
   const {leaveTypes, settings} = useRefreshedProfile();
   const {today} = useCompanyClock();
   const {holidayDates} = useWorkCalendar();
-  const [grantLeave] = leaveEndpoints.grantLeave.useMutation();
+  const [enterLeaveOnBehalf] = leaveEndpoints.enterLeaveOnBehalf.useMutation();
   const uploadPhoto = usePhotoUpload();
   const [idempotencyKey] = useState(() => nanoid());
   const employeeId = person.id;
@@ -48,7 +48,7 @@ export function LeaveGrantForm({title, person, date}) {
       const attachments = await Promise.all(
         fields.attachments.map(uploadPhoto),
       );
-      await grantLeave({
+      await enterLeaveOnBehalf({
         ...fields,
         attachments,
         employeeId,

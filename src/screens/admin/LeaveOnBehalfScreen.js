@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {LeaveGrantForm} from '../../components/leave/LeaveGrantForm';
+import {LeaveOnBehalfForm} from '../../components/leave/LeaveOnBehalfForm';
 import {QueryBoundary} from '../../components/ui/QueryBoundary';
 import {ScreenLayout} from '../../components/ui/ScreenLayout';
 import {useCachedQuery} from '../../hooks/common/useCachedQuery';
@@ -10,7 +10,7 @@ import {getFormRoute} from '../../utils/requests/requestRoutes';
 const TITLE = 'Add leave';
 
 /** Enters leave for the route's `employeeId`, from its optional `date`. */
-export function LeaveGrantScreen({navigation, route}) {
+export function LeaveOnBehalfScreen({navigation, route}) {
   const {employeeId, date} = route.params;
   const isOwn = useProfile().employee.id === employeeId;
   const query = useCachedQuery(peopleEndpoints.getPerson, employeeId);
@@ -23,7 +23,7 @@ export function LeaveGrantScreen({navigation, route}) {
   }, [isOwn, navigation, date]);
 
   return query.data && !isOwn ? (
-    <LeaveGrantForm title={TITLE} person={query.data} date={date} />
+    <LeaveOnBehalfForm title={TITLE} person={query.data} date={date} />
   ) : (
     <ScreenLayout title={TITLE}>
       <QueryBoundary query={query}>{() => null}</QueryBoundary>
