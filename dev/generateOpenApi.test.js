@@ -15,14 +15,16 @@ test('it has the required fields of each request type', () => {
   expect(
     anyOf.map(({title, required}) => `${title}: ${required.join(' ')}`),
   ).toEqual([
-    'mileage: type date fromPlace toPlace purpose',
+    'mileage: type date fromPlace purpose',
     'mileage draft: type isDraft',
     'leave: type leaveTypeId startDate endDate',
     'leave draft: type isDraft',
-    'claim: type categoryId date amount reason attachments',
+    'claim: type attachments categoryId date amount reason',
     'claim draft: type isDraft',
     'overtime: type date startTime endTime reason',
     'overtime draft: type isDraft',
+    'punch_correction: type reason deviceTime',
+    'punch_correction draft: type isDraft',
   ]);
 });
 

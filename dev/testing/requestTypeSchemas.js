@@ -17,7 +17,10 @@ export function createRequestTypeSchemas(currencyDigits) {
     SUBMITTABLE_TYPES.map(type => {
       const {draft, submission} =
         getRequestType(type).getSchemas(currencyDigits);
-      return [type, {draft, submission: getInputObject(submission)}];
+      return [
+        type,
+        {draft: getInputObject(draft), submission: getInputObject(submission)},
+      ];
     }),
   );
 }
