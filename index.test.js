@@ -22,6 +22,7 @@ test('passes every platform service except pushService', async () => {
     'imagePicker',
     'dateTimePicker',
     'documentExporter',
+    'documentPicker',
   ]);
 });
 

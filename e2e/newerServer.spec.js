@@ -161,7 +161,7 @@ test('Home recovers from a snapshot that it cannot render', async ({
   openPhone,
 }) => {
   const phone = await openPhone((await createTeam(backend)).staff);
-  await patchResponses(phone, /\/home$/, () => ({missingClockOutDates: null}));
+  await patchResponses(phone, /\/home$/, () => ({leaveBalances: null}));
   await phone.tapButtons('Requests', 'Back');
   await phone.expectText('Could not show this screen');
 

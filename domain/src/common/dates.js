@@ -11,7 +11,7 @@ export const getEpochDay = memoize(
   date => Date.parse(date) / millisecondsInDay,
 );
 
-const formatEpochDay = memoize(epochDay =>
+export const formatEpochDay = memoize(epochDay =>
   new Date(epochDay * millisecondsInDay).toISOString().slice(0, 10),
 );
 

@@ -1,11 +1,21 @@
 import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
-import {getEpochDay, getMinuteOfDay} from './dates.js';
+import {formatEpochDay, getEpochDay, getMinuteOfDay} from './dates.js';
+
+function padNumber(value, digitCount = 2) {
+  return String(value).padStart(digitCount, '0');
+}
 
 function formatOffset(offsetMinutes) {
   const minutes = Math.abs(offsetMinutes);
-  const hoursText = String(Math.floor(minutes / 60)).padStart(2, '0');
-  const minutesText = String(minutes % 60).padStart(2, '0');
-  return `${offsetMinutes < 0 ? '-' : '+'}${hoursText}:${minutesText}`;
+  return `${offsetMinutes < 0 ? '-' : '+'}${padNumber(Math.floor(minutes / 60))}:${padNumber(minutes % 60)}`;
+}
+
+function formatUtcDate(date) {
+  return formatEpochDay(Math.floor(date.getTime() / millisecondsInDay));
+}
+
+function formatUtcTime(date) {
+  return `${padNumber(date.getUTCHours())}:${padNumber(date.getUTCMinutes())}`;
 }
 
 /**
@@ -18,27 +28,26 @@ export function createZone(getOffsetMinutes) {
   const getOffset = timestamp =>
     getOffsetMinutes(timestamp) * millisecondsInMinute;
 
-  /** Returns the local `YYYY-MM-DDTHH:mm:ss.sss`. */
-  const formatLocalDateTime = instant =>
-    new Date(+instant + getOffset(+instant)).toISOString().slice(0, -1);
+  /** Returns a Date whose UTC fields are the local ones of `instant`. */
+  const shiftToLocalTime = instant => new Date(+instant + getOffset(+instant));
 
   return {
     getOffsetMinutes: instant => getOffsetMinutes(+instant),
 
     /** Returns the local `YYYY-MM-DD`. */
-    getDate: instant => formatLocalDateTime(instant).slice(0, 10),
+    getDate: instant => formatUtcDate(shiftToLocalTime(instant)),
 
     /** Returns the local `HH:mm`. */
-    getTime: instant => formatLocalDateTime(instant).slice(11, 16),
+    getTime: instant => formatUtcTime(shiftToLocalTime(instant)),
 
     /** Returns ISO 8601 with the local offset; a null `instant` stays null. */
     formatInstant(instant) {
       if (instant == null) {
         return null;
       }
-      return (
-        formatLocalDateTime(instant) + formatOffset(getOffsetMinutes(+instant))
-      );
+      const local = shiftToLocalTime(instant);
+      const seconds = `${padNumber(local.getUTCSeconds())}.${padNumber(local.getUTCMilliseconds(), 3)}`;
+      return `${formatUtcDate(local)}T${formatUtcTime(local)}:${seconds}${formatOffset(getOffsetMinutes(+instant))}`;
     },
 
     /**
