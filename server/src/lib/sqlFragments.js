@@ -22,6 +22,14 @@ export function buildInsert(table, record) {
   return sql`INSERT INTO ${raw(table)} (${raw(columns)}) VALUES (${join(Object.values(record))})`;
 }
 
+/** Joins `writes` into one statement. None sees the changes of another, but foreign keys see all. */
+export function combineWrites(writes) {
+  const parts = writes.map(
+    (write, index) => sql`${raw(`write_${index}`)} AS (${write})`,
+  );
+  return sql`WITH ${join(parts)} SELECT`;
+}
+
 /** `from_place = $1, …` for the `fields` of `record`. */
 export function listAssignments(record, fields = Object.keys(record)) {
   return join(

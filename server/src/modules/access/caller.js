@@ -1,3 +1,4 @@
+import {mergeFields} from '@tallyday/domain/common/collections';
 import {UnauthenticatedError} from '../../lib/errors.js';
 import {getCompanyZone} from '../../lib/timeZones.js';
 import {assertAdministrator} from './policy.js';
@@ -14,11 +15,6 @@ export function authorizeCaller(context, actor, {isAdminRoute}) {
     assertAdministrator(actor);
   }
   const zone = getCompanyZone(actor.timeZoneHistory);
-  return {
-    ...context,
-    isAdminRoute,
-    actor,
-    zone,
-    today: zone.getDate(context.now),
-  };
+  const today = zone.getDate(context.now);
+  return mergeFields(context, {isAdminRoute, actor, zone, today});
 }

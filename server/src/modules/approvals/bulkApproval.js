@@ -65,7 +65,7 @@ async function approveBatch(transaction, context, items, bulkId) {
       approvedById.set(
         item.id,
         await applyAction(transaction, context, request, 'approve', {
-          ...buildDecisionFields(context),
+          changes: buildDecisionFields(context),
           isSilent: true,
         }),
       );

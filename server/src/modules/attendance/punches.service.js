@@ -7,6 +7,7 @@ import {
 } from '@tallyday/domain/attendance/punchInput';
 import {createPunch} from '@tallyday/domain/attendance/punches';
 import {locatePunch} from '@tallyday/domain/attendance/punchLocation';
+import {mergeFields} from '@tallyday/domain/common/collections';
 import {
   getUploadId,
   UNKNOWN_UPLOAD_MESSAGE,
@@ -123,13 +124,12 @@ export async function recordPunch(context, {sentAt, ...body}) {
   const {database, actor, now} = context;
   function buildDetails(sites) {
     assertTimely(body, context);
-    return {
-      ...locatePunch(sites, body),
+    return mergeFields(locatePunch(sites, body), {
       isDelayed: isPunchDelayed(body.deviceTime, now),
       clockOffsetMinutes: getClockOffsetMinutes(sentAt, now),
       note: body.note,
       photoId: getUploadId(body.photoUrl),
-    };
+    });
   }
   const attemptStore = queryRunner =>
     storePunch(queryRunner, context, {

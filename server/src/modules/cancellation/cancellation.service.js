@@ -13,14 +13,12 @@ import {
 } from '../../lib/errors.js';
 import {assertSameBody, hashBody} from '../../lib/idempotency.js';
 import {getRequestRoles, listRequestActions} from '../access/policy.js';
+import {buildNewRequest} from '../requests/creation.service.js';
 import {findApprover} from '../requests/lifecycle.repository.js';
 import {presentRequest} from '../requests/presentRequest.js';
 import {loadVisibleRequest} from '../requests/requestAccess.js';
 import {findRequestByKey} from '../requests/requests.repository.js';
-import {
-  buildNewRequest,
-  submitRequest,
-} from '../requests/submission.service.js';
+import {submitRequest} from '../requests/submission.service.js';
 import {findPendingCancellations} from './cancellation.repository.js';
 import {loadCancelledPart} from './cancellationPart.js';
 

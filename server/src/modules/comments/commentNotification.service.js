@@ -44,6 +44,7 @@ export async function notifyOfComment(
     recipients.map(recipient => ({
       ...recipient,
       refId: request.id,
+      ownerId: request.employeeId,
       kind: 'request_commented',
       title: `${actor.name} commented`,
       body: `${describeRequest(request, actor, today)}: “${text}”`,

@@ -1,3 +1,4 @@
+import {mergeFields} from '@tallyday/domain/common/collections';
 import {getMonth} from '@tallyday/domain/common/dates';
 import {VEHICLE_TYPE_MESSAGE} from '@tallyday/domain/mileage/vehicleType';
 import {z} from 'zod';
@@ -38,13 +39,13 @@ export const mileageHandler = {
     };
   },
 
-  mapToStoredFields: ({purpose, legs = [], ...trip}) => ({
-    ...trip,
-    reason: purpose,
-    legs: legs.map(leg => ({...leg, endPoint: undefined})),
-    legEndPoints: legs.map(leg => leg.endPoint ?? null),
-    hasStops: legs.length > 1,
-  }),
+  mapToStoredFields: ({purpose, legs = [], ...trip}) =>
+    mergeFields(trip, {
+      reason: purpose,
+      legs: legs.map(leg => ({...leg, endPoint: undefined})),
+      legEndPoints: legs.map(leg => leg.endPoint ?? null),
+      hasStops: legs.length > 1,
+    }),
 
   // Both state the same length, so either replaces both.
   expandDraftChanges: changes =>

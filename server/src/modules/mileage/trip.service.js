@@ -1,3 +1,4 @@
+import {mergeFields} from '@tallyday/domain/common/collections';
 import {listRouteLegs} from '@tallyday/domain/mileage/legs';
 import {priceTrip} from '@tallyday/domain/mileage/pricing';
 import {getRateTable, isTiered} from '@tallyday/domain/mileage/rates';
@@ -50,14 +51,13 @@ export async function prepareTrip(transaction, {actor, today}, entered) {
   const [{distance: priorDistance}] = isTiered(tiers)
     ? await findPeriodTotals(transaction, trip, [{vehicleTypeId, ...period}])
     : [{distance: 0}];
-  return {
-    ...getRouteKeys(trip),
-    ...priceTrip(trip, {tiers, priorDistance, currencyDigits}),
+  const price = priceTrip(trip, {tiers, priorDistance, currencyDigits});
+  return mergeFields(getRouteKeys(trip), price, {
     vehicleTypeId,
     vehicleTypeName: vehicleType.name,
     tariff: isTiered(tiers) ? {tiers, ...period} : null,
     submissionNumber: vehicleType.submissionNumber,
-  };
+  });
 }
 
 /** A trip that is rejected, withdrawn or cancelled leaves the count of its period. */

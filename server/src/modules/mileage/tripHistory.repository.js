@@ -1,3 +1,4 @@
+import {mergeFields} from '@tallyday/domain/common/collections';
 import {listRouteLegs} from '@tallyday/domain/mileage/legs';
 import {listMileageWarnings} from '@tallyday/domain/mileage/warnings';
 import sql from 'sql-template-tag';
@@ -59,9 +60,8 @@ export const tripHistoryCheck = {
     listMileageWarnings(trip, {
       hasOdometerOverlap,
       isOnLeave,
-      legs: listRouteLegs(trip).map((leg, index) => ({
-        ...leg,
-        ...legHistories[index],
-      })),
+      legs: listRouteLegs(trip).map((leg, index) =>
+        mergeFields(leg, legHistories[index]),
+      ),
     }),
 };

@@ -4,15 +4,11 @@ import {buildInsert} from '../../lib/sqlFragments.js';
 import {selectDelegateId} from '../access/requestPolicy.repository.js';
 
 /**
- * Inserts any number of `{employeeId, recipientRole?, kind, refId, title, body}`,
- * where `refId` is a stored request. With the `recipientRole` `approver`, today's
- * delegate of `employeeId` gets a copy, and both follow the request.
+ * Inserts any number of `{employeeId, recipientRole?, ownerId?, kind, refId, title, body}`,
+ * where `refId` is a request. With the `recipientRole` `approver`, today's delegate of
+ * `employeeId` gets a copy unless they are the `ownerId`, and both follow the request.
  */
-export async function insertRequestNotifications(
-  transaction,
-  context,
-  notifications,
-) {
+export function buildNotificationInsert(context, notifications) {
   const rows = notifications.map(notification => ({
     id: createId(),
     ...notification,
@@ -20,27 +16,32 @@ export async function insertRequestNotifications(
   const delegateId = selectDelegateId(
     context,
     sql`"employeeId"`,
-    sql`(SELECT employee_id FROM request WHERE id = "refId")`,
+    sql`"ownerId"`,
   );
-  await transaction.queryRows(sql`
+  return sql`
     INSERT INTO notification (id, company_id, employee_id, recipient_role, kind, ref_id, title, body, created_at)
     SELECT id, ${context.actor.companyId}, recipient.*, kind, "refId", title, body, ${context.now}
     FROM json_to_recordset(${JSON.stringify(rows)})
-      AS item(id uuid, "employeeId" uuid, "recipientRole" text, kind text, "refId" uuid, title text, body text),
+      AS item(id uuid, "employeeId" uuid, "recipientRole" text, "ownerId" uuid, kind text, "refId" uuid, title text, body text),
       LATERAL (
         SELECT "employeeId", "recipientRole"
         UNION ALL SELECT delegate_id, 'delegate' FROM (${delegateId}) delegate WHERE "recipientRole" = 'approver'
-      ) recipient (employee_id, role)`);
+      ) recipient (employee_id, role)`;
 }
 
-/** For a request that is no longer pending. */
-export async function markDeciderNotificationsRead(
+export async function insertRequestNotifications(
   transaction,
-  {id, companyId},
+  context,
+  notifications,
 ) {
-  await transaction.queryRows(sql`
+  await transaction.queryRows(buildNotificationInsert(context, notifications));
+}
+
+/** Marks as read those about a request that is no longer pending. */
+export function buildDeciderNotificationUpdate({id, companyId}) {
+  return sql`
     UPDATE notification SET read = true
-    WHERE company_id = ${companyId} AND ref_id = ${id} AND recipient_role IS NOT NULL AND NOT read`);
+    WHERE company_id = ${companyId} AND ref_id = ${id} AND recipient_role IS NOT NULL AND NOT read`;
 }
 
 /** For requests that have passed to another approver. */

@@ -46,7 +46,7 @@ export async function decideRequest(
     context,
     request,
     decision,
-    {comment, ...buildDecisionFields(context)},
+    {changes: {comment, ...buildDecisionFields(context)}},
   );
   return presentRequest(context, decidedRequest);
 }

@@ -3,13 +3,17 @@ import {listColumns} from '../../lib/sqlFragments.js';
 import {buildNameLookup} from './requestFragments.repository.js';
 
 /** Appends any number of `{requestId, kind, status, comment?, details?, idempotencyKey?}` by the caller. */
-export async function insertRequestEvents(transaction, {actor, now}, events) {
-  await transaction.queryRows(sql`
+export function buildEventInsert({actor, now}, events) {
+  return sql`
     INSERT INTO request_event (request_id, company_id, kind, status, actor_id, comment, details, idempotency_key, created_at)
     SELECT "requestId", ${actor.companyId}, kind, status, ${actor.id}, comment, coalesce(details, '{}'),
       "idempotencyKey", ${now}
     FROM json_to_recordset(${JSON.stringify(events)})
-      AS item("requestId" uuid, kind text, status text, comment text, details jsonb, "idempotencyKey" text)`);
+      AS item("requestId" uuid, kind text, status text, comment text, details jsonb, "idempotencyKey" text)`;
+}
+
+export async function insertRequestEvents(transaction, context, events) {
+  await transaction.queryRows(buildEventInsert(context, events));
 }
 
 export function findRequestEvents(database, companyId, requestId) {

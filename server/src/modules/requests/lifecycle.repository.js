@@ -3,6 +3,7 @@ import sql, {raw} from 'sql-template-tag';
 import {mapConstraintErrors} from '../../lib/errors.js';
 import {
   buildInsert,
+  combineWrites,
   getColumnName,
   listAssignments,
 } from '../../lib/sqlFragments.js';
@@ -25,25 +26,31 @@ function pickWritableFields({writableFields}, fields) {
   );
 }
 
-export async function insertRequest(transaction, requestRegistry, request) {
-  await transaction
-    .queryRows(
-      buildInsert('request', pickWritableFields(requestRegistry, request)),
-    )
-    .catch(requestRegistry.rethrowConstraintError);
+export function buildRequestInsert(requestRegistry, request) {
+  return buildInsert('request', pickWritableFields(requestRegistry, request));
+}
+
+export function buildRequestUpdate(requestRegistry, {id, companyId}, changes) {
+  return sql`
+    UPDATE request SET ${listAssignments(pickWritableFields(requestRegistry, changes))}
+    WHERE company_id = ${companyId} AND id = ${id}`;
 }
 
 export async function updateRequest(
   transaction,
   requestRegistry,
-  {id, companyId},
+  request,
   changes,
 ) {
-  const statement = sql`
-    UPDATE request SET ${listAssignments(pickWritableFields(requestRegistry, changes))}
-    WHERE company_id = ${companyId} AND id = ${id}`;
+  await transaction.queryRows(
+    buildRequestUpdate(requestRegistry, request, changes),
+  );
+}
+
+/** Runs a request's insert or update, and the other `writes` that it causes, as one statement. */
+export async function saveRequestWrites(transaction, requestRegistry, writes) {
   await transaction
-    .queryRows(statement)
+    .queryRows(combineWrites(writes))
     .catch(requestRegistry.rethrowConstraintError);
 }
 

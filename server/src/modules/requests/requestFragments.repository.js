@@ -28,7 +28,7 @@ const RESUBMISSION_COLUMN = sql`CASE WHEN request.status IN ('rejected', 'withdr
 ) END AS "resubmissionId"`;
 
 // Two types can share a column.
-function mergeFields(...fieldLists) {
+function listDistinctFields(...fieldLists) {
   return [...new Set(fieldLists.flat())];
 }
 
@@ -37,7 +37,7 @@ export function listWritableFields({
   instantFields,
   writeOnlyFields,
 }) {
-  return mergeFields(
+  return listDistinctFields(
     COMMON_FIELDS,
     COMMON_INSTANT_FIELDS,
     ['bodyHash'],
@@ -61,10 +61,10 @@ export function buildRequestColumns({
   derivedColumns,
 }) {
   return join([
-    listColumns('request', mergeFields(COMMON_FIELDS, storedFields)),
+    listColumns('request', listDistinctFields(COMMON_FIELDS, storedFields)),
     listTimestampColumns(
       'request',
-      mergeFields(COMMON_INSTANT_FIELDS, instantFields),
+      listDistinctFields(COMMON_INSTANT_FIELDS, instantFields),
     ),
     sql`${buildNameLookup('employee', 'request.employee_id')} AS "employeeName",
       ${buildNameLookup('employee', 'request.approver_id')} AS "approverName",

@@ -1,3 +1,4 @@
+import {mergeFields} from '@tallyday/domain/common/collections';
 import {parseFields} from '@tallyday/domain/common/validation';
 import {getUploadId} from '@tallyday/domain/uploads/upload';
 import {parseInput} from '../../lib/errors.js';
@@ -35,13 +36,8 @@ export function hashRequestBody(context, body) {
   const sentEntries = Object.entries(value).filter(
     ([name]) => body[name] != null,
   );
-  return hashBody({
-    ...Object.fromEntries(sentEntries),
-    type,
-    isDraft,
-    attachments,
-    sourceRequestId,
-  });
+  const commonFields = {type, isDraft, attachments, sourceRequestId};
+  return hashBody(mergeFields(Object.fromEntries(sentEntries), commonFields));
 }
 
 /** Throws a 409 unless `body` has the fields with which `stored` was created. */

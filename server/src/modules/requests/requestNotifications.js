@@ -9,6 +9,7 @@ function buildSubmissionNotification(request, currency, today) {
   return {
     employeeId: approverId,
     refId: id,
+    ownerId: employeeId,
     recipientRole: 'approver',
     kind: 'request_submitted',
     title: `${label} to approve`,

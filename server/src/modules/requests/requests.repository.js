@@ -37,20 +37,14 @@ export async function findDecisionTarget(database, context, requestId) {
   return (await findRequestsWithRoles(database, context, condition))[0];
 }
 
-/** Most keys are new, so the wide `columns` are read only for a repeat. */
-export async function findRequestByKey(
+export function findRequestByKey(
   database,
   {columns},
   {companyId, employeeId, idempotencyKey},
 ) {
-  const findColumns = selection =>
-    database.queryRow(sql`
-      SELECT ${selection} FROM request
-      WHERE company_id = ${companyId} AND employee_id = ${employeeId} AND idempotency_key = ${idempotencyKey}`);
-  return (
-    (await findColumns(sql`id`)) &&
-    findColumns(sql`${columns}, body_hash AS "bodyHash"`)
-  );
+  return database.queryRow(sql`
+    SELECT ${columns}, body_hash AS "bodyHash" FROM request
+    WHERE company_id = ${companyId} AND employee_id = ${employeeId} AND idempotency_key = ${idempotencyKey}`);
 }
 
 function buildOwnerScope(companyId, {employeeId, supervisorId}) {

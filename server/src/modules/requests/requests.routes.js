@@ -15,9 +15,9 @@ import {
   INSTANT_CURSOR,
 } from '../../lib/pagination.js';
 import {idParamsSchema, noContentResponse} from '../../lib/routeSchemas.js';
-import {runEmployeeCommand} from '../access/commands.js';
+import {addRequest} from './creation.service.js';
 import {decideRequest, withdrawRequest} from './decision.service.js';
-import {resolveOwnerId, runRequestCommand} from './requestAccess.js';
+import {runRequestCommand} from './requestAccess.js';
 import {
   ownerFilterFields,
   requestStatusSchema,
@@ -25,12 +25,7 @@ import {
   submittableTypeSchema,
 } from './requests.schemas.js';
 import {getRequestDetail, listRequests} from './requests.service.js';
-import {
-  createRequest,
-  deleteDraft,
-  editDraft,
-  submitDraft,
-} from './submission.service.js';
+import {deleteDraft, editDraft, submitDraft} from './submission.service.js';
 
 const listQuerySchema = createListQuerySchema(
   [...INSTANT_CURSOR, dateSchema.nullable()],
@@ -68,14 +63,7 @@ export default async function registerRequestRoutes(server, {requestRegistry}) {
       body: newRequestSchema,
       response: {200: requestSchema, 201: requestSchema},
     },
-    handler: createAdditionHandler((context, body) =>
-      runEmployeeCommand(
-        context,
-        resolveOwnerId(context, body),
-        createRequest,
-        body,
-      ),
-    ),
+    handler: createAdditionHandler(addRequest),
   });
 
   server.get('/requests', {

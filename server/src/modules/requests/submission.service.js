@@ -1,31 +1,17 @@
-// The commands that create, edit and submit a request. Each needs the owner's
-// lock, so that checks against their other requests cannot race.
+// The commands that edit and submit a request. Each needs the owner's lock,
+// so that checks against their other requests cannot race.
+import {mergeFields} from '@tallyday/domain/common/collections';
 import {isActionAvailable} from '@tallyday/domain/requests/lifecycle';
-import {
-  ConflictError,
-  ForbiddenError,
-  ValidationError,
-} from '../../lib/errors.js';
-import {createId} from '../../lib/ids.js';
-import {getVisibleEmployee} from '../access/policy.js';
+import {ConflictError, ValidationError} from '../../lib/errors.js';
 import {findApprover, removeDraft} from './lifecycle.repository.js';
 import {presentRequest} from './presentRequest.js';
-import {
-  loadOwnRequest,
-  loadVisibleRequest,
-  resolveOwnerId,
-} from './requestAccess.js';
-import {
-  assertSameRequestBody,
-  hashRequestBody,
-  parseRequestInput,
-} from './requestInput.js';
-import {findRequestByKey} from './requests.repository.js';
+import {loadOwnRequest, loadVisibleRequest} from './requestAccess.js';
+import {parseRequestInput} from './requestInput.js';
 import {loadSourceRequest, recordResubmission} from './resubmission.service.js';
 import {applyAction, buildDecisionFields} from './transition.service.js';
 import {refreshWarnings} from './warnings.service.js';
 
-async function presentStoredRequest(context, stored) {
+export async function presentStoredRequest(context, stored) {
   const [request] = await refreshWarnings(context, [stored]);
   return presentRequest(context, request);
 }
@@ -41,12 +27,12 @@ async function loadDraft(transaction, context, requestId, action) {
   return request;
 }
 
-async function storeDraft(transaction, context, previous, input) {
+export async function storeDraft(transaction, context, previous, input) {
   const fields = parseRequestInput(context, input, 'draft');
   if (fields.sourceRequestId) {
     await loadSourceRequest(transaction, context, {...previous, ...fields});
   }
-  await applyAction(transaction, context, previous, 'edit', fields);
+  await applyAction(transaction, context, previous, 'edit', {changes: fields});
   return loadVisibleRequest(transaction, context, previous.id);
 }
 
@@ -56,23 +42,21 @@ async function storeDraft(transaction, context, previous, input) {
  */
 export function submitRequest(transaction, context, previous, fields) {
   const {actor, now} = context;
-  const changes = {
-    ...fields,
+  const changes = mergeFields(fields, {
     submittedAt: now,
     termsVersion: actor.termsVersion,
-  };
+  });
   return previous.employeeId === actor.id
-    ? applyAction(transaction, context, previous, 'submit', changes)
+    ? applyAction(transaction, context, previous, 'submit', {changes})
     : applyAction(transaction, context, previous, 'enterOnBehalf', {
-        ...changes,
-        ...buildDecisionFields(context),
+        changes: {...changes, ...buildDecisionFields(context)},
       });
 }
 
-async function storeSubmission(transaction, context, previous, input) {
+export async function storeSubmission(transaction, context, previous, input) {
   const {prepareSubmission} = context.requestRegistry.getHandler(previous.type);
   const enteredFields = parseRequestInput(context, input, 'submission');
-  const request = {...previous, ...enteredFields};
+  const request = mergeFields(previous, enteredFields);
   if (request.sourceRequestId) {
     await recordResubmission(transaction, context, request);
   }
@@ -80,77 +64,8 @@ async function storeSubmission(transaction, context, previous, input) {
     findApprover(transaction, previous),
     prepareSubmission(transaction, context, request),
   ]);
-  return submitRequest(transaction, context, previous, {
-    ...enteredFields,
-    ...computedFields,
-    ...approver,
-  });
-}
-
-/** Returns the empty draft of `owner`, not yet stored, that every request starts as. */
-export function buildNewRequest(
-  {actor, now},
-  owner,
-  {type, idempotencyKey, bodyHash},
-) {
-  return {
-    id: createId(),
-    companyId: actor.companyId,
-    employeeId: owner.id,
-    employeeName: owner.name,
-    type,
-    status: 'draft',
-    version: 0,
-    warnings: [],
-    hasUnansweredQuestion: false,
-    uploadIds: [],
-    createdAt: now,
-    idempotencyKey,
-    bodyHash,
-  };
-}
-
-async function loadOwner(context, body) {
-  const {actor, requestRegistry} = context;
-  const owner = await getVisibleEmployee(
-    context,
-    resolveOwnerId(context, body),
-  );
-  if (
-    owner.id !== actor.id &&
-    !requestRegistry.getHandler(body.type).allowsEntryOnBehalf
-  ) {
-    throw new ForbiddenError('People send this kind of request themselves.');
-  }
-  if (owner.id !== actor.id && body.isDraft) {
-    throw new ValidationError({
-      isDraft: 'You cannot save a draft for someone else.',
-    });
-  }
-  return owner;
-}
-
-/** Returns `{record, isRepeat}`. */
-export async function createRequest(transaction, context, body) {
-  const {type, idempotencyKey} = body;
-  const newRequest = buildNewRequest(context, await loadOwner(context, body), {
-    type,
-    idempotencyKey,
-    bodyHash: idempotencyKey && hashRequestBody(context, body),
-  });
-  const stored =
-    idempotencyKey &&
-    (await findRequestByKey(transaction, context.requestRegistry, newRequest));
-  if (stored) {
-    assertSameRequestBody(context, stored, body);
-    return {
-      record: await presentStoredRequest(context, stored),
-      isRepeat: true,
-    };
-  }
-  const storeRequest = body.isDraft ? storeDraft : storeSubmission;
-  const request = await storeRequest(transaction, context, newRequest, body);
-  return {record: presentRequest(context, request), isRepeat: false};
+  const fields = mergeFields(enteredFields, computedFields, approver);
+  return submitRequest(transaction, context, previous, fields);
 }
 
 /** A field that `changes` omits keeps its value, and null clears it. */

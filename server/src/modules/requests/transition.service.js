@@ -1,18 +1,20 @@
 import {isDeepStrictEqual} from 'node:util';
+import {mergeFields} from '@tallyday/domain/common/collections';
 import {TRANSITIONS} from '@tallyday/domain/requests/lifecycle';
 import {awaitStatements} from '../../lib/databaseQueries.js';
 import {
-  insertRequestNotifications,
-  markDeciderNotificationsRead,
+  buildDeciderNotificationUpdate,
+  buildNotificationInsert,
 } from '../notifications/requestNotifications.repository.js';
-import {insertRequestEvents} from './events.repository.js';
+import {buildEventInsert} from './events.repository.js';
 import {
-  insertRequest,
+  buildRequestInsert,
+  buildRequestUpdate,
   replaceAttachments,
-  updateRequest,
+  saveRequestWrites,
 } from './lifecycle.repository.js';
 import {buildEventNotification} from './requestNotifications.js';
-import {invalidateOwnerWarnings} from './warnings.repository.js';
+import {buildWarningInvalidation} from './warnings.repository.js';
 import {computeWarnings, loadWarnings} from './warnings.service.js';
 
 export function buildDecisionFields({actor, now}) {
@@ -30,46 +32,35 @@ export async function applyAction(
   context,
   previous,
   action,
-  {eventDetails, isSilent, ...changes} = {},
+  {changes, eventDetails: details, isSilent} = {},
 ) {
-  const {requestRegistry, actor} = context;
+  const {requestRegistry, actor, today} = context;
   const {to: status, event: kind} = TRANSITIONS[action];
   // The version that was decided is the last.
   const version = previous.version + (previous.decidedById ? 0 : 1);
-  const fields = {...changes, status, version};
+  const fields = mergeFields(changes, {status, version});
   if (previous.status === 'pending') {
     // From here on they are frozen.
     fields.warnings = await loadWarnings(transaction, context, previous);
   }
-  const request = {...previous, ...fields};
-  const notification = buildEventNotification(
-    kind,
-    request,
-    actor,
-    context.today,
-  );
-  const results = await awaitStatements([
+  const request = mergeFields(previous, fields);
+  const {comment} = fields;
+  const event = {requestId: request.id, kind, status, comment, details};
+  const notification =
+    !isSilent && buildEventNotification(kind, request, actor, today);
+  const writes = [
     previous.version === 0
-      ? insertRequest(transaction, requestRegistry, request)
-      : updateRequest(transaction, requestRegistry, request, fields),
+      ? buildRequestInsert(requestRegistry, request)
+      : buildRequestUpdate(requestRegistry, request, fields),
+    kind && buildEventInsert(context, [event]),
+    previous.status === 'pending' && buildDeciderNotificationUpdate(request),
+    notification && buildNotificationInsert(context, [notification]),
+    status !== 'draft' && buildWarningInvalidation(request),
+  ];
+  const results = await awaitStatements([
+    saveRequestWrites(transaction, requestRegistry, writes.filter(Boolean)),
     !isDeepStrictEqual(request.uploadIds, previous.uploadIds) &&
       replaceAttachments(transaction, request, actor.id),
-    kind &&
-      insertRequestEvents(transaction, context, [
-        {
-          requestId: request.id,
-          kind,
-          status,
-          comment: fields.comment,
-          details: eventDetails,
-        },
-      ]),
-    previous.status === 'pending' &&
-      markDeciderNotificationsRead(transaction, request),
-    notification &&
-      !isSilent &&
-      insertRequestNotifications(transaction, context, [notification]),
-    status !== 'draft' && invalidateOwnerWarnings(transaction, request),
     requestRegistry
       .getHandler(request.type)
       .applyTransition?.(transaction, context, request, previous),

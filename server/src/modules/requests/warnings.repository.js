@@ -51,25 +51,24 @@ export async function saveWarnings(database, companyId, results) {
     WHERE request.id = unlocked.id`);
 }
 
-async function incrementRevisions(transaction, owners) {
-  await transaction.queryRows(sql`
+function buildRevisionIncrement(owners) {
+  return sql`
     INSERT INTO warning_revision (company_id, employee_id, revision) SELECT *, 1 FROM (${owners}) owner
-    ON CONFLICT (employee_id) DO UPDATE SET revision = warning_revision.revision + 1`);
+    ON CONFLICT (employee_id) DO UPDATE SET revision = warning_revision.revision + 1`;
 }
 
 /** Makes the warnings of one person stale. Needs their lock. */
-export function invalidateOwnerWarnings(transaction, {companyId, employeeId}) {
-  return incrementRevisions(
-    transaction,
+export function buildWarningInvalidation({companyId, employeeId}) {
+  return buildRevisionIncrement(
     sql`VALUES (${companyId}::uuid, ${employeeId}::uuid)`,
   );
 }
 
 /** Makes the warnings of `employeeIds`, or else of everyone, stale. Needs the company's lock. */
-export function invalidateWarnings(transaction, companyId, employeeIds) {
-  return incrementRevisions(
-    transaction,
-    sql`SELECT DISTINCT company_id, employee_id FROM request WHERE company_id = ${companyId} AND status = 'pending'
-      ${employeeIds ? sql`AND employee_id = ANY (${employeeIds}::uuid[])` : empty}`,
+export async function invalidateWarnings(transaction, companyId, employeeIds) {
+  await transaction.queryRows(
+    buildRevisionIncrement(sql`
+      SELECT DISTINCT company_id, employee_id FROM request WHERE company_id = ${companyId} AND status = 'pending'
+        ${employeeIds ? sql`AND employee_id = ANY (${employeeIds}::uuid[])` : empty}`),
   );
 }
