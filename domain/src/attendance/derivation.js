@@ -2,6 +2,7 @@
 // stored with the punch, so a later schedule or time zone cannot move it. The work
 // date and the kind then follow from those fields and the earlier punches alone.
 import {millisecondsInHour} from 'date-fns/constants';
+import {mergeFields} from '../common/collections.js';
 import {addDays} from '../common/dates.js';
 import {isOvernight} from '../schedules/schedule.js';
 import {getCutOff, getDayTerms, getSchedule} from './attendanceCalendar.js';
@@ -76,7 +77,8 @@ function getStatedWorkDate(punch, earlierPunches) {
 
 function derivePunch(punch, earlierPunches) {
   if (punch.isKindStated) {
-    return {...punch, workDate: getStatedWorkDate(punch, earlierPunches)};
+    const workDate = getStatedWorkDate(punch, earlierPunches);
+    return mergeFields(punch, {workDate});
   }
   const {timestamp, scheduledDate, calendarDate} = punch;
   const previousPunch = earlierPunches.at(-1);
@@ -102,7 +104,7 @@ export function derivePunches(
   const addCalendarFields = punch =>
     punch.calendarDate
       ? punch
-      : {...punch, ...getCalendarFields(attendanceCalendar, punch)};
+      : mergeFields(punch, getCalendarFields(attendanceCalendar, punch));
   const earlierPunches = [];
   const duplicates = new Set();
   return sortPunches(punches)
@@ -120,7 +122,7 @@ export function derivePunches(
       }
       return punch;
     })
-    .map(punch => ({...punch, isDuplicate: duplicates.has(punch)}));
+    .map(punch => mergeFields(punch, {isDuplicate: duplicates.has(punch)}));
 }
 
 /** Returns the derived `punches` with `addedPunches`, and with those in `voidedIds` voided. */

@@ -1,5 +1,5 @@
 // Decimal values travel as JavaScript numbers, which represent up to 15
-// significant digits exactly. All arithmetic on them goes through big.js.
+// significant digits exactly. All arithmetic on fractions goes through big.js.
 import Big from 'big.js';
 
 // Groups of three, or the Indian groups of two before the last three.
@@ -17,7 +17,9 @@ export function hasAtMostDigits(value, fractionDigits) {
 }
 
 export function sumDecimals(values) {
-  return values.reduce((total, value) => total.plus(value), Big(0)).toNumber();
+  return values.every(Number.isInteger)
+    ? values.reduce((total, value) => total + value, 0)
+    : values.reduce((total, value) => total.plus(value), Big(0)).toNumber();
 }
 
 export function describeDigitLimit(fractionDigits) {

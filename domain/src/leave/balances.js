@@ -2,6 +2,7 @@
 // `entitled + carriedOver - taken - pending`, or null without a limit, and
 // `spentNextYear` is the part of it that later leave has already taken as carry-over.
 import Big from 'big.js';
+import {mergeFields} from '../common/collections.js';
 import {countDaysBetween, getYear} from '../common/dates.js';
 import {sumDecimals, sumField} from '../common/decimal.js';
 import {roundQuotient} from '../common/money.js';
@@ -34,13 +35,11 @@ function prorateDays(yearlyDays, employedDateCount, year) {
 
 function addAvailable(balance) {
   const {entitled, carriedOver, taken, pending} = balance;
-  return {
-    ...balance,
-    available:
-      entitled === null
-        ? null
-        : sumDecimals([entitled, carriedOver, -taken, -pending]),
-  };
+  const available =
+    entitled === null
+      ? null
+      : sumDecimals([entitled, carriedOver, -taken, -pending]);
+  return mergeFields(balance, {available});
 }
 
 const getUnusedDays = ({available}) => Math.max(available ?? 0, 0);

@@ -51,3 +51,24 @@ export function createFairLimiter({capacity, share, timeoutMs}) {
   return (key, callback, weight) =>
     limitKey(key, () => limitTotal(callback), weight);
 }
+
+/**
+ * Returns `coalesce(key, callback)`, which runs one callback of a `key` at a time. Calls
+ * that wait together get the result of one run, which starts after the last of them arrived.
+ */
+export function createCoalescer() {
+  const limit = createKeyedLimiter({capacity: 1});
+  const waitingRuns = new Map();
+  return (key, callback) => {
+    if (!waitingRuns.has(key)) {
+      const closeRun = () =>
+        waitingRuns.get(key) === run && waitingRuns.delete(key);
+      const run = limit(key, () => {
+        closeRun();
+        return callback();
+      }).finally(closeRun);
+      waitingRuns.set(key, run);
+    }
+    return waitingRuns.get(key);
+  };
+}

@@ -1,6 +1,10 @@
 import {setImmediate as yieldEventLoop} from 'node:timers/promises';
 import {expect, test, vi} from 'vitest';
-import {createFairLimiter, createKeyedLimiter} from './concurrency.js';
+import {
+  createCoalescer,
+  createFairLimiter,
+  createKeyedLimiter,
+} from './concurrency.js';
 
 test('keys are served round-robin', async () => {
   const limit = createFairLimiter({capacity: 1, share: 1});
@@ -31,4 +35,23 @@ test('a callback that times out never runs, and a failed one frees its share', a
   await expect(holder).rejects.toThrow('Failed');
   expect(await limit('a', callback, 2)).toBe('result');
   expect(callback).toHaveBeenCalledOnce();
+});
+
+test('calls share only a run of their key that starts after they arrive', async () => {
+  const coalesce = createCoalescer();
+  let runCount = 0;
+  let rejectFirstRun;
+  const firstCall = coalesce(
+    'a',
+    () => new Promise((_, reject) => (rejectFirstRun = reject)),
+  );
+  await yieldEventLoop();
+  const countRun = () => ++runCount;
+  const laterCalls = [coalesce('a', countRun), coalesce('a', countRun)];
+  expect(await coalesce('b', countRun)).toBe(1);
+
+  rejectFirstRun(new Error('Failed'));
+  await expect(firstCall).rejects.toThrow('Failed');
+  expect(await Promise.all(laterCalls)).toEqual([2, 2]);
+  expect(await coalesce('a', countRun)).toBe(3);
 });

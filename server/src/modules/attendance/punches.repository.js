@@ -1,3 +1,4 @@
+import {mergeFields} from '@tallyday/domain/common/collections';
 import {addDays} from '@tallyday/domain/common/dates';
 import sql, {empty} from 'sql-template-tag';
 import {
@@ -67,11 +68,8 @@ function selectPunchLogs(companyId, {zone, startTimestamp}, columns = empty) {
 }
 
 function parsePunchLog(row, {startTimestamp}) {
-  return {
-    ...row,
-    attendanceCalendar: parseAttendanceCalendar(row),
-    startTimestamp,
-  };
+  const attendanceCalendar = parseAttendanceCalendar(row);
+  return mergeFields(row, {attendanceCalendar, startTimestamp});
 }
 
 /**

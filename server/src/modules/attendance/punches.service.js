@@ -88,7 +88,10 @@ export async function storePunch(
   }
 
   const details = buildDetails(sites);
-  const changes = deriveChanges(log, {...punch, id: punch.id ?? createId()});
+  const changes = deriveChanges(
+    log,
+    mergeFields(punch, {id: punch.id ?? createId()}),
+  );
   const error = findDayError(log, changes.derivedPunch, dailyLimit);
   if (error) {
     throw new ValidationError({deviceTime: error});

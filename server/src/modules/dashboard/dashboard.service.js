@@ -7,9 +7,12 @@ import {
   getMonthRange,
   listDates,
 } from '@tallyday/domain/common/dates';
+import {createCoalescer} from '../../lib/concurrency.js';
 import {getTeamSupervisorId} from '../access/policy.js';
 import {findMonthGroups} from './month.repository.js';
 import {findTodayGroups} from './today.repository.js';
+
+const coalesce = createCoalescer();
 
 /** Returns the `scope` of the caller's team views, or throws a 403. */
 export async function getTeamScope(context) {
@@ -25,10 +28,8 @@ export async function summarizeToday(context, scope) {
   return {date: today, ...countTodayStatuses(todayGroups, today, +now)};
 }
 
-export async function getDashboard(context, query) {
+async function countFigures(context, scope, month) {
   const {today, now} = context;
-  const {month = getMonth(today)} = query;
-  const scope = await getTeamScope(context);
   const monthRange = getMonthRange(month);
   const {startDate, endDate} = monthRange;
   const elapsedRange = {startDate, endDate: endDate < today ? endDate : today};
@@ -45,4 +46,13 @@ export async function getDashboard(context, query) {
     },
     pendingApprovalCount: monthGroups.pendingApprovalCount,
   };
+}
+
+/** However many administrators poll a company's dashboard, it is counted once at a time. */
+export async function getDashboard(context, query) {
+  const {today} = context;
+  const {month = getMonth(today)} = query;
+  const scope = await getTeamScope(context);
+  const key = [scope.companyId, scope.supervisorId, month, today].join();
+  return coalesce(key, () => countFigures(context, scope, month));
 }
