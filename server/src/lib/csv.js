@@ -1,6 +1,7 @@
 import {pipeline, Readable} from 'node:stream';
 import {stringify} from 'csv-stringify';
 import {z} from 'zod';
+import {iterateBatches} from './bulkWork.js';
 
 // Bounds the time for which parsing a page blocks the event loop.
 export const EXPORT_PAGE_SIZE = 100;
@@ -18,7 +19,9 @@ export const csvRouteSchema = {
 export async function* iterateRows(loadPage, firstPage) {
   let page = firstPage ?? (await loadPage());
   while (page.length > 0) {
-    yield* page;
+    for await (const batch of iterateBatches(page)) {
+      yield* batch;
+    }
     page = page.length < EXPORT_PAGE_SIZE ? [] : await loadPage(page.at(-1));
   }
 }

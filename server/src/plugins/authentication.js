@@ -1,6 +1,7 @@
 import fastifyJwt from '@fastify/jwt';
 import DataLoader from 'dataloader';
 import fastifyPlugin from 'fastify-plugin';
+import {prioritizeCall} from '../lib/bulkWork.js';
 import {findSessionActors} from '../modules/access/actor.repository.js';
 import {authorizeCaller} from '../modules/access/caller.js';
 import {verifyAccessToken} from '../modules/credentials/accessToken.js';
@@ -46,6 +47,7 @@ export const authenticationPlugin = fastifyPlugin(
 
     server.decorateRequest('context', null);
     server.addHook('onRequest', async request => {
+      prioritizeCall();
       const now = clock.now();
       const route = request.routeOptions.config;
       const context = {

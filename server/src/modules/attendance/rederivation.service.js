@@ -2,6 +2,7 @@ import {refreshStoredTerms} from '@tallyday/domain/attendance/storedTerms';
 import {splitIntoBatches} from '@tallyday/domain/common/collections';
 import {addDays} from '@tallyday/domain/common/dates';
 import {findStartDate} from '@tallyday/domain/terms/termChanges';
+import {mapBatches} from '../../lib/bulkWork.js';
 import {COMPANY_CALENDAR_FIELDS} from './attendanceCalendar.repository.js';
 import {saveChanges} from './changes.repository.js';
 import {deriveChanges} from './deriveChanges.js';
@@ -29,7 +30,9 @@ export async function rederiveAttendance(
   const lockedIds = await lockAttendance(transaction, companyId, employeeIds);
   for (const batch of splitIntoBatches(lockedIds, batchSize)) {
     const logs = await findPunchLogs(transaction, companyId, batch, start);
-    const results = logs.map(log => deriveChanges(prepareLog(log)));
+    const results = await mapBatches(logs, logBatch =>
+      logBatch.map(log => deriveChanges(prepareLog(log))),
+    );
     await saveChanges(transaction, companyId, {
       changedPunches: results.flatMap(result => result.changedPunches),
       changedDays: results.flatMap(result => result.changedDays),

@@ -5,6 +5,7 @@ import {getYear} from '@tallyday/domain/common/dates';
 import {createPeopleDirectory} from '@tallyday/domain/imports/peopleDirectory';
 import {listRowErrors, planPeopleRow} from '@tallyday/domain/imports/rowPlan';
 import {leaveDaysSchema} from '@tallyday/domain/settings/settings';
+import {mapBatches} from '../../lib/bulkWork.js';
 import {createId} from '../../lib/ids.js';
 import {iteratePeople} from '../exports/peopleTables.js';
 import {listAvailableDayEdits} from '../leave/entitlements.service.js';
@@ -12,7 +13,6 @@ import {createPersonChecker} from '../people/personChecks.js';
 import {findEntries} from '../settings/catalog.repository.js';
 import {CATALOGS} from '../settings/catalogs.js';
 import {findLatestLockedMonth} from '../terms/terms.repository.js';
-import {mapBatches} from './batches.js';
 
 export const hasPersonChange = ({change}) => change.fieldChanges.length > 0;
 

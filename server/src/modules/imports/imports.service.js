@@ -5,6 +5,7 @@ import {
 } from '@tallyday/domain/imports/peopleFile';
 import {traceReportingLines} from '@tallyday/domain/people/reportingLines';
 import {summarizeChanges} from '@tallyday/domain/terms/termChanges';
+import {iterateBatches, mapBatches} from '../../lib/bulkWork.js';
 import {ValidationError} from '../../lib/errors.js';
 import {TaskFailedError} from '../../lib/poolOfProcesses.js';
 import {lockAttendance} from '../attendance/punches.repository.js';
@@ -17,7 +18,6 @@ import {
 import {findEntries} from '../settings/catalog.repository.js';
 import {CATALOGS} from '../settings/catalogs.js';
 import {findCompany} from '../settings/company.repository.js';
-import {iterateBatches, mapBatches} from './batches.js';
 import {hasPersonChange, planImport} from './importPlan.service.js';
 import {presentImportRow} from './imports.schemas.js';
 

@@ -1,5 +1,5 @@
+import {iterateBatches} from '../../lib/bulkWork.js';
 import {sendAccountCodes} from '../credentials/accountCode.js';
-import {iterateBatches} from './batches.js';
 import {
   countUninvitedPeople,
   findUninvitedPeople,

@@ -9,6 +9,7 @@ import {calculatePayLine} from '@tallyday/domain/pay/payLine';
 import {createPayPeriod} from '@tallyday/domain/pay/proration';
 import {getFirstUnlockedDate} from '@tallyday/domain/terms/fieldTiming';
 import {EARLIEST_DATE} from '@tallyday/domain/terms/history';
+import {yieldToCalls} from '../../lib/bulkWork.js';
 import {
   disableJit,
   findCorrectionInputs,
@@ -116,6 +117,7 @@ export async function* iteratePayBatches(
       runInput,
       previousMonth === latestLockedMonth ? employees : [],
     );
+    await yieldToCalls();
     const results = employees.map(employee =>
       calculateEmployeePay(
         runInput,

@@ -1,5 +1,5 @@
-import {setImmediate as yieldEventLoop} from 'node:timers/promises';
 import {getUploadUrl} from '@tallyday/domain/uploads/upload';
+import {yieldToCalls} from '../../lib/bulkWork.js';
 import {createKeyedLimiter} from '../../lib/concurrency.js';
 import {
   NotFoundError,
@@ -28,7 +28,7 @@ const limitChunks = createKeyedLimiter({capacity: 1});
 
 /** Yields `stream` at one chunk per company per turn of the event loop, since parsing many bodies at once blocks it. */
 async function* throttleStream(stream, companyId) {
-  const waitForTurn = () => limitChunks(companyId, () => yieldEventLoop());
+  const waitForTurn = () => limitChunks(companyId, yieldToCalls);
   await waitForTurn();
   for await (const chunk of stream) {
     yield chunk;
