@@ -1,4 +1,5 @@
 import pg from 'pg';
+import {runBulkCallback} from './bulkTransaction.js';
 import {createPool, getTimeouts} from './connectionPool.js';
 import {QueryRunner, runQuery} from './databaseQueries.js';
 import {createShareLimiters, DatabaseShare} from './databaseShare.js';
@@ -6,9 +7,6 @@ import {BatchingSocket} from './databaseSocket.js';
 import {ServiceUnavailableError} from './errors.js';
 
 export const DEFAULT_POOL_SIZE = 16;
-
-// A bulk statement can write a row for each person of a company.
-const BULK_TIMEOUT_FACTOR = 6;
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, text => text);
@@ -35,7 +33,7 @@ export class Database extends QueryRunner {
       poolSize,
       getTimeouts(timeoutMs).queueMs || undefined,
     );
-    this.bulkTimeouts = getTimeouts(timeoutMs * BULK_TIMEOUT_FACTOR);
+    this.timeoutMs = timeoutMs;
   }
 
   /** Callers whose company is unknown have one share, that of a null `companyId`. */
@@ -53,23 +51,24 @@ export class Database extends QueryRunner {
     const client = await this.client.connect().catch(error => {
       throw new ServiceUnavailableError(error);
     });
-    const {statementMs, responseMs} = this.bulkTimeouts;
     let shouldDisconnect = false;
     try {
-      const [, , result] = await Promise.all([
+      const [, result] = await Promise.all([
         runQuery(client, {name: 'begin', text: 'BEGIN'}),
-        isBulk &&
-          runQuery(client, `SET LOCAL statement_timeout = ${statementMs}`),
-        callback(new QueryRunner(client, isBulk ? responseMs : undefined)),
+        isBulk
+          ? runBulkCallback(this, client, callback)
+          : callback(new QueryRunner(client)),
       ]);
       await runQuery(client, 'COMMIT');
       return result;
     } catch (error) {
-      // After a failover, only a new connection reaches the writable server.
+      // Disconnecting rolls back too. After a failover, only a new connection reaches the writable server.
       shouldDisconnect = error instanceof ServiceUnavailableError;
-      await client.query('ROLLBACK').catch(() => {
-        shouldDisconnect = true;
-      });
+      if (!shouldDisconnect) {
+        await client.query('ROLLBACK').catch(() => {
+          shouldDisconnect = true;
+        });
+      }
       throw error;
     } finally {
       client.release(shouldDisconnect);

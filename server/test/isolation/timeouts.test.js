@@ -49,6 +49,31 @@ test('silent database connections give 503, then the API and mail recover', asyn
   expect(await serverProcess.sendSignal('SIGTERM')).toBe(0);
 });
 
+test('a link that goes silent within a company-wide change gives 503 before the bulk timeout', async () => {
+  const {hr, proxy, serverProcess} = await startProxiedCompany();
+  proxy.silenceBefore('Renamed company');
+  expectError(
+    await hr.send('PATCH', '/admin/settings', {name: 'Renamed company'}),
+    503,
+    'service_unavailable',
+  );
+  await pollValue(serverProcess.getOutput).toMatch(
+    /The link to database session \d+ is lost/,
+  );
+  expect((await hr.get('/admin/settings')).name).not.toBe('Renamed company');
+  expect((await hr.send('POST', '/requests', TRIP)).status).toBe(201);
+});
+
+test('a statement of a company-wide change may outlast the usual timeout', async () => {
+  const {hr, database} = await startProxiedCompany();
+  await database.queryRows(`
+    CREATE FUNCTION delay_statement() RETURNS trigger LANGUAGE plpgsql
+      AS 'BEGIN PERFORM pg_sleep(3); RETURN NULL; END';
+    CREATE TRIGGER delay AFTER INSERT ON audit_event EXECUTE FUNCTION delay_statement()`);
+  const settings = await hr.patch('/admin/settings', {graceMinutes: 7});
+  expect(settings.graceMinutes).toBe(7);
+});
+
 test('calls that wait too long for a lock, with or without a connection, give 503 and store nothing', async () => {
   const {hr, database} = await startProxiedCompany();
   await database.blockWrites('request');
