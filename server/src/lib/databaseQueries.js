@@ -10,11 +10,12 @@ const UNAVAILABLE_SQL_STATES = ['08', '53', '57', '55P03', READ_ONLY_SQL_STATE];
 
 const statements = new Map();
 
-/** Returns the prepared statement's `name`, and `isWrite` if it can wait for a row lock. */
+/** Returns the prepared statement's `name` and `text`, and `isWrite` if it can wait for a row lock. */
 export function describeStatement(text) {
   if (!statements.has(text)) {
     statements.set(text, {
       name: `s${statements.size}`,
+      text,
       isWrite:
         /\b(INSERT|UPDATE|DELETE|SHARE)\b/.test(text) &&
         !text.includes('SKIP LOCKED'),
@@ -59,10 +60,13 @@ export class QueryRunner {
     this.responseTimeoutMs = responseTimeoutMs;
   }
 
-  async queryRows({text, values}) {
-    const {name} = describeStatement(text);
+  async queryRows(statement) {
+    const {name, text} = describeStatement(statement.text);
+    const {values} = statement;
     const query = {name, text, values, query_timeout: this.responseTimeoutMs};
-    return (await runQuery(this.client, query)).rows;
+    const {rows} = await runQuery(this.client, query);
+    // pg's query and result stay reachable until a major garbage collection, so the rows are moved out.
+    return rows.splice(0);
   }
 
   /** `queryRows` for wide rows of JSON-compatible values. */
