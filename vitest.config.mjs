@@ -1,8 +1,10 @@
-import {defineConfig} from 'vitest/config';
+import {configDefaults, defineConfig} from 'vitest/config';
+
+// The tests of company deletion mock modules, so they need their own instances.
+const SHARING_FILES = '{domain,server}/src/**/!(companyDeletion*).test.js';
 
 export default defineConfig({
   test: {
-    include: ['{domain,server,dev,bench}/**/*.test.js'],
     testTimeout: 120_000,
     hookTimeout: 60_000,
     // Each worker opens a connection pool; this keeps the total under
@@ -10,5 +12,20 @@ export default defineConfig({
     maxWorkers: 3,
     // Autoloaded route files must share the test's module instances.
     server: {deps: {inline: ['@fastify/autoload']}},
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'isolated',
+          include: ['{domain,server,dev,bench}/**/*.test.js'],
+          exclude: [...configDefaults.exclude, SHARING_FILES],
+        },
+      },
+      // A worker loads and optimizes the server once for all of these.
+      {
+        extends: true,
+        test: {name: 'shared', include: [SHARING_FILES], isolate: false},
+      },
+    ],
   },
 });
