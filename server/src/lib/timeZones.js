@@ -29,6 +29,9 @@ export const getZone = memoize(timeZone =>
 
 /** Returns the zone in which each instant has the time zone that the company had then. */
 export function getCompanyZone(timeZoneHistory) {
+  if (timeZoneHistory.length === 1) {
+    return getZone(timeZoneHistory[0].value);
+  }
   return createZone(timestamp => {
     const {value} = findEffectiveEntry(
       timeZoneHistory,

@@ -1,4 +1,6 @@
 import {hasChangedSinceReview} from '@tallyday/domain/approvals/bulkApproval';
+import {mapBatches} from '../../lib/bulkWork.js';
+import {awaitStatements} from '../../lib/databaseQueries.js';
 import {ApiError} from '../../lib/errors.js';
 import {createId} from '../../lib/ids.js';
 import {runEmployeeCommand} from '../access/commands.js';
@@ -54,31 +56,28 @@ async function approveBatch(transaction, context, items, bulkId) {
   const requestsById = indexById(
     await refreshWarnings(context, requests, {shouldCache: false}),
   );
-  const approvedById = new Map();
+  const selectedRequests = new Set();
   const outcomes = [];
   for (const item of items) {
     const request = requestsById.get(item.id);
-    const outcome = approvedById.has(item.id)
+    const outcome = selectedRequests.has(request)
       ? 'already_decided'
       : findFinalOutcome(context.actor, request, item);
     if (outcome === null) {
-      approvedById.set(
-        item.id,
-        await applyAction(transaction, context, request, 'approve', {
-          changes: buildDecisionFields(context),
-          isSilent: true,
-        }),
-      );
+      selectedRequests.add(request);
     }
     outcomes.push(outcome ?? 'approved');
   }
-  if (approvedById.size > 0) {
-    await notifyOfBulkApproval(
-      transaction,
-      context,
-      [...approvedById.values()],
-      bulkId,
-    );
+  const options = {changes: buildDecisionFields(context), isSilent: true};
+  const approvedRequests = await mapBatches([...selectedRequests], batch =>
+    awaitStatements(
+      batch.map(request =>
+        applyAction(transaction, context, request, 'approve', options),
+      ),
+    ),
+  );
+  if (approvedRequests.length > 0) {
+    await notifyOfBulkApproval(transaction, context, approvedRequests, bulkId);
   }
   return outcomes;
 }

@@ -14,6 +14,9 @@ import {ConfigError} from '../../config.js';
 import {ServiceUnavailableError} from '../../lib/errors.js';
 import {createId} from '../../lib/ids.js';
 
+// A sent chunk stays in memory until the next garbage collection, so smaller ones lower the peak.
+const READ_CHUNK_BYTES = 16 * 1024;
+
 function getFilePath({uploadDirectory}, companyId, uploadId) {
   return path.join(uploadDirectory, companyId, `${uploadId}.jpg`);
 }
@@ -98,7 +101,7 @@ export async function openUploadFile(config, companyId, uploadId) {
   const file = await open(getFilePath(config, companyId, uploadId)).catch(
     ignoreMissingFile,
   );
-  return file?.createReadStream();
+  return file?.createReadStream({highWaterMark: READ_CHUNK_BYTES});
 }
 
 export async function measureUploadFile(config, companyId, uploadId) {
