@@ -2,7 +2,7 @@
 // stored with the punch, so a later schedule or time zone cannot move it. The work
 // date and the kind then follow from those fields and the earlier punches alone.
 import {millisecondsInHour} from 'date-fns/constants';
-import {mergeFields} from '../common/collections.js';
+import {mergeObjects} from '../common/collections.js';
 import {addDays} from '../common/dates.js';
 import {isOvernight} from '../schedules/schedule.js';
 import {getCutOff, getDayTerms, getSchedule} from './attendanceCalendar.js';
@@ -78,7 +78,7 @@ function getStatedWorkDate(punch, earlierPunches) {
 function derivePunch(punch, earlierPunches) {
   if (punch.isKindStated) {
     const workDate = getStatedWorkDate(punch, earlierPunches);
-    return mergeFields(punch, {workDate});
+    return mergeObjects(punch, {workDate});
   }
   const {timestamp, scheduledDate, calendarDate} = punch;
   const previousPunch = earlierPunches.at(-1);
@@ -104,7 +104,7 @@ export function derivePunches(
   const addCalendarFields = punch =>
     punch.calendarDate
       ? punch
-      : mergeFields(punch, getCalendarFields(attendanceCalendar, punch));
+      : mergeObjects(punch, getCalendarFields(attendanceCalendar, punch));
   const earlierPunches = [];
   const duplicates = new Set();
   return sortPunches(punches)
@@ -122,7 +122,7 @@ export function derivePunches(
       }
       return punch;
     })
-    .map(punch => mergeFields(punch, {isDuplicate: duplicates.has(punch)}));
+    .map(punch => mergeObjects(punch, {isDuplicate: duplicates.has(punch)}));
 }
 
 /** Returns the derived `punches` with `addedPunches`, and with those in `voidedIds` voided. */

@@ -21,7 +21,7 @@ export function splitIntoBatches(items, batchSize) {
  * Returns `{...first, ...second, …}`, for code that runs on every call or row. On Node 20,
  * a spread takes 25 times as long if a later property is not one of `first`.
  */
-export function mergeFields(...records) {
+export function mergeObjects(...records) {
   return Object.assign({}, ...records);
 }
 

@@ -2,7 +2,7 @@
 // `entitled + carriedOver - taken - pending`, or null without a limit, and
 // `spentNextYear` is the part of it that later leave has already taken as carry-over.
 import Big from 'big.js';
-import {mergeFields} from '../common/collections.js';
+import {mergeObjects} from '../common/collections.js';
 import {countDaysBetween, getYear} from '../common/dates.js';
 import {sumDecimals, sumField} from '../common/decimal.js';
 import {roundQuotient} from '../common/money.js';
@@ -39,7 +39,7 @@ function addAvailable(balance) {
     entitled === null
       ? null
       : sumDecimals([entitled, carriedOver, -taken, -pending]);
-  return mergeFields(balance, {available});
+  return mergeObjects(balance, {available});
 }
 
 const getUnusedDays = ({available}) => Math.max(available ?? 0, 0);

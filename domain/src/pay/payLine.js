@@ -1,3 +1,4 @@
+import {mergeObjects} from '../common/collections.js';
 import {sumDecimals, sumField} from '../common/decimal.js';
 import {MONEY_LIMIT} from '../common/money.js';
 import {getEmploymentDates, isEmployedOn} from '../people/employment.js';
@@ -68,9 +69,7 @@ export function calculatePayLine(input) {
     -previousShortfall,
   ]);
   const {terminationDate} = getEmploymentDates(employee);
-  return {
-    ...basis,
-    ...earnings,
+  return mergeObjects(basis, earnings, {
     itemRates: listItemRates(input, earnings.items, basis),
     corrections,
     correctionItems,
@@ -81,7 +80,7 @@ export function calculatePayLine(input) {
     isShortfallOwed:
       balance < 0 && terminationDate !== null && terminationDate <= endDate,
     net: Math.max(0, balance),
-  };
+  });
 }
 
 export function exceedsMoneyLimit(line) {

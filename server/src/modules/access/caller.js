@@ -1,4 +1,4 @@
-import {mergeFields} from '@tallyday/domain/common/collections';
+import {mergeObjects} from '@tallyday/domain/common/collections';
 import {UnauthenticatedError} from '../../lib/errors.js';
 import {getCompanyZone} from '../../lib/timeZones.js';
 import {assertAdministrator} from './policy.js';
@@ -16,5 +16,5 @@ export function authorizeCaller(context, actor, {isAdminRoute}) {
   }
   const zone = getCompanyZone(actor.timeZoneHistory);
   const today = zone.getDate(context.now);
-  return mergeFields(context, {isAdminRoute, actor, zone, today});
+  return mergeObjects(context, {isAdminRoute, actor, zone, today});
 }

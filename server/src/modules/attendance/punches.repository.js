@@ -1,4 +1,4 @@
-import {mergeFields} from '@tallyday/domain/common/collections';
+import {mergeObjects} from '@tallyday/domain/common/collections';
 import {addDays} from '@tallyday/domain/common/dates';
 import sql, {empty} from 'sql-template-tag';
 import {
@@ -69,7 +69,7 @@ function selectPunchLogs(companyId, {zone, startTimestamp}, columns = empty) {
 
 function parsePunchLog(row, {startTimestamp}) {
   const attendanceCalendar = parseAttendanceCalendar(row);
-  return mergeFields(row, {attendanceCalendar, startTimestamp});
+  return mergeObjects(row, {attendanceCalendar, startTimestamp});
 }
 
 /**

@@ -7,7 +7,7 @@ import {
 } from '@tallyday/domain/attendance/punchInput';
 import {createPunch} from '@tallyday/domain/attendance/punches';
 import {locatePunch} from '@tallyday/domain/attendance/punchLocation';
-import {mergeFields} from '@tallyday/domain/common/collections';
+import {mergeObjects} from '@tallyday/domain/common/collections';
 import {
   getUploadId,
   UNKNOWN_UPLOAD_MESSAGE,
@@ -90,7 +90,7 @@ export async function storePunch(
   const details = buildDetails(sites);
   const changes = deriveChanges(
     log,
-    mergeFields(punch, {id: punch.id ?? createId()}),
+    mergeObjects(punch, {id: punch.id ?? createId()}),
   );
   const error = findDayError(log, changes.derivedPunch, dailyLimit);
   if (error) {
@@ -127,7 +127,7 @@ export async function recordPunch(context, {sentAt, ...body}) {
   const {database, actor, now} = context;
   function buildDetails(sites) {
     assertTimely(body, context);
-    return mergeFields(locatePunch(sites, body), {
+    return mergeObjects(locatePunch(sites, body), {
       isDelayed: isPunchDelayed(body.deviceTime, now),
       clockOffsetMinutes: getClockOffsetMinutes(sentAt, now),
       note: body.note,

@@ -1,4 +1,4 @@
-import {pipeline} from 'node:stream';
+import {pipeline, Readable} from 'node:stream';
 import {createCsvEncoder, iterateRows} from '../../lib/csv.js';
 import {recordAuditEvents} from '../audit/audit.repository.js';
 import {openUploadFile} from '../uploads/uploadFiles.js';
@@ -26,9 +26,11 @@ const TABLE_FACTORIES = {
   'audit-log.csv': createAuditTable,
 };
 
-// An error of `rows` reaches the archive through the encoder.
 function createCsvEntry(name, {headers, rows}) {
-  return {name, stream: pipeline(rows, createCsvEncoder(headers), () => {})};
+  // An error of `rows` reaches the archive through the encoder.
+  const encoder = pipeline(rows, createCsvEncoder(headers), () => {});
+  // Iterating joins the buffered rows, which are then compressed in one call.
+  return {name, stream: Readable.from(encoder)};
 }
 
 // A file that the disk has lost must not keep a company from taking the rest.

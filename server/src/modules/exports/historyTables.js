@@ -1,4 +1,5 @@
 import {getFieldLabel} from '@tallyday/domain/audit/fieldLabels';
+import {mergeObjects} from '@tallyday/domain/common/collections';
 import {SUBMITTED_STATUSES} from '@tallyday/domain/requests/lifecycle';
 import {EXPORT_PAGE_SIZE, iterateRows} from '../../lib/csv.js';
 import {listAuditEvents} from '../audit/audit.service.js';
@@ -15,7 +16,7 @@ async function* iteratePunches(context) {
     const loadPage = lastRow =>
       findPunchPage(context.database, person, lastRow);
     for await (const punch of iterateRows(loadPage)) {
-      yield {...punch, person};
+      yield mergeObjects(punch, {person});
     }
   }
 }
@@ -60,15 +61,16 @@ async function findRequestPage(context, lastRequest) {
     actor.companyId,
     requests.map(({employeeId}) => employeeId),
   );
-  return requests.map(request => ({
-    ...presentRequest(context, request),
-    status: request.status,
-    person: {
-      name: request.employeeName,
-      email: emailsById.get(request.employeeId),
-    },
-    photoPaths: request.uploadIds.map(getPhotoPath).join(' '),
-  }));
+  return requests.map(request =>
+    mergeObjects(presentRequest(context, request), {
+      status: request.status,
+      person: {
+        name: request.employeeName,
+        email: emailsById.get(request.employeeId),
+      },
+      photoPaths: request.uploadIds.map(getPhotoPath).join(' '),
+    }),
+  );
 }
 
 export function createRequestTable(context) {

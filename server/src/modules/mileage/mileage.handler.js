@@ -1,4 +1,4 @@
-import {mergeFields} from '@tallyday/domain/common/collections';
+import {mergeObjects} from '@tallyday/domain/common/collections';
 import {getMonth} from '@tallyday/domain/common/dates';
 import {VEHICLE_TYPE_MESSAGE} from '@tallyday/domain/mileage/vehicleType';
 import {z} from 'zod';
@@ -40,7 +40,7 @@ export const mileageHandler = {
   },
 
   mapToStoredFields: ({purpose, legs = [], ...trip}) =>
-    mergeFields(trip, {
+    mergeObjects(trip, {
       reason: purpose,
       legs: legs.map(leg => ({...leg, endPoint: undefined})),
       legEndPoints: legs.map(leg => leg.endPoint ?? null),

@@ -1,4 +1,4 @@
-import {mergeFields} from '@tallyday/domain/common/collections';
+import {mergeObjects} from '@tallyday/domain/common/collections';
 import {listRouteLegs} from '@tallyday/domain/mileage/legs';
 import {priceTrip} from '@tallyday/domain/mileage/pricing';
 import {getRateTable, isTiered} from '@tallyday/domain/mileage/rates';
@@ -52,7 +52,7 @@ export async function prepareTrip(transaction, {actor, today}, entered) {
     ? await findPeriodTotals(transaction, trip, [{vehicleTypeId, ...period}])
     : [{distance: 0}];
   const price = priceTrip(trip, {tiers, priorDistance, currencyDigits});
-  return mergeFields(getRouteKeys(trip), price, {
+  return mergeObjects(getRouteKeys(trip), price, {
     vehicleTypeId,
     vehicleTypeName: vehicleType.name,
     tariff: isTiered(tiers) ? {tiers, ...period} : null,

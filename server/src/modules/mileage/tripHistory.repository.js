@@ -1,4 +1,4 @@
-import {mergeFields} from '@tallyday/domain/common/collections';
+import {mergeObjects} from '@tallyday/domain/common/collections';
 import {listRouteLegs} from '@tallyday/domain/mileage/legs';
 import {listMileageWarnings} from '@tallyday/domain/mileage/warnings';
 import sql from 'sql-template-tag';
@@ -61,7 +61,7 @@ export const tripHistoryCheck = {
       hasOdometerOverlap,
       isOnLeave,
       legs: listRouteLegs(trip).map((leg, index) =>
-        mergeFields(leg, legHistories[index]),
+        mergeObjects(leg, legHistories[index]),
       ),
     }),
 };

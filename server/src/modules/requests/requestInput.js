@@ -1,4 +1,4 @@
-import {mergeFields} from '@tallyday/domain/common/collections';
+import {mergeObjects} from '@tallyday/domain/common/collections';
 import {parseFields} from '@tallyday/domain/common/validation';
 import {getUploadId} from '@tallyday/domain/uploads/upload';
 import {parseInput} from '../../lib/errors.js';
@@ -37,7 +37,7 @@ export function hashRequestBody(context, body) {
     ([name]) => body[name] != null,
   );
   const commonFields = {type, isDraft, attachments, sourceRequestId};
-  return hashBody(mergeFields(Object.fromEntries(sentEntries), commonFields));
+  return hashBody(mergeObjects(Object.fromEntries(sentEntries), commonFields));
 }
 
 /** Throws a 409 unless `body` has the fields with which `stored` was created. */

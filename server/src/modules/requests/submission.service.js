@@ -1,6 +1,6 @@
 // The commands that edit and submit a request. Each needs the owner's lock,
 // so that checks against their other requests cannot race.
-import {mergeFields} from '@tallyday/domain/common/collections';
+import {mergeObjects} from '@tallyday/domain/common/collections';
 import {isActionAvailable} from '@tallyday/domain/requests/lifecycle';
 import {ConflictError, ValidationError} from '../../lib/errors.js';
 import {findApprover, removeDraft} from './lifecycle.repository.js';
@@ -42,7 +42,7 @@ export async function storeDraft(transaction, context, previous, input) {
  */
 export function submitRequest(transaction, context, previous, fields) {
   const {actor, now} = context;
-  const changes = mergeFields(fields, {
+  const changes = mergeObjects(fields, {
     submittedAt: now,
     termsVersion: actor.termsVersion,
   });
@@ -56,7 +56,7 @@ export function submitRequest(transaction, context, previous, fields) {
 export async function storeSubmission(transaction, context, previous, input) {
   const {prepareSubmission} = context.requestRegistry.getHandler(previous.type);
   const enteredFields = parseRequestInput(context, input, 'submission');
-  const request = mergeFields(previous, enteredFields);
+  const request = mergeObjects(previous, enteredFields);
   if (request.sourceRequestId) {
     await recordResubmission(transaction, context, request);
   }
@@ -64,7 +64,7 @@ export async function storeSubmission(transaction, context, previous, input) {
     findApprover(transaction, previous),
     prepareSubmission(transaction, context, request),
   ]);
-  const fields = mergeFields(enteredFields, computedFields, approver);
+  const fields = mergeObjects(enteredFields, computedFields, approver);
   return submitRequest(transaction, context, previous, fields);
 }
 

@@ -1,5 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
-import {mergeFields} from '@tallyday/domain/common/collections';
+import {mergeObjects} from '@tallyday/domain/common/collections';
 import {TRANSITIONS} from '@tallyday/domain/requests/lifecycle';
 import {awaitStatements} from '../../lib/databaseQueries.js';
 import {
@@ -38,12 +38,12 @@ export async function applyAction(
   const {to: status, event: kind} = TRANSITIONS[action];
   // The version that was decided is the last.
   const version = previous.version + (previous.decidedById ? 0 : 1);
-  const fields = mergeFields(changes, {status, version});
+  const fields = mergeObjects(changes, {status, version});
   if (previous.status === 'pending') {
     // From here on they are frozen.
     fields.warnings = await loadWarnings(transaction, context, previous);
   }
-  const request = mergeFields(previous, fields);
+  const request = mergeObjects(previous, fields);
   const {comment} = fields;
   const event = {requestId: request.id, kind, status, comment, details};
   const notification =
