@@ -5,7 +5,7 @@ import path from 'node:path';
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 /** The releases that have a directory in `fixtures/`. */
-export const RELEASES = ['1.0.0'];
+export const RELEASES = ['1.0.0', '2.0.0'];
 
 export const MIGRATION_DIRECTORY = path.join(
   import.meta.dirname,

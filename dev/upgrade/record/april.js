@@ -22,7 +22,7 @@ const CATALOG_ENTRIES = [
   ],
   ['meals', 'claim-categories', {name: 'Meals', capPerClaim: 250}],
   ['travel', 'claim-categories', {name: 'Travel'}],
-  ['sameNameTravel', 'claim-categories', {name: 'Travel', capPerClaim: 90}],
+  ['taxi', 'claim-categories', {name: 'Taxi', capPerClaim: 90}],
   ['archivedCategory', 'claim-categories', {name: 'Tools'}],
   ['deletedHoliday', 'holidays', {date: '2026-04-14', name: 'Founders Day'}],
   ['labourDay', 'holidays', {date: '2026-05-01', name: 'Labour Day'}],
@@ -189,7 +189,7 @@ export async function writeApril(history) {
   await submitRequest(
     'carriedClaim',
     'staff',
-    await buildClaim('staff', '04-27', 85, 'sameNameTravel'),
+    await buildClaim('staff', '04-27', 85, 'taxi'),
   );
   await submitRequest(
     'carriedTrip',

@@ -1,5 +1,9 @@
 import {registerCompany} from '../../apiClient.js';
 import {createRegistration} from '../../testing/company.js';
+import {writeApprovalFlows} from './approvalFlows.js';
+import {writeDatedTerms} from './datedTerms.js';
+import {writeStatedPunches} from './statedPunches.js';
+import {writeTieredTrips} from './tieredTrips.js';
 
 const DATES_BY_STATUS = {
   draft: '06-02',
@@ -113,6 +117,10 @@ export async function writeJune(history) {
       halfDayPart: 'first',
     }),
   );
+  await writeDatedTerms(history);
+  await writeTieredTrips(history);
+  await writeApprovalFlows(history);
+  await writeStatedPunches(history);
   await postPunch('staff', '06-15', '13:25');
   await postPunch('staff', '06-15', '20:00', {
     deviceTime: history.getInstant('06-15', '18:02'),

@@ -1,3 +1,5 @@
+import {writeMayAdjustments} from './datedTerms.js';
+
 async function changeTermsBetweenLocks(history) {
   const {
     clients: {hr},
@@ -122,6 +124,7 @@ export async function writeMay(history) {
     supervisorId: clients.supervisor.id,
   });
   await history.editPerson('returner', {active: true, baseSalary: 2850});
+  await writeMayAdjustments(history);
   setTime('06-01');
   await history.lockMonth('mayRun', '2026-05');
 }

@@ -1,3 +1,4 @@
+import {AT_DEPOT, createDriver} from '../../../e2e/support/drive.js';
 import {fillTrip} from '../../../e2e/support/requests.js';
 
 async function returnHome(phone) {
@@ -11,21 +12,15 @@ async function submitOffline(phone) {
   await returnHome(phone);
 }
 
-/** Leaves a refused punch, a refused leave request and a sent trip in the outbox. */
-export async function writeCompletedEntries(phone, instant) {
-  await phone.page.clock.setSystemTime(Date.parse(instant) + 30 * 60_000);
-  await phone.tapButtons('Clock in', 'Clock in');
-  await phone.expectText(/^Your phone's clock is ahead/);
-  await phone.page.clock.setSystemTime(new Date(instant));
-  await returnHome(phone);
-
+/** Leaves a refused leave request and a sent trip in the outbox. */
+export async function writeCompletedEntries(phone) {
   await phone.tapButtons('New request', 'Leave');
   await phone.pickDateTime('First day', '2026-06-03');
   await phone.pickDateTime('Last day', '2026-06-03');
   await phone.setOffline(true);
   await submitOffline(phone);
   await phone.setOffline(false);
-  await phone.expectText('2 items not sent');
+  await phone.expectText('1 item not sent');
 
   await phone.tapControl('Log a trip');
   await fillTrip(phone, {To: 'Putrajaya'});
@@ -43,8 +38,36 @@ export async function cacheLists(phone, lists) {
   }
 }
 
-/** Queues a trip whose response is lost, then one entry of each kind. Ends offline. */
-export async function writeWaitingEntries(phone) {
+async function punchWithPhoto(phone, buttonName) {
+  await phone.tapControl(buttonName);
+  await phone.expectText('Inside site');
+  await phone.fillInputs({'Note (optional)': 'Loading bay'});
+  await phone.pickPhotos('Add a photo');
+  await phone.expectText('Remove');
+  await phone.tapControl(buttonName);
+  await phone.expectHome();
+}
+
+/** Runs `action`, and leaves the next call to `urlPattern` without a response. */
+async function stallCall({page}, urlPattern, action) {
+  await page.route(urlPattern, () => {}, {times: 1});
+  await Promise.all([page.waitForRequest(urlPattern), action()]);
+}
+
+/**
+ * Queues a sent punch's photo, a punch that became a correction, a trip whose
+ * response is lost, and an entry of every other command and request type. Ends offline.
+ */
+export async function writeWaitingEntries(phone, instant) {
+  await stallCall(phone, '**/api/uploads', () =>
+    punchWithPhoto(phone, 'Clock in'),
+  );
+  await phone.page.clock.setSystemTime(Date.parse(instant) + 30 * 60_000);
+  await stallCall(phone, '**/api/requests', () =>
+    phone.tapButtons('Clock out', 'Clock out'),
+  );
+  await phone.page.clock.setSystemTime(Date.parse(instant) + 60_000);
+
   await phone.tapControl('Log a trip');
   await fillTrip(phone, {To: 'Ipoh'});
   await phone.page.route(
@@ -57,16 +80,16 @@ export async function writeWaitingEntries(phone) {
     {times: 1},
   );
   await phone.tapControl('Submit');
-  await phone.expectText(/It is saved on this phone/);
+  await phone.expectText('Saved on this phone');
   await returnHome(phone);
 
-  await phone.tapControl('Clock in');
-  await phone.expectText('Inside site');
-  await phone.fillInputs({'Note (optional)': 'Loading bay'});
-  await phone.pickPhotos('Add a photo');
-  await phone.expectText('Remove');
-  await phone.tapControl('Clock in');
-  await phone.expectHome();
+  await punchWithPhoto(phone, 'Clock out');
+
+  await phone.tapControl('Attendance');
+  await phone.tapControl('Tuesday, 16 June', 'radio');
+  await phone.tapButtons('Ask for a correction', 'Send');
+  await phone.expectText('Correction requested');
+  await returnHome(phone);
 
   await phone.tapControl('Log a trip');
   await fillTrip(phone, {To: 'Melaka', Distance: '12,5'});
@@ -94,6 +117,38 @@ export async function writeWaitingEntries(phone) {
   await phone.tapButtons('Requests', 'Head office → Warehouse 06-02');
   await phone.fillInputs({To: 'Seremban', Distance: '64'});
   await submitOffline(phone);
+
+  await phone.tapButtons(
+    'Requests',
+    /^Overtime.*Draft/,
+    'Delete draft',
+    'Delete draft',
+  );
+  await phone.expectText('My requests');
+  await returnHome(phone);
+}
+
+/** Leaves unsaved input in a claim form, and a drive that is being recorded. */
+export async function writeUnfinishedWork(fixtures) {
+  const {phone} = fixtures;
+  await phone.tapButtons('New request', 'Claim');
+  await phone.fillInputs({Description: 'Printer paper'});
+  await phone.page.waitForFunction(() =>
+    Object.values(globalThis.localStorage).some(text =>
+      text.includes('Printer paper'),
+    ),
+  );
+  await returnHome(phone);
+
+  await phone.page.context().setGeolocation(AT_DEPOT.geolocation);
+  await phone.tapButtons('Log a trip', 'Record my drive');
+  await phone.expectText('Good signal');
+  const driver = createDriver(fixtures);
+  await driver.driveTo([2000, 0]);
+  await driver.parkFor(10);
+  await driver.driveTo([0, 0]);
+  await returnHome(phone);
+  await phone.expectText('Recording your drive');
 }
 
 /** Returns the key-value `items`, and the outbox's `files` in base64. */

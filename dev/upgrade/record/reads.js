@@ -1,12 +1,33 @@
 const MONTHS = ['2026-04', '2026-05', '2026-06'];
+const [APRIL, MAY, JUNE] = MONTHS;
+const ATTENDANCE_MONTHS = {
+  staff: MONTHS,
+  nightWorker: [MAY],
+  leaver: [MAY],
+  returner: [JUNE],
+  editedJoiner: [APRIL],
+};
 const EXPORT_URL = '/mileage/export?startDate=2026-04-01&endDate=2026-06-30';
+const REQUEST_TYPES = [
+  'leave',
+  'mileage',
+  'claim',
+  'overtime',
+  'punch_correction',
+  'cancellation',
+];
 const COMMON_URLS = [
   '/me',
   '/home',
   '/dashboard',
   '/team',
   '/approvals',
+  '/approvals/groups',
   '/approvals/summary',
+  '/me/delegation',
+  '/team/leave',
+  '/timesheet?month=2026-06',
+  '/mileage/report?month=2026-06',
   '/notifications?limit=100',
   '/requests?limit=100',
   '/leave-balances',
@@ -23,7 +44,18 @@ const HR_URLS = [
   '/admin/leave-types',
   '/admin/claim-categories',
   '/admin/holidays',
+  '/admin/vehicle-types',
+  '/admin/pay-adjustments',
+  '/admin/audit-events?limit=20',
+  '/admin/approvers',
+  '/dashboard?month=2026-05',
+  '/timesheet?month=2026-05',
+  '/timesheet/export?month=2026-06',
+  ...REQUEST_TYPES.map(type => `/requests?scope=team&type=${type}&limit=4`),
+  '/requests?scope=team&isPaid=true&month=2026-05',
+  '/requests?scope=team&status=pending&limit=4',
   '/approvals?scope=company',
+  '/approvals/groups?scope=company&type=mileage',
   '/approvals/summary?scope=company',
   `${EXPORT_URL}&scope=team`,
 ];
@@ -55,10 +87,29 @@ export async function recordReads({clients, ids, idempotentWrites}) {
     ]);
   }
   await recordUrls('hr', HR_URLS);
+  // The supervisor's delegate.
+  await recordUrls('returner', [
+    '/home',
+    '/approvals?limit=4',
+    '/approvals/summary',
+    `/requests/${ids.pendingTieredTrip}`,
+  ]);
   await recordUrls(
-    'staff',
-    MONTHS.map(month => `/mileage/summary?month=${month}`),
+    'supervisor',
+    [
+      'pendingLeave',
+      'pendingTieredTrip',
+      'pendingClaim',
+      'pendingOvertime',
+      'pendingCorrection',
+      'pendingCancellation',
+    ].map(name => `/requests/${ids[name]}`),
   );
+  await recordUrls('joiner', ['/attendance', '/leave-balances?year=2027']);
+  await recordUrls('staff', [
+    ...MONTHS.map(month => `/mileage/summary?month=${month}`),
+    '/mileage/statement?month=2026-06',
+  ]);
   const payslips = await clients.staff.get('/payslips');
   await recordUrls(
     'staff',
@@ -66,23 +117,16 @@ export async function recordReads({clients, ids, idempotentWrites}) {
   );
 
   for (const {caller, url, id} of idempotentWrites) {
-    if (url === '/requests') {
+    if (url === '/requests' || url.endsWith('/cancel')) {
       await recordRead(caller === 'leaver' ? 'hr' : caller, `/requests/${id}`);
     }
   }
-  for (const key of [
-    'staff',
-    'nightWorker',
-    'leaver',
-    'returner',
-    'editedJoiner',
-    'addedAfterLocks',
-  ]) {
+  for (const [key, months] of Object.entries(ATTENDANCE_MONTHS)) {
     const {id} = clients[key];
     await recordUrls('hr', [
       `/admin/people/${id}`,
       `/leave-balances?employeeId=${id}`,
-      ...MONTHS.map(month => `/attendance?employeeId=${id}&month=${month}`),
+      ...months.map(month => `/attendance?employeeId=${id}&month=${month}`),
     ]);
   }
   for (const run of (await recordRead('hr', '/admin/pay-runs')).items) {

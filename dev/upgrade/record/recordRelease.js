@@ -1,14 +1,15 @@
-// Records `fixtures/<version>/` with the server and the app of a release.
+// Records `fixtures/<version>/` with the server and the app of a release. Extend
+// the history with whatever that release stores for the first time.
 //
 // 1. Check out the release in another directory, and run `npm ci` there.
 // 2. Copy `dev/upgrade/` into that checkout. With `pg_dump` on the PATH, run:
 //      npx playwright test --config dev/upgrade/record/playwright.config.js
 // 3. Copy `dev/upgrade/fixtures/<version>/` back, run `npm run format`, and add
-//    the version to `RELEASES`.
+//    the version to `RELEASES` and to `e2e/upgrade.spec.js`.
 import {execFileSync} from 'node:child_process';
 import {cp, mkdir, readdir, readFile, rm, writeFile} from 'node:fs/promises';
 import {INSIDE_SITE} from '../../../e2e/support/attendance.js';
-import {expect, test} from '../../../e2e/support/fixtures.js';
+import {test} from '../../../e2e/support/fixtures.js';
 import {
   getFixturePath,
   hashMigration,
@@ -29,14 +30,16 @@ import {
   cacheLists,
   readPhoneStorage,
   writeCompletedEntries,
+  writeUnfinishedWork,
   writeWaitingEntries,
 } from './phoneHistory.js';
 import {recordReads} from './reads.js';
 
 const PHONE_INSTANT = '2026-06-17T10:00:00+08:00';
+const DRIVE_INSTANT = '2026-06-17T11:45:00+08:00';
 const UPGRADE_INSTANT = '2026-06-17T12:00:00+08:00';
 const CACHED_LISTS = {
-  Requests: 'Head office → Warehouse 06-05',
+  Requests: 'Head office → KL Sentral',
   'Mileage log': 'Head office → Warehouse 06-04',
   Payslips: 'RM 3,249.45',
 };
@@ -60,7 +63,7 @@ function dumpRows(databaseUrl) {
     encoding: 'utf8',
     stdio: 'pipe',
   });
-  return `${dump.match(/^INSERT INTO .*?\);$/gms).join('\n')}\n`;
+  return `${dump.match(/^(INSERT INTO |SELECT pg_catalog\.setval).*?\);$/gms).join('\n')}\n`;
 }
 
 async function buildIndex({database, mailbox}, {clients, ids}) {
@@ -111,9 +114,11 @@ test(`record ${release}`, async ({backend, openPhone, setTime}) => {
   const {staff} = history.clients;
   await setTime(PHONE_INSTANT);
   const phone = await openPhone(staff, INSIDE_SITE);
-  await writeCompletedEntries(phone, PHONE_INSTANT);
+  await writeCompletedEntries(phone);
   await cacheLists(phone, CACHED_LISTS);
-  await writeWaitingEntries(phone);
+  await writeWaitingEntries(phone, PHONE_INSTANT);
+  await setTime(DRIVE_INSTANT);
+  await writeUnfinishedWork({phone, backend, setTime});
   const storage = await readPhoneStorage(phone);
 
   await setTime(UPGRADE_INSTANT);
@@ -131,10 +136,10 @@ test(`record ${release}`, async ({backend, openPhone, setTime}) => {
   await writeValues('reads.jsonl', await recordReads(history));
 
   const submissions = collectSubmissions(phone.page);
+  await phone.tapControl(/not sent/);
+  await phone.expectText('Waiting to send');
   await phone.setOffline(false);
-  await expect
-    .poll(() => submissions.at(-1)?.url)
-    .toBe(`/requests/${history.ids.draftTrip}/submit`);
+  await phone.expectNoText(/^(Waiting to send|Sending)/);
   const outcome = maskGeneratedIds(release, {
     submissions,
     storedEntries: await readStoredEntries(staff),
