@@ -171,3 +171,12 @@ test('Team follows punches while it is open, and lists missing ones', async ({
   await phone.tapButtons('Mileage log', 'Back', 'Attendance');
   await phone.expectText('Mon, 8 Jun · Absent');
 });
+
+test('a future joiner shows when they start', async ({backend, openPhone}) => {
+  const {hr, supervisor, staff} = await createTeam(backend);
+  await hr.patch(`/admin/people/${staff.id}`, {joinDate: '2026-06-15'});
+  const phone = await openPhone(supervisor);
+  await phone.tapControl('Team');
+  await phone.expectText('Starts Mon, 15 Jun', 'Not started');
+  await phone.expectNoText('Off');
+});

@@ -22,6 +22,22 @@ export function isEmployedOn({employmentPeriods}, date) {
   return includesDate(employmentPeriods, date);
 }
 
+/** Returns the day on which someone who is not employed on `date` starts or returns, or null. */
+export function findUpcomingStartDate(employee, date) {
+  return isEmployedOn(employee, date)
+    ? null
+    : (employee.employmentPeriods.find(({startDate}) => startDate > date)
+        ?.startDate ?? null);
+}
+
+/** Returns the `{lastDay, returnDate}` between each two consecutive `periods`. */
+export function listEmploymentGaps(periods) {
+  return periods.slice(1).map(({startDate}, index) => ({
+    lastDay: periods[index].endDate,
+    returnDate: startDate,
+  }));
+}
+
 /** Attendance is tracked on employed dates from `addedDate` onward, outside access gaps. */
 export function isTrackedOn(employee, date) {
   return (

@@ -32,7 +32,7 @@ function describePunches({firstIn}, lastPunch) {
 }
 
 function describeMemberDay(
-  {today: day, workStart, isDueToday, leaveEndDate},
+  {today: day, workStart, isDueToday, leaveEndDate, upcomingStartDate},
   today,
 ) {
   const lastPunch = excludeVoided(day.records).findLast(
@@ -41,6 +41,9 @@ function describeMemberDay(
   if (lastPunch) {
     return describePunches(day, lastPunch);
   }
+  if (upcomingStartDate) {
+    return `Starts ${formatDateNear(upcomingStartDate, today)}`;
+  }
   if (leaveEndDate > day.date) {
     return `${day.leaveTypeName} until ${formatDateNear(leaveEndDate, today)}`;
   }
@@ -48,6 +51,16 @@ function describeMemberDay(
   return (
     describeTimeOff(day) ??
     (isDueToday ? `${dueText} at ${workStart}` : 'Not due today')
+  );
+}
+
+function describeMemberStatus({today: day, isDueToday, upcomingStartDate}) {
+  if (upcomingStartDate && day.records.length === 0) {
+    return {label: 'Not started'};
+  }
+  return (
+    describeDayStatus(day) ??
+    (isDueToday ? STATUS_FILTERS.notClockedIn : {label: 'Off'})
   );
 }
 
@@ -66,17 +79,14 @@ function listBadges({today: day, missingPunchDates: dates}, today) {
 export const TeamRow = memo(function TeamRow({member}) {
   const navigation = useNavigation();
   const {today} = useCompanyClock();
-  const {id, name, today: day, isDueToday} = member;
+  const {id, name} = member;
   return (
     <ListRow
       leading={<InitialsAvatar name={name} />}
       title={name}
       subtitle={describeMemberDay(member, today)}
       badges={listBadges(member, today)}
-      status={
-        describeDayStatus(day) ??
-        (isDueToday ? STATUS_FILTERS.notClockedIn : {label: 'Off'})
-      }
+      status={describeMemberStatus(member)}
       hasChevron={!useIsNarrow()}
       onPress={() => navigation.navigate('TeamMember', {employeeId: id})}
     />

@@ -100,9 +100,32 @@ test('a team row shows current leave and no pay', async () => {
       workStart: '09:00',
       isDueToday: false,
       leaveEndDate: '2026-06-05',
+      upcomingStartDate: null,
     },
   ]);
 });
+
+test.each([
+  ['joins', {joinDate: '2026-06-15'}],
+  [
+    'returns',
+    {
+      employmentPeriods: [
+        {startDate: '2026-05-04', endDate: '2026-05-29'},
+        {startDate: '2026-06-15', endDate: null},
+      ],
+    },
+  ],
+])(
+  'a team row has the future date on which a person %s',
+  async (_, changes) => {
+    const {hr, staff} = await setUpTeam();
+    await hr.patch(`/admin/people/${staff.id}`, changes);
+    expect((await hr.get('/team?search=Ravi')).items).toMatchObject([
+      {isDueToday: false, upcomingStartDate: '2026-06-15'},
+    ]);
+  },
+);
 
 test('request figures cover the approved requests in view that are dated in the month', async () => {
   const {hr, supervisor, staff} = await setUpTeam();

@@ -18,6 +18,7 @@ const teamMemberSchema = z.object({
   workStart: z.string(),
   isDueToday: z.boolean(),
   leaveEndDate: z.string().nullable(),
+  upcomingStartDate: z.string().nullable(),
   missingPunchDates: z.array(z.string()),
 });
 

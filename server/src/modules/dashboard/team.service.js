@@ -7,6 +7,7 @@ import {
 import {countTodayStatuses} from '@tallyday/domain/attendance/groupCounts';
 import {COUNT_FIELD_BY_FILTER} from '@tallyday/domain/attendance/totals';
 import {addDays} from '@tallyday/domain/common/dates';
+import {findUpcomingStartDate} from '@tallyday/domain/people/employment';
 import {buildPage} from '../../lib/pagination.js';
 import {presentDay} from '../attendance/attendance.schemas.js';
 import {findTimesheets} from '../attendance/timesheets.repository.js';
@@ -40,6 +41,10 @@ function presentTeamMember(timesheet, {zone, now}) {
     workStart: getSchedule(timesheet.attendanceCalendar, day.date).workStart,
     isDueToday: day.isDue,
     leaveEndDate: day.leaveEndDate,
+    upcomingStartDate: findUpcomingStartDate(
+      timesheet.attendanceCalendar,
+      day.date,
+    ),
   };
 }
 
