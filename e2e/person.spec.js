@@ -47,6 +47,13 @@ test('HR resends an invitation, deactivates with a last day and reactivates', as
   await phone.tapButtons(LONG_NAME, 'Reactivate', 'Reactivate');
   await phone.expectText(`${LONG_NAME} is active again`, 'Invited');
   await phone.expectNoText('Last day');
+
+  await phone.tapControl('History');
+  await phone.expectText(
+    `Deactivated ${LONG_NAME}`,
+    `Reactivated ${LONG_NAME}`,
+    'Time away: left on 29 May 2026, returned on 1 Jun 2026',
+  );
 });
 
 test('someone who has not joined yet is deactivated without a last day', async ({

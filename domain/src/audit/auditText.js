@@ -2,6 +2,7 @@ import {getMonth, getYear} from '../common/dates.js';
 import {formatDateWithYear, formatMonth} from '../common/format.js';
 import {getFieldTiming} from '../terms/fieldTiming.js';
 import {EARLIEST_DATE} from '../terms/history.js';
+import {describePeriodsChange} from './employmentText.js';
 import {formatFieldValue, getFieldLabel} from './fieldLabels.js';
 
 /** Completes "from …" for a result of `resolveEffectiveDate`. */
@@ -24,6 +25,9 @@ export function formatEffectiveDate(field, effectiveDate) {
 /** "Base salary: RM 3,000.00 → RM 3,300.00 from 1 Jun 2026". */
 export function describeFieldChange(change, formatOptions) {
   const {field, effectiveDate, isRemoval} = change;
+  if (field === 'employmentPeriods') {
+    return describePeriodsChange(change);
+  }
   const [oldText, newText] = [change.oldValue, change.newValue].map(value =>
     formatFieldValue(field, value, formatOptions),
   );
@@ -48,6 +52,14 @@ function describeSubject({subjectType, subjectName}) {
   return subjectName ? `${subjectType} “${subjectName}”` : subjectType;
 }
 
+function describeAction({action, changes}) {
+  const accessChange = changes.find(({field}) => field === 'active');
+  if (accessChange) {
+    return accessChange.newValue ? 'Reactivated' : 'Deactivated';
+  }
+  return action[0].toUpperCase() + action.slice(1);
+}
+
 /** Returns an audit event's `summary`, and its `changes` with a `description` each. */
 export function describeAuditEvent(event, formatOptions) {
   const {action, subjectName} = event;
@@ -56,7 +68,7 @@ export function describeAuditEvent(event, formatOptions) {
     ({oldValue, newValue}) => isEdit || (newValue ?? oldValue) !== subjectName,
   );
   return {
-    summary: `${action[0].toUpperCase()}${action.slice(1)} ${describeSubject(event)}`,
+    summary: `${describeAction(event)} ${describeSubject(event)}`,
     changes: changes.map(change => ({
       ...change,
       description: isEdit

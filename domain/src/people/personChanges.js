@@ -8,7 +8,11 @@ import {
   summarizeChanges,
 } from '../terms/termChanges.js';
 import {createTerms, getTerms} from '../terms/terms.js';
-import {findFirstDifferentDate, getEmploymentDates} from './employment.js';
+import {
+  findFirstDifferentDate,
+  getEmploymentDates,
+  listEmploymentGaps,
+} from './employment.js';
 import {applyEmploymentChanges} from './employmentChanges.js';
 
 /** The stored fields that a change sets directly. */
@@ -40,16 +44,13 @@ function mergeFields(fields, defaults, input) {
 
 // The periods are listed only if the first and the last day do not describe their change.
 function listEmploymentChanges(previous, person) {
-  const listInnerDates = ({employmentPeriods}) =>
-    employmentPeriods
-      .flatMap(({startDate, endDate}) => [startDate, endDate])
-      .slice(1, -1)
-      .join();
+  const serializeGaps = ({employmentPeriods}) =>
+    JSON.stringify(listEmploymentGaps(employmentPeriods));
   return listFieldChanges(
     {...previous, ...getEmploymentDates(previous)},
     {...person, ...getEmploymentDates(person)},
     ['active', 'joinDate', 'terminationDate'].concat(
-      listInnerDates(previous) === listInnerDates(person)
+      serializeGaps(previous) === serializeGaps(person)
         ? []
         : 'employmentPeriods',
     ),
