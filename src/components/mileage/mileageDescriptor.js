@@ -17,6 +17,7 @@ import {getFirstVehicleTypeId} from '@tallyday/domain/mileage/vehicleType';
 import {joinDetails} from '../../utils/common/text';
 import {
   formatOdometer,
+  formatRatedDistance,
   formatRouteTitle,
   formatTripDistance,
   hasSinglePart,
@@ -52,11 +53,8 @@ function getQueuedFields(body, {company, settings}) {
 
 function listPriceDetails(trip, company) {
   const {distanceUnit, commuteDistance} = trip;
-  const isInLaterTier = trip.rateParts.some(({above}) => above > 0);
   return [
-    isInLaterTier
-      ? formatRateParts(trip, company)
-      : trip.distance > 0 && formatTripDistance(trip, distanceUnit),
+    trip.distance > 0 && formatRatedDistance(trip, company),
     commuteDistance > 0 &&
       `${formatDistance(commuteDistance, distanceUnit)} commute not claimed`,
     trip.status !== 'draft' && formatExpenses(trip, company),

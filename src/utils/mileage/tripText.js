@@ -50,6 +50,18 @@ export function formatTripDistance({distance, isRoundTrip}, unit) {
   return `${formatDistance(distance, unit)}${isRoundTrip ? ' round trip' : ''}`;
 }
 
+/** `formatTripDistance` for a row. Past the first tier: "100 km at 2 rates", "8 km at RM 0.75". */
+export function formatRatedDistance(trip, currency) {
+  const {rateParts, distanceUnit} = trip;
+  const distanceText = formatTripDistance(trip, distanceUnit);
+  if (rateParts.length > 1) {
+    return `${distanceText} at ${rateParts.length}\u00A0rates`;
+  }
+  return rateParts[0]?.above > 0
+    ? `${distanceText} at ${formatMoney(rateParts[0].rate, currency)}`
+    : distanceText;
+}
+
 /** "45,300 → 45,330", or null without readings. */
 export function formatOdometer({odometerStart, odometerEnd}) {
   return odometerEnd === null
