@@ -1,4 +1,4 @@
-import {act, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {cloneElement} from 'react';
 import {AppRegistry, NativeModules} from 'react-native';
 import Config from 'react-native-config';
@@ -99,5 +99,10 @@ export function loadNativeApp() {
     await waitUntilIdle();
   }
 
-  return {appName, launchApp, waitUntilIdle};
+  async function pressText(text) {
+    fireEvent.press(screen.getByText(text));
+    await waitUntilIdle();
+  }
+
+  return {appName, launchApp, pressText, waitUntilIdle};
 }

@@ -2,8 +2,8 @@ import {useWindowDimensions} from 'react-native';
 
 const MIN_REGULAR_WIDTH = 350;
 
-/** Whether a small phone, or large text, leaves too little width for the regular layout. */
-export function useIsNarrow() {
+/** Whether a small phone, or large text, leaves less than `minWidth` at the regular font size. */
+export function useIsNarrow(minWidth = MIN_REGULAR_WIDTH) {
   const {width, fontScale} = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return width / fontScale < minWidth;
 }

@@ -1,5 +1,5 @@
 import {createSimulatedVehicle} from '@tallyday/dev/fakes/generatedDrive';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter, NativeModules} from 'react-native';
 import {App} from '../../App';
 import {setEmployeeId} from '../../store/authSlice';
@@ -7,12 +7,7 @@ import {getServices} from '../../store/getServices';
 import {demoServer, loadNativeApp} from '../../test/nativeApp';
 
 const {RNFusedLocation} = NativeModules;
-const {launchApp, waitUntilIdle} = loadNativeApp();
-
-async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await waitUntilIdle();
-}
+const {launchApp, pressText, waitUntilIdle} = loadNativeApp();
 
 function emitDriveFromDepot() {
   const {fixes} = createSimulatedVehicle({

@@ -2,7 +2,7 @@ import {REQUEST_STATUSES} from '@tallyday/domain/requests/lifecycle';
 import {useState} from 'react';
 import {ActionButton} from '../../components/ui/ActionButton';
 import {EmptyPlaceholder} from '../../components/ui/EmptyPlaceholder';
-import {OptionSheet} from '../../components/ui/OptionSheet';
+import {FilterButton} from '../../components/requests/FilterButton';
 import {PagedList} from '../../components/ui/PagedList';
 import {RequestRow} from '../../components/requests/RequestRow';
 import {RequestTypeFilter} from '../../components/requests/RequestTypeFilter';
@@ -24,8 +24,7 @@ export function MyRequestsScreen({navigation, route}) {
   // The filters are params, so that a form resets them when it returns here.
   const {type, status = null} = route.params ?? {};
   const list = useRequestList({type, status});
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [isChoosingType, setIsChoosingType] = useState(false);
   return (
     <ScreenLayout
       title="My requests"
@@ -34,7 +33,7 @@ export function MyRequestsScreen({navigation, route}) {
         <ActionButton
           icon="plus"
           label="New request"
-          onPress={() => setOpenSheet('type')}
+          onPress={() => setIsChoosingType(true)}
         />
       }>
       <PagedList
@@ -47,12 +46,11 @@ export function MyRequestsScreen({navigation, route}) {
               onChange={value => navigation.setParams({type: value})}
             />
             <Stack isRow gap="md" align="stretch">
-              <ActionButton
-                isStretched
-                variant="secondary"
-                icon="filter"
-                label={STATUS_OPTIONS.find(({value}) => value === status).label}
-                onPress={() => setOpenSheet('status')}
+              <FilterButton
+                label="Status"
+                options={STATUS_OPTIONS}
+                value={status}
+                onChange={value => navigation.setParams({status: value})}
               />
               <ActionButton
                 isStretched
@@ -80,15 +78,8 @@ export function MyRequestsScreen({navigation, route}) {
           )
         }
       />
-      {openSheet === 'type' && <RequestTypeSheet onClose={closeSheet} />}
-      {openSheet === 'status' && (
-        <OptionSheet
-          title="Status"
-          options={STATUS_OPTIONS}
-          value={status}
-          onSelect={value => navigation.setParams({status: value})}
-          onClose={closeSheet}
-        />
+      {isChoosingType && (
+        <RequestTypeSheet onClose={() => setIsChoosingType(false)} />
       )}
     </ScreenLayout>
   );
