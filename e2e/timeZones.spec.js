@@ -1,5 +1,5 @@
 import {createTeam} from '@tallyday/dev/testing/company.js';
-import {test} from './support/fixtures.js';
+import {expect, test} from './support/fixtures.js';
 
 test('a time zone is found by its cities, country and former name', async ({
   backend,
@@ -23,4 +23,16 @@ test('a time zone is found by its cities, country and former name', async ({
   }
   await phone.tapControl('Time zone');
   await phone.auditScreen('time-zones');
+
+  // Indiana, Sydney in Nova Scotia and Kuala Belait in Brunei match too.
+  for (const [searchText, label] of [
+    ['India', 'Kolkata, Asia'],
+    ['Sydney', 'Sydney, Australia'],
+    ['kuala ', 'Kuala Lumpur, Asia'],
+  ]) {
+    await phone.fillInputs({Search: searchText});
+    await expect(phone.activeLayer.getByRole('radio').first()).toContainText(
+      label,
+    );
+  }
 });

@@ -1,13 +1,15 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useCachedQuery} from '../../hooks/common/useCachedQuery';
 import {accountEndpoints} from '../../services/account.service';
 import {formatTimeZone, joinDetails} from '../../utils/common/text';
+import {searchOptions} from '../../utils/ui/searchOptions';
 import {OptionPicker} from './OptionPicker';
 
 /** The `currency` and `timeZone` fields of `form`. */
 export function LocalePickers({form, currencyHint, timeZoneHint}) {
   const query = useCachedQuery(accountEndpoints.getLocaleOptions);
+  const [searchText, setSearchText] = useState('');
   const [currency, timeZone] = useWatch({
     control: form.control,
     name: ['currency', 'timeZone'],
@@ -45,9 +47,10 @@ export function LocalePickers({form, currencyHint, timeZoneHint}) {
         name="timeZone"
         label="Time zone"
         hint={timeZoneHint}
-        options={timeZoneOptions}
+        options={searchOptions(timeZoneOptions, searchText)}
         valueText={formatTimeZone(timeZone)}
         query={query}
+        onSearch={setSearchText}
       />
     </>
   );
