@@ -67,7 +67,7 @@ test('HR answers the date question, fixes rows, retries a lost answer and invite
       'Name,E-mail,Salary,Join date,Role,T-shirt size',
       `Ravi Kumar,${staff.email},3300,,,L`,
       'Muhammad Amir Hassan bin Abdul Rahman,amir@example.com,125000,03/02/2021,HR,M',
-      `Chloe Wong,${chloeEmail},2800,,,S`,
+      `Chloe Wong,${chloeEmail},2800,07/07/2026,,S`,
     ].join('\n');
 
   await phone.tapButtons('People', 'Import');
@@ -96,7 +96,11 @@ test('HR answers the date question, fixes rows, retries a lost answer and invite
 
   await pickFile(phone, 'Change', 'staff.csv', createCsv('chloe@example.com'));
   await phone.tapControl('3 February 2021');
-  await phone.expectText('Chloe Wong');
+  await phone.expectText(
+    'Chloe Wong',
+    /^Joined 3 Feb 2021/,
+    /^Starts 7 Jul 2026/,
+  );
   await phone.page.route(
     '**/admin/imports/people?*',
     async route => {

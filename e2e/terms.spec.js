@@ -18,6 +18,7 @@ test('a raise is back-dated past a lock, shows in History and can be removed', a
   await lockJune(hr);
   const phone = await openPhone(hr);
   await phone.tapButtons('People', 'Ravi Kumar', 'Edit', 'Add staff number');
+  await phone.expectText('When a change above takes effect.');
   await phone.fillInputs({'Base salary': '3300', 'Staff number': 'E-017'});
   await phone.pickDateTime('Work ends', '18:00');
   await expect(phone.getControl('From: 1 Jul 2026')).toBeVisible();

@@ -20,7 +20,7 @@ export function ImportIntroduction() {
       <EmptyPlaceholder
         icon="file-text"
         title="Bring your staff list"
-        message="Choose an Excel or CSV file with a name and an e-mail on each row. You see every change before it is saved."
+        message="Each row of your Excel or CSV file needs a name and an e-mail. You see every change before it is saved."
       />
       <ListSection footnote="A file can also have staff number, role, supervisor, base salary, allowances, join date and the days left of each leave type.">
         <ListRow

@@ -1,3 +1,4 @@
+import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {joinDetails} from '../../utils/common/text';
 import {describeNewPerson} from '../../utils/imports/importRows';
@@ -14,6 +15,7 @@ export const ACTION_LABELS = {
 
 export function ImportRow({row: {rowNumber, action, person, changes, errors}}) {
   const {company} = useProfile();
+  const {today} = useCompanyClock();
   if (errors.length > 0) {
     return (
       <ListRow
@@ -28,7 +30,9 @@ export function ImportRow({row: {rowNumber, action, person, changes, errors}}) {
     <ListRow
       leading={<InitialsAvatar name={person.name} />}
       title={person.name}
-      subtitle={isNew ? describeNewPerson(person, company) : changes.join('\n')}
+      subtitle={
+        isNew ? describeNewPerson(person, company, today) : changes.join('\n')
+      }
       badges={[
         isNew &&
           person.role === 'hr' && {label: 'HR administrator', tone: 'warning'},

@@ -88,7 +88,7 @@ export function EffectiveDateInput({
         name={name}
         label="From"
         text={formatIdentifier([...new Set(dateTexts)].join(' and '))}
-        hint={hintLines.join('\n')}
+        hint={hintLines.join('\n') || 'When a change above takes effect.'}
         action={
           effectiveDate && {
             label: 'Use default',

@@ -20,10 +20,10 @@ export function groupImportRows(rows) {
   return groups;
 }
 
-export function describeNewPerson(person, company) {
+export function describeNewPerson(person, company, today) {
   const {baseSalary, monthlyAllowances, supervisorName} = person;
   return joinDetails(
-    `Joined ${formatDateWithYear(person.joinDate)}`,
+    `${person.joinDate > today ? 'Starts' : 'Joined'} ${formatDateWithYear(person.joinDate)}`,
     baseSalary > 0 && formatMoney(baseSalary, company),
     monthlyAllowances > 0 &&
       `${formatMoney(monthlyAllowances, company)} allowances`,
