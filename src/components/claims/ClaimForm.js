@@ -9,10 +9,9 @@ import {useWatch} from 'react-hook-form';
 import {DateInput} from '../forms/DateInput';
 import {DecimalInput} from '../forms/DecimalInput';
 import {FormInput} from '../forms/FormInput';
-import {OptionPicker} from '../forms/OptionPicker';
 import {PhotoField} from '../uploads/PhotoField';
 import {RequestFormLayout} from '../requests/RequestFormLayout';
-import {SetupNeededBanner} from '../requests/SetupNeededBanner';
+import {CatalogPicker} from '../requests/CatalogPicker';
 import {useCompanyClock} from '../../hooks/profile/useCompanyClock';
 import {useRefreshedProfile} from '../../hooks/profile/useProfile';
 import {useRequestForm} from '../../hooks/requests/useRequestForm';
@@ -49,7 +48,7 @@ export function ClaimForm({descriptor}) {
       return withDecimalFields(schema, decimalDigits);
     },
   });
-  const {amount, categoryId, attachments} = parseDecimalFields(
+  const {amount, attachments} = parseDecimalFields(
     useWatch({control: form.control}),
     decimalDigits,
   ).values;
@@ -71,20 +70,14 @@ export function ClaimForm({descriptor}) {
           ? formatCount(attachments.length, 'receipt')
           : 'No receipt yet'
       }>
-      {categories.length === 0 ? (
-        <SetupNeededBanner
-          noun="claim category"
-          route={['CatalogEntry', {catalog: 'claimCategories'}]}
-        />
-      ) : (
-        <OptionPicker
-          form={form}
-          name="categoryId"
-          label="Category"
-          options={options}
-          hint={options.find(({value}) => value === categoryId)?.subtitle}
-        />
-      )}
+      <CatalogPicker
+        form={form}
+        name="categoryId"
+        label="Category"
+        noun="claim category"
+        catalog="claimCategories"
+        options={options}
+      />
       <DateInput form={form} name="date" label="Date" maximum={today} />
       <DecimalInput
         form={form}

@@ -6,8 +6,7 @@ import {getTerm} from '@tallyday/domain/terms/terms';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {joinDetails} from '../../utils/common/text';
 import {FormInput} from '../forms/FormInput';
-import {OptionPicker} from '../forms/OptionPicker';
-import {SetupNeededBanner} from '../requests/SetupNeededBanner';
+import {CatalogPicker} from '../requests/CatalogPicker';
 import {LeaveDateFields} from './LeaveDateFields';
 import {LeavePhotoField} from './LeavePhotoField';
 
@@ -35,22 +34,14 @@ export function LeaveFields({form, values, leaveContext}) {
   );
   return (
     <>
-      {leaveTypes.length === 0 ? (
-        <SetupNeededBanner
-          noun="leave type"
-          route={['CatalogEntry', {catalog: 'leaveTypes'}]}
-        />
-      ) : (
-        <OptionPicker
-          form={form}
-          name="leaveTypeId"
-          label="Leave type"
-          options={options}
-          hint={
-            options.find(({value}) => value === values.leaveTypeId)?.subtitle
-          }
-        />
-      )}
+      <CatalogPicker
+        form={form}
+        name="leaveTypeId"
+        label="Leave type"
+        noun="leave type"
+        catalog="leaveTypes"
+        options={options}
+      />
       <LeaveDateFields
         form={form}
         values={values}

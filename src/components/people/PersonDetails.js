@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {formatPeriod} from '@tallyday/domain/audit/fieldLabels';
-import {formatDateWithYear, formatMoney} from '@tallyday/domain/common/format';
+import {formatDateWithYear} from '@tallyday/domain/common/format';
 import {PAY_TERM_FIELDS} from '@tallyday/domain/people/person';
 import {
   applyScheduleOverride,
@@ -15,6 +15,7 @@ import {describeLaterValues} from '../../utils/terms/datedValues';
 import {joinDetails} from '../../utils/common/text';
 import {KeyValueRow} from '../ui/KeyValueRow';
 import {ListSection} from '../ui/ListSection';
+import {MonthlyPaySection} from './MonthlyPaySection';
 
 function listEmploymentRows({employmentPeriods, joinDate, terminationDate}) {
   if (employmentPeriods.length > 1) {
@@ -73,18 +74,10 @@ export function PersonDetails({person}) {
   return (
     <>
       <WorkSection person={person} />
-      <ListSection
-        title="Monthly pay"
-        footnote={describeUpcoming(PAY_TERM_FIELDS)}>
-        <KeyValueRow
-          label="Base salary"
-          value={formatMoney(person.baseSalary, company)}
-        />
-        <KeyValueRow
-          label="Allowances"
-          value={formatMoney(person.monthlyAllowances, company)}
-        />
-      </ListSection>
+      <MonthlyPaySection
+        person={person}
+        footnote={describeUpcoming(PAY_TERM_FIELDS)}
+      />
       <ListSection
         title="Schedule"
         footnote={describeUpcoming(PERSONAL_SCHEDULE_FIELDS)}>

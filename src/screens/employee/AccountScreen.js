@@ -1,8 +1,4 @@
-import {
-  formatCount,
-  formatDateWithYear,
-  formatMoney,
-} from '@tallyday/domain/common/format';
+import {formatCount, formatDateWithYear} from '@tallyday/domain/common/format';
 import {applyScheduleOverride} from '@tallyday/domain/schedules/schedule';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
@@ -12,6 +8,7 @@ import {ActionButton} from '../../components/ui/ActionButton';
 import {ConfirmSheet} from '../../components/ui/ConfirmSheet';
 import {KeyValueRow} from '../../components/ui/KeyValueRow';
 import {ListSection} from '../../components/ui/ListSection';
+import {MonthlyPaySection} from '../../components/people/MonthlyPaySection';
 import {PersonHeading} from '../../components/people/PersonHeading';
 import {ScreenLayout} from '../../components/ui/ScreenLayout';
 import {useAction} from '../../hooks/common/useAction';
@@ -62,18 +59,10 @@ export function AccountScreen() {
           value={formatTimeZone(company.timeZone)}
         />
       </ListSection>
-      <ListSection
-        title="Monthly pay"
-        footnote="Only you and HR can see your pay. Ask HR to change any detail.">
-        <KeyValueRow
-          label="Base salary"
-          value={formatMoney(employee.baseSalary, company)}
-        />
-        <KeyValueRow
-          label="Allowances"
-          value={formatMoney(employee.monthlyAllowances, company)}
-        />
-      </ListSection>
+      <MonthlyPaySection
+        person={employee}
+        footnote="Only you and HR can see your pay. Ask HR to change any detail."
+      />
       <ReminderSection />
       <SignInSection />
       {isConfirming && (

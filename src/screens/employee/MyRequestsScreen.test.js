@@ -11,14 +11,16 @@ async function openMyRequests(fontScale) {
   await pressText('Requests');
 }
 
-const getFilteredType = () =>
-  screen.UNSAFE_getByType(MyRequestsScreen).props.route.params.type;
+const getFilters = () =>
+  screen.UNSAFE_getByType(MyRequestsScreen).props.route.params;
 
-test('the types are tabs at 320 dp', async () => {
+test('at 320 dp, the type is a tab and the status a sheet', async () => {
   await openMyRequests(1);
   await pressText('Mileage');
   expect(screen.getByRole('radio', {name: 'Mileage'})).toBeChecked();
-  expect(getFilteredType()).toBe('mileage');
+  await pressText('Any status');
+  await pressText('Withdrawn');
+  expect(getFilters()).toEqual({type: 'mileage', status: 'withdrawn'});
 });
 
 test('with large text at 320 dp, a sheet replaces the tabs', async () => {
@@ -26,8 +28,8 @@ test('with large text at 320 dp, a sheet replaces the tabs', async () => {
   expect(screen.queryAllByRole('radio')).toEqual([]);
   await pressText('Any type');
   await pressText('Mileage');
-  expect(getFilteredType()).toBe('mileage');
+  expect(getFilters().type).toBe('mileage');
   await pressText('Mileage');
   await pressText('Any type');
-  expect(getFilteredType()).toBeUndefined();
+  expect(getFilters().type).toBeUndefined();
 });

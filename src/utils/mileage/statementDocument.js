@@ -17,7 +17,8 @@ import {
   sumExpenses,
 } from '@tallyday/domain/mileage/pricing';
 import {joinDetails} from '../common/text';
-import {createStyleElement, html} from '../pay/markup';
+import {renderDocument} from '../pay/documentLayout';
+import {html} from '../pay/markup';
 import {PAYSLIP_STYLES} from '../pay/payslipStyles';
 import {describeLegStart, describeRecording, formatOdometer} from './tripText';
 
@@ -157,54 +158,45 @@ export function buildStatementDocument(statement, company) {
   const {month, trips, staffNumber} = statement;
   const approvedTrips = trips.filter(({status}) => status === 'approved');
   const pendingTrips = trips.filter(({status}) => status === 'pending');
-  const markup = html`<!doctype html>
-    <html lang="en">
-      <head>
-        <meta charset="utf-8" />
-        <title>Mileage statement, ${formatMonth(month)}</title>
-        ${createStyleElement(STATEMENT_STYLES)}
-      </head>
-      <body>
-        <header>
-          <h1 class="fill"><bdi>${statement.companyName}</bdi></h1>
-          <div class="end">
-            <p class="title">Mileage statement</p>
-            <p class="detail">
-              Issued ${formatDateWithYear(statement.issueDate)}
-            </p>
-          </div>
-        </header>
-        <div class="summary">
-          <div class="fill">
-            <p class="detail">Driver</p>
-            <p class="name"><bdi>${statement.employeeName}</bdi></p>
-            ${renderDetail(staffNumber && `Staff number ${staffNumber}`)}
-          </div>
-          <div class="net end">
-            <p class="detail">
-              ${formatMonth(month)} ·
-              ${formatCount(approvedTrips.length, 'approved trip')}
-            </p>
-            <strong
-              >${formatMoney(sumField(approvedTrips, 'amount'), company)}</strong
-            >
-          </div>
-        </div>
-        ${renderTotals(approvedTrips, company)}
-        ${renderTrips('Approved trips', approvedTrips, company)}
-        ${renderTrips('Pending, not in the totals', pendingTrips, company)}
-        <footer>
-          <p>
-            I confirm that I made these trips for work, and that the distances
-            and expenses are correct. Rejected, withdrawn and cancelled trips
-            are not listed.
-          </p>
-          <div class="signatures">
-            <p>Driver's signature and date</p>
-            <p>For the employer</p>
-          </div>
-        </footer>
-      </body>
-    </html>`;
-  return {fileName: `mileage-statement-${month}.pdf`, html: markup.source};
+  const content = html`<div class="summary">
+      <div class="fill">
+        <p class="detail">Driver</p>
+        <p class="name"><bdi>${statement.employeeName}</bdi></p>
+        ${renderDetail(staffNumber && `Staff number ${staffNumber}`)}
+      </div>
+      <div class="net end">
+        <p class="detail">
+          ${formatMonth(month)} ·
+          ${formatCount(approvedTrips.length, 'approved trip')}
+        </p>
+        <strong
+          >${formatMoney(sumField(approvedTrips, 'amount'), company)}</strong
+        >
+      </div>
+    </div>
+    ${renderTotals(approvedTrips, company)}
+    ${renderTrips('Approved trips', approvedTrips, company)}
+    ${renderTrips('Pending, not in the totals', pendingTrips, company)}
+    <footer>
+      <p>
+        I confirm that I made these trips for work, and that the distances and
+        expenses are correct. Rejected, withdrawn and cancelled trips are not
+        listed.
+      </p>
+      <div class="signatures">
+        <p>Driver's signature and date</p>
+        <p>For the employer</p>
+      </div>
+    </footer>`;
+  return {
+    fileName: `mileage-statement-${month}.pdf`,
+    html: renderDocument({
+      title: 'Mileage statement',
+      month,
+      companyName: statement.companyName,
+      dateText: `Issued ${formatDateWithYear(statement.issueDate)}`,
+      styleSheet: STATEMENT_STYLES,
+      content,
+    }),
+  };
 }

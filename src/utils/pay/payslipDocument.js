@@ -7,7 +7,8 @@ import {
 } from '@tallyday/domain/common/format';
 import {buildPayslipSections} from '@tallyday/domain/pay/payslipSections';
 import {joinDetails} from '../common/text';
-import {createStyleElement, html} from './markup';
+import {renderDocument} from './documentLayout';
+import {html} from './markup';
 import {PAYSLIP_STYLES} from './payslipStyles';
 import {
   describeDerivation,
@@ -99,52 +100,45 @@ export function buildPayslipDocument(line) {
   const monthText = formatMonth(line.month);
   const netText = formatMoney(line.net, line);
   const publishedText = formatDateWithYear(getInstantDate(line.publishedAt));
-  const markup = html`<!doctype html>
-    <html lang="en">
-      <head>
-        <meta charset="utf-8" />
-        <title>Payslip, ${monthText}</title>
-        ${createStyleElement(PAYSLIP_STYLES)}
-      </head>
-      <body>
-        <header>
-          <h1 class="fill"><bdi>${line.companyName}</bdi></h1>
-          <div class="end">
-            <p class="title">Payslip</p>
-            <p class="detail">Published ${publishedText}</p>
-          </div>
-        </header>
-        <div class="summary">
-          <div class="fill">
-            <p class="detail">Employee</p>
-            <p class="name"><bdi>${line.employeeName}</bdi></p>
-            <p class="detail email">
-              ${joinDetails(line.staffNumber && `No. ${line.staffNumber}`, line.employeeEmail)}
-            </p>
-          </div>
-          <div class="net end">
-            <p class="detail">Net pay · ${monthText}</p>
-            <strong>${netText}</strong>
-          </div>
-        </div>
-        <table class="amounts">
-          <colgroup>
-            <col width="30%" />
-            <col />
-            <col width="22%" />
-          </colgroup>
-          ${sections.map(section => renderSection(line, section))}
-          <tr class="total">
-            <td colspan="2">Net pay (${line.currency})</td>
-            <td class="end">${netText}</td>
-          </tr>
-        </table>
-        ${renderItemTable(line, [...rows, otherRow])}
-        <footer>
-          ${renderDerivations(line, rows)}
-          <p><strong>${TAX_NOTE}</strong></p>
-        </footer>
-      </body>
-    </html>`;
-  return {fileName: `payslip-${line.month}.pdf`, html: markup.source};
+  const content = html`<div class="summary">
+      <div class="fill">
+        <p class="detail">Employee</p>
+        <p class="name"><bdi>${line.employeeName}</bdi></p>
+        <p class="detail email">
+          ${joinDetails(line.staffNumber && `No. ${line.staffNumber}`, line.employeeEmail)}
+        </p>
+      </div>
+      <div class="net end">
+        <p class="detail">Net pay · ${monthText}</p>
+        <strong>${netText}</strong>
+      </div>
+    </div>
+    <table class="amounts">
+      <colgroup>
+        <col width="30%" />
+        <col />
+        <col width="22%" />
+      </colgroup>
+      ${sections.map(section => renderSection(line, section))}
+      <tr class="total">
+        <td colspan="2">Net pay (${line.currency})</td>
+        <td class="end">${netText}</td>
+      </tr>
+    </table>
+    ${renderItemTable(line, [...rows, otherRow])}
+    <footer>
+      ${renderDerivations(line, rows)}
+      <p><strong>${TAX_NOTE}</strong></p>
+    </footer>`;
+  return {
+    fileName: `payslip-${line.month}.pdf`,
+    html: renderDocument({
+      title: 'Payslip',
+      month: line.month,
+      companyName: line.companyName,
+      dateText: `Published ${publishedText}`,
+      styleSheet: PAYSLIP_STYLES,
+      content,
+    }),
+  };
 }
