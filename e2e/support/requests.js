@@ -1,6 +1,6 @@
 import {createJpeg} from '@tallyday/dev/testing/images.js';
 
-export const TRIP = {
+const TRIP = {
   type: 'mileage',
   date: '2026-06-01',
   fromPlace: 'Head office',

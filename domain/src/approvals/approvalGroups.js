@@ -6,7 +6,7 @@ const MAX_SHORT_GROUP_SIZE = 5;
 const MAX_INCLUDED_REQUEST_COUNT = 50;
 
 /** Whether a bulk approval includes `request`, an API response, unless the approver deselects it. */
-export function isPreselected(request) {
+function isPreselected(request) {
   const descriptor = getRequestType(request.type);
   return (
     descriptor !== undefined &&
@@ -17,7 +17,7 @@ export function isPreselected(request) {
 }
 
 /** Returns the fields of `request` that counts, totals and a bulk approval need. */
-export function buildApprovalItem(request) {
+function buildApprovalItem(request) {
   return {
     id: request.id,
     version: request.version,
