@@ -51,7 +51,7 @@ export function suggestCorrectionTimes(workDay, now) {
     return {...times, mode: 'both', outTime};
   }
   if (end > now) {
-    return {...times, mode: 'in'};
+    return {...times, mode: 'in', inTime: firstIn > start ? workStart : null};
   }
   const outTime = end > unpairedIn.timestamp ? workEnd : null;
   return {...times, mode: 'out', outTime};

@@ -114,6 +114,7 @@ test.each([
 test.each([
   [[], '03 10:00', {mode: 'in', inTime: '09:00'}],
   [['in 03 10:30'], '03 11:00', {mode: 'in', inTime: '09:00'}],
+  [['in 03 08:57'], '03 11:00', {mode: 'in', inTime: null}],
   [['in 03 22:00'], '05 12:00', {mode: 'out', outTime: null}],
 ])(
   'with %j at %s, no future or off-schedule time is suggested',

@@ -2,7 +2,7 @@ import {addMonths, getMonth, getYear} from '../common/dates.js';
 import {EARLIEST_DATE} from './history.js';
 
 /** Every field of a person, the settings and a leave type, by when a change without a date applies. */
-export const FIELDS_BY_TIMING = {
+const FIELDS_BY_TIMING = {
   // From the current month, or the first unlocked one if that is later.
   month: ['baseSalary', 'monthlyAllowances', 'breakMinutes'],
   // Like `month`, and an `effectiveDate` stands for its whole month.

@@ -1,15 +1,13 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useCachedQuery} from '../../hooks/common/useCachedQuery';
 import {accountEndpoints} from '../../services/account.service';
 import {formatTimeZone, joinDetails} from '../../utils/common/text';
-import {searchOptions} from '../../utils/ui/searchOptions';
 import {OptionPicker} from './OptionPicker';
 
 /** The `currency` and `timeZone` fields of `form`. */
 export function LocalePickers({form, currencyHint, timeZoneHint}) {
   const query = useCachedQuery(accountEndpoints.getLocaleOptions);
-  const [searchText, setSearchText] = useState('');
   const [currency, timeZone] = useWatch({
     control: form.control,
     name: ['currency', 'timeZone'],
@@ -47,10 +45,9 @@ export function LocalePickers({form, currencyHint, timeZoneHint}) {
         name="timeZone"
         label="Time zone"
         hint={timeZoneHint}
-        options={searchOptions(timeZoneOptions, searchText)}
+        options={timeZoneOptions}
         valueText={formatTimeZone(timeZone)}
         query={query}
-        onSearch={setSearchText}
       />
     </>
   );

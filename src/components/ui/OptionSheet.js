@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {FlatList} from 'react-native';
 import {useTheme} from 'styled-components/native';
+import {searchOptions} from '../../utils/ui/searchOptions';
 import {BottomSheet} from './BottomSheet';
 import {EmptyPlaceholder} from './EmptyPlaceholder';
 import {FeatherIcon} from './FeatherIcon';
@@ -14,22 +15,6 @@ const MAX_OPTIONS_WITHOUT_SEARCH = 10;
 
 // A fixed height keeps the search field still while the matches change.
 const SEARCHABLE_LIST_HEIGHT = 440;
-
-/** Lowercases `text` and removes its accents. */
-function normalizeText(text) {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
-}
-
-function filterOptions(options, searchText) {
-  const words = normalizeText(searchText).split(/\s+/);
-  return options.filter(({label, subtitle, keywords = []}) => {
-    const text = normalizeText([label, subtitle, ...keywords].join(' '));
-    return words.every(word => text.includes(word));
-  });
-}
 
 /**
  * A sheet of `options`, each `{value, label, subtitle?, icon?, keywords?}`;
@@ -96,7 +81,7 @@ export function OptionSheet({
         </Stack>
       )}
       <FlatList
-        data={onSearch ? options : filterOptions(options, searchText)}
+        data={onSearch ? options : searchOptions(options, searchText)}
         renderItem={renderOption}
         keyExtractor={option => String(option.value)}
         ItemSeparatorComponent={() => <Hairline />}

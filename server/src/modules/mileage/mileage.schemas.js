@@ -15,6 +15,10 @@ export const legSchema = z.object({
   isAfterDeletedLeg: z.boolean().nullish(),
 });
 
+export const ratePartsSchema = z.array(
+  z.object({distance: z.number(), rate: z.number(), above: z.number()}),
+);
+
 export const tripFields = {
   vehicleTypeId: nullableString,
   vehicleTypeName: nullableString,
@@ -30,9 +34,7 @@ export const tripFields = {
   commuteDistance: nullableNumber,
   expenses: z.array(z.object({kind: z.string(), amount: nullableNumber})),
   rate: nullableNumber,
-  rateParts: z.array(
-    z.object({distance: z.number(), rate: z.number(), above: z.number()}),
-  ),
+  rateParts: ratePartsSchema,
   amount: nullableNumber,
   purpose: nullableString,
 };

@@ -5,6 +5,7 @@ import {
 } from '@tallyday/domain/pay/reviewFlags';
 import {monthSchema} from '@tallyday/domain/common/validation';
 import {z} from 'zod';
+import {ratePartsSchema} from '../mileage/mileage.schemas.js';
 
 /** Sort key of a list with one row per month. */
 export const MONTH_CURSOR = [monthSchema];
@@ -58,11 +59,7 @@ const payItemSchema = z.object({
   rate: z.number().optional(),
   distance: z.number().optional(),
   distanceUnit: z.string().optional(),
-  rateParts: z
-    .array(
-      z.object({distance: z.number(), rate: z.number(), above: z.number()}),
-    )
-    .optional(),
+  rateParts: ratePartsSchema.optional(),
   expenses: z
     .array(z.object({kind: z.string(), amount: z.number()}))
     .optional(),
