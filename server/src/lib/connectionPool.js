@@ -19,9 +19,11 @@ export function getTimeouts(timeoutMs) {
   };
 }
 
+// JIT compilation takes seconds for statements that run in milliseconds.
 // The TCP settings end a session whose client vanished in the middle of a message.
 function buildSessionSettings({statementMs, idleTransactionMs}) {
   return `
+    SET jit = off;
     SET statement_timeout = ${statementMs};
     SET lock_timeout = ${statementMs};
     SET idle_in_transaction_session_timeout = ${idleTransactionMs};

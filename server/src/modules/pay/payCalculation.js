@@ -11,7 +11,6 @@ import {getFirstUnlockedDate} from '@tallyday/domain/terms/fieldTiming';
 import {EARLIEST_DATE} from '@tallyday/domain/terms/history';
 import {yieldToCalls} from '../../lib/bulkWork.js';
 import {
-  disableJit,
   findCorrectionInputs,
   findHolidayDates,
   findPayInputs,
@@ -93,10 +92,7 @@ export async function* iteratePayBatches(
     firstSourceDate = EARLIEST_DATE,
   },
 ) {
-  const [holidayDates] = await Promise.all([
-    findHolidayDates(transaction, company.id),
-    disableJit(transaction),
-  ]);
+  const holidayDates = await findHolidayDates(transaction, company.id);
   const period = createPayPeriod(month);
   const runInput = {period, company, holidayDates};
   const previousMonth = addMonths(month, -1);

@@ -168,8 +168,3 @@ export async function findHolidayDates(transaction, companyId) {
   );
   return rows.map(row => row.date);
 }
-
-/** For the queries of this file, JIT compilation takes longer than execution. */
-export async function disableJit(transaction) {
-  await transaction.queryRows(sql`SET LOCAL jit = off`);
-}
