@@ -105,3 +105,22 @@ test('a request that changes or arrives after the total was shown stays pending'
     'pending',
   ]);
 });
+
+test('a person with one waiting request has one checkbox', async ({
+  backend,
+  openPhone,
+}) => {
+  const {supervisor, staff, addPerson} = await createTeam(backend);
+  await submitTrip(staff);
+  await submitTrips(
+    await addPerson({name: 'Omar Idris', supervisorId: supervisor.id}),
+    2,
+  );
+  const phone = await openPhone(supervisor);
+  await phone.tapControl('Approvals');
+  await phone.expectText('Head office → Port Klang', 'Approve 3 selected');
+  await expect(phone.page.getByRole('checkbox')).toHaveCount(4);
+  await phone.auditScreen('approvals-single-request');
+  await phone.tapControl('Ravi Kumar', 'checkbox');
+  await phone.expectText('Approve 2 selected');
+});

@@ -22,6 +22,8 @@ function GroupRows({items, requests, ...rowProps}) {
           {...rowProps}
           request={request}
           item={itemsById.get(request.id)}
+          // The heading's checkbox selects an only request.
+          hasCheckbox={items.length > 1}
         />
       </Fragment>
     ));

@@ -12,7 +12,7 @@ const SCREEN_READER_ACTIONS = [
 ];
 
 /** `item` is the group's entry for `request`. A swipe calls `onDecide(request, decision)`. */
-export function ApprovalRow({request, item, selection, onDecide}) {
+export function ApprovalRow({request, item, hasCheckbox, selection, onDecide}) {
   const navigation = useNavigation();
   const {summarizeRequest, describeApproval} = getRequestDescriptor(
     request.type,
@@ -25,6 +25,7 @@ export function ApprovalRow({request, item, selection, onDecide}) {
         <SelectionRow
           label={joinDetails(title, ...details)}
           items={[item]}
+          hasCheckbox={hasCheckbox}
           isSelected={selection.isSelected}
           onToggle={items => !isSwiping() && selection.toggleItems(items)}>
           <RequestRow

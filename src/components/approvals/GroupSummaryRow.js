@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {useProfile} from '../../hooks/profile/useProfile';
 import {useIsNarrow} from '../../hooks/ui/useIsNarrow';
 import {summarizeItems} from '../../utils/approvals/approvalQueue';
@@ -6,9 +7,10 @@ import {ListRow} from '../ui/ListRow';
 
 /** One person's name, with the count and the totals of their `group`. Other props go to `ListRow`. */
 export function GroupSummaryRow({group, ...rowProps}) {
-  const {details, amountText} = summarizeItems(
-    group.items,
-    useProfile().company,
+  const {company} = useProfile();
+  const {details, amountText} = useMemo(
+    () => summarizeItems(group.items, company),
+    [group.items, company],
   );
   const isNarrow = useIsNarrow();
   return (

@@ -18,23 +18,38 @@ const Checkbox = styled(PressTarget)`
   width: ${({theme}) => theme.sizes.control}px;
 `;
 
-/** A checkbox for the queue's `items`, named `label`, beside the row in `children`. */
-export function SelectionRow({label, items, isSelected, onToggle, children}) {
+const CheckboxSpacer = styled.View`
+  width: ${({theme}) => theme.sizes.control}px;
+`;
+
+/** A checkbox for the queue's `items`, named `label`, beside the row in `children`. Without `hasCheckbox` the row is only indented. */
+export function SelectionRow({
+  label,
+  items,
+  isSelected,
+  onToggle,
+  hasCheckbox = true,
+  children,
+}) {
   const checkedState =
     items.every(isSelected) || (items.some(isSelected) && 'mixed');
   return (
     <Container>
-      <Checkbox
-        role="checkbox"
-        aria-label={label}
-        aria-checked={checkedState}
-        onPress={() => onToggle(items)}>
-        <FeatherIcon
-          name={ICONS[checkedState]}
-          size={20}
-          color={checkedState ? 'accent' : 'tertiary'}
-        />
-      </Checkbox>
+      {hasCheckbox ? (
+        <Checkbox
+          role="checkbox"
+          aria-label={label}
+          aria-checked={checkedState}
+          onPress={() => onToggle(items)}>
+          <FeatherIcon
+            name={ICONS[checkedState]}
+            size={20}
+            color={checkedState ? 'accent' : 'tertiary'}
+          />
+        </Checkbox>
+      ) : (
+        <CheckboxSpacer />
+      )}
       {children}
     </Container>
   );
