@@ -96,7 +96,9 @@ export default [
       globals: {
         ...globals['shared-node-browser'],
         __DEV__: 'readonly',
+        cancelIdleCallback: 'readonly',
         FileReader: 'readonly',
+        requestIdleCallback: 'readonly',
       },
     },
     plugins: {'react-hooks': reactHooks},

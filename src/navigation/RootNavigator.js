@@ -7,6 +7,7 @@ import {ProfileContext} from '../hooks/profile/useProfile';
 import {LaunchScreen} from '../screens/auth/LaunchScreen';
 import {accountEndpoints} from '../services/account.service';
 import {selectAuth} from '../store/authSlice';
+import {PreloadBoundary} from './PreloadBoundary';
 import {getRoutes} from './routes';
 import {ScreenErrorBoundary} from './ScreenErrorBoundary';
 
@@ -18,8 +19,12 @@ const SCREEN_OPTIONS = {
   fullScreenGestureEnabled: false,
 };
 
-function renderScreenLayout({children}) {
-  return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
+function renderScreenLayout({navigation, route, children}) {
+  return (
+    <PreloadBoundary navigation={navigation} route={route}>
+      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+    </PreloadBoundary>
+  );
 }
 
 export function RootNavigator() {

@@ -40,6 +40,8 @@ export function loadNativeApp() {
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   });
   globalThis.FileReader = DataUrlReader;
+  globalThis.requestIdleCallback = callback => setTimeout(callback);
+  globalThis.cancelIdleCallback = timer => clearTimeout(timer);
   globalThis.fetch = (...fetchArguments) => {
     const bufferedResponse = nodeFetch(...fetchArguments).then(response =>
       response

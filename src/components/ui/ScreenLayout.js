@@ -34,6 +34,11 @@ const BottomInset = styled.View`
   height: ${({$inset}) => $inset}px;
 `;
 
+// Separate, so that a change of focus does not render the layout.
+function FocusedToastHost() {
+  return useIsFocused() && <ToastHost isNested />;
+}
+
 /**
  * A screen with a header, content and a pinned `footer`, clear of the system
  * bars and the keyboard. `header` replaces the back button, `title` and
@@ -49,7 +54,6 @@ export function ScreenLayout({
   children,
 }) {
   const {spacing} = useTheme();
-  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   return (
@@ -69,7 +73,7 @@ export function ScreenLayout({
       ) : (
         children
       )}
-      {isFocused && <ToastHost isNested />}
+      <FocusedToastHost />
       {footer ? (
         <FooterBar $inset={insets.bottom}>{footer}</FooterBar>
       ) : (

@@ -1,6 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useEffect, useState} from 'react';
 import styled from 'styled-components/native';
+import {useIsPreloaded} from '../../hooks/common/useIsPreloaded';
 import {useServices} from '../../hooks/common/useServices';
 import {uploadEndpoints} from '../../services/uploads.service';
 import {AppText} from '../ui/AppText';
@@ -43,9 +44,10 @@ export function AuthenticatedImage({
   messageColor = 'secondary',
 }) {
   const storedUri = useStoredFileUri(photo.fileName);
+  const isPreloaded = useIsPreloaded();
   const isRemote = !photo.uri && !photo.fileName;
   const download = uploadEndpoints.downloadImage.useQuery(
-    isRemote ? photo.url : skipToken,
+    isRemote && !isPreloaded ? photo.url : skipToken,
     DOWNLOAD_OPTIONS,
   );
   const uri = photo.uri ?? storedUri ?? download.currentData;

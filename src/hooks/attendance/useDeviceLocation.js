@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {useServices} from '../common/useServices';
+import {useSyncState} from '../common/useSyncState';
 
 const CHECK_INTERVAL_MS = 1000;
 const SLOW_THRESHOLD_MS = 5000;
@@ -33,7 +34,8 @@ function expireLocation(location, isRequestSlow) {
  */
 export function useDeviceLocation() {
   const {locationProvider} = useServices().platform;
-  const [location, setLocation] = useState(LOCATING);
+  // The first reading arrives while the preloaded screen renders in the background.
+  const [location, setLocation] = useSyncState(LOCATING);
   const isTracking =
     useIsFocused() && !FINAL_STATUSES.includes(location.status);
 
@@ -77,7 +79,7 @@ export function useDeviceLocation() {
       isCancelled = true;
       clearInterval(timer);
     };
-  }, [isTracking, locationProvider]);
+  }, [isTracking, locationProvider, setLocation]);
 
   const {lat, lng, accuracyM, isMocked} = location;
   return {

@@ -4,6 +4,7 @@ import {
 } from '@tallyday/domain/attendance/todayState';
 import {getInstantDate} from '@tallyday/domain/common/format';
 import {useEffect, useRef} from 'react';
+import {useIsPreloaded} from '../common/useIsPreloaded';
 import {useCompanyClock} from '../profile/useCompanyClock';
 import {useOutboxPunches} from './useOutboxPunches';
 import {usePendingCorrections} from './usePendingCorrections';
@@ -52,13 +53,14 @@ export function useTodayState(homeQuery) {
     useCompanyClock(),
   );
 
+  const isPreloaded = useIsPreloaded();
   const previousDateRef = useRef(state.date);
   useEffect(() => {
-    if (previousDateRef.current !== state.date) {
+    if (!isPreloaded && previousDateRef.current !== state.date) {
       previousDateRef.current = state.date;
       refetch();
     }
-  }, [state.date, refetch]);
+  }, [state.date, refetch, isPreloaded]);
 
   return state;
 }

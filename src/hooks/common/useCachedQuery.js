@@ -2,6 +2,7 @@ import {NavigationContext} from '@react-navigation/native';
 import {useContext, useEffect, useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {isAccessError, selectSnapshot} from '../../store/snapshotsSlice';
+import {useIsPreloaded} from './useIsPreloaded';
 
 // Only values that a screen shows are selected, so that a refetch renders nothing
 // when it starts, nor when its response is unchanged.
@@ -9,8 +10,10 @@ function useSnapshotFallback(useEndpointQuery, endpoint, argument, options) {
   const selectOwnSnapshot = state =>
     selectSnapshot(state, endpoint.name, argument);
   const snapshotData = useSelector(state => selectOwnSnapshot(state)?.data);
+  const isSkipped = useIsPreloaded() || options?.skip;
   const query = useEndpointQuery(argument, {
     ...options,
+    skip: isSkipped,
     selectFromResult: ({currentData, error, isFetching, hasNextPage}) => ({
       data: isAccessError(error) ? undefined : (currentData ?? snapshotData),
       error,
@@ -21,7 +24,6 @@ function useSnapshotFallback(useEndpointQuery, endpoint, argument, options) {
   });
 
   const {refetch} = query;
-  const isSkipped = options?.skip;
   // Undefined above the navigator, where the profile is loaded.
   const navigation = useContext(NavigationContext);
   useEffect(
@@ -41,7 +43,8 @@ function useSnapshotFallback(useEndpointQuery, endpoint, argument, options) {
 /**
  * Subscribes to a query `endpoint`, and returns `{data, error, isRetrying, refetch,
  * selectRequestedAt}`. `data` is the persisted snapshot until the response arrives,
- * and the query is refetched whenever the screen gains focus.
+ * and the query is refetched whenever the screen gains focus. A preloaded screen gets
+ * only the snapshot.
  */
 export function useCachedQuery(endpoint, argument, options) {
   return useSnapshotFallback(endpoint.useQuery, endpoint, argument, options);

@@ -1,4 +1,4 @@
-import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {getFirstName} from '@tallyday/domain/common/format';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {isEntryEditable} from '../../store/outbox/entryState';
@@ -38,7 +38,6 @@ export function useRequestForm({
   describeSubmission,
 }) {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const {params} = useRoute();
   const {outbox} = useServices();
   const {entryId, entry, draftId} = useFormEntry();
@@ -135,11 +134,14 @@ export function useRequestForm({
     }
   });
 
+  // A listener, because `useIsFocused` would render the whole form as it opens.
   useEffect(() => {
-    if (isFocused) {
-      handleEntryStatus(entry?.status);
+    const handleFocus = () => handleEntryStatus(entry?.status);
+    if (navigation.isFocused()) {
+      handleFocus();
     }
-  }, [entry?.status, entry?.revision, isFocused]);
+    return navigation.addListener('focus', handleFocus);
+  }, [entry?.status, entry?.revision, navigation]);
 
   return {
     ...form,

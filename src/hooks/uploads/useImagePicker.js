@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {useAction} from '../common/useAction';
+import {useIsPreloaded} from '../common/useIsPreloaded';
 import {useServices} from '../common/useServices';
 
 /**
@@ -10,8 +11,12 @@ import {useServices} from '../common/useServices';
 export function useImagePicker(onPick) {
   const {imagePicker} = useServices().platform;
   const [isDenied, setIsDenied] = useState({camera: false, library: false});
+  const isPreloaded = useIsPreloaded();
 
   useEffect(() => {
+    if (isPreloaded) {
+      return undefined;
+    }
     async function checkPermissions() {
       setIsDenied({
         camera: await imagePicker.isDenied('camera'),
@@ -22,7 +27,7 @@ export function useImagePicker(onPick) {
     // The user may come back from granting one in the phone's settings.
     const subscription = AppState.addEventListener('change', checkPermissions);
     return () => subscription.remove();
-  }, [imagePicker]);
+  }, [imagePicker, isPreloaded]);
 
   const [pickImages] = useAction(async (source, limit) => {
     const {status, uris} = await imagePicker.pickImages({source, limit});

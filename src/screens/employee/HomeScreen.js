@@ -13,6 +13,7 @@ import {ListRow} from '../../components/ui/ListRow';
 import {ListSection} from '../../components/ui/ListSection';
 import {ScreenLayout} from '../../components/ui/ScreenLayout';
 import {useCachedQuery} from '../../hooks/common/useCachedQuery';
+import {useScreenPreloading} from '../../hooks/home/useScreenPreloading';
 import {useRefreshedProfile} from '../../hooks/profile/useProfile';
 import {accountEndpoints} from '../../services/account.service';
 
@@ -20,6 +21,7 @@ export function HomeScreen({navigation}) {
   const {permissions} = useRefreshedProfile();
   const homeQuery = useCachedQuery(accountEndpoints.getHome);
   const home = homeQuery.data;
+  useScreenPreloading();
   return (
     <ScreenLayout
       header={<HomeHeader unreadCount={home?.unreadNotificationCount} />}
