@@ -15,20 +15,17 @@ import {
   getTargetNoun,
 } from '../../utils/cancellation/cancellationText';
 import {formatIdentifier} from '../../utils/common/text';
+import {describeRecipient} from '../../utils/requests/requestRecipient';
 import {FormInput} from '../forms/FormInput';
 import {FormScreen} from '../forms/FormScreen';
 import {ActionButton} from '../ui/ActionButton';
 import {CancellationEffect} from './CancellationEffect';
 import {CancellationRangeFields} from './CancellationRangeFields';
 
-function describeOutcome(
-  {status, employeeId, approverId, approverName},
-  approvedText,
-) {
-  if (status !== 'pending') {
-    return approvedText;
-  }
-  return `Cancellation sent to ${approverId === employeeId ? 'your approvals' : getFirstName(approverName)}`;
+function describeOutcome(cancellation, approvedText) {
+  return cancellation.status === 'pending'
+    ? describeRecipient('Cancellation', cancellation)
+    : approvedText;
 }
 
 /** `children` show `target`. A `date` preselects that day of it. */

@@ -8,11 +8,12 @@ import {
   proposeCorrection,
   suggestCorrectionTimes,
 } from '@tallyday/domain/attendance/correctionProposal';
-import {formatDateNear, getFirstName} from '@tallyday/domain/common/format';
+import {formatDateNear} from '@tallyday/domain/common/format';
 import {addRules} from '@tallyday/domain/common/validation';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {attendanceEndpoints} from '../../services/attendance.service';
+import {describeRecipient} from '../../utils/requests/requestRecipient';
 import {showSuccessToast} from '../../utils/ui/toast';
 import {useServices} from '../common/useServices';
 import {useValidatedForm} from '../forms/useValidatedForm';
@@ -97,7 +98,7 @@ export function useCorrectionForm({workDay, employeeId, onDone}) {
       throw error;
     }
     return status === 'sent'
-      ? `Correction sent to ${getFirstName(record.approverName)}`
+      ? describeRecipient('Correction', record)
       : 'Correction saved on this phone, waiting to send';
   }
 

@@ -1,7 +1,7 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {getFirstName} from '@tallyday/domain/common/format';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {isEntryEditable} from '../../store/outbox/entryState';
+import {describeRecipient} from '../../utils/requests/requestRecipient';
 import {showErrorToast} from '../../utils/ui/toast';
 import {useServices} from '../common/useServices';
 import {useValidatedForm} from '../forms/useValidatedForm';
@@ -14,12 +14,6 @@ const OUTCOME_TIMEOUT_MS = 2000;
 // The outbox deletes such a photo's file with its entry.
 function hasQueuedPhoto({photos = []}) {
   return photos.some(photo => photo.fileName);
-}
-
-function describeRecipient(noun, {employeeId, approverId, approverName}) {
-  const recipient =
-    approverId === employeeId ? 'your approvals' : getFirstName(approverName);
-  return `${noun} sent to ${recipient}`;
 }
 
 /**
