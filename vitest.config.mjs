@@ -9,7 +9,7 @@ export default defineConfig({
     hookTimeout: 60_000,
     // Each worker opens a connection pool; this keeps the total under
     // PostgreSQL's default max_connections of 100.
-    maxWorkers: 3,
+    maxWorkers: 4,
     // Autoloaded route files must share the test's module instances.
     server: {deps: {inline: ['@fastify/autoload']}},
     projects: [

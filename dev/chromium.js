@@ -19,3 +19,12 @@ export function findChromium() {
   }
   return executablePath;
 }
+
+/** Returns Playwright's launch options. */
+export function getLaunchOptions() {
+  return {
+    executablePath: findChromium(),
+    // Each window would otherwise render its address bar's pop-ups, for over a second of CPU time.
+    args: ['--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup'],
+  };
+}

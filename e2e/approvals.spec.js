@@ -80,7 +80,10 @@ test('"Already decided" says who decided, alone and in bulk', async ({
     trips.push(await submitTrip(staff, {toPlace}));
   }
   const phone = await openPhone(supervisor);
+  await expect(phone.page.getByText(ROUTE)).toBeAttached();
+  const refetch = phone.page.waitForResponse('**/approvals/groups*');
   await phone.tapControl('Approvals');
+  await refetch;
   await phone.expectText(ROUTE);
   await decideRequest(hr, trips[0], 'reject', 'A commute');
   await phone.swipeRow(ROUTE, 'right');

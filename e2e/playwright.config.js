@@ -1,6 +1,6 @@
 import os from 'node:os';
 import {defineConfig} from '@playwright/test';
-import {findChromium} from '@tallyday/dev/chromium.js';
+import {getLaunchOptions} from '@tallyday/dev/chromium.js';
 
 export default defineConfig({
   testMatch: '*.spec.js',
@@ -13,7 +13,7 @@ export default defineConfig({
   expect: {timeout: 15_000},
   reporter: 'list',
   use: {
-    launchOptions: {executablePath: findChromium()},
+    launchOptions: getLaunchOptions(),
     actionTimeout: 15_000,
     viewport: {width: 390, height: 844},
     locale: 'en-GB',

@@ -64,6 +64,11 @@ export class Phone {
   async tapControl(name, role) {
     this.tapCount += 1;
     await this.getControl(name, role).click();
+    // A preloaded screen is painted before it takes input and refetches.
+    await this.page
+      .getByTestId('preloaded-screen')
+      .filter({visible: true})
+      .waitFor({state: 'detached'});
   }
 
   /** Taps each named button in turn. */

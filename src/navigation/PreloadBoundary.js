@@ -40,6 +40,7 @@ function PreloadedScreen(currentProps) {
     <Stack
       key={openedKey ?? initialStateKey}
       flex={1}
+      testID={isPreloaded ? 'preloaded-screen' : undefined}
       aria-hidden={isPreloaded}
       style={isPreloaded && {pointerEvents: 'none'}}>
       <NavigationProvider navigation={navigation} route={route}>
