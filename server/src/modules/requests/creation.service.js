@@ -1,8 +1,4 @@
-import {
-  ConflictError,
-  ForbiddenError,
-  ValidationError,
-} from '../../lib/errors.js';
+import {ForbiddenError, ValidationError} from '../../lib/errors.js';
 import {createId} from '../../lib/ids.js';
 import {runEmployeeCommand} from '../access/commands.js';
 import {getVisibleEmployee} from '../access/policy.js';
@@ -78,8 +74,7 @@ async function createRequest(transaction, context, body) {
 function canResultFromRepeat(error) {
   return (
     error.constraint === 'request_idempotency_key' ||
-    error instanceof ValidationError ||
-    error instanceof ConflictError
+    [404, 409, 422].includes(error.statusCode)
   );
 }
 
