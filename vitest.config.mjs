@@ -3,6 +3,8 @@ import {configDefaults, defineConfig} from 'vitest/config';
 // The tests of company deletion mock modules, so they need their own instances.
 const SHARING_FILES = '{domain,server}/src/**/!(companyDeletion*).test.js';
 
+const BUNDLE_FILE = 'dev/nativeBundles.test.js';
+
 export default defineConfig({
   test: {
     testTimeout: 120_000,
@@ -18,7 +20,7 @@ export default defineConfig({
         test: {
           name: 'isolated',
           include: ['{domain,server,dev,bench}/**/*.test.js'],
-          exclude: [...configDefaults.exclude, SHARING_FILES],
+          exclude: [...configDefaults.exclude, SHARING_FILES, BUNDLE_FILE],
         },
       },
       // A worker loads and optimizes the server once for all of these.
@@ -26,6 +28,8 @@ export default defineConfig({
         extends: true,
         test: {name: 'shared', include: [SHARING_FILES], isolate: false},
       },
+      // `npm test` runs this project in the background.
+      {test: {name: 'bundles', include: [BUNDLE_FILE]}},
     ],
   },
 });

@@ -20,11 +20,14 @@ export function findChromium() {
   return executablePath;
 }
 
-/** Returns Playwright's launch options. */
-export function getLaunchOptions() {
+/** Returns Playwright's launch options, with `extraArguments` for Chromium. */
+export function getLaunchOptions(extraArguments = []) {
   return {
     executablePath: findChromium(),
     // Each window would otherwise render its address bar's pop-ups, for over a second of CPU time.
-    args: ['--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup'],
+    args: [
+      '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup',
+      ...extraArguments,
+    ],
   };
 }

@@ -1,8 +1,11 @@
 // `npm test`: the format check, the linter and every test layer, with one total.
-import {spawnSync} from 'node:child_process';
+import {spawn} from 'node:child_process';
+import {randomUUID} from 'node:crypto';
+import {once} from 'node:events';
 import {existsSync, mkdtempSync, readFileSync, rmSync} from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import {text} from 'node:stream/consumers';
 import {findChromium} from './chromium.js';
 import {createTemporaryDatabase} from './database.js';
 
@@ -20,51 +23,83 @@ try {
 const reportDirectory = mkdtempSync(
   path.join(os.tmpdir(), 'tallyday-reports-'),
 );
-const reportPath = path.join(reportDirectory, 'report.json');
 
 const countJestResults = report => [
   report.numPassedTests,
   report.numFailedTests,
 ];
 
-const STEPS = [
-  {command: 'prettier --check .'},
-  {command: 'npm run --silent lint'},
+const createVitestStep = project => ({
+  buildCommand: reportPath =>
+    `npm run --silent test:unit -- --project="${project}" --reporter=default --reporter=json --outputFile="${reportPath}"`,
+  countResults: countJestResults,
+});
+
+// These have no short timeouts, so they can use the CPU time that the others leave idle.
+const BACKGROUND_STEPS = [
+  {buildCommand: () => 'prettier --check .'},
+  {buildCommand: () => 'npm run --silent lint'},
+  createVitestStep('bundles'),
+];
+
+const FOREGROUND_STEPS = [
+  createVitestStep('!bundles'),
   {
-    command: `npm run --silent test:unit -- --reporter=default --reporter=json --outputFile="${reportPath}"`,
+    buildCommand: reportPath =>
+      `npm run --silent test:app -- --json --outputFile="${reportPath}"`,
     countResults: countJestResults,
   },
   {
-    command: `npm run --silent test:app -- --json --outputFile="${reportPath}"`,
-    countResults: countJestResults,
-  },
-  {
-    command: 'npm run --silent test:e2e -- --reporter=list,json',
+    buildCommand: () => 'npm run --silent test:e2e -- --reporter=list,json',
     countResults: ({stats}) => [stats.expected, stats.unexpected + stats.flaky],
   },
 ];
 
 let passedCount = 0;
 let failedCount = 0;
-for (const {command, countResults} of STEPS) {
-  rmSync(reportPath, {force: true});
-  const {status} = spawnSync(command, {
+let backgroundOutput = '';
+
+async function runStep({buildCommand, countResults}, {isBackground}) {
+  const reportPath = path.join(reportDirectory, `${randomUUID()}.json`);
+  const child = spawn(buildCommand(reportPath), {
     shell: true,
-    stdio: 'inherit',
+    stdio: isBackground ? ['ignore', 'pipe', 'pipe'] : 'inherit',
     env: {
       ...process.env,
       TZ: PROCESS_TIME_ZONE,
       PLAYWRIGHT_JSON_OUTPUT_FILE: reportPath,
     },
   });
+  const closing = once(child, 'close');
+  if (isBackground) {
+    os.setPriority(child.pid, os.constants.priority.PRIORITY_BELOW_NORMAL);
+    const outputs = await Promise.all(
+      [child.stdout, child.stderr].map(stream => text(stream)),
+    );
+    backgroundOutput += outputs.join('');
+  }
+  const [exitCode] = await closing;
   const [stepPassedCount, stepFailedCount] = existsSync(reportPath)
     ? countResults(JSON.parse(readFileSync(reportPath, 'utf8')))
     : [0, 0];
   passedCount += stepPassedCount;
   // A step that fails outside any test counts as one failure.
-  failedCount += Math.max(stepFailedCount, status === 0 ? 0 : 1);
+  failedCount += Math.max(stepFailedCount, exitCode === 0 ? 0 : 1);
 }
+
+async function runSteps(steps, options) {
+  for (const step of steps) {
+    await runStep(step, options);
+  }
+}
+
+await Promise.all([
+  runSteps(BACKGROUND_STEPS, {isBackground: true}),
+  runSteps(FOREGROUND_STEPS, {isBackground: false}),
+]);
 rmSync(reportDirectory, {recursive: true});
 
-console.log(`\n${passedCount} passed, ${failedCount} failed`);
+console.log(
+  `${backgroundOutput}\n${passedCount} passed, ${failedCount} failed`,
+);
 process.exitCode = failedCount === 0 ? 0 : 1;

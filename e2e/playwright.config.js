@@ -13,7 +13,8 @@ export default defineConfig({
   expect: {timeout: 15_000},
   reporter: 'list',
   use: {
-    launchOptions: getLaunchOptions(),
+    // A test's page closes before V8's optimizing compilers repay their CPU time.
+    launchOptions: getLaunchOptions(['--js-flags=--no-maglev --no-turbofan']),
     actionTimeout: 15_000,
     viewport: {width: 390, height: 844},
     locale: 'en-GB',

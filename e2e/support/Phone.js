@@ -1,7 +1,7 @@
 import path from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
 import {expect} from '@playwright/test';
 import {createJpeg} from '@tallyday/dev/testing/images.js';
+import {listAccessibilityViolations} from './accessibility.js';
 
 const SCREENSHOT_WIDTHS = [320, 430, 390];
 
@@ -148,9 +148,24 @@ export class Phone {
   async signIn({email, password}) {
     await this.fillInputs({'Work e-mail': email, Password: password});
     await this.tapControl('Sign in');
+    await this.waitForHomeData();
+    this.tapCount = 0;
+  }
+
+  /** Starts the app at `appUrl` with `tokens` in its storage, as after a sign-in. */
+  async launchWithTokens(appUrl, tokens) {
+    const initScript = await this.page.addInitScript(
+      text => localStorage.setItem('tokens', text),
+      JSON.stringify(tokens),
+    );
+    await this.page.goto(appUrl);
+    await initScript.dispose();
+    await this.waitForHomeData();
+  }
+
+  async waitForHomeData() {
     await this.expectHome();
     await this.expectText(/^\d+ pending$/);
-    this.tapCount = 0;
   }
 
   /**
@@ -158,26 +173,12 @@ export class Phone {
    * it also saves the screen as `<name>-<width>.png` at each phone width.
    */
   async auditScreen(name) {
-    // Text has a low contrast while it fades, so sheets are awaited and toasts skipped.
-    await this.page.evaluate(() =>
-      Promise.allSettled(
-        document
-          .getAnimations()
-          .filter(({effect}) => effect.getTiming().iterations === 1)
-          .map(({finished}) => finished),
-      ),
-    );
-    const {violations} = await new AxeBuilder({page: this.page})
-      .setLegacyMode()
-      .exclude('[data-testid=toast]')
-      .options({resultTypes: ['violations'], iframes: false})
-      .analyze();
-    const violationMessages = violations
-      .filter(({impact}) => impact === 'serious' || impact === 'critical')
-      .map(
-        ({id, nodes}) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`,
-      );
-    expect.soft(violationMessages, `axe violations on ${name}`).toEqual([]);
+    expect
+      .soft(
+        await listAccessibilityViolations(this.page),
+        `axe violations on ${name}`,
+      )
+      .toEqual([]);
     if (process.env.SCREENSHOT_DIRECTORY) {
       for (const width of SCREENSHOT_WIDTHS) {
         await this.page.setViewportSize({...this.page.viewportSize(), width});

@@ -10,6 +10,14 @@ import {Phone} from './Phone.js';
 
 export {expect};
 
+async function createSession(backend, {email, password}) {
+  const {employee, accessToken, refreshToken} = await backend.anonymous.post(
+    '/auth/login',
+    {email, password},
+  );
+  return {employeeId: employee.id, accessToken, refreshToken};
+}
+
 export const test = baseTest.extend({
   /** A file that sets its own value gets its own worker, and so an empty database. */
   databaseGroup: ['shared', {scope: 'worker', option: true}],
@@ -65,10 +73,14 @@ export const test = baseTest.extend({
       await context.clock.setSystemTime(backend.clock.now());
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error.stack));
-      await page.goto(backend.appUrl);
       const phone = new Phone(page);
       if (account) {
-        await phone.signIn(account);
+        await phone.launchWithTokens(
+          backend.appUrl,
+          await createSession(backend, account),
+        );
+      } else {
+        await page.goto(backend.appUrl);
       }
       return phone;
     });
