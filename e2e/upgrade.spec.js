@@ -46,10 +46,13 @@ function restoreStorage({page}, storage) {
 }
 
 /** Punches and requests have separate queues, so only the order within each is defined. */
-function groupByQueue(submissions) {
+function groupByQueue(submissions, {convertedPunchKey}) {
+  const isPunch = ({url, body}) =>
+    url === '/attendance' ||
+    (convertedPunchKey && body?.idempotencyKey === convertedPunchKey);
   return {
-    punches: submissions.filter(({url}) => url === '/attendance'),
-    requests: submissions.filter(({url}) => url !== '/attendance'),
+    punches: submissions.filter(isPunch),
+    requests: submissions.filter(submission => !isPunch(submission)),
   };
 }
 
@@ -108,6 +111,8 @@ const EXPECTED_BY_RELEASE = {
     waitingCount: 11,
     outboxTexts: [],
     convertSubmissions: omitSendingTimes,
+    // This punch became a correction request, and stays in the queue of punches.
+    convertedPunchKey: 'HAsy6FRFS4oiLT4aZ7ufg',
     async resumeWork(phone) {
       await phone.tapControl(/^Continue/);
       await expect(phone.getInput('Description')).toHaveValue('Printer paper');
@@ -173,8 +178,11 @@ for (const release of RELEASES) {
     await phone.expectText(expected.refusedTitle);
     expect(
       listDifferences(
-        groupByQueue(maskGeneratedIds(release, submissions)),
-        groupByQueue(expected.convertSubmissions(recorded.submissions)),
+        groupByQueue(maskGeneratedIds(release, submissions), expected),
+        groupByQueue(
+          expected.convertSubmissions(recorded.submissions),
+          expected,
+        ),
       ),
     ).toEqual([]);
 
