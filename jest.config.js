@@ -26,7 +26,6 @@ const createProject = platform => ({
 
 module.exports = {
   projects: ['android', 'ios'].map(createProject),
-  maxWorkers: '100%',
   globalSetup: '<rootDir>/src/test/globalSetup.js',
   globalTeardown: '<rootDir>/src/test/globalTeardown.js',
   // The first render in a worker compiles React Native with Babel.

@@ -28,7 +28,6 @@ export default defineConfig({
         extends: true,
         test: {name: 'shared', include: [SHARING_FILES], isolate: false},
       },
-      // `npm test` runs this project in the background.
       {test: {name: 'bundles', include: [BUNDLE_FILE]}},
     ],
   },

@@ -1,4 +1,4 @@
-// `npm test`: the format check, the linter and every test layer, with one total.
+// `npm test`: the format check, the linter and the API, app and browser tests, with one total.
 import {spawn} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
@@ -29,24 +29,21 @@ const countJestResults = report => [
   report.numFailedTests,
 ];
 
-const createVitestStep = project => ({
-  buildCommand: reportPath =>
-    `npm run --silent test:unit -- --project="${project}" --reporter=default --reporter=json --outputFile="${reportPath}"`,
-  countResults: countJestResults,
-});
-
-// These have no short timeouts, so they can use the CPU time that the others leave idle.
+// These use one core, and with it the time that the API tests spend waiting.
 const BACKGROUND_STEPS = [
   {buildCommand: () => 'prettier --check .'},
   {buildCommand: () => 'npm run --silent lint'},
-  createVitestStep('bundles'),
+  {
+    buildCommand: reportPath =>
+      `npm run --silent test:app -- --runInBand --json --outputFile="${reportPath}"`,
+    countResults: countJestResults,
+  },
 ];
 
 const FOREGROUND_STEPS = [
-  createVitestStep('!bundles'),
   {
     buildCommand: reportPath =>
-      `npm run --silent test:app -- --json --outputFile="${reportPath}"`,
+      `npm run --silent test:unit -- --reporter=default --reporter=json --outputFile="${reportPath}"`,
     countResults: countJestResults,
   },
   {
@@ -72,7 +69,6 @@ async function runStep({buildCommand, countResults}, {isBackground}) {
   });
   const closing = once(child, 'close');
   if (isBackground) {
-    os.setPriority(child.pid, os.constants.priority.PRIORITY_BELOW_NORMAL);
     const outputs = await Promise.all(
       [child.stdout, child.stderr].map(stream => text(stream)),
     );

@@ -5,6 +5,8 @@ import {getLaunchOptions} from '@tallyday/dev/chromium.js';
 export default defineConfig({
   testMatch: '*.spec.js',
   globalSetup: './support/globalSetup.js',
+  // Node.js runs these as they are, so they need no Babel pass.
+  build: {external: ['server', 'domain', 'dev'].map(name => `**/${name}/**`)},
   fullyParallel: true,
   forbidOnly: true,
   // Each worker opens a connection pool; more would exceed PostgreSQL's default limit.
