@@ -9,9 +9,9 @@ export default defineConfig({
   test: {
     testTimeout: 120_000,
     hookTimeout: 60_000,
-    // Each worker opens a connection pool; this keeps the total under
-    // PostgreSQL's default max_connections of 100.
-    maxWorkers: 4,
+    // Workers often wait for PostgreSQL, so five fill four cores. More would
+    // exceed its default max_connections of 100.
+    maxWorkers: 5,
     // Autoloaded route files must share the test's module instances.
     server: {deps: {inline: ['@fastify/autoload']}},
     projects: [
@@ -26,7 +26,12 @@ export default defineConfig({
       // A worker loads and optimizes the server once for all of these.
       {
         extends: true,
-        test: {name: 'shared', include: [SHARING_FILES], isolate: false},
+        test: {
+          name: 'shared',
+          include: [SHARING_FILES],
+          isolate: false,
+          globalSetup: 'dev/testing/templateDatabase.js',
+        },
       },
       {test: {name: 'bundles', include: [BUNDLE_FILE]}},
     ],

@@ -96,11 +96,14 @@ export async function createDatabaseIfMissing(databaseUrl) {
   }
 }
 
-/** Creates an empty database on the server of `DATABASE_URL`. */
-export async function createTemporaryDatabase() {
+/** Creates a database on the server of `DATABASE_URL`: empty, or a copy of `templateName`. */
+export async function createTemporaryDatabase(templateName = 'template1') {
   const serverUrl = getDatabaseUrl();
   const name = `tallyday_test_${randomUUID().replaceAll('-', '')}`;
-  await runMaintenanceStatement(serverUrl, `CREATE DATABASE ${name}`);
+  await runMaintenanceStatement(
+    serverUrl,
+    `CREATE DATABASE ${name} TEMPLATE ${templateName}`,
+  );
   return {
     name,
     url: replaceDatabaseName(serverUrl, name),

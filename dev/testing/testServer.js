@@ -12,9 +12,9 @@ import {createMailbox} from '../mailbox.js';
 /** A Monday, an hour before work starts in Kuala Lumpur. */
 export const DEFAULT_INSTANT = '2026-06-01T08:00:00+08:00';
 
-/** Creates an empty database and upload directory, and the server's variables. */
-export async function createTestEnvironment(overrides) {
-  const database = await createTemporaryDatabase();
+/** Creates a database, an empty upload directory and the server's variables. */
+export async function createTestEnvironment(overrides, templateName) {
+  const database = await createTemporaryDatabase(templateName);
   const uploadDirectory = await mkdtemp(path.join(os.tmpdir(), 'tallyday-'));
   return {
     databaseName: database.name,
@@ -42,9 +42,10 @@ export async function createTestEnvironment(overrides) {
 export async function startTestServer({
   variables,
   plugins,
+  templateName,
   mailbox = createMailbox(),
 } = {}) {
-  const environment = await createTestEnvironment(variables);
+  const environment = await createTestEnvironment(variables, templateName);
   const config = readConfig(environment.variables);
   const clock = createAdjustableClock();
   clock.set(DEFAULT_INSTANT);

@@ -1,4 +1,4 @@
-import {afterAll, beforeAll, beforeEach} from 'vitest';
+import {afterAll, beforeAll, beforeEach, inject} from 'vitest';
 import {DEFAULT_INSTANT, startTestServer} from './testServer.js';
 
 /**
@@ -8,7 +8,8 @@ import {DEFAULT_INSTANT, startTestServer} from './testServer.js';
 export function useTestServer(options) {
   const backend = {};
   beforeAll(async () => {
-    Object.assign(backend, await startTestServer(options));
+    const templateName = inject('templateDatabaseName');
+    Object.assign(backend, await startTestServer({templateName, ...options}));
   });
   beforeEach(() => backend.clock.set(DEFAULT_INSTANT));
   afterAll(() => backend.close?.());
