@@ -94,9 +94,13 @@ export async function createDemoCompany(backend) {
   const staff = await addFormerEmployee(backend, hr, zone);
 
   clock.set(zone.getTimestamp(startDate, '05:00'));
+  // Never today, when it would leave the dashboard empty.
+  const holidayDate = [7, 14]
+    .map(dayCount => addDays(findFirstMonday(getMonth(today)), dayCount))
+    .find(date => date !== today);
   const holidays = await addEntries(hr, 'holidays', [
     {date: findFirstMonday(previousMonth), name: "Founders' Day"},
-    {date: addDays(findFirstMonday(getMonth(today)), 7), name: 'Family Day'},
+    {date: holidayDate, name: 'Family Day'},
   ]);
   const holidayDates = holidays.map(holiday => holiday.date);
   // Over 24 hours ago, so that its clock-in is no longer open.
