@@ -9,8 +9,8 @@ export default defineConfig({
   test: {
     testTimeout: 120_000,
     hookTimeout: 60_000,
-    // Workers often wait for PostgreSQL, so five fill four cores. More would
-    // exceed its default max_connections of 100.
+    // Workers often wait for PostgreSQL, so five fill four cores. Each has a
+    // connection pool, and the total must stay under max_connections (100).
     maxWorkers: 5,
     // Autoloaded route files must share the test's module instances.
     server: {deps: {inline: ['@fastify/autoload']}},

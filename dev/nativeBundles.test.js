@@ -92,8 +92,7 @@ describe.each(['android', 'ios'])('the %s release bundle', platform => {
       const bytecodePath = `${bundlePath}.hbc`;
       await runCommand(
         require.resolve(`hermes-compiler/hermesc/${HERMES_EXECUTABLE}`),
-        // The release's -O accepts the same programs, and takes six times as long.
-        ['-emit-binary', '-Og', '-w', '-out', bytecodePath, bundlePath],
+        ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
       );
       const bytecode = await readFile(bytecodePath);
       expect(bytecode.toString('hex', 0, 8)).toBe(HERMES_BYTECODE_MAGIC);

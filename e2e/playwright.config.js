@@ -1,4 +1,5 @@
 import os from 'node:os';
+import path from 'node:path';
 import {defineConfig} from '@playwright/test';
 import {getLaunchOptions} from '@tallyday/dev/chromium.js';
 
@@ -6,7 +7,11 @@ export default defineConfig({
   testMatch: '*.spec.js',
   globalSetup: './support/globalSetup.js',
   // Node.js runs these as they are, so they need no Babel pass.
-  build: {external: ['server', 'domain', 'dev'].map(name => `**/${name}/**`)},
+  build: {
+    external: ['server', 'domain', 'dev'].map(name =>
+      path.join(import.meta.dirname, '..', name, '**'),
+    ),
+  },
   fullyParallel: true,
   forbidOnly: true,
   // Each worker opens a connection pool; more would exceed PostgreSQL's default limit.
