@@ -72,7 +72,8 @@ test('an expired access token is refreshed, and a refused refresh goes to Sign-i
   await phone.tapControl('Requests');
   await phone.expectText('Nothing submitted yet');
   await setTime('2026-08-01T10:00:00+08:00');
-  await phone.tapControl('Back');
+  // A push causes a call without a tap, which a prefetch could have preceded.
+  await phone.page.evaluate(() => window.pushService.emitMessage({}));
   await phone.expectText('Your hours, trips and pay');
 });
 
